@@ -1,0 +1,3 @@
+import type { JobCommands } from './types';
+
+export const ANALYSIS_COMMANDS: JobCommands = {};

@@ -1,0 +1,3 @@
+import type { JobCommands } from './types';
+
+export const ORBITAL_COMMANDS: JobCommands = {};

@@ -1,0 +1,3 @@
+import type { JobCommands } from './types';
+
+export const SYMMETRY_COMMANDS: JobCommands = {};

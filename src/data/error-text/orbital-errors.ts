@@ -1,0 +1,3 @@
+import type { ErrorTexts } from './types';
+
+export const ORBITAL_ERROR_TEXTS: ErrorTexts = {};

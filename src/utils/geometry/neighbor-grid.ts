@@ -1,0 +1,115 @@
+/** Sorts points into bins along the cell axes, for the pair search in neighbors.ts. */
+import { computeCellHeights, computeReciprocalVectors, type PeriodicCell } from './cell';
+import { AXES, type Vector3 } from './vector';
+
+export interface NeighborGrid {
+  readonly binCounts: readonly number[];
+  /** How many bins along each axis the cutoff spans. */
+  readonly binRanges: readonly number[];
+  /** The entries of bin n are binStarts[n] to binStarts[n + 1] − 1. */
+  readonly binStarts: Int32Array;
+  /** The point index of each entry. */
+  readonly pointIndices: Int32Array;
+  /** The Cartesian position of each entry, wrapped into the cell. */
+  readonly coordinates: Float64Array;
+  /** By point index: the lattice translation that wrapping subtracted. */
+  readonly wrapOffsets: Int32Array;
+}
+
+const MAX_BINS_PER_AXIS = 128;
+const TARGET_POINTS_PER_BIN = 4;
+
+interface AxisProjection {
+  /** The coordinate of each point, scaled to [0, 1]. */
+  readonly fractions: Float64Array;
+  readonly widthAngstrom: number;
+}
+
+function projectOntoAxis(positions: Float64Array, reciprocal: Vector3): Float64Array {
+  const [x, y, z] = reciprocal;
+  const fractions = new Float64Array(positions.length / 3);
+  for (let index = 0; index < fractions.length; index++) {
+    fractions[index] = positions[3 * index] * x + positions[3 * index + 1] * y + positions[3 * index + 2] * z;
+  }
+  return fractions;
+}
+
+function wrapAxis(fractions: Float64Array, axis: number, wrapOffsets: Int32Array): void {
+  for (let index = 0; index < fractions.length; index++) {
+    const offset = Math.floor(fractions[index]);
+    wrapOffsets[3 * index + axis] = offset;
+    fractions[index] -= offset;
+  }
+}
+
+/** Rescales `fractions` to [0, 1] and returns their original extent. */
+function normalizeAxis(fractions: Float64Array): number {
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (let index = 0; index < fractions.length; index++) {
+    if (fractions[index] < minimum) minimum = fractions[index];
+    if (fractions[index] > maximum) maximum = fractions[index];
+  }
+  const extent = Math.max(maximum - minimum, 1e-9);
+  for (let index = 0; index < fractions.length; index++) fractions[index] = (fractions[index] - minimum) / extent;
+  return extent;
+}
+
+/** Bins narrower than the cutoff test fewer distant pairs, which pays only where they still hold several points. */
+function chooseBinWidth(projections: readonly AxisProjection[], pointCount: number, cutoffAngstrom: number): number {
+  const volume = projections.reduce((product, { widthAngstrom }) => product * Math.max(widthAngstrom, 1), 1);
+  const densityWidth = Math.cbrt((TARGET_POINTS_PER_BIN * volume) / pointCount);
+  if (densityWidth > cutoffAngstrom / 1.5) return Math.max(densityWidth, cutoffAngstrom);
+  return cutoffAngstrom / Math.round(cutoffAngstrom / densityWidth);
+}
+
+export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, cutoffAngstrom: number): NeighborGrid {
+  const pointCount = positions.length / 3;
+  const reciprocalVectors = computeReciprocalVectors(cell.vectors);
+  const heights = computeCellHeights(cell.vectors);
+  const wrapOffsets = new Int32Array(positions.length);
+  const projections = AXES.map((axis): AxisProjection => {
+    const fractions = projectOntoAxis(positions, reciprocalVectors[axis]);
+    if (!cell.periodicity[axis]) return { fractions, widthAngstrom: normalizeAxis(fractions) * heights[axis] };
+    wrapAxis(fractions, axis, wrapOffsets);
+    return { fractions, widthAngstrom: heights[axis] };
+  });
+
+  const binWidth = chooseBinWidth(projections, pointCount, cutoffAngstrom);
+  const binCounts = projections.map(({ widthAngstrom }) =>
+    Math.min(Math.max(Math.floor(widthAngstrom / binWidth), 1), MAX_BINS_PER_AXIS),
+  );
+  const binRanges = AXES.map((axis) => {
+    const range = Math.ceil((cutoffAngstrom * binCounts[axis]) / projections[axis].widthAngstrom);
+    return cell.periodicity[axis] ? range : Math.min(range, binCounts[axis] - 1);
+  });
+
+  const binIndices = new Int32Array(pointCount);
+  for (const axis of AXES) {
+    const { fractions } = projections[axis];
+    const binCount = binCounts[axis];
+    for (let index = 0; index < pointCount; index++) {
+      const bin = (fractions[index] * binCount) | 0;
+      binIndices[index] = binIndices[index] * binCount + (bin < binCount ? bin : binCount - 1);
+    }
+  }
+
+  // Counting sort by bin.
+  const binStarts = new Int32Array(binCounts[0] * binCounts[1] * binCounts[2] + 1);
+  for (let index = 0; index < pointCount; index++) binStarts[binIndices[index] + 1]++;
+  for (let bin = 1; bin < binStarts.length; bin++) binStarts[bin] += binStarts[bin - 1];
+  const nextEntries = binStarts.slice();
+  const pointIndices = new Int32Array(pointCount);
+  for (let index = 0; index < pointCount; index++) pointIndices[nextEntries[binIndices[index]]++] = index;
+
+  const coordinates = new Float64Array(positions.length);
+  for (const axis of AXES) {
+    const [a, b, c] = cell.vectors.map((vector) => vector[axis]);
+    for (let entry = 0; entry < pointCount; entry++) {
+      const start = 3 * pointIndices[entry];
+      coordinates[3 * entry + axis] =
+        positions[start + axis] - wrapOffsets[start] * a - wrapOffsets[start + 1] * b - wrapOffsets[start + 2] * c;
+    }
+  }
+  return { binCounts, binRanges, binStarts, pointIndices, coordinates, wrapOffsets };
+}

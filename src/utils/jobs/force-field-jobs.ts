@@ -1,0 +1,1 @@
+export const FORCE_FIELD_JOBS = {};
