@@ -1,0 +1,46 @@
+import { multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
+import { mapVector, type Vector3 } from '../geometry/vector';
+import { getRectangleCenter, type Camera, type ScreenRectangle } from './camera';
+
+/** What a fitted camera must show. */
+export interface FitContent {
+  /** Flat x, y, z arrays. */
+  readonly pointSets: readonly ArrayLike<number>[];
+  /** World units to keep free around each point, such as the largest atom radius. */
+  readonly padding: number;
+  /** The least width and height to show, in world units, so that a lone atom does not fill the screen. */
+  readonly minimumExtent?: number;
+}
+
+/** The fraction of the frame that fitted content spans. */
+const FILL_FRACTION = 0.9;
+const DEFAULT_MINIMUM_EXTENT = 1e-6;
+
+/** Returns the least and greatest component of the points along `direction`, or 0, 0 without points. */
+function measureRange(pointSets: FitContent['pointSets'], direction: Vector3): [number, number] {
+  const [x, y, z] = direction;
+  let minimum = Infinity;
+  let maximum = -Infinity;
+  for (const points of pointSets) {
+    for (let index = 0, length = points.length; index < length; index += 3) {
+      const component = x * points[index] + y * points[index + 1] + z * points[index + 2];
+      if (component < minimum) minimum = component;
+      if (component > maximum) maximum = component;
+    }
+  }
+  return minimum <= maximum ? [minimum, maximum] : [0, 0];
+}
+
+/** Returns the camera with `rotation` that centers `content` in `frame`, as large as fits. */
+export function fitCamera(rotation: Matrix3, content: FitContent, frame: ScreenRectangle): Camera {
+  const { pointSets, padding, minimumExtent = DEFAULT_MINIMUM_EXTENT } = content;
+  const ranges = rotation.map((direction) => measureRange(pointSets, direction));
+  const [width, height] = ranges.map(([low, high]) => Math.max(high - low + 2 * padding, minimumExtent));
+  const viewCenter = mapVector([0, 0, 0], (_, axis) => (ranges[axis][0] + ranges[axis][1]) / 2);
+  return {
+    rotation,
+    target: multiplyVectorMatrix(viewCenter, rotation),
+    center: getRectangleCenter(frame),
+    scale: FILL_FRACTION * Math.min(frame.width / width, frame.height / height),
+  };
+}
