@@ -1,0 +1,69 @@
+import { Molecule, SmilesParser } from 'openchemlib';
+
+import { DomainError, getErrorMessage } from '../../errors';
+import { createSmilesError } from './smiles-error';
+import { scanSmiles, type SmilesAtom } from './smiles-syntax';
+
+export const MAX_SMILES_LENGTH = 2_000;
+
+/** Replaces, one for one, the characters that word processors and phone keyboards put in place of "-" and "#". */
+function normalizePunctuation(text: string): string {
+  return text.replace(/[‐‑‒–—−]/g, '-').replace(/≡/g, '#');
+}
+
+/** Overrides OpenChemLib, which reads "[Al]" as AlH₃ and "O=[N]=O" as HNO₂. */
+export function setImplicitHydrogenCount(molecule: Molecule, atomIndex: number, hydrogenCount: number): void {
+  if (molecule.getImplicitHydrogens(atomIndex) === hydrogenCount) return;
+  const occupiedValence = molecule.getOccupiedValence(atomIndex);
+  const correction = molecule.getElectronValenceCorrection(atomIndex, occupiedValence);
+  molecule.setAtomAbnormalValence(atomIndex, occupiedValence + hydrogenCount - correction);
+}
+
+function buildMolecule(smiles: string, atoms: readonly SmilesAtom[]): Molecule {
+  try {
+    // OpenChemLib moves a plain [H] to the end by swapping it with the last heavy atom. It leaves an isotope in position.
+    return new SmilesParser({ noCactvs: true }).parseMolecule(smiles.replaceAll('[H]', '[1H]'), {
+      noCoordinates: true,
+    });
+  } catch (error) {
+    const aromaticAtom = atoms.find((atom) => atom.isAromatic);
+    if (aromaticAtom && getErrorMessage(error).includes('aromatic')) {
+      throw createSmilesError('invalid-aromatic-atom', aromaticAtom.index, aromaticAtom.token);
+    }
+    throw new DomainError('smiles-unsupported', `OpenChemLib rejected the SMILES: ${getErrorMessage(error)}`);
+  }
+}
+
+function validateAtom(molecule: Molecule, atomIndex: number, atom: SmilesAtom): void {
+  const isUnpaired = atom.hydrogenCount === null && molecule.getAtomRadical(atomIndex) !== 0;
+  if (atom.isAromatic && (isUnpaired || !molecule.isRingAtom(atomIndex))) {
+    throw createSmilesError('invalid-aromatic-atom', atom.index, atom.token);
+  }
+  if (molecule.getFreeValence(atomIndex) < 0 && atom.element !== 'H' && !molecule.isMetalAtom(atomIndex)) {
+    throw createSmilesError('excess-valence', atom.index, atom.token);
+  }
+}
+
+/**
+ * Reads the first word of `text`; as in a .smi file, the rest is a title. The molecule has stereo parities, Kekulé bond
+ * orders and no coordinates. Its atoms are in the order of the text, followed by the hydrogens of metal hydrides; a
+ * written [H] is an atom of mass 1, and other hydrogens are implicit.
+ */
+export function parseSmiles(text: string): Molecule {
+  const [, indentation, smiles] = /^(\s*)(\S*)/.exec(normalizePunctuation(text)) ?? [];
+  if (!smiles) throw new DomainError('smiles-empty', 'SMILES text is empty');
+  if (smiles.length > MAX_SMILES_LENGTH) {
+    const message = `SMILES length ${smiles.length} exceeds ${MAX_SMILES_LENGTH}`;
+    throw new DomainError('smiles-too-long', message, { limit: MAX_SMILES_LENGTH });
+  }
+  const atoms = scanSmiles(indentation + smiles, indentation.length);
+  const molecule = buildMolecule(smiles, atoms);
+  molecule.ensureHelperArrays(Molecule.cHelperRings);
+  atoms.forEach((atom, atomIndex) => {
+    validateAtom(molecule, atomIndex, atom);
+    if (atom.hydrogenCount === 0) setImplicitHydrogenCount(molecule, atomIndex, 0);
+  });
+  // A change of valence marks the parities as stale, and there are no coordinates to derive them from again.
+  molecule.setParitiesValid(0);
+  return molecule;
+}
