@@ -1,0 +1,50 @@
+/** The display choices of a project. Parsing fills in defaults, so stored settings outlive the addition of a field. */
+import { z } from 'zod';
+
+import type { Structure } from '../structure/types';
+
+export const DISPLAY_MODES = ['ballStick', 'fusedStick', 'spaceFill', 'wireframe'] as const;
+export const LABEL_MODES = ['none', 'element', 'site'] as const;
+
+export const MAX_MILLER_INDEX = 12;
+export const MAX_FORM_COUNT = 16;
+export const FORM_DISTANCE_RANGE_ANGSTROM = { minimum: 0.1, maximum: 1000 };
+
+const millerIndexSchema = z.number().int().min(-MAX_MILLER_INDEX).max(MAX_MILLER_INDEX);
+
+export const crystalFormSchema = z.object({
+  /** {hkl} in the conventional cell. */
+  indices: z
+    .tuple([millerIndexSchema, millerIndexSchema, millerIndexSchema])
+    .readonly()
+    .refine((indices) => indices.some((index) => index !== 0), 'indices must not all be 0'),
+  /** From the center of the cell to each face. */
+  distanceAngstrom: z.number().min(FORM_DISTANCE_RANGE_ANGSTROM.minimum).max(FORM_DISTANCE_RANGE_ANGSTROM.maximum),
+});
+
+export const displaySettingsSchema = z.object({
+  mode: z.enum(DISPLAY_MODES).default('ballStick'),
+  labels: z.enum(LABEL_MODES).default('none'),
+  showImages: z.boolean().default(true),
+  showPolyhedra: z.boolean().default(true),
+  showGrid: z.boolean().default(false),
+  showRegions: z.boolean().default(false),
+  /** Element symbols. Null chooses the centers from their coordination. */
+  polyhedronCenters: z.array(z.string()).nullable().default(null),
+  /** The element pairs that the user has switched, by pair key ("O-Ti"). Other pairs have their default. */
+  bondPairs: z.record(z.string(), z.boolean()).default({}),
+  /** Null is the Bravais–Friedel–Donnay–Harker form. */
+  forms: z.array(crystalFormSchema).max(MAX_FORM_COUNT).nullable().default(null),
+});
+
+export type CrystalForm = Readonly<z.infer<typeof crystalFormSchema>>;
+export type DisplaySettings = Readonly<z.infer<typeof displaySettingsSchema>>;
+export type DisplayMode = DisplaySettings['mode'];
+export type LabelMode = DisplaySettings['labels'];
+
+export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = displaySettingsSchema.parse({});
+
+/** Returns the settings that a new project opens with: a molecule starts without polyhedra. */
+export function createDisplaySettings({ lattice }: Structure): DisplaySettings {
+  return { ...DEFAULT_DISPLAY_SETTINGS, showPolyhedra: lattice !== null };
+}
