@@ -14,7 +14,10 @@ export interface FitContent {
 
 /** The fraction of the frame that fitted content spans. */
 const FILL_FRACTION = 0.9;
+/** Keeps the scale finite for content without size. */
 const DEFAULT_MINIMUM_EXTENT = 1e-6;
+const MIN_ZOOM = 0.25;
+const MAX_ZOOM = 4;
 
 /** Returns the least and greatest component of the points along `direction`, or 0, 0 without points. */
 function measureRange(pointSets: FitContent['pointSets'], direction: Vector3): [number, number] {
@@ -43,4 +46,10 @@ export function fitCamera(rotation: Matrix3, content: FitContent, frame: ScreenR
     center: getRectangleCenter(frame),
     scale: FILL_FRACTION * Math.min(frame.width / width, frame.height / height),
   };
+}
+
+/** Returns the least and greatest scale of a pinch. Any part of large content can be brought as close as small content. */
+export function getScaleLimits(fittedScale: number, content: FitContent, frame: ScreenRectangle): [number, number] {
+  const detailScale = content.minimumExtent ? Math.min(frame.width, frame.height) / content.minimumExtent : 0;
+  return [MIN_ZOOM * fittedScale, MAX_ZOOM * Math.max(fittedScale, detailScale)];
 }
