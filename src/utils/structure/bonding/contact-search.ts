@@ -1,0 +1,124 @@
+/** Finds the pairs of atoms that are close enough for the distance rule to consider. */
+import { computeCellHeights, type PeriodicCell } from '../../geometry/cell';
+import { findNeighbors } from '../../geometry/neighbors';
+import { packOffset } from './packed-offset';
+import { CONTACT_FACTOR } from './rules';
+import type { BondNode } from './types';
+
+export type ContactVisitor = (first: BondNode, second: BondNode, offset: number, distance: number) => void;
+
+/** Real matter has under 20 contacts an atom. A cell that is being typed can have thousands. */
+const MAX_CONTACTS_PER_ATOM = 48;
+const CONTACT_ALLOWANCE = 2_000;
+
+/** Partially occupied sites closer than this fraction of their radius sum are alternative positions of one atom. */
+const SPLIT_SITE_FACTOR = 0.6;
+const COINCIDENT_DISTANCE_ANGSTROM = 0.01;
+
+class ContactLimitError extends Error {}
+
+function countAtomsByRadius(nodes: readonly BondNode[]): [radius: number, count: number][] {
+  const counts = new Map<number, number>();
+  for (const { element } of nodes) counts.set(element.covalentRadius, (counts.get(element.covalentRadius) ?? 0) + 1);
+  return [...counts].sort(([first], [second]) => second - first);
+}
+
+/**
+ * A search costs (atom count)² × cutoff³. Searching the large atoms among themselves lets the search over all atoms use
+ * a shorter cutoff. Returns the largest radius, and the largest of the small atoms in the cheapest such division.
+ */
+function divideByRadius(nodes: readonly BondNode[]): { largeRadius: number; smallRadius: number } {
+  const radiusCounts = countAtomsByRadius(nodes);
+  const [[largeRadius]] = radiusCounts;
+  let best = { smallRadius: largeRadius, cost: Infinity };
+  let largeCount = 0;
+  for (const [smallRadius, count] of radiusCounts) {
+    const cost = largeCount ** 2 * (2 * largeRadius) ** 3 + nodes.length ** 2 * (largeRadius + smallRadius) ** 3;
+    if (cost < best.cost) best = { smallRadius, cost };
+    largeCount += count;
+  }
+  return { largeRadius, smallRadius: best.smallRadius };
+}
+
+function isSplitSite(first: BondNode, second: BondNode): boolean {
+  return first.site.species[0].occupancy < 1 && second.site.species[0].occupancy < 1;
+}
+
+/** Skips the pairs in which both radii exceed `radiusLimit`. */
+function searchContacts(
+  nodes: readonly BondNode[],
+  cell: PeriodicCell | null,
+  { cutoffAngstrom, radiusLimit }: { cutoffAngstrom: number; radiusLimit: number },
+  visitContact: ContactVisitor,
+): void {
+  const positions = new Float64Array(3 * nodes.length);
+  const radii = new Float64Array(nodes.length);
+  nodes.forEach((node, index) => {
+    positions[3 * index] = node.x;
+    positions[3 * index + 1] = node.y;
+    positions[3 * index + 2] = node.z;
+    radii[index] = node.element.covalentRadius;
+  });
+  const { sqrt } = Math;
+  let remainingCount = MAX_CONTACTS_PER_ATOM * nodes.length + CONTACT_ALLOWANCE;
+  findNeighbors(positions, cell, cutoffAngstrom, (firstIndex, secondIndex, squaredDistance, a, b, c) => {
+    const firstRadius = radii[firstIndex];
+    const secondRadius = radii[secondIndex];
+    const range = CONTACT_FACTOR * (firstRadius + secondRadius);
+    if (squaredDistance >= range * range || (firstRadius > radiusLimit && secondRadius > radiusLimit)) return;
+    if (--remainingCount < 0) throw new ContactLimitError();
+    const first = nodes[firstIndex];
+    const second = nodes[secondIndex];
+    const distance = sqrt(squaredDistance);
+    if (distance < SPLIT_SITE_FACTOR * (firstRadius + secondRadius)) {
+      if (distance < COINCIDENT_DISTANCE_ANGSTROM || isSplitSite(first, second)) return;
+    }
+    if (first.isUnlinked || second.isUnlinked) visitContact(first, second, packOffset(a, b, c), distance);
+  });
+}
+
+/**
+ * Visits each contact among `nodes` that involves an unlinked node. Stops and returns false if the atoms overlap too
+ * much to have meaningful bonds.
+ */
+export function findContacts(
+  nodes: readonly BondNode[],
+  cell: PeriodicCell | null,
+  visitContact: ContactVisitor,
+): boolean {
+  if (nodes.length === 0) return true;
+  const { largeRadius, smallRadius } = divideByRadius(nodes);
+  const largeNodes = nodes.filter((node) => node.element.covalentRadius > smallRadius);
+  const mixedRange = { cutoffAngstrom: CONTACT_FACTOR * (largeRadius + smallRadius), radiusLimit: smallRadius };
+  const largeRange = { cutoffAngstrom: CONTACT_FACTOR * 2 * largeRadius, radiusLimit: Infinity };
+  try {
+    searchContacts(nodes, cell, mixedRange, visitContact);
+    searchContacts(largeNodes, cell, largeRange, visitContact);
+    return true;
+  } catch (error) {
+    if (error instanceof ContactLimitError) return false;
+    throw error;
+  }
+}
+
+/** Returns the nodes of a crystal that may be in contact with one of `centers`, the centers included. */
+export function selectNearbyNodes(
+  nodes: readonly BondNode[],
+  centers: readonly BondNode[],
+  cell: PeriodicCell,
+): BondNode[] {
+  const heights = computeCellHeights(cell.vectors);
+  const { abs, round } = Math;
+  const isNearAlong = (axis: number, node: BondNode, center: BondNode): boolean => {
+    const difference = node.site.position[axis] - center.site.position[axis];
+    const separation = abs(cell.periodicity[axis] ? difference - round(difference) : difference) * heights[axis];
+    return separation < CONTACT_FACTOR * (node.element.covalentRadius + center.element.covalentRadius);
+  };
+  return nodes.filter((node) => {
+    for (let index = 0; index < centers.length; index++) {
+      const center = centers[index];
+      if (isNearAlong(0, node, center) && isNearAlong(1, node, center) && isNearAlong(2, node, center)) return true;
+    }
+    return false;
+  });
+}

@@ -1,0 +1,87 @@
+/** Creates and removes the nodes and links of the bond graph. */
+import { IDENTITY_MATRIX } from '../../geometry/matrix';
+import { computeDistance } from '../../geometry/vector';
+import { getElement } from '../../tables/elements';
+import { findIndexById, getAtomPosition } from '../structure';
+import type { Site, Structure } from '../types';
+import { packVector } from './packed-offset';
+import { countContact, type PairTable } from './pair-table';
+import { findLink, isLigandElement } from './rules';
+import type { BondNode, Contact } from './types';
+
+export function createNode({ lattice }: Structure, site: Site, index: number): BondNode {
+  const element = getElement(site.species[0].element);
+  const vectors = lattice ? lattice.vectors : IDENTITY_MATRIX;
+  const a = vectors[0];
+  const b = vectors[1];
+  const c = vectors[2];
+  const u = site.position[0];
+  const v = site.position[1];
+  const w = site.position[2];
+  return {
+    site,
+    element,
+    isLigand: isLigandElement(element),
+    x: u * a[0] + v * b[0] + w * c[0],
+    y: u * a[1] + v * b[1] + w * c[1],
+    z: u * a[2] + v * b[2] + w * c[2],
+    index,
+    links: [],
+    isUnlinked: true,
+    ligandCutoff: 0,
+    hydrogenCutoff: 0,
+    fallbackCutoff: 0,
+  };
+}
+
+export function linkNodes(
+  pairTable: PairTable,
+  first: BondNode,
+  second: BondNode,
+  offset: number,
+  distance: number,
+): Contact {
+  const pair = pairTable.getPair(first.element, second.element);
+  const contact: Contact = { distance, pair, isDerived: false, isBridged: false, storedOrder: null, order: 0 };
+  // The direction does not depend on the order of the search, so an updated graph equals a rebuilt one.
+  const isForward = first === second ? offset > 0 : first.index < second.index;
+  first.links.push({ neighbor: second, offset, isForward, contact });
+  second.links.push({ neighbor: first, offset: 0 - offset, isForward: !isForward, contact });
+  return contact;
+}
+
+/** Removes every contact of `node` from the graph. */
+export function unlinkNode(node: BondNode): void {
+  for (const { neighbor, contact, isForward } of node.links) {
+    if (neighbor !== node) neighbor.links = neighbor.links.filter((link) => link.contact !== contact);
+    if (neighbor !== node || isForward) countContact(contact, -1);
+  }
+  node.links = [];
+}
+
+/** Records each stored bond that involves an unlinked node, on the contact of its atoms or on a new one. */
+export function linkStoredBonds(structure: Structure, nodes: readonly BondNode[], pairTable: PairTable): void {
+  const { sites, bonds } = structure;
+  for (let index = 0; index < bonds.length; index++) {
+    const bond = bonds[index];
+    const first = nodes[findIndexById(sites, bond.siteA)];
+    const second = nodes[findIndexById(sites, bond.siteB)];
+    if (!first.isUnlinked && !second.isUnlinked) continue;
+    const offset = packVector(bond.imageOffset);
+    let contact = findLink(first, second, offset)?.contact;
+    if (!contact) {
+      const end = getAtomPosition(structure, { siteId: bond.siteB, imageOffset: bond.imageOffset });
+      contact = linkNodes(pairTable, first, second, offset, computeDistance([first.x, first.y, first.z], end));
+    }
+    countContact(contact, -1);
+    contact.storedOrder = bond.isRemoved ? 0 : bond.order;
+    countContact(contact, 1);
+  }
+}
+
+/** Returns `nodes` and their neighbors, each once. */
+export function addNeighbors(nodes: Iterable<BondNode>): BondNode[] {
+  const result = new Set(nodes);
+  for (const node of [...result]) for (const link of node.links) result.add(link.neighbor);
+  return [...result];
+}

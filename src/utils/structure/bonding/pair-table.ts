@@ -1,0 +1,62 @@
+import type { ChemicalElement } from '../../tables/elements';
+import type { Contact, ElementPair, PairSwitches } from './types';
+
+const ATOMIC_NUMBER_LIMIT = 128;
+
+export function getPairKey(firstSymbol: string, secondSymbol: string): string {
+  return [firstSymbol, secondSymbol].sort().join('-');
+}
+
+function createPair(first: ChemicalElement, second: ChemicalElement): ElementPair {
+  const isInOrder = (first.electronegativity ?? 0) <= (second.electronegativity ?? 0);
+  return {
+    key: getPairKey(first.symbol, second.symbol),
+    elements: isInOrder ? [first.symbol, second.symbol] : [second.symbol, first.symbol],
+    bondCount: 0,
+    derivedCount: 0,
+    bridgedCount: 0,
+    isEnabled: true,
+    showsStoredBonds: true,
+  };
+}
+
+/** Adds `contact` to the counts of its pair, or with a `weight` of −1 takes it out. */
+export function countContact({ pair, isDerived, isBridged, storedOrder }: Contact, weight: 1 | -1): void {
+  if (storedOrder === null ? isDerived : storedOrder > 0) pair.bondCount += weight;
+  if (isDerived) pair.derivedCount += weight;
+  if (isBridged) pair.bridgedCount += weight;
+}
+
+export function getEffectiveOrder({ pair, isDerived, storedOrder }: Contact): Contact['order'] {
+  if (storedOrder !== null) return pair.showsStoredBonds ? storedOrder : 0;
+  return isDerived && pair.isEnabled ? 1 : 0;
+}
+
+/** The element pairs that are in contact, each with its switch. */
+export class PairTable {
+  readonly pairs: ElementPair[] = [];
+  /** By the two atomic numbers: 1 + the index into `pairs`, or 0. */
+  private readonly pairNumbers = new Uint16Array(ATOMIC_NUMBER_LIMIT ** 2);
+
+  getPair(first: ChemicalElement, second: ChemicalElement): ElementPair {
+    const slot = first.number * ATOMIC_NUMBER_LIMIT + second.number;
+    if (this.pairNumbers[slot] === 0) {
+      this.pairNumbers[slot] = this.pairs.push(createPair(first, second));
+      this.pairNumbers[second.number * ATOMIC_NUMBER_LIMIT + first.number] = this.pairs.length;
+    }
+    return this.pairs[this.pairNumbers[slot] - 1];
+  }
+
+  /** A pair without a switch is off if most of its derived bonds are bridged. Returns the pairs that changed. */
+  applySwitches(switches: PairSwitches): ElementPair[] {
+    const changedPairs: ElementPair[] = [];
+    for (const pair of this.pairs) {
+      const isEnabled = switches[pair.key] ?? 2 * pair.bridgedCount <= pair.derivedCount;
+      const showsStoredBonds = switches[pair.key] ?? true;
+      if (isEnabled !== pair.isEnabled || showsStoredBonds !== pair.showsStoredBonds) changedPairs.push(pair);
+      pair.isEnabled = isEnabled;
+      pair.showsStoredBonds = showsStoredBonds;
+    }
+    return changedPairs;
+  }
+}

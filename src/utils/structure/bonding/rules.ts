@@ -1,0 +1,110 @@
+/**
+ * The distance rule. With s the sum of covalent radii, atoms closer than 1.15 s are bonded. Shells are then completed
+ * up to 1.35 s: a metal bonds to N, chalcogens and halogens (to H if it has none) within 1.2 × the nearest of them,
+ * and an atom that still has no bond does the same with any element.
+ */
+import type { ChemicalElement } from '../../tables/elements';
+import type { BondNode, Link } from './types';
+
+export const BOND_FACTOR = 1.15;
+export const CONTACT_FACTOR = 1.35;
+const SHELL_FACTOR = 1.2;
+
+export function isLigandElement({ symbol, group, isMetal }: ChemicalElement): boolean {
+  return symbol === 'N' || (!isMetal && (group === 16 || group === 17));
+}
+
+/** False for a stored bond that is longer than any derived one could be. */
+function isWithinContactRange(node: BondNode, { neighbor, contact }: Link): boolean {
+  return contact.distance < CONTACT_FACTOR * (node.element.covalentRadius + neighbor.element.covalentRadius);
+}
+
+/** Depends on the contacts of `node` alone. */
+export function updateMetalCutoffs(node: BondNode): void {
+  if (!node.element.isMetal) return;
+  let nearestLigand = Infinity;
+  let nearestHydrogen = Infinity;
+  const { links } = node;
+  for (let index = 0; index < links.length; index++) {
+    const link = links[index];
+    const { neighbor } = link;
+    const { distance } = link.contact;
+    if (neighbor.isLigand) {
+      if (distance < nearestLigand && isWithinContactRange(node, link)) nearestLigand = distance;
+    } else if (neighbor.element.number === 1 && distance < nearestHydrogen && isWithinContactRange(node, link)) {
+      nearestHydrogen = distance;
+    }
+  }
+  const hasLigand = nearestLigand < Infinity;
+  node.ligandCutoff = hasLigand ? SHELL_FACTOR * nearestLigand : 0;
+  node.hydrogenCutoff = !hasLigand && nearestHydrogen < Infinity ? SHELL_FACTOR * nearestHydrogen : 0;
+}
+
+function isInMetalShell(metal: BondNode, ligand: BondNode, distance: number): boolean {
+  if (ligand.isLigand) return distance <= metal.ligandCutoff;
+  return distance <= metal.hydrogenCutoff && ligand.element.number === 1;
+}
+
+/** Depends on the metal cutoffs of `node` and of its neighbors. */
+export function updateFallbackCutoff(node: BondNode): void {
+  node.fallbackCutoff = 0;
+  if (node.ligandCutoff > 0 || node.hydrogenCutoff > 0) return;
+  let nearest = Infinity;
+  const { links } = node;
+  const radius = node.element.covalentRadius;
+  for (let index = 0; index < links.length; index++) {
+    const { neighbor, contact } = links[index];
+    const { distance } = contact;
+    const radiusSum = radius + neighbor.element.covalentRadius;
+    if (distance >= CONTACT_FACTOR * radiusSum) continue;
+    if (distance < BOND_FACTOR * radiusSum || isInMetalShell(neighbor, node, distance)) return;
+    if (distance < nearest) nearest = distance;
+  }
+  if (nearest < Infinity) node.fallbackCutoff = SHELL_FACTOR * nearest;
+}
+
+/** Depends on all cutoffs of both nodes. */
+export function isDistanceBond(first: BondNode, second: BondNode, distance: number): boolean {
+  const radiusSum = first.element.covalentRadius + second.element.covalentRadius;
+  if (distance < BOND_FACTOR * radiusSum) return true;
+  if (distance >= CONTACT_FACTOR * radiusSum) return false;
+  return (
+    distance <= first.fallbackCutoff ||
+    distance <= second.fallbackCutoff ||
+    isInMetalShell(first, second, distance) ||
+    isInMetalShell(second, first, distance)
+  );
+}
+
+/**
+ * Whether a bond to a metal is only the span of a bridge, as Sr–Ti is of Sr–O–Ti: both atoms have shorter bonds to one
+ * non-metal of a third element, which is the most electronegative of the three unless both atoms are metals.
+ */
+export function isBondBridged(first: BondNode, second: BondNode, offset: number, distance: number): boolean {
+  const firstElement = first.element;
+  const secondElement = second.element;
+  if (!firstElement.isMetal && !secondElement.isMetal) return false;
+  const minimumElectronegativity =
+    firstElement.isMetal && secondElement.isMetal
+      ? -1
+      : Math.max(firstElement.electronegativity ?? 0, secondElement.electronegativity ?? 0);
+  const { links } = first;
+  for (let index = 0; index < links.length; index++) {
+    const link = links[index];
+    const { element } = link.neighbor;
+    if (element.isMetal || element === firstElement || element === secondElement) continue;
+    if (!link.contact.isDerived || link.contact.distance >= distance) continue;
+    if ((element.electronegativity ?? 0) <= minimumElectronegativity) continue;
+    const bridge = findLink(link.neighbor, second, offset - link.offset);
+    if (bridge && bridge.contact.isDerived && bridge.contact.distance < distance) return true;
+  }
+  return false;
+}
+
+export function findLink({ links }: BondNode, neighbor: BondNode, offset: number): Link | null {
+  for (let index = 0; index < links.length; index++) {
+    const link = links[index];
+    if (link.neighbor === neighbor && link.offset === offset) return link;
+  }
+  return null;
+}

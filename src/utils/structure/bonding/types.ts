@@ -1,0 +1,66 @@
+/** The mutable graph of `BondGraph`. Only the modules of this directory write to it. */
+import type { ChemicalElement } from '../../tables/elements';
+import type { BondOrder, Site } from '../types';
+
+/** The user's switch for each element pair, by pair key ("O-Ti"). A pair without one has its default. */
+export type PairSwitches = Readonly<Record<string, boolean>>;
+
+export interface ElementPair {
+  /** The two symbols in alphabetical order, joined by a hyphen. */
+  readonly key: string;
+  /** The less electronegative element first. */
+  readonly elements: readonly [string, string];
+  /** Derived and stored bonds, whether or not the pair is on. */
+  bondCount: number;
+  derivedCount: number;
+  /** The derived bonds that a shared non-metal bridges. */
+  bridgedCount: number;
+  isEnabled: boolean;
+  /** A stored bond outlasts a default of off, but not the user's own switch. */
+  showsStoredBonds: boolean;
+}
+
+/** Two atoms that are close enough to bond, or that a stored bond joins. */
+export interface Contact {
+  readonly distance: number;
+  readonly pair: ElementPair;
+  /** Whether the distance rule bonds the atoms. */
+  isDerived: boolean;
+  isBridged: boolean;
+  /** The order of the stored bond, 0 for a removed bond, or null if none is stored. */
+  storedOrder: BondOrder | 0 | null;
+  /** The effective bond order: 0 if there is no bond or its pair is off. */
+  order: BondOrder | 0;
+}
+
+/** A contact as seen from one of its two atoms. */
+export interface Link {
+  readonly neighbor: BondNode;
+  /** The packed lattice translation of `neighbor`. */
+  readonly offset: number;
+  /** True for exactly one of the two links of a contact. */
+  readonly isForward: boolean;
+  readonly contact: Contact;
+}
+
+export interface BondNode {
+  readonly site: Site;
+  /** The main element of the site. */
+  readonly element: ChemicalElement;
+  /** N, a chalcogen or a halogen. */
+  readonly isLigand: boolean;
+  /** Cartesian Å. */
+  readonly x: number;
+  readonly y: number;
+  readonly z: number;
+  /** Into the sites of the current structure. */
+  index: number;
+  links: Link[];
+  /** True until the contacts of this node have been found. */
+  isUnlinked: boolean;
+  /** For a metal, the distances within which it completes its shell with ligands or else with hydrogen. */
+  ligandCutoff: number;
+  hydrogenCutoff: number;
+  /** For an atom with no other bond, the distance within which it bonds to any element. */
+  fallbackCutoff: number;
+}
