@@ -1,0 +1,84 @@
+/** Bases of a lattice. A change of basis is a matrix M, with new vectors = M · old vectors. */
+import {
+  computeDeterminant,
+  IDENTITY_MATRIX,
+  mapRows,
+  multiplyVectorMatrix,
+  transposeMatrix,
+  type Matrix3,
+} from '../geometry/matrix';
+import {
+  addVectors,
+  AXES,
+  computeDistance,
+  computeDotProduct,
+  computeLength,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../geometry/vector';
+
+const UNIT_STEPS = [-1, 0, 1];
+const NEAREST_LATTICE_POINTS = UNIT_STEPS.flatMap((a) =>
+  UNIT_STEPS.flatMap((b) => UNIT_STEPS.map((c): Vector3 => [a, b, c])),
+);
+
+/** Returns the integer change of basis to the shortest (Minkowski-reduced) right-handed vectors. */
+export function findReducedBasis(vectors: Matrix3): Matrix3 {
+  const rows = [...IDENTITY_MATRIX];
+  const getVector = (row: Vector3): Vector3 => multiplyVectorMatrix(row, vectors);
+  const removeProjection = (row: Vector3, other: Vector3): Vector3 => {
+    const direction = getVector(other);
+    const ratio = computeDotProduct(getVector(row), direction) / computeDotProduct(direction, direction);
+    return subtractVectors(row, scaleVector(other, Math.round(ratio)));
+  };
+  for (let isReduced = false; !isReduced;) {
+    isReduced = true;
+    for (const axis of AXES) {
+      const [row, second, third] = [rows[axis], rows[(axis + 1) % 3], rows[(axis + 2) % 3]];
+      const diagonals = [addVectors(second, third), subtractVectors(second, third)];
+      for (const other of [second, third, ...diagonals]) {
+        const candidate = removeProjection(row, other);
+        if (computeLength(getVector(candidate)) > computeLength(getVector(rows[axis])) - 1e-6) continue;
+        rows[axis] = candidate;
+        isReduced = false;
+      }
+    }
+  }
+  const handedness = Math.sign(computeDeterminant(vectors));
+  return mapRows([rows[0], rows[1], rows[2]], (row) => scaleVector(row, handedness));
+}
+
+/** Returns a basis of the lattice that the unit vectors and `numerators` / `order` generate, by Euclid's algorithm. */
+export function extendBasis(numerators: Vector3, order: number): Matrix3 {
+  let remainder = numerators;
+  return mapRows(IDENTITY_MATRIX, (unitVector, axis) => {
+    let row = scaleVector(unitVector, order);
+    while (remainder[axis] !== 0) {
+      const quotient = Math.round(row[axis] / remainder[axis]);
+      [row, remainder] = [remainder, subtractVectors(row, scaleVector(remainder, quotient))];
+    }
+    return scaleVector(row, 1 / order);
+  });
+}
+
+/** Returns the rotations, acting on fractional columns, that keep the shape of a reduced basis. */
+export function listLatticeRotations(vectors: Matrix3, toleranceAngstrom: number): Matrix3[] {
+  const getVector = (point: Vector3): Vector3 => multiplyVectorMatrix(point, vectors);
+  const [imagesA, imagesB, imagesC] = vectors.map((vector) =>
+    NEAREST_LATTICE_POINTS.filter(
+      (point) => Math.abs(computeLength(getVector(point)) - computeLength(vector)) <= toleranceAngstrom,
+    ),
+  );
+  const keepsShape = (images: Matrix3): boolean =>
+    Math.abs(computeDeterminant(images)) === 1 &&
+    AXES.every((axis) => {
+      const next = (axis + 1) % 3;
+      const distance = computeDistance(getVector(images[axis]), getVector(images[next]));
+      return Math.abs(distance - computeDistance(vectors[axis], vectors[next])) <= toleranceAngstrom;
+    });
+  return imagesA
+    .flatMap((a) => imagesB.flatMap((b) => imagesC.map((c): Matrix3 => [a, b, c])))
+    .filter(keepsShape)
+    .map(transposeMatrix);
+}
