@@ -1,0 +1,79 @@
+import { computeDistance, scaleVector, subtractVectors, ZERO_VECTOR } from '../../geometry/vector';
+import type { BondReference } from '../../scene/types';
+import { getElement } from '../../tables/elements';
+import type { StructurePatch } from '../patch';
+import { getAtomPosition, getMainElement, getNextId, getSite } from '../structure';
+import type { AtomReference, Bond, BondOrder, Structure } from '../types';
+
+/** In sums of covalent radii: no bond is derived beyond this length. */
+const MAX_DERIVED_LENGTH_RATIO = 1.35;
+
+export function createBondReference(first: AtomReference, second: AtomReference): BondReference {
+  return {
+    siteA: first.siteId,
+    siteB: second.siteId,
+    imageOffset: subtractVectors(second.imageOffset, first.imageOffset),
+  };
+}
+
+export function listBondAtoms({ siteA, siteB, imageOffset }: BondReference): [AtomReference, AtomReference] {
+  return [
+    { siteId: siteA, imageOffset: ZERO_VECTOR },
+    { siteId: siteB, imageOffset },
+  ];
+}
+
+/** Returns a key that is the same for both directions of a bond. */
+export function getBondKey({ siteA, siteB, imageOffset }: BondReference): string {
+  const forwardKey = `${siteA} ${siteB} ${imageOffset.join()}`;
+  const reverseKey = `${siteB} ${siteA} ${scaleVector(imageOffset, -1).join()}`;
+  return forwardKey < reverseKey ? forwardKey : reverseKey;
+}
+
+/** Returns the stored bond, if there is one, for each of `references`. */
+export function findStoredBonds(structure: Structure, references: readonly BondReference[]): (Bond | undefined)[] {
+  const siteIds = new Set(references.flatMap(({ siteA, siteB }) => [siteA, siteB]));
+  const candidates = structure.bonds.filter(({ siteA, siteB }) => siteIds.has(siteA) && siteIds.has(siteB));
+  const bondByKey = new Map(candidates.map((bond) => [getBondKey(bond), bond]));
+  return references.map((reference) => bondByKey.get(getBondKey(reference)));
+}
+
+function storeBonds(
+  structure: Structure,
+  references: readonly BondReference[],
+  state: Pick<Bond, 'order' | 'isRemoved'>,
+): Bond[] {
+  let nextId = getNextId(structure.bonds);
+  return findStoredBonds(structure, references).flatMap((bond, index) => {
+    if (bond?.order === state.order && bond.isRemoved === state.isRemoved) return [];
+    const { siteA, siteB, imageOffset } = references[index];
+    return { ...(bond ?? { id: nextId++, siteA, siteB, imageOffset }), ...state };
+  });
+}
+
+/** Creates the bonds, or changes the order of those that exist. */
+export function setBondOrder(structure: Structure, references: readonly BondReference[], order: BondOrder): StructurePatch {
+  return { bonds: { upserts: storeBonds(structure, references, { order, isRemoved: false }) } };
+}
+
+function canBeDerived(structure: Structure, reference: BondReference): boolean {
+  if (!structure.lattice) return false;
+  const atoms = listBondAtoms(reference);
+  const [first, second] = atoms.map((atom) => getAtomPosition(structure, atom));
+  const [radiusA, radiusB] = atoms.map(
+    ({ siteId }) => getElement(getMainElement(getSite(structure, siteId))).covalentRadius,
+  );
+  return computeDistance(first, second) <= MAX_DERIVED_LENGTH_RATIO * (radiusA + radiusB);
+}
+
+/** A bond that a crystal would derive again is stored as removed. Any other is deleted. */
+export function deleteBonds(structure: Structure, references: readonly BondReference[]): StructurePatch {
+  const derivable = references.filter((reference) => canBeDerived(structure, reference));
+  const others = references.filter((reference) => !canBeDerived(structure, reference));
+  return {
+    bonds: {
+      upserts: storeBonds(structure, derivable, { order: 1, isRemoved: true }),
+      removedIds: findStoredBonds(structure, others).flatMap((bond) => bond?.id ?? []),
+    },
+  };
+}
