@@ -1,0 +1,119 @@
+/** Chooses the form of every bond angle: by UFF type, by coordination shape, or by the rule for adsorbates. */
+import { computeDotProduct } from '../geometry/vector';
+import { assignLigands, isCoordinationCenter, listCoordinationShapes } from '../molecule/topology/coordination-shapes';
+import { filterBonds, findComponents, getBondIndex, getSourceAtom } from '../molecule/topology/graph';
+import { SP2, type Topology } from '../molecule/topology/hybridization';
+import {
+  createGeneralForm,
+  createRepulsionForm,
+  createValenceFormSelector,
+  LINEAR_FORM,
+  type AngleForm,
+} from './angle-forms';
+import { computeAngleStiffness } from './atom-types';
+import type { BondVectors } from './bond-vectors';
+import type { AngleTerm, TypedSystem } from './types';
+
+/** Returns null for a pair without an angle term. */
+type FormSelector = (firstEdge: number, secondEdge: number) => AngleForm | null;
+
+/** An adsorbate with one covalent bond and this many surface bonds stands along the normal of a hollow site. */
+const HOLLOW_SITE_BOND_COUNT = 3;
+
+/** Returns an ID for each atom; the adjacent atoms of one π ligand share theirs. */
+export function groupHapticAtoms({ graph, hapticFlags }: Topology): number[] {
+  const isHaptic = (atom: number): boolean =>
+    !graph.elements[atom].isMetal && graph.edges[atom].some((edge) => hapticFlags[getBondIndex(edge)]);
+  const groupIds = graph.edges.map((_, atom) => atom);
+  if (!hapticFlags.includes(true)) return groupIds;
+  for (const { atoms } of findComponents(filterBonds(graph, (bond) => isHaptic(bond.indexA) && isHaptic(bond.indexB)))) {
+    for (const atom of atoms) groupIds[atom] = atoms[0];
+  }
+  return groupIds;
+}
+
+/** Each ligand keeps the vertex that is nearest to its initial direction, so cis stays cis and axial stays axial. */
+function createCoordinationSelector(
+  topology: Topology,
+  atom: number,
+  vectors: BondVectors,
+  groupIds: readonly number[],
+): FormSelector {
+  const { edges: edgesByAtom, targets } = topology.graph;
+  const edges = edgesByAtom[atom];
+  const shapes = listCoordinationShapes(topology, atom);
+  if (shapes.length > 0) {
+    const directions = assignLigands(
+      shapes,
+      (first, second, cosine) => (vectors.computeCosine(edges[first], edges[second]) - cosine) ** 2,
+    );
+    return (first, second) =>
+      createGeneralForm(computeDotProduct(directions[edges.indexOf(first)], directions[edges.indexOf(second)]));
+  }
+  const isSameLigand = (first: number, second: number): boolean =>
+    topology.hapticFlags[getBondIndex(first)] && groupIds[targets[first]] === groupIds[targets[second]];
+  const getHapticity = (edge: number): number => Math.max(edges.filter((other) => isSameLigand(edge, other)).length, 1);
+  return (first, second) =>
+    isSameLigand(first, second) ? null : createRepulsionForm(1 / Math.sqrt(getHapticity(first) * getHapticity(second)));
+}
+
+/** The bonds of an atom to a metal surface act together as one σ bond, and the angles between them are free. */
+function createAdsorbateSelector(topology: Topology, atom: number, selectValenceForm: FormSelector): FormSelector {
+  const covalentEdges = topology.covalentGraph.edges[atom];
+  const surfaceBondCount = topology.graph.edges[atom].length - covalentEdges.length;
+  const isPiBound =
+    covalentEdges.length >= Math.min(topology.domainCounts[atom], SP2 + 1) ||
+    topology.graph.edges[atom].some((edge) => topology.hapticFlags[getBondIndex(edge)]);
+  return (first, second) => {
+    const covalentCount = Number(covalentEdges.includes(first)) + Number(covalentEdges.includes(second));
+    if (covalentCount === 2) return selectValenceForm(first, second);
+    if (covalentCount === 0 || isPiBound) return null;
+    const isUpright = covalentEdges.length === 1 && surfaceBondCount >= HOLLOW_SITE_BOND_COUNT;
+    return isUpright ? LINEAR_FORM : selectValenceForm(first, second);
+  };
+}
+
+function createAngleTerm(system: TypedSystem, firstEdge: number, secondEdge: number, form: AngleForm): AngleTerm {
+  const { types, restLengths, topology } = system;
+  const { targets } = topology.graph;
+  const stiffness = computeAngleStiffness(
+    types[targets[firstEdge]].Z1 * types[targets[secondEdge]].Z1,
+    restLengths[getBondIndex(firstEdge)],
+    restLengths[getBondIndex(secondEdge)],
+    form.restCosine,
+  );
+  const [c0, c1, c2, c3, c4] = form.coefficients.map((coefficient) => coefficient * stiffness);
+  return { firstEdge, secondEdge, c0, c1, c2, c3, c4, maxCosine: form.maxCosine, stiffness };
+}
+
+/** `vectors` holds the initial geometry. */
+export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): AngleTerm[] {
+  const { topology, types, fixedFlags } = system;
+  const { graph, covalentGraph } = topology;
+  const groupIds = groupHapticAtoms(topology);
+  const isEdgeFixed = (edge: number): boolean =>
+    fixedFlags[graph.targets[edge]] && fixedFlags[getSourceAtom(graph, edge)];
+
+  function createSelector(atom: number): FormSelector {
+    if (isCoordinationCenter(topology, atom)) return createCoordinationSelector(topology, atom, vectors, groupIds);
+    const selectValenceForm = createValenceFormSelector(topology, atom, types[atom]);
+    const hasOnlyCovalentBonds = covalentGraph.edges[atom].length === graph.edges[atom].length;
+    return hasOnlyCovalentBonds ? selectValenceForm : createAdsorbateSelector(topology, atom, selectValenceForm);
+  }
+
+  const terms: AngleTerm[] = [];
+  graph.edges.forEach((edges, atom) => {
+    // A held framework metal has no valence geometry: its angles would push an adsorbate off its site.
+    const isHeldMetal = fixedFlags[atom] && graph.elements[atom].isMetal && covalentGraph.edges[atom].length === 0;
+    if (edges.length < 2 || isHeldMetal || edges.every(isEdgeFixed)) return;
+    const selectForm = createSelector(atom);
+    for (let first = 0; first < edges.length; first++) {
+      for (let second = first + 1; second < edges.length; second++) {
+        if (isEdgeFixed(edges[first]) && isEdgeFixed(edges[second])) continue;
+        const form = selectForm(edges[first], edges[second]);
+        if (form) terms.push(createAngleTerm(system, edges[first], edges[second], form));
+      }
+    }
+  });
+  return terms;
+}

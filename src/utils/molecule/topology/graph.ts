@@ -1,0 +1,121 @@
+/**
+ * The bond graph of a molecule or of one cell of a crystal. Bond b has two directed edges: 2b from `indexA` to `indexB`,
+ * and 2b + 1 back. Angles and torsions are tuples of edges, so they cross cell boundaries like any other.
+ */
+import type { Vector3 } from '../../geometry/vector';
+import { getElement, type ChemicalElement } from '../../tables/elements';
+
+export interface GraphAtom {
+  readonly element: string;
+  readonly charge: number;
+}
+
+export interface GraphBond {
+  readonly indexA: number;
+  readonly indexB: number;
+  /** The lattice translation applied to `indexB`. */
+  readonly imageOffset: Vector3;
+  readonly order: number;
+}
+
+export interface BondGraph {
+  readonly elements: readonly ChemicalElement[];
+  readonly charges: readonly number[];
+  readonly bonds: readonly GraphBond[];
+  /** By atom: the edges that start at it. */
+  readonly edges: readonly (readonly number[])[];
+  /** By edge: the atom at which it ends. */
+  readonly targets: Int32Array;
+  /** By edge: its lattice translation, from `encodeImageOffset`. */
+  readonly imageCodes: Int32Array;
+}
+
+export interface GraphComponent {
+  readonly atoms: readonly number[];
+  /** Whether the component is bonded to one of its own periodic images. */
+  readonly isPeriodic: boolean;
+}
+
+const IMAGE_CODE_BASE = 1024;
+
+/** The code is linear in the offset, so the codes along a path add up to 0 exactly when it stays in the same cell. */
+export function encodeImageOffset(a: number, b: number, c: number): number {
+  return a + IMAGE_CODE_BASE * (b + IMAGE_CODE_BASE * c);
+}
+
+export function getBondIndex(edge: number): number {
+  return edge >> 1;
+}
+
+export function reverseEdge(edge: number): number {
+  return edge ^ 1;
+}
+
+export function createBondGraph(atoms: readonly GraphAtom[], bonds: readonly GraphBond[]): BondGraph {
+  const edges = atoms.map((): number[] => []);
+  const targets = new Int32Array(2 * bonds.length);
+  const imageCodes = new Int32Array(2 * bonds.length);
+  bonds.forEach(({ indexA, indexB, imageOffset }, bond) => {
+    edges[indexA].push(2 * bond);
+    edges[indexB].push(2 * bond + 1);
+    targets[2 * bond] = indexB;
+    targets[2 * bond + 1] = indexA;
+    imageCodes[2 * bond] = encodeImageOffset(imageOffset[0], imageOffset[1], imageOffset[2]);
+    imageCodes[2 * bond + 1] = -imageCodes[2 * bond];
+  });
+  const elements = atoms.map(({ element }) => getElement(element));
+  return { elements, charges: atoms.map(({ charge }) => charge), bonds, edges, targets, imageCodes };
+}
+
+/** Returns the subgraph of the bonds that `isKept` accepts. Atoms, bonds and edges keep their indices. */
+export function filterBonds(graph: BondGraph, isKept: (bond: GraphBond, bondIndex: number) => boolean): BondGraph {
+  const keptFlags = graph.bonds.map(isKept);
+  if (!keptFlags.includes(false)) return graph;
+  return { ...graph, edges: graph.edges.map((edges) => edges.filter((edge) => keptFlags[getBondIndex(edge)])) };
+}
+
+export function getSourceAtom(graph: BondGraph, edge: number): number {
+  return graph.targets[reverseEdge(edge)];
+}
+
+export function getEdgeOrder(graph: BondGraph, edge: number): number {
+  return graph.bonds[getBondIndex(edge)].order;
+}
+
+export function listNeighbors(graph: BondGraph, atom: number): number[] {
+  return graph.edges[atom].map((edge) => graph.targets[edge]);
+}
+
+/** Returns the sum of the atom's bond orders. */
+export function computeValence(graph: BondGraph, atom: number): number {
+  return graph.edges[atom].reduce((sum, edge) => sum + getEdgeOrder(graph, edge), 0);
+}
+
+/** Returns the connected components that contain `roots`, each with its atoms in breadth-first order from its root. */
+export function findComponents(
+  { edges, targets, imageCodes }: BondGraph,
+  roots: readonly number[] = edges.map((_, atom) => atom),
+): GraphComponent[] {
+  const codeByAtom = new Array<number | null>(edges.length).fill(null);
+  const components: GraphComponent[] = [];
+  for (const root of roots) {
+    if (codeByAtom[root] !== null) continue;
+    codeByAtom[root] = 0;
+    const atoms = [root];
+    let isPeriodic = false;
+    for (let index = 0; index < atoms.length; index++) {
+      for (const edge of edges[atoms[index]]) {
+        const code = (codeByAtom[atoms[index]] ?? 0) + imageCodes[edge];
+        const target = targets[edge];
+        if (codeByAtom[target] === null) {
+          codeByAtom[target] = code;
+          atoms.push(target);
+        } else if (codeByAtom[target] !== code) {
+          isPeriodic = true;
+        }
+      }
+    }
+    components.push({ atoms, isPeriodic });
+  }
+  return components;
+}
