@@ -4,7 +4,7 @@
  */
 import type { PeriodicCell } from '../geometry/cell';
 import { multiplyVectorMatrix } from '../geometry/matrix';
-import type { BondGraph } from '../molecule/topology/graph';
+import type { MolecularGraph } from '../molecule/topology/graph';
 
 /** Keeps the direction of a bond between coincident atoms finite. */
 const MIN_LENGTH_ANGSTROM = 1e-6;
@@ -22,7 +22,7 @@ export class BondVectors {
   /** By bond: the Cartesian lattice translation of its second atom. */
   private readonly translations: Float64Array;
 
-  constructor({ bonds, targets }: BondGraph, cell: PeriodicCell | null) {
+  constructor({ bonds, targets }: MolecularGraph, cell: PeriodicCell | null) {
     this.lengths = new Float64Array(bonds.length);
     this.directions = new Float64Array(6 * bonds.length);
     this.lengthGradient = new Float64Array(bonds.length);

@@ -2,7 +2,7 @@
 import { multiplyVectorMatrix } from '../geometry/matrix';
 import { findNeighbors } from '../geometry/neighbors';
 import { ZERO_VECTOR } from '../geometry/vector';
-import { encodeImageOffset, type BondGraph } from '../molecule/topology/graph';
+import { encodeImageOffset, type MolecularGraph } from '../molecule/topology/graph';
 import type { TypedSystem } from './types';
 
 /** Pairs are stored in runs that share their first atom and their lattice translation. */
@@ -33,7 +33,7 @@ class IntegerBuffer {
 }
 
 /** Returns the keys, atom + atomCount × image code, of the images within two bonds of `atom`. */
-function listExcludedKeys({ edges, targets, imageCodes }: BondGraph, atom: number): number[] {
+function listExcludedKeys({ edges, targets, imageCodes }: MolecularGraph, atom: number): number[] {
   const keys: number[] = [];
   for (const edge of edges[atom]) {
     keys.push(targets[edge] + edges.length * imageCodes[edge]);

@@ -12,7 +12,7 @@ import {
   scaleVector,
   type Vector3,
 } from '../geometry/vector';
-import { filterBonds, findComponents, getBondIndex, getSourceAtom, reverseEdge, type BondGraph } from '../molecule/topology/graph';
+import { filterBonds, findComponents, getBondIndex, getSourceAtom, reverseEdge, type MolecularGraph } from '../molecule/topology/graph';
 import type { BondVectors } from './bond-vectors';
 import type { Preconditioner } from './minimizer';
 import { SkylineMatrix } from './skyline-matrix';
@@ -39,7 +39,7 @@ function orderRows({ topology, fixedFlags }: TypedSystem): Int32Array {
   return rows;
 }
 
-function findFirstColumns(graph: BondGraph, terms: BondedTerms, atomRows: Int32Array): Int32Array {
+function findFirstColumns(graph: MolecularGraph, terms: BondedTerms, atomRows: Int32Array): Int32Array {
   const rowCount = 3 * atomRows.filter((row) => row !== FIXED_ROW).length;
   const firstColumns = new Int32Array(rowCount).map((_, row) => row - (row % 3));
   function coupleEdges(firstEdge: number, secondEdge: number): void {
@@ -62,7 +62,7 @@ class BondedPreconditioner implements Preconditioner {
   private componentCount = 0;
 
   constructor(
-    private readonly graph: BondGraph,
+    private readonly graph: MolecularGraph,
     private readonly terms: BondedTerms,
     private readonly vectors: BondVectors,
     private readonly atomRows: Int32Array,

@@ -1,5 +1,5 @@
 /** Hückel aromaticity: a ring, or the perimeter of fused rings, of planar atoms with 4n + 2 π electrons. */
-import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type BondGraph } from './graph';
+import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type MolecularGraph } from './graph';
 import { findRing } from './rings';
 import { countLigands, countLonePairs, countValenceElectrons, getStandardValence, isPBlockElement } from './valence';
 
@@ -8,7 +8,7 @@ const MAX_RING_SIZES = [7, 18];
 const MAX_FUSED_RING_SIZE = 8;
 
 /** Returns the number of electrons that the atom gives to a ring's π system, or null if it cannot be part of one. */
-function countPiElectrons(graph: BondGraph, atom: number): number | null {
+function countPiElectrons(graph: MolecularGraph, atom: number): number | null {
   const element = graph.elements[atom];
   const edges = graph.edges[atom];
   if (edges.length < 2 || element.isMetal || !isPBlockElement(element) || countLigands(graph, atom) > 3) return null;
@@ -26,7 +26,7 @@ function countPiElectrons(graph: BondGraph, atom: number): number | null {
 }
 
 /** Returns a flag for each bond. The result does not depend on which Kekulé form the bond orders describe. */
-export function findAromaticBonds(graph: BondGraph): boolean[] {
+export function findAromaticBonds(graph: MolecularGraph): boolean[] {
   const piElectronCounts = graph.edges.map((_, atom) => countPiElectrons(graph, atom));
   const piGraph = filterBonds(
     graph,

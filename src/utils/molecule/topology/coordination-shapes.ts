@@ -1,6 +1,6 @@
 /** Ideal ligand directions of hypervalent atoms (VSEPR) and metal centres, and the assignment of ligands to them. */
 import { computeDotProduct, normalizeVector, type Vector3 } from '../../geometry/vector';
-import { listNeighbors, type BondGraph } from './graph';
+import { listNeighbors, type MolecularGraph } from './graph';
 import { SP3, type Topology } from './hybridization';
 import { isPBlockElement } from './valence';
 
@@ -59,7 +59,7 @@ export function isCoordinationCenter({ graph, covalentGraph, domainCounts }: Top
 }
 
 /** Four-coordinate nickel is planar with cyanide and N donors, and tetrahedral with halides, phosphines and CO. */
-function prefersSquarePlanar(graph: BondGraph, atom: number): boolean {
+function prefersSquarePlanar(graph: MolecularGraph, atom: number): boolean {
   const { symbol } = graph.elements[atom];
   if (symbol !== 'Ni') return SQUARE_PLANAR_METALS.has(symbol);
   const donors = listNeighbors(graph, atom);

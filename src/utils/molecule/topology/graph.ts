@@ -18,7 +18,7 @@ export interface GraphBond {
   readonly order: number;
 }
 
-export interface BondGraph {
+export interface MolecularGraph {
   readonly elements: readonly ChemicalElement[];
   readonly charges: readonly number[];
   readonly bonds: readonly GraphBond[];
@@ -51,7 +51,7 @@ export function reverseEdge(edge: number): number {
   return edge ^ 1;
 }
 
-export function createBondGraph(atoms: readonly GraphAtom[], bonds: readonly GraphBond[]): BondGraph {
+export function createMolecularGraph(atoms: readonly GraphAtom[], bonds: readonly GraphBond[]): MolecularGraph {
   const edges = atoms.map((): number[] => []);
   const targets = new Int32Array(2 * bonds.length);
   const imageCodes = new Int32Array(2 * bonds.length);
@@ -68,32 +68,32 @@ export function createBondGraph(atoms: readonly GraphAtom[], bonds: readonly Gra
 }
 
 /** Returns the subgraph of the bonds that `isKept` accepts. Atoms, bonds and edges keep their indices. */
-export function filterBonds(graph: BondGraph, isKept: (bond: GraphBond, bondIndex: number) => boolean): BondGraph {
+export function filterBonds(graph: MolecularGraph, isKept: (bond: GraphBond, bondIndex: number) => boolean): MolecularGraph {
   const keptFlags = graph.bonds.map(isKept);
   if (!keptFlags.includes(false)) return graph;
   return { ...graph, edges: graph.edges.map((edges) => edges.filter((edge) => keptFlags[getBondIndex(edge)])) };
 }
 
-export function getSourceAtom(graph: BondGraph, edge: number): number {
+export function getSourceAtom(graph: MolecularGraph, edge: number): number {
   return graph.targets[reverseEdge(edge)];
 }
 
-export function getEdgeOrder(graph: BondGraph, edge: number): number {
+export function getEdgeOrder(graph: MolecularGraph, edge: number): number {
   return graph.bonds[getBondIndex(edge)].order;
 }
 
-export function listNeighbors(graph: BondGraph, atom: number): number[] {
+export function listNeighbors(graph: MolecularGraph, atom: number): number[] {
   return graph.edges[atom].map((edge) => graph.targets[edge]);
 }
 
 /** Returns the sum of the atom's bond orders. */
-export function computeValence(graph: BondGraph, atom: number): number {
+export function computeValence(graph: MolecularGraph, atom: number): number {
   return graph.edges[atom].reduce((sum, edge) => sum + getEdgeOrder(graph, edge), 0);
 }
 
 /** Returns the connected components that contain `roots`, each with its atoms in breadth-first order from its root. */
 export function findComponents(
-  { edges, targets, imageCodes }: BondGraph,
+  { edges, targets, imageCodes }: MolecularGraph,
   roots: readonly number[] = edges.map((_, atom) => atom),
 ): GraphComponent[] {
   const codeByAtom = new Array<number | null>(edges.length).fill(null);

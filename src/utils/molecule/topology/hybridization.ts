@@ -1,6 +1,6 @@
 /** Perceives what the force field, the embedder and "Add hydrogens" need to know about each atom's bonding. */
 import { findAromaticBonds } from './aromaticity';
-import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type BondGraph, type GraphBond } from './graph';
+import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type MolecularGraph, type GraphBond } from './graph';
 import { findRing } from './rings';
 import { countLigands, countLonePairs, getStandardValence, isPBlockElement } from './valence';
 
@@ -13,9 +13,9 @@ const AROMATIC_BOND_ORDER = 1.5;
 
 export interface Topology {
   /** Every bond. */
-  readonly graph: BondGraph;
+  readonly graph: MolecularGraph;
   /** Without the bonds of π ligands and adsorbates to metals, which leave the ligand atom's hybridisation unchanged. */
-  readonly covalentGraph: BondGraph;
+  readonly covalentGraph: MolecularGraph;
   /** By bond: whether it joins a metal to one of several adjacent ligand atoms, as in ferrocene. */
   readonly hapticFlags: readonly boolean[];
   /** By bond: 1.5 if aromatic, otherwise as written. */
@@ -26,7 +26,7 @@ export interface Topology {
   readonly conjugationFlags: readonly boolean[];
 }
 
-function isHapticBond(graph: BondGraph, { indexA, indexB }: GraphBond, bondIndex: number): boolean {
+function isHapticBond(graph: MolecularGraph, { indexA, indexB }: GraphBond, bondIndex: number): boolean {
   const { elements, targets } = graph;
   if (elements[indexA].isMetal === elements[indexB].isMetal) return false;
   const edgeFromMetal = 2 * bondIndex + (elements[indexA].isMetal ? 0 : 1);
@@ -34,7 +34,7 @@ function isHapticBond(graph: BondGraph, { indexA, indexB }: GraphBond, bondIndex
 }
 
 /** Lone pairs below the second period overlap too poorly with a π bond to flatten their atom. */
-function canConjugate(graph: BondGraph, atom: number): boolean {
+function canConjugate(graph: MolecularGraph, atom: number): boolean {
   const element = graph.elements[atom];
   const group = element.group ?? 0;
   const ligandCount = countLigands(graph, atom);
@@ -47,7 +47,7 @@ function canConjugate(graph: BondGraph, atom: number): boolean {
 }
 
 /** Flags the atoms of each X=Y–Z unit in which all three can hold π electrons, and the aromatic atoms. */
-function findConjugatedAtoms(graph: BondGraph, bondOrders: readonly number[]): boolean[] {
+function findConjugatedAtoms(graph: MolecularGraph, bondOrders: readonly number[]): boolean[] {
   const candidateFlags = graph.edges.map((_, atom) => canConjugate(graph, atom));
   const conjugationFlags = graph.edges.map((edges) =>
     edges.some((edge) => bondOrders[getBondIndex(edge)] === AROMATIC_BOND_ORDER),
@@ -62,7 +62,7 @@ function findConjugatedAtoms(graph: BondGraph, bondOrders: readonly number[]): b
   return conjugationFlags;
 }
 
-function countDomains(graph: BondGraph, atom: number, isConjugated: boolean): number {
+function countDomains(graph: MolecularGraph, atom: number, isConjugated: boolean): number {
   const element = graph.elements[atom];
   const edges = graph.edges[atom];
   if (!isPBlockElement(element)) return edges.length;
@@ -77,7 +77,7 @@ function countDomains(graph: BondGraph, atom: number, isConjugated: boolean): nu
 }
 
 /** `frameworkMetalFlags` marks the metal atoms of a surface or solid; without it, every metal is part of a molecule. */
-export function perceiveTopology(graph: BondGraph, frameworkMetalFlags: readonly boolean[] = []): Topology {
+export function perceiveTopology(graph: MolecularGraph, frameworkMetalFlags: readonly boolean[] = []): Topology {
   const isFrameworkBond = ({ indexA, indexB }: GraphBond): boolean =>
     frameworkMetalFlags[indexA] || frameworkMetalFlags[indexB];
   const hapticFlags = graph.bonds.map((bond, index) => !isFrameworkBond(bond) && isHapticBond(graph, bond, index));

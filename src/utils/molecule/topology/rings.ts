@@ -1,12 +1,12 @@
 /** Ring searches. A ring is a list of consecutive edges that returns to the same image of its first atom. */
-import { getSourceAtom, reverseEdge, type BondGraph } from './graph';
+import { getSourceAtom, reverseEdge, type MolecularGraph } from './graph';
 
 /** Bounds the search in dense networks, where the number of paths grows exponentially with the ring size. */
 const MAX_VISITED_EDGE_COUNT = 20_000;
 
 /** Returns the first ring of at most `maxSize` edges that starts with `firstEdge` and that `isAccepted` accepts. */
 export function findRing(
-  graph: BondGraph,
+  graph: MolecularGraph,
   firstEdge: number,
   maxSize: number,
   isAccepted: (ring: readonly number[]) => boolean = () => true,
@@ -36,7 +36,7 @@ export function findRing(
 }
 
 /** Returns the size of the smallest ring that contains two edges from one atom, or 0 if it exceeds `maxSize`. */
-export function findAngleRingSize(graph: BondGraph, firstEdge: number, secondEdge: number, maxSize: number): number {
+export function findAngleRingSize(graph: MolecularGraph, firstEdge: number, secondEdge: number, maxSize: number): number {
   const { edges, targets } = graph;
   if (edges[targets[firstEdge]].length < 2 || edges[targets[secondEdge]].length < 2) return 0;
   const closingEdge = reverseEdge(secondEdge);

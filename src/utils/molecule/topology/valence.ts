@@ -1,6 +1,6 @@
 /** Electron counting for main-group atoms. */
 import type { ChemicalElement } from '../../tables/elements';
-import { computeValence, type BondGraph } from './graph';
+import { computeValence, type MolecularGraph } from './graph';
 
 const OCTET = 8;
 
@@ -9,7 +9,7 @@ export function isPBlockElement({ group }: ChemicalElement): boolean {
 }
 
 /** Returns the number of valence electrons of a p-block atom, after its formal charge. */
-export function countValenceElectrons(graph: BondGraph, atom: number): number {
+export function countValenceElectrons(graph: MolecularGraph, atom: number): number {
   return (graph.elements[atom].group ?? 0) - 10 - graph.charges[atom];
 }
 
@@ -19,19 +19,19 @@ export function getStandardValence(electronCount: number): number {
 }
 
 /** Returns how many more bonds a p-block non-metal needs to reach its standard valence. */
-export function countOpenValences(graph: BondGraph, atom: number): number {
+export function countOpenValences(graph: MolecularGraph, atom: number): number {
   const element = graph.elements[atom];
   if (element.isMetal || !isPBlockElement(element)) return 0;
   return Math.max(getStandardValence(countValenceElectrons(graph, atom)) - computeValence(graph, atom), 0);
 }
 
 /** Counts open valences as bonds, so that a structure without hydrogens is typed like the complete one. */
-export function countLigands(graph: BondGraph, atom: number): number {
+export function countLigands(graph: MolecularGraph, atom: number): number {
   return graph.edges[atom].length + countOpenValences(graph, atom);
 }
 
 /** Returns the number of non-bonding electron pairs of a p-block atom. */
-export function countLonePairs(graph: BondGraph, atom: number): number {
+export function countLonePairs(graph: MolecularGraph, atom: number): number {
   const bondingElectronCount = computeValence(graph, atom) + countOpenValences(graph, atom);
   return Math.max(Math.floor((countValenceElectrons(graph, atom) - bondingElectronCount) / 2), 0);
 }
