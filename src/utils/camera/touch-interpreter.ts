@@ -56,7 +56,6 @@ export class TouchInterpreter {
   }
 
   beginTouch(point: ScreenPoint): void {
-    if (this.state.kind !== 'idle') return;
     this.state = { kind: 'pressed', start: point };
     this.hadSecondFinger = false;
     this.controller.hold();

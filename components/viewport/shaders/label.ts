@@ -1,0 +1,57 @@
+import { LABEL_FONT_GRID, LABEL_KIND } from '../gl/label-layout';
+import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+
+const { cellSize, fontSize, distanceRange, columnCount, rowCount } = LABEL_FONT_GRID;
+
+/** Text from a signed-distance-field font, one instance a glyph, with a halo that keeps it legible on any atom. */
+export const LABEL_SHADER: ShaderSource = {
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
+in vec3 position;
+in vec3 anchor;
+in float radius;
+in float offsetEm;
+in float glyphIndex;
+in float kind;
+
+uniform vec3 uTextColor;
+uniform vec3 uBadgeColor;
+
+out vec2 vAtlasPosition;
+flat out vec4 vColor;
+flat out float vPixelsPerTexel;
+
+void main() {
+  float pointsPerAngstrom = uPixelsPerAngstrom / uPixelsPerPoint;
+  float sphereRadius = radius * uPixelsPerAngstrom;
+  bool isGuide = int(kind) == ${LABEL_KIND.guide};
+  bool isBadge = int(kind) == ${LABEL_KIND.badge};
+
+  // Atom labels shrink with the view and fade out before they would overlap their neighbors.
+  float emPixels = uPixelsPerPoint * (isGuide ? 13.0 : clamp(0.42 * pointsPerAngstrom, 9.0, 15.0));
+  vColor = vec4(isBadge ? uBadgeColor : uTextColor, isGuide ? 1.0 : smoothstep(10.0, 12.0, pointsPerAngstrom));
+  vPixelsPerTexel = emPixels / ${fontSize}.0;
+
+  vec2 offset = vec2(offsetEm * emPixels, 0.0) + position.xy * 0.5 * ${cellSize}.0 * vPixelsPerTexel;
+  if (isBadge) offset += 0.7 * sphereRadius + 0.5 * emPixels;
+  vec2 cell = vec2(int(glyphIndex) % ${columnCount}, int(glyphIndex) / ${columnCount});
+  vAtlasPosition = (cell + 0.5 + vec2(0.5, -0.5) * position.xy) / vec2(${columnCount}, ${rowCount});
+
+  // The extra 0.4 Å clears the atom's own bonds and polyhedron edges.
+  vec3 corner = toPixelSpace(anchor) + vec3(offset, sphereRadius + 0.4 * uPixelsPerAngstrom);
+  gl_Position = vColor.a > 0.0 ? toClipSpace(corner) : CULLED_POSITION;
+}`,
+  fragmentShader: /* glsl */ `${FRAGMENT_PRELUDE}
+in vec2 vAtlasPosition;
+flat in vec4 vColor;
+flat in float vPixelsPerTexel;
+
+uniform sampler2D uFontAtlas;
+uniform vec3 uBackgroundColor;
+
+void main() {
+  float distanceTexels = (texture(uFontAtlas, vAtlasPosition).r - 0.5) * 2.0 * ${distanceRange}.0;
+  float glyph = toCoverage(distanceTexels * vPixelsPerTexel);
+  float halo = 0.7 * smoothstep(-3.8, -2.0, distanceTexels);
+  outputColor = vColor.a * mix(halo * vec4(uBackgroundColor, 1.0), vec4(vColor.rgb, 1.0), glyph);
+}`,
+};

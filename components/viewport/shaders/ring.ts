@@ -1,0 +1,42 @@
+import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+
+/** Each ring has two quads: `position.z` is 0 for the ring, and 1 for a faint copy in front of everything. */
+export const RING_QUAD_COUNT = 2;
+
+export const RING_SHADER: ShaderSource = {
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
+in vec3 position;
+in vec3 center;
+in float radius;
+
+uniform float uHiddenRingOpacity;
+
+out vec2 vOffset;
+flat out vec2 vRadii;
+flat out float vOpacity;
+
+void main() {
+  float sphereRadius = radius * uPixelsPerAngstrom;
+  float width = clamp(0.2 * sphereRadius, 1.4 * uPixelsPerPoint, 3.2 * uPixelsPerPoint);
+  vRadii = vec2(sphereRadius - 0.5, sphereRadius + width);
+  vOffset = position.xy * (vRadii.y + 0.5);
+
+  // Level with the front of its sphere, a ring stays whole among touching neighbors.
+  bool isHiddenCopy = position.z > 0.5;
+  vec3 corner = toPixelSpace(center) + vec3(vOffset, isHiddenCopy ? 1e9 : 0.9 * sphereRadius);
+  vOpacity = isHiddenCopy ? uHiddenRingOpacity : 1.0;
+  gl_Position = vOpacity > 0.0 ? toClipSpace(corner) : CULLED_POSITION;
+}`,
+  fragmentShader: /* glsl */ `${FRAGMENT_PRELUDE}
+in vec2 vOffset;
+flat in vec2 vRadii;
+flat in float vOpacity;
+
+uniform vec3 uSelectionColor;
+
+void main() {
+  float radialDistance = length(vOffset);
+  float coverage = toCoverage(min(radialDistance - vRadii.x, vRadii.y - radialDistance));
+  outputColor = coverage * vOpacity * vec4(uSelectionColor, 1.0);
+}`,
+};
