@@ -15,7 +15,7 @@ uniform vec2 uGlowCenter;
 uniform float uGlowRadius;
 
 void main() {
-  float glow = 1.0 - smoothstep(0.0, uGlowRadius, distance(gl_FragCoord.xy, uGlowCenter));
+  float glow = uGlowRadius > 0.0 ? 1.0 - smoothstep(0.0, uGlowRadius, distance(gl_FragCoord.xy, uGlowCenter)) : 0.0;
   vec3 color = mix(uBackgroundColor, uGlowColor, glow);
   // Interleaved gradient noise of under one 8-bit step hides banding and leaves a flat color unchanged.
   float noise = fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));

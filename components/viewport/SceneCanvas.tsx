@@ -1,0 +1,96 @@
+import { memo, useCallback, useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import { AppState, StyleSheet, View } from 'react-native';
+import type { FramebufferEncoder } from '../../src/data/services/framebuffer-encoder';
+import type { CameraController } from '../../src/utils/camera/controller';
+import { capturePng } from './gl/capture';
+import { Canvas, useFrame, useThree } from './gl/fiber';
+import { SceneGraph } from './gl/scene-graph';
+import type { FrameView } from './gl/uniforms';
+import type { ViewportContent, ViewportPalette } from './types';
+
+export interface SceneCanvasHandle {
+  capturePng(encoder: FramebufferEncoder): Promise<Uint8Array>;
+}
+
+interface SceneCanvasProps {
+  readonly content: ViewportContent;
+  readonly palette: ViewportPalette;
+  readonly controller: CameraController;
+  readonly onError: (error: Error) => void;
+  readonly handleRef: Ref<SceneCanvasHandle>;
+}
+
+/** Both platforms resize the GL surface on another thread, so the first frames after a resize can be lost. */
+const RESIZE_FRAME_COUNT = 6;
+const GLOW_RADIUS_FRACTION = 0.72;
+
+function SceneRenderer({ content, palette, controller, onError, handleRef }: SceneCanvasProps): ReactElement {
+  const getRootState = useThree((state) => state.get);
+  const invalidate = useThree((state) => state.invalidate);
+  const size = useThree((state) => state.size);
+  const graph = useMemo(() => new SceneGraph(), []);
+
+  const getScreenView = useCallback((): FrameView => {
+    const { gl, size: { width, height } } = getRootState();
+    const frame = controller.getFrame();
+    return {
+      camera: controller.getCamera(),
+      region: { x: 0, y: 0, width, height },
+      pixelsPerPoint: gl.getPixelRatio(),
+      glowRadius: GLOW_RADIUS_FRACTION * Math.min(frame.width, frame.height),
+    };
+  }, [controller, getRootState]);
+
+  useFrame(() => graph.setView(getScreenView()));
+
+  useEffect(() => () => graph.dispose(), [graph]);
+
+  useEffect(() => {
+    getRootState().gl.debug.onShaderError = (gl, program) =>
+      onError(new Error(`shader program failed to link: ${gl.getProgramInfoLog(program)}`));
+  }, [getRootState, onError]);
+
+  useEffect(() => {
+    graph.setContent(content);
+    graph.uniforms.setPalette(palette);
+    invalidate();
+  }, [graph, content, palette, invalidate]);
+
+  useEffect(() => controller.subscribe(() => invalidate()), [controller, invalidate]);
+
+  useEffect(() => {
+    invalidate(RESIZE_FRAME_COUNT);
+    // iOS drops the frames that are drawn while the app is in the background.
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && invalidate());
+    return () => subscription.remove();
+  }, [size, invalidate]);
+
+  useImperativeHandle(handleRef, () => ({
+    capturePng(encoder) {
+      const { gl, scene, camera } = getRootState();
+      const draw = (view = getScreenView()): void => {
+        graph.setView(view);
+        gl.render(scene, camera);
+      };
+      return capturePng({ renderer: gl, camera: controller.getCamera(), region: controller.getFrame(), draw, encoder });
+    },
+  }));
+
+  return <primitive object={graph.root} />;
+}
+
+/** The GL surface. It draws a frame only when the camera, the content or its size has changed. */
+export const SceneCanvas = memo(function SceneCanvas(props: SceneCanvasProps): ReactElement {
+  return (
+    <View style={styles.surface}>
+      <Canvas frameloop="demand" pointerEvents="none">
+        <SceneRenderer {...props} />
+      </Canvas>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Fiber's own overlay would claim every touch.
+  surface: { flex: 1, pointerEvents: 'none' },
+});
