@@ -31,7 +31,10 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
   const graph = useMemo(() => new SceneGraph(), []);
 
   const getScreenView = useCallback((): FrameView => {
-    const { gl, size: { width, height } } = getRootState();
+    const {
+      gl,
+      size: { width, height },
+    } = getRootState();
     const frame = controller.getFrame();
     return {
       camera: controller.getCamera(),

@@ -1,12 +1,4 @@
-import {
-  DoubleSide,
-  GLSL3,
-  Group,
-  Mesh,
-  RawShaderMaterial,
-  Uniform,
-  type ShaderMaterialParameters,
-} from 'three';
+import { DoubleSide, GLSL3, Group, Mesh, RawShaderMaterial, Uniform, type ShaderMaterialParameters } from 'three';
 import {
   ATOM_LAYOUT,
   RING_LAYOUT,
@@ -48,7 +40,9 @@ const ALL_LAYERS_PASS: ShaderMaterialParameters = {
   uniforms: { uPass: new Uniform(TRANSLUCENT_PASS.allLayers) },
   depthWrite: false,
 };
-const NEAREST_LAYER_PASS: ShaderMaterialParameters = { uniforms: { uPass: new Uniform(TRANSLUCENT_PASS.nearestLayer) } };
+const NEAREST_LAYER_PASS: ShaderMaterialParameters = {
+  uniforms: { uPass: new Uniform(TRANSLUCENT_PASS.nearestLayer) },
+};
 const NEAREST_DEPTH_PASS: ShaderMaterialParameters = { ...NEAREST_LAYER_PASS, colorWrite: false };
 
 function createInstanceLayer(shape: BaseShape, layout: InstanceLayout): Layer<Float32Array> {
@@ -122,7 +116,10 @@ export class SceneGraph {
     values.uHiddenRingOpacity.value = ringCount <= MAX_HIDDEN_RING_COUNT ? HIDDEN_RING_OPACITY : 0;
     values.uPolyhedronFaceCount.value = scene.polyhedronFaces.length / TRIANGLE_LAYOUT.stride;
     if (glyphs.length > 0) values.uFontAtlas.value ??= createFontAtlas();
-    this.bounds = { ...scene.bounds, radius: scene.bounds.radius + (surfaces.length > 0 ? SURFACE_MARGIN_ANGSTROM : 0) };
+    this.bounds = {
+      ...scene.bounds,
+      radius: scene.bounds.radius + (surfaces.length > 0 ? SURFACE_MARGIN_ANGSTROM : 0),
+    };
   }
 
   /** All the work of a frame besides its draw calls. */
@@ -142,7 +139,11 @@ export class SceneGraph {
   }
 
   /** Passes are drawn in the order in which they are added. */
-  private addPass<Source>(layer: Layer<Source>, shader: ShaderSource, options: ShaderMaterialParameters = {}): PassMesh {
+  private addPass<Source>(
+    layer: Layer<Source>,
+    shader: ShaderSource,
+    options: ShaderMaterialParameters = {},
+  ): PassMesh {
     const material = new RawShaderMaterial({
       ...shader,
       ...options,
