@@ -1,3 +1,5 @@
+import { changeSpaceGroup } from '../structure/edits/change-lattice';
+import type { StructurePatch } from '../structure/patch';
 import type { Crystal, Lattice } from '../structure/types';
 import { findSymmetry } from '../symmetry/find-symmetry';
 import { labelLattice } from '../symmetry/setting-fit';
@@ -24,9 +26,13 @@ function runSymmetrySearch({ crystal, toleranceAngstrom }: SymmetryInput): Symme
   return { ...dataset, labeledLattice: labelLattice(crystal, dataset.spaceGroupNumber) };
 }
 
-function buildStandardCell({ crystal, toleranceAngstrom, kind }: SymmetryInput & { kind: StandardCellKind }): Crystal {
+function convertCell({ crystal, toleranceAngstrom, kind }: SymmetryInput & { kind: StandardCellKind }): Crystal {
   const buildCell = kind === 'primitive' ? buildPrimitiveCell : buildConventionalCell;
   return buildCell(crystal, findSymmetry(crystal, toleranceAngstrom));
 }
 
-export const SYMMETRY_JOBS = { findSymmetry: runSymmetrySearch, buildStandardCell };
+function applySpaceGroup({ crystal, hallNumber }: { crystal: Crystal; hallNumber: number }): StructurePatch {
+  return changeSpaceGroup(crystal, hallNumber);
+}
+
+export const SYMMETRY_JOBS = { findSymmetry: runSymmetrySearch, convertCell, applySpaceGroup };

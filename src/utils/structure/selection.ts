@@ -65,7 +65,9 @@ export function addBondsToSelection(selection: Selection, bonds: readonly BondRe
 
 /** Includes the sites that `element` shares with others. */
 export function selectElement({ sites }: Structure, element: string): Selection {
-  return selectSites(sites.filter(({ species }) => species.some((entry) => entry.element === element)).map(({ id }) => id));
+  return selectSites(
+    sites.filter(({ species }) => species.some((entry) => entry.element === element)).map(({ id }) => id),
+  );
 }
 
 /** Inverting the empty selection selects all. */

@@ -19,7 +19,7 @@ import {
 } from '../geometry/vector';
 
 const UNIT_STEPS = [-1, 0, 1];
-const NEAREST_LATTICE_POINTS = UNIT_STEPS.flatMap((a) =>
+export const NEAREST_LATTICE_POINTS = UNIT_STEPS.flatMap((a) =>
   UNIT_STEPS.flatMap((b) => UNIT_STEPS.map((c): Vector3 => [a, b, c])),
 );
 

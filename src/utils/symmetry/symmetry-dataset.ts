@@ -63,7 +63,7 @@ function transformOperation({ rotation, translation }: SymmetryOperation, matrix
 }
 
 /** Fills the cell `matrix` · the conventional cell. It has no stored bonds or planes. */
-function buildStandardCell(crystal: Crystal, dataset: SymmetryDataset, matrix: Matrix3): Crystal {
+export function buildStandardCell(crystal: Crystal, dataset: SymmetryDataset, matrix: Matrix3): Crystal {
   const setting = getSetting(dataset.hallNumber);
   const conventionalSupercellMatrix = multiplyMatrices(dataset.conventionalMatrix, crystal.lattice.supercellMatrix);
   const lattice: Lattice = {

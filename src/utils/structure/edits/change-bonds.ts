@@ -1,12 +1,10 @@
 import { computeDistance, scaleVector, subtractVectors, ZERO_VECTOR } from '../../geometry/vector';
 import type { BondReference } from '../../scene/types';
 import { getElement } from '../../tables/elements';
+import { CONTACT_FACTOR } from '../bonding/rules';
 import type { StructurePatch } from '../patch';
 import { getAtomPosition, getMainElement, getNextId, getSite } from '../structure';
 import type { AtomReference, Bond, BondOrder, Structure } from '../types';
-
-/** In sums of covalent radii: no bond is derived beyond this length. */
-const MAX_DERIVED_LENGTH_RATIO = 1.35;
 
 export function createBondReference(first: AtomReference, second: AtomReference): BondReference {
   return {
@@ -52,7 +50,11 @@ function storeBonds(
 }
 
 /** Creates the bonds, or changes the order of those that exist. */
-export function setBondOrder(structure: Structure, references: readonly BondReference[], order: BondOrder): StructurePatch {
+export function setBondOrder(
+  structure: Structure,
+  references: readonly BondReference[],
+  order: BondOrder,
+): StructurePatch {
   return { bonds: { upserts: storeBonds(structure, references, { order, isRemoved: false }) } };
 }
 
@@ -63,7 +65,7 @@ function canBeDerived(structure: Structure, reference: BondReference): boolean {
   const [radiusA, radiusB] = atoms.map(
     ({ siteId }) => getElement(getMainElement(getSite(structure, siteId))).covalentRadius,
   );
-  return computeDistance(first, second) <= MAX_DERIVED_LENGTH_RATIO * (radiusA + radiusB);
+  return computeDistance(first, second) <= CONTACT_FACTOR * (radiusA + radiusB);
 }
 
 /** A bond that a crystal would derive again is stored as removed. Any other is deleted. */

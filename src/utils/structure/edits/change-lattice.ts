@@ -1,5 +1,10 @@
 import { DomainError } from '../../errors';
-import { buildCellVectors, computeCellParameters, computeWrappedDistance, type CellParameters } from '../../geometry/cell';
+import {
+  buildCellVectors,
+  computeCellParameters,
+  computeWrappedDistance,
+  type CellParameters,
+} from '../../geometry/cell';
 import { invertMatrix, multiplyMatrices } from '../../geometry/matrix';
 import { addVectors, mapVector, subtractVectors, type Vector3 } from '../../geometry/vector';
 import {

@@ -70,7 +70,11 @@ function rebaseOffsets(structure: Structure, atoms: readonly AtomReference[]): S
  * Moves `atoms`, one for each site, by a Cartesian displacement. The moved image becomes the site's stored position,
  * since an image that leaves the cell boundary is no longer drawn.
  */
-export function moveAtoms(structure: Structure, atoms: readonly AtomReference[], displacement: Vector3): StructurePatch {
+export function moveAtoms(
+  structure: Structure,
+  atoms: readonly AtomReference[],
+  displacement: Vector3,
+): StructurePatch {
   const shift = convertFromCartesian(structure, displacement);
   const upserts = atoms.map(({ siteId, imageOffset }) => {
     const site = getSite(structure, siteId);
