@@ -1,3 +1,28 @@
+import { z } from 'zod';
+
+import { readStructureFile } from '../../src/utils/formats/read-structure-file';
+import { isTrajectory } from '../../src/utils/formats/trajectory';
+import { EXPORT_FORMATS, writeStructureFile } from '../../src/utils/formats/write-structure-file';
+import { computeCellParameters } from '../../src/utils/geometry/cell';
+import { computeComposition } from '../../src/utils/structure/composition';
 import type { JobCommands } from './types';
 
-export const FILE_COMMANDS: JobCommands = {};
+export const FILE_COMMANDS: JobCommands = {
+  import: ({ bytes, name }) => {
+    const { structure, dataset, notices } = readStructureFile(bytes, name);
+    const { lattice, sites } = structure;
+    return {
+      kind: lattice ? 'crystal' : 'molecule',
+      siteCount: sites.length,
+      composition: computeComposition(sites),
+      cell: lattice && computeCellParameters(lattice.vectors),
+      frameCount: isTrajectory(dataset) ? dataset.metadata.frameCount : 1,
+      notices,
+      sites: sites.map((site) => ({ species: computeComposition([site]), position: site.position })),
+    };
+  },
+  export: ({ bytes, name }, params) => {
+    const file = readStructureFile(bytes, name);
+    return { text: writeStructureFile(file.structure, z.enum(EXPORT_FORMATS).parse(params.format), file.name) };
+  },
+};

@@ -3,8 +3,6 @@ import type { ProgressReporter } from '../jobs/types';
 import type { Dataset } from '../structure/dataset';
 import type { Structure } from '../structure/types';
 
-export const MAX_FILE_SIZE_BYTES = 50 * 1024 * 1024;
-
 export type FileFormat = 'cif' | 'xyz' | 'mol' | 'pdb' | 'poscar' | 'cube' | 'molden';
 
 /** Something that the user should know about how a file was read. Its text is in src/data/import-notices.ts. */
@@ -15,7 +13,7 @@ export interface ImportNotice {
 
 /** The structures of a file that has several. */
 export interface FileParts {
-  readonly kind: 'block' | 'record' | 'model';
+  readonly kind: 'block' | 'record' | 'model' | 'structure';
   /** One for each part; empty where the part has no name. */
   readonly titles: readonly string[];
 }
@@ -36,4 +34,8 @@ export interface FileContent {
   readonly dataset?: Dataset;
   readonly notices?: readonly ImportNotice[];
   readonly parts?: FileParts;
+  /** True if the file's own bonds are in `structure`. Otherwise a molecule's bonds are found from its geometry. */
+  readonly hasBonds?: boolean;
+  /** The molfile of a 2D drawing, whose coordinates are not a geometry. */
+  readonly flatMolfile?: string;
 }

@@ -53,6 +53,12 @@ export class LineReader implements FileLocation, TextCursor {
     return false;
   }
 
+  /** Makes the next call of `nextLine` return to the start of the current line. */
+  repeatLine(): void {
+    this.nextLineStart = this.lineStart;
+    this.lineNumber--;
+  }
+
   requireLine(expected: string): void {
     if (!this.nextLine()) throw createTruncationError(this, expected);
   }

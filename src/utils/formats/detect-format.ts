@@ -1,0 +1,87 @@
+/** Recognizes a file by its content. The name is only a hint, since Android often delivers none. */
+import { LineReader } from './text/line-reader';
+import { parseNumber } from './text/number';
+import type { FileFormat } from './types';
+import { isAtomLine } from './xyz/read-xyz';
+
+const FORMATS_BY_EXTENSION = new Map<string, FileFormat>([
+  ['cif', 'cif'],
+  ['mcif', 'cif'],
+  ['mmcif', 'cif'],
+  ['xyz', 'xyz'],
+  ['extxyz', 'xyz'],
+  ['mol', 'mol'],
+  ['sdf', 'mol'],
+  ['sd', 'mol'],
+  ['pdb', 'pdb'],
+  ['ent', 'pdb'],
+  ['vasp', 'poscar'],
+  ['poscar', 'poscar'],
+  ['cub', 'cube'],
+  ['cube', 'cube'],
+  ['molden', 'molden'],
+]);
+
+const HEAD_LINE_COUNT = 9;
+const MAX_HEAD_LINE_LENGTH = 2000;
+/** The header of a large PDB entry, or the text of a paper in a CIF, can come before the first telling line. */
+const SEARCH_LENGTH = 2_000_000;
+
+function listHeadLines(text: string): string[] {
+  const reader = new LineReader(text, '');
+  return Array.from({ length: HEAD_LINE_COUNT }, () =>
+    reader.nextLine() ? reader.getColumns(0, MAX_HEAD_LINE_LENGTH) : '',
+  );
+}
+
+function countLeadingNumbers(line: string): number {
+  const index = line.split(/\s+/).findIndex((token) => Number.isNaN(parseNumber(token)));
+  return index < 0 ? line.split(/\s+/).length : index;
+}
+
+/** Recognizes the formats that have a fixed layout at the top, whatever their titles say. */
+function detectByLayout(lines: readonly string[]): FileFormat | null {
+  const numberCounts = lines.map(countLeadingNumbers);
+  const contentLines = lines.filter(Boolean);
+  if (lines.some((line) => /^[\s\d]+V[23]000$/i.test(line))) return 'mol';
+  if ([1, 3].includes(numberCounts[1]) && [2, 3, 4].every((index) => numberCounts[index] === 3)) return 'poscar';
+  if ([2, 3, 4, 5].every((index) => numberCounts[index] >= 4 && /^-?\d+\s/.test(lines[index]))) {
+    // Atom lines with atomic numbers look the same, but follow a count.
+    const isCube = numberCounts[6] === 5 && [3, 4, 5].every((index) => numberCounts[index] === 4);
+    if (isCube) return 'cube';
+  }
+  const countIndex = lines.indexOf(contentLines[0]);
+  const hasCountLine = /^\d+(\s+\D.*)?$/.test(contentLines[0] ?? '');
+  if (hasCountLine && (isAtomLine(lines[countIndex + 2] ?? '') || /properties=/i.test(lines[countIndex + 1] ?? ''))) {
+    return 'xyz';
+  }
+  return null;
+}
+
+function detectByKeyword(text: string): FileFormat | null {
+  if (/^[ \t]*\[(molden format|atoms)\]/im.test(text)) return 'molden';
+  if (/^[ \t]*(_cell[._]length_a|_atom_site[._]|_chem_comp_atom\.)/im.test(text)) return 'cif';
+  if (/^(ATOM|HETATM)[ \t]*[\d*]+[ \t].*\d\.\d/im.test(text)) return 'pdb';
+  if (/^[ \t]*data_\S*\s+(#|_|loop_)/im.test(text)) return 'cif';
+  if (/^M[ \t]+END/im.test(text)) return 'mol';
+  return null;
+}
+
+export function findFormatByName(fileName: string): FileFormat | null {
+  const name = fileName.toLowerCase();
+  const extension = name.slice(name.lastIndexOf('.') + 1);
+  return FORMATS_BY_EXTENSION.get(extension) ?? (/poscar|contcar|xdatcar/.test(name) ? 'poscar' : null);
+}
+
+/** Returns null for text of no known format. A damaged file goes by its name, so that its reader can name the fault. */
+export function detectFormat(text: string, fileName: string): FileFormat | null {
+  const lines = listHeadLines(text);
+  const firstLine = lines.find(Boolean) ?? '';
+  return (
+    detectByLayout(lines) ??
+    detectByKeyword(text.slice(0, SEARCH_LENGTH)) ??
+    (isAtomLine(firstLine) && /^[a-z]/i.test(firstLine) ? 'xyz' : null) ??
+    findFormatByName(fileName) ??
+    (/^\d+$/.test(firstLine) && lines.slice(2).some((line) => /^\S+(\s+-?\d*\.\d+){3}/.test(line)) ? 'xyz' : null)
+  );
+}

@@ -1,0 +1,85 @@
+/** The entry point of every import: bytes in, a structure out, or a `DomainError` that names the cause. */
+import { DomainError } from '../errors';
+import { computeComposition, formatFormula, reduceComposition } from '../structure/composition';
+import { computeCartesianPositions } from '../structure/structure';
+import type { Structure } from '../structure/types';
+import { readCif } from './cif/read-cif';
+import { MAX_LENGTH_ANGSTROM } from './crystal/file-cell';
+import { detectFormat } from './detect-format';
+import { assertFileSize } from './file-size';
+import { readMol } from './mol/read-mol';
+import { addMoleculeBonds } from './molecule-bonds';
+import { readPdb } from './pdb/read-pdb';
+import { readPoscar } from './poscar/read-poscar';
+import { convertToSingleLine } from './text/format';
+import type { FileContent, FileFormat, ImportNotice, ReadOptions } from './types';
+import { readXyz } from './xyz/read-xyz';
+
+export interface StructureFile extends FileContent {
+  readonly format: FileFormat;
+  /** A project name of 1–80 characters. */
+  readonly name: string;
+  readonly notices: readonly ImportNotice[];
+}
+
+const READERS: Record<FileFormat, (text: string, options: ReadOptions) => FileContent> = {
+  cif: readCif,
+  xyz: readXyz,
+  mol: readMol,
+  pdb: readPdb,
+  poscar: readPoscar,
+  cube: readXyz,
+  molden: readXyz,
+};
+
+const MAX_NAME_LENGTH = 80;
+const BINARY_PROBE_LENGTH = 4096;
+/** Control characters other than tab, line breaks, form feed, escape and the end-of-file mark of DOS. */
+const CONTROL_CHARACTER_PATTERN = /[\x00-\x08\x0e-\x19]/;
+
+function assertCoordinatesUsable(structure: Structure): void {
+  const value = computeCartesianPositions(structure).find((item) => !(Math.abs(item) <= MAX_LENGTH_ANGSTROM));
+  if (value === undefined) return;
+  throw new DomainError('file-coordinate-out-of-range', `coordinate ${value} exceeds ${MAX_LENGTH_ANGSTROM} Å`);
+}
+
+/** The user's own file name comes first, unless it says nothing (POSCAR) or the file holds several structures. */
+function chooseName(fileName: string, { structure, title = '', parts }: FileContent, partIndex = 0): string {
+  const stem = fileName.replace(/\.[a-z]\w{0,6}$/i, '');
+  const composition = computeComposition(structure.sites);
+  const formula = formatFormula(structure.lattice ? reduceComposition(composition) : composition);
+  const candidates = /^(poscar|contcar|xdatcar)?$/i.test(stem) ? [fileName ? '' : title, formula] : [stem];
+  if (parts && parts.titles.length > 1) {
+    candidates.unshift(parts.kind === 'record' && title ? title : `${candidates.find(Boolean)} (${partIndex + 1})`);
+  }
+  const name = candidates.map(convertToSingleLine).find(Boolean) ?? formula;
+  return name
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trim();
+}
+
+export function readStructureText(text: string, fileName: string, options: ReadOptions = {}): StructureFile {
+  if (!/\S/.test(text)) throw new DomainError('file-empty', 'file is empty');
+  if (CONTROL_CHARACTER_PATTERN.test(text.slice(0, BINARY_PROBE_LENGTH))) {
+    throw new DomainError('file-binary', 'file is binary, compressed or UTF-16; expected UTF-8 or ASCII text');
+  }
+  const format = detectFormat(text, fileName);
+  if (!format) throw new DomainError('file-unknown-format', `format of "${fileName}" is not recognized`);
+  const content = READERS[format](text, options);
+  assertCoordinatesUsable(content.structure);
+  const needsBonds = !content.structure.lattice && !content.hasBonds;
+  return {
+    ...content,
+    format,
+    structure: needsBonds ? addMoleculeBonds(content.structure) : content.structure,
+    name: chooseName(fileName, content, options.partIndex),
+    notices: content.notices ?? [],
+    parts: content.parts && content.parts.titles.length > 1 ? content.parts : undefined,
+  };
+}
+
+export function readStructureFile(bytes: Uint8Array, fileName: string, options: ReadOptions = {}): StructureFile {
+  assertFileSize(bytes.length);
+  return readStructureText(new TextDecoder().decode(bytes), fileName, options);
+}

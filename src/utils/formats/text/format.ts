@@ -1,0 +1,25 @@
+/** Text helpers of the writers. */
+
+/** Right-aligns `value` in at least `width` columns, and never writes "-0.000". */
+export function formatFixed(value: number, decimalCount: number, width = 0): string {
+  const isZero = Math.abs(value) < 0.5 * 10 ** -decimalCount;
+  return (isZero ? 0 : value).toFixed(decimalCount).padStart(width);
+}
+
+/** Writes each value after a space, in aligned columns. */
+export function formatColumns(values: readonly number[], decimalCount: number): string {
+  return values.map((value) => ` ${formatFixed(value, decimalCount, decimalCount + 5)}`).join('');
+}
+
+/** Replaces line breaks and control characters, so that a user's text stays on its line. */
+export function convertToSingleLine(text: string): string {
+  return text.replace(/[\s\x00-\x1f\x7f-\x9f]+/g, ' ').trim();
+}
+
+export function joinLines(lines: readonly string[]): string {
+  return `${lines.join('\n')}\n`;
+}
+
+export function formatFlag(value: boolean): string {
+  return value ? 'T' : 'F';
+}

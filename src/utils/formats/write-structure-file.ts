@@ -1,0 +1,74 @@
+/** The export formats, what each can hold, and the file that a structure gives in each. */
+import { DomainError } from '../errors';
+import { isCrystal } from '../structure/structure';
+import type { Structure } from '../structure/types';
+import { writeCif } from './cif/write-cif';
+import { MAX_V2000_COUNT } from './mol/molfile';
+import { writeMol } from './mol/write-mol';
+import { writePoscar } from './poscar/write-poscar';
+import { convertToSingleLine } from './text/format';
+import { writeExtendedXyz, writeXyz } from './xyz/write-xyz';
+
+export const EXPORT_FORMATS = ['cif', 'poscar', 'extxyz', 'xyz', 'mol'] as const;
+export type ExportFormat = (typeof EXPORT_FORMATS)[number];
+
+export type ExportRestriction = 'no-atoms' | 'crystals-only' | 'molecules-only' | 'too-many-atoms';
+export type ExportLoss = 'occupancies' | 'cell' | 'periodicity' | 'fixed-atoms';
+
+export const MAX_MOL_ATOM_COUNT = MAX_V2000_COUNT;
+
+const EXTENSIONS: Record<ExportFormat, string> = {
+  cif: 'cif',
+  poscar: 'vasp',
+  extxyz: 'extxyz',
+  xyz: 'xyz',
+  mol: 'mol',
+};
+/** File systems allow 255 bytes, and a character takes up to four. */
+const MAX_FILE_STEM_LENGTH = 60;
+
+/** Returns why `format` cannot hold `structure`, or null if it can. */
+export function findExportRestriction(structure: Structure, format: ExportFormat): ExportRestriction | null {
+  if (!structure.lattice && (format === 'cif' || format === 'poscar')) return 'crystals-only';
+  if (structure.lattice && format === 'mol') return 'molecules-only';
+  if (format === 'mol' && structure.sites.length > MAX_MOL_ATOM_COUNT) return 'too-many-atoms';
+  return structure.sites.length === 0 ? 'no-atoms' : null;
+}
+
+/** Returns what `structure` has that `format` does not store. */
+export function listExportLosses({ lattice, sites }: Structure, format: ExportFormat): ExportLoss[] {
+  const losses: ExportLoss[] = [];
+  if (format !== 'cif' && sites.some(({ species }) => species.length > 1 || species[0].occupancy !== 1)) {
+    losses.push('occupancies');
+  }
+  if (lattice && format === 'xyz') losses.push('cell');
+  if (lattice?.periodicity.includes(false) && (format === 'cif' || format === 'poscar')) losses.push('periodicity');
+  if (format !== 'poscar' && format !== 'extxyz' && sites.some(({ isFixed }) => isFixed)) losses.push('fixed-atoms');
+  return losses;
+}
+
+/** Returns a name that is safe on every file system and in a URI, whatever `projectName` holds. */
+export function createFileName(projectName: string, extension: string): string {
+  const safeName = convertToSingleLine(projectName.replace(/[/\\:*?"'<>|%#^`[\]{}\u202a-\u202e\u2066-\u2069]/g, ' '));
+  const stem = [...safeName]
+    .slice(0, MAX_FILE_STEM_LENGTH)
+    .filter((character) => !/^[\ud800-\udfff]$/.test(character))
+    .join('')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  return `${stem || 'structure'}.${extension}`;
+}
+
+export function getExportFileName(projectName: string, format: ExportFormat): string {
+  return createFileName(projectName, EXTENSIONS[format]);
+}
+
+export function writeStructureFile(structure: Structure, format: ExportFormat, title: string): string {
+  const restriction = findExportRestriction(structure, format);
+  if (restriction) {
+    throw new DomainError('export-restricted', `format "${format}" cannot hold this structure: ${restriction}`);
+  }
+  if (format === 'xyz') return writeXyz(structure, title);
+  if (format === 'extxyz') return writeExtendedXyz(structure, title);
+  if (!isCrystal(structure)) return writeMol(structure, title);
+  return format === 'cif' ? writeCif(structure, title) : writePoscar(structure, title);
+}

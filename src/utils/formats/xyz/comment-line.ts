@@ -1,0 +1,77 @@
+/** The key=value pairs on the second line of an extended XYZ frame. */
+import { FULL_PERIODICITY, type Periodicity } from '../../geometry/cell';
+import type { Matrix3 } from '../../geometry/matrix';
+import { readVector } from '../../geometry/vector';
+import { createValueError } from '../text/file-error';
+import type { LineReader } from '../text/line-reader';
+
+export type ColumnRole = 'element' | 'position' | 'mobility' | 'ignored';
+
+export interface FrameHeader {
+  readonly vectors: Matrix3 | null;
+  readonly periodicity: Periodicity;
+  /** What to read from an atom line, in order. A position takes three tokens and every other role one. */
+  readonly columns: readonly ColumnRole[];
+}
+
+const PLAIN_COLUMNS: readonly ColumnRole[] = ['element', 'position'];
+const MAX_PROPERTY_WIDTH = 10_000;
+const PAIR_PATTERN =
+  /(?:^|\s)"?(lattice|properties|pbc)"?\s*=\s*("[^"]*"|'[^']*'|\{[^}]*\}|\[\s*\[[^=]*?\]\s*\]|\[[^\]]*\]|\S+)/gi;
+
+function splitArray(value: string): string[] {
+  return value.split(/[\s,"'[\]{}]+/).filter(Boolean);
+}
+
+export function isTrueFlag(token: string): boolean {
+  return /^(\.?t|1)/i.test(token);
+}
+
+function parseVectors(reader: LineReader, value: string): Matrix3 {
+  const tokens = splitArray(value);
+  if (tokens.length !== 9) throw createValueError(reader, 'nine numbers in Lattice', value);
+  const numbers = tokens.map((token) => reader.parseNumber(token, 'a number in Lattice'));
+  return [readVector(numbers, 0), readVector(numbers, 1), readVector(numbers, 2)];
+}
+
+function parsePeriodicity(value: string): Periodicity {
+  const [first, second = first, third = first] = splitArray(value).map(isTrueFlag);
+  return first === undefined ? FULL_PERIODICITY : [first, second, third];
+}
+
+function parseColumns(reader: LineReader, value: string): ColumnRole[] {
+  const fields = splitArray(value).join('').toLowerCase().split(':');
+  const names = fields.filter((_, index) => index % 3 === 0);
+  const elementName = ['species', 'element', 'symbols', 'z', 'numbers'].find((name) => names.includes(name));
+  const positionName = ['pos', 'positions', 'position'].find((name) => names.includes(name));
+  if (!elementName || !positionName) throw createValueError(reader, 'species and pos in Properties', value);
+
+  const columns = names.flatMap((name, index): ColumnRole[] => {
+    const width = Number(fields[3 * index + 2]);
+    if (!(Number.isInteger(width) && width > 0 && width <= MAX_PROPERTY_WIDTH)) {
+      throw createValueError(reader, 'name:type:count groups in Properties', value);
+    }
+    if (name === elementName) return ['element'];
+    if (name === positionName) return ['position'];
+    return Array<ColumnRole>(width).fill(
+      name === 'move_mask' || name === 'selective_dynamics' ? 'mobility' : 'ignored',
+    );
+  });
+  while (columns[columns.length - 1] === 'ignored') columns.pop();
+  return columns;
+}
+
+/** Parses the reader's current line. A plain comment gives no cell and the plain columns. */
+export function parseCommentLine(reader: LineReader): FrameHeader {
+  let vectors: Matrix3 | null = null;
+  let periodicity = FULL_PERIODICITY;
+  let columns = PLAIN_COLUMNS;
+  for (const [, key, value] of reader.getLine().matchAll(PAIR_PATTERN)) {
+    const name = key.toLowerCase();
+    // A free comment can say "lattice = fcc" or "properties = none".
+    if (name === 'lattice' && /^["'[{].*\d/.test(value)) vectors = parseVectors(reader, value);
+    else if (name === 'properties' && value.includes(':')) columns = parseColumns(reader, value);
+    else if (name === 'pbc') periodicity = parsePeriodicity(value);
+  }
+  return { vectors, periodicity, columns };
+}

@@ -1,0 +1,145 @@
+/** XYZ and extended XYZ, with any number of frames. */
+import { FULL_PERIODICITY } from '../../geometry/cell';
+import { buildStructure, completeCell, listConstraintNotices, type AtomList } from '../crystal/file-cell';
+import { parseElementSymbol } from '../text/element-symbol';
+import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
+import { LineReader } from '../text/line-reader';
+import { parseNumber } from '../text/number';
+import { TrajectoryEncoder } from '../trajectory';
+import type { FileContent, ImportNotice, ReadOptions } from '../types';
+import { isTrueFlag, parseCommentLine, type FrameHeader } from './comment-line';
+
+interface Frame extends AtomList {
+  readonly comment: string;
+}
+
+/** "H 0 0 0" and a line break. */
+const MIN_ATOM_LINE_LENGTH = 8;
+const COUNT_LINE_PATTERN = /^\s*\d+(\s+[^\s\d+.-].*)?\s*$/;
+const HEADERLESS_FRAME: FrameHeader = {
+  vectors: null,
+  periodicity: FULL_PERIODICITY,
+  columns: ['element', 'position'],
+};
+
+export function isAtomLine(line: string): boolean {
+  const [symbol, ...values] = line.trim().split(/\s+/, 4);
+  return (
+    values.length === 3 &&
+    parseElementSymbol(symbol) !== null &&
+    values.every((value) => !Number.isNaN(parseNumber(value)))
+  );
+}
+
+function createCountError(reader: LineReader, atomCount: number): Error {
+  const message = `the atom lines do not match the declared atom count ${atomCount}; the file may be truncated`;
+  return createFileError(reader, 'file-atom-count-mismatch', message, { atomCount });
+}
+
+function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): AtomList {
+  const { columns } = header;
+  const elements = new Array<string>(atomCount);
+  const positions = new Float64Array(3 * atomCount);
+  const mobilityCount = columns.filter((role) => role === 'mobility').length;
+  const fixedAxisCounts = new Array<number>(mobilityCount > 0 ? atomCount : 0).fill(0);
+  for (let index = 0; index < atomCount; index++) {
+    if (!reader.nextContentLine()) throw createCountError(reader, atomCount);
+    for (const role of columns) {
+      if (role === 'element') {
+        elements[index] = reader.readElement();
+      } else if (role === 'position') {
+        positions[3 * index] = reader.readNumber('an x coordinate');
+        positions[3 * index + 1] = reader.readNumber('a y coordinate');
+        positions[3 * index + 2] = reader.readNumber('a z coordinate');
+      } else if (role === 'ignored') {
+        reader.skipToken();
+      } else if (!isTrueFlag(reader.readToken())) {
+        fixedAxisCounts[index] += 3 / mobilityCount;
+      }
+    }
+  }
+  const cell = header.vectors && completeCell(header.vectors, header.periodicity, positions);
+  return { elements, positions, cell, fixedAxisCounts };
+}
+
+/** The reader is on the frame's count line. */
+function readFrame(reader: LineReader): Frame {
+  const atomCount = reader.readInteger('an atom count');
+  if (atomCount === 0) throw createNoAtomsError('XYZ');
+  if (atomCount < 0) throw createValueError(reader, 'an atom count', String(atomCount));
+  reader.assertCountFits(atomCount, MIN_ATOM_LINE_LENGTH, 'atoms');
+  assertSiteCount(atomCount);
+  reader.requireLine('a comment line');
+  const comment = reader.getLine().trim();
+  return { ...readAtoms(reader, atomCount, parseCommentLine(reader)), comment };
+}
+
+/** Coordinates copied from a paper have no count and no comment. */
+function readHeaderlessAtoms(text: string): AtomList {
+  const lineCounter = new LineReader(text, 'XYZ');
+  let atomCount = 0;
+  while (lineCounter.nextContentLine()) atomCount++;
+  assertSiteCount(atomCount);
+  return readAtoms(new LineReader(text, 'XYZ'), atomCount, HEADERLESS_FRAME);
+}
+
+/** Moves to the next count line. Returns false at the end of the frames, with a notice if other text follows. */
+function findNextFrame(reader: LineReader, atomCount: number, notices: ImportNotice[]): boolean {
+  let firstOtherLine = 0;
+  while (reader.nextContentLine()) {
+    const line = reader.getLine();
+    if (COUNT_LINE_PATTERN.test(line) && firstOtherLine === 0) return true;
+    // ORCA separates frames with ">".
+    if (line.trim() === '>') continue;
+    if (/^\s*(\S*[a-z]\S*|\d+)\s/i.test(line) && isAtomLine(line)) throw createCountError(reader, atomCount);
+    firstOtherLine ||= reader.lineNumber;
+  }
+  if (firstOtherLine > 0) notices.push({ code: 'trailing-text', details: { line: firstOtherLine } });
+  return false;
+}
+
+function haveSameAtoms(first: Frame, second: Frame): boolean {
+  return (
+    first.elements.length === second.elements.length &&
+    first.elements.every((element, index) => element === second.elements[index]) &&
+    (first.cell === null) === (second.cell === null)
+  );
+}
+
+function getTitle({ comment }: Frame): string {
+  return comment.includes('=') ? '' : comment;
+}
+
+export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOptions = {}): FileContent {
+  const reader = new LineReader(text, 'XYZ');
+  if (!reader.nextContentLine()) throw createNoAtomsError('XYZ');
+  if (isAtomLine(reader.getLine())) return { structure: buildStructure(readHeaderlessAtoms(text)) };
+
+  const firstFrame = readFrame(reader);
+  const notices: ImportNotice[] = [];
+  const titles: string[] = [];
+  let selectedFrame = firstFrame;
+  let encoder: TrajectoryEncoder | null = new TrajectoryEncoder(
+    firstFrame.elements,
+    firstFrame.cell?.periodicity ?? null,
+  );
+  for (let frame = firstFrame; ; frame = readFrame(reader)) {
+    // Frames with other atoms are a collection of structures, such as a training set, and not a trajectory.
+    if (encoder && !haveSameAtoms(firstFrame, frame)) encoder = null;
+    encoder?.addFrame(frame.positions, frame.cell?.vectors ?? null);
+    if (titles.length === partIndex) selectedFrame = frame;
+    titles.push(getTitle(frame));
+    reportProgress?.({ fraction: reader.position / text.length });
+    if (!findNextFrame(reader, frame.elements.length, notices)) break;
+  }
+
+  // LAMMPS writes atom types, which look like atomic numbers, unless its dump is told the elements.
+  if (/^\s*\d+\s+Atoms\. Timestep:.*\s+\d+\s/.test(text.slice(0, 200))) notices.push({ code: 'lammps-atom-types' });
+  return {
+    structure: buildStructure(selectedFrame),
+    title: getTitle(selectedFrame),
+    dataset: encoder && encoder.frameCount > 1 ? encoder.buildDataset() : undefined,
+    parts: encoder ? undefined : { kind: 'structure', titles },
+    notices: [...notices, ...listConstraintNotices(selectedFrame)],
+  };
+}

@@ -1,0 +1,155 @@
+/**
+ * Matching in a general graph that prefers vertices of high priority: Edmonds, Can. J. Math. 17, 449 (1965). Odd rings
+ * (fullerenes, azulene, porphyrins) need its blossom contraction.
+ */
+
+const UNMATCHED = -1;
+
+export class PriorityMatching {
+  /** The partner of each vertex, or −1. */
+  readonly partners: number[];
+  private readonly neighbors: number[][];
+  /** The alternating tree of the current search. */
+  private readonly parents = new Map<number, number>();
+  private readonly bases = new Map<number, number>();
+
+  constructor(private readonly priorities: readonly number[]) {
+    this.partners = priorities.map(() => UNMATCHED);
+    this.neighbors = priorities.map(() => []);
+  }
+
+  /** Matches the two vertices at once if both are free, so add the preferred edges first. */
+  addEdge(first: number, second: number, matchesGreedily = true): void {
+    this.neighbors[first].push(second);
+    this.neighbors[second].push(first);
+    if (matchesGreedily && this.partners[first] === UNMATCHED && this.partners[second] === UNMATCHED) {
+      this.partners[first] = second;
+      this.partners[second] = first;
+    }
+  }
+
+  /** Matches each free vertex of `priority` where possible, if necessary at the cost of one of lower priority. */
+  matchVertices(priority: number, canDisplace: boolean): void {
+    this.priorities.forEach((vertexPriority, vertex) => {
+      if (vertexPriority === priority && this.partners[vertex] === UNMATCHED) this.searchPath(vertex, canDisplace);
+    });
+  }
+
+  private searchPath(root: number, canDisplace: boolean): void {
+    const { partners, parents, bases, priorities } = this;
+    parents.clear();
+    bases.clear();
+    bases.set(root, root);
+    // A Set iterates over the items that are added during the loop, so it is the queue too.
+    const outerVertices = new Set([root]);
+    for (const vertex of outerVertices) {
+      if (canDisplace && priorities[vertex] < priorities[root]) {
+        const partner = partners[vertex];
+        partners[vertex] = UNMATCHED;
+        return this.flipPath(partner);
+      }
+      for (const neighbor of this.neighbors[vertex]) {
+        if (partners[vertex] === neighbor || bases.get(vertex) === bases.get(neighbor)) continue;
+        if (outerVertices.has(neighbor)) {
+          this.contractBlossom(vertex, neighbor, outerVertices);
+        } else if (!parents.has(neighbor)) {
+          parents.set(neighbor, vertex);
+          const partner = partners[neighbor];
+          if (partner === UNMATCHED) return this.flipPath(neighbor);
+          bases.set(neighbor, neighbor).set(partner, partner);
+          outerVertices.add(partner);
+        }
+      }
+    }
+  }
+
+  private flipPath(end: number): void {
+    for (let vertex = end; vertex !== UNMATCHED;) {
+      const parent = this.getParent(vertex);
+      const next = this.partners[parent];
+      this.partners[vertex] = parent;
+      this.partners[parent] = vertex;
+      vertex = next;
+    }
+  }
+
+  private contractBlossom(first: number, second: number, outerVertices: Set<number>): void {
+    const firstAncestors = new Set(this.listAncestorBases(first));
+    const base = this.listAncestorBases(second).find((ancestor) => firstAncestors.has(ancestor)) ?? first;
+    const blossomBases = new Set<number>();
+    for (let [vertex, child] of [
+      [first, second],
+      [second, first],
+    ]) {
+      while (this.getBase(vertex) !== base) {
+        const partner = this.partners[vertex];
+        blossomBases.add(this.getBase(vertex)).add(this.getBase(partner));
+        this.parents.set(vertex, child);
+        child = partner;
+        vertex = this.getParent(partner);
+      }
+    }
+    for (const [vertex, vertexBase] of this.bases) {
+      if (!blossomBases.has(vertexBase)) continue;
+      this.bases.set(vertex, base);
+      outerVertices.add(vertex);
+    }
+  }
+
+  private listAncestorBases(vertex: number): number[] {
+    const ancestors = [this.getBase(vertex)];
+    for (let partner; (partner = this.partners[ancestors[ancestors.length - 1]]) !== UNMATCHED;) {
+      ancestors.push(this.getBase(this.getParent(partner)));
+    }
+    return ancestors;
+  }
+
+  private getBase(vertex: number): number {
+    return this.bases.get(vertex) ?? vertex;
+  }
+
+  private getParent(vertex: number): number {
+    return this.parents.get(vertex) ?? UNMATCHED;
+  }
+}
+
+/**
+ * How much an atom needs a π bond. Carbon is left without one last; a `charged` one makes its atom a cation, so it is
+ * used only to complete another atom.
+ */
+export const PI_PRIORITY = { carbon: 3, required: 2, optional: 1, charged: 0 } as const;
+
+export interface AtomPair {
+  readonly first: number;
+  readonly second: number;
+}
+
+/**
+ * Returns the number of π bonds of each of `bonds`, which are in order of preference. `piPriorities` has, for each
+ * atom, one priority for each π bond that it can form.
+ */
+export function assignPiBonds(piPriorities: readonly (readonly number[])[], bonds: readonly AtomPair[]): number[] {
+  const priorities: number[] = [];
+  const verticesByAtom = piPriorities.map((atomPriorities) =>
+    atomPriorities.map((priority) => priorities.push(priority) - 1),
+  );
+  const edges = bonds.flatMap(({ first, second }) =>
+    verticesByAtom[first].flatMap((start) => verticesByAtom[second].map((end) => [start, end])),
+  );
+  const isChargedEdge = (edge: number[]): boolean => edge.some((vertex) => priorities[vertex] === PI_PRIORITY.charged);
+  const matching = new PriorityMatching(priorities);
+
+  for (const [start, end] of edges.filter((edge) => !isChargedEdge(edge))) matching.addEdge(start, end);
+  for (const canDisplace of [false, true]) {
+    matching.matchVertices(PI_PRIORITY.carbon, canDisplace);
+    matching.matchVertices(PI_PRIORITY.required, canDisplace);
+  }
+  for (const [start, end] of edges.filter(isChargedEdge)) matching.addEdge(start, end, false);
+  matching.matchVertices(PI_PRIORITY.carbon, false);
+  matching.matchVertices(PI_PRIORITY.required, false);
+
+  return bonds.map(
+    ({ first, second }) =>
+      verticesByAtom[first].filter((vertex) => verticesByAtom[second].includes(matching.partners[vertex])).length,
+  );
+}
