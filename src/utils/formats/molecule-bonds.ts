@@ -2,7 +2,7 @@
 import { findNeighbors } from '../geometry/neighbors';
 import { subtractVectors } from '../geometry/vector';
 import { perceiveBondOrders } from '../molecule/bond-orders';
-import { findDistanceBonds } from '../structure/bonding/bonds';
+import { findDefaultBonds } from '../structure/bonding/bonds';
 import { computeCartesianPositions, createBond, createMolecule, getMainElement } from '../structure/structure';
 import type { BondOrder, Structure } from '../structure/types';
 import { createOverlapError } from './crystal/expand-atoms';
@@ -34,7 +34,7 @@ function listConnections(molecule: Structure, listedBonds: ListedBonds): Connect
     const key = first * molecule.sites.length + second;
     if (first !== second && order > (connections.get(key)?.order ?? 0)) connections.set(key, { first, second, order });
   };
-  for (const { indexA, indexB } of findDistanceBonds(molecule)) {
+  for (const { indexA, indexB } of findDefaultBonds(molecule)) {
     if (!listedBonds.has(indexA) || !listedBonds.has(indexB)) addConnection(indexA, indexB, 1);
   }
   listedBonds.forEach((partners, atom) => {

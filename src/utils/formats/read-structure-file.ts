@@ -5,9 +5,11 @@ import { computeCartesianPositions } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { readCif } from './cif/read-cif';
 import { MAX_LENGTH_ANGSTROM } from './crystal/file-cell';
+import { readCube } from './cube';
 import { detectFormat } from './detect-format';
 import { assertFileSize } from './file-size';
 import { readMol } from './mol/read-mol';
+import { readMolden } from './molden';
 import { addMoleculeBonds } from './molecule-bonds';
 import { readPdb } from './pdb/read-pdb';
 import { readPoscar } from './poscar/read-poscar';
@@ -28,8 +30,8 @@ const READERS: Record<FileFormat, (text: string, options: ReadOptions) => FileCo
   mol: readMol,
   pdb: readPdb,
   poscar: readPoscar,
-  cube: readXyz,
-  molden: readXyz,
+  cube: readCube,
+  molden: readMolden,
 };
 
 const MAX_NAME_LENGTH = 80;

@@ -133,7 +133,9 @@ export function readPdb(text: string, options: ReadOptions = {}): FileContent {
   if (atoms.length === 0) throw createNoAtomsError('PDB');
   const isCrystal = cell !== null && !isPlaceholderCell(cell) && !options.isAsymmetricUnitOnly;
   const symmetry = { hermannMauguinSymbol: spaceGroup || 'P 1' };
-  const frame = isCrystal ? { cell, symmetry, scale: buildScale(records.scaleRows) } : null;
+  // CrystalMaker writes the orientation of its view into SCALE, but its atoms in the standard frame.
+  const scale = /^REMARK.*CrystalMaker/im.test(text.slice(0, 2000)) ? null : buildScale(records.scaleRows);
+  const frame = isCrystal ? { cell, symmetry, scale } : null;
   const { structure, notices = [] } = buildMacromolecule(atoms, frame);
   return {
     structure: isCrystal ? structure : addMoleculeBonds(structure, listBonds(records)),
