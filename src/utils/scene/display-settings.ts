@@ -7,7 +7,7 @@ export const DISPLAY_MODES = ['ballStick', 'fusedStick', 'spaceFill', 'wireframe
 export const LABEL_MODES = ['none', 'element', 'site'] as const;
 
 export const MAX_MILLER_INDEX = 12;
-export const MAX_FORM_COUNT = 16;
+export const MAX_FORM_COUNT = 32;
 export const FORM_DISTANCE_RANGE_ANGSTROM = { minimum: 0.1, maximum: 1000 };
 
 const millerIndexSchema = z.number().int().min(-MAX_MILLER_INDEX).max(MAX_MILLER_INDEX);
@@ -20,6 +20,15 @@ export const crystalFormSchema = z.object({
     .refine((indices) => indices.some((index) => index !== 0), 'indices must not all be 0'),
   /** From the center of the cell to each face. */
   distanceAngstrom: z.number().min(FORM_DISTANCE_RANGE_ANGSTROM.minimum).max(FORM_DISTANCE_RANGE_ANGSTROM.maximum),
+});
+
+const vectorSchema = z.tuple([z.number(), z.number(), z.number()]).readonly();
+
+/** The symmetry that the forms have. It is stored because carving a particle or doping leaves the structure in P1. */
+const formSymmetrySchema = z.object({
+  hallNumber: z.number().int().min(1).max(530),
+  /** Conventional vectors = `matrix` · the vectors of the cell as first created or imported. */
+  matrix: z.tuple([vectorSchema, vectorSchema, vectorSchema]).readonly(),
 });
 
 export const displaySettingsSchema = z.object({
@@ -35,9 +44,12 @@ export const displaySettingsSchema = z.object({
   bondPairs: z.record(z.string(), z.boolean()).default({}),
   /** Null is the Bravais–Friedel–Donnay–Harker form. */
   forms: z.array(crystalFormSchema).max(MAX_FORM_COUNT).nullable().default(null),
+  /** Null is the space group of the lattice, in its own cell. */
+  formSymmetry: formSymmetrySchema.nullable().default(null),
 });
 
 export type CrystalForm = Readonly<z.infer<typeof crystalFormSchema>>;
+export type FormSymmetry = Readonly<z.infer<typeof formSymmetrySchema>>;
 export type DisplaySettings = Readonly<z.infer<typeof displaySettingsSchema>>;
 export type DisplayMode = DisplaySettings['mode'];
 export type LabelMode = DisplaySettings['labels'];

@@ -1,0 +1,145 @@
+import { BondGraph } from '../structure/bonding/bond-graph';
+import type { BondNode } from '../structure/bonding/types';
+import type { Structure } from '../structure/types';
+import { ELEMENTS } from '../tables/elements';
+import { buildAtomLabels, buildLegend } from './annotations';
+import { computeBounds } from './bounds';
+import { getElementRgb } from './colors';
+import type { DisplaySettings } from './display-settings';
+import { addPlaneGuides, buildLatticeGuides, type Guides } from './guides/guides';
+import { listPlanePolygons } from './guides/plane-polygons';
+import { writeSiteInstances, type SiteInstances } from './instances/site-instances';
+import type { WriterContext } from './instances/types';
+import { buildSceneLayout } from './layout/scene-layout';
+import { buildOcclusionField } from './occlusion';
+import { createTranslationLookup } from './translations';
+import type { ColorScheme, Scene } from './types';
+
+interface SceneInput {
+  readonly structure: Structure;
+  readonly display: DisplaySettings;
+  readonly colorScheme: ColorScheme;
+}
+
+interface SiteState {
+  readonly context: WriterContext;
+  readonly instances: SiteInstances;
+}
+
+interface BuilderState {
+  readonly input: SceneInput;
+  readonly graph: BondGraph;
+  readonly siteState: SiteState;
+  readonly latticeGuides: Guides;
+}
+
+const NO_INSTANCES = new Float32Array(0);
+const SITE_SETTINGS = ['mode', 'showImages', 'showPolyhedra', 'polyhedronCenters'] as const;
+const GUIDE_SETTINGS = ['showGrid', 'showRegions', 'forms', 'formSymmetry'] as const;
+
+const colorTables = new Map<ColorScheme, number[]>();
+
+function getColorTable(colorScheme: ColorScheme): number[] {
+  const table = colorTables.get(colorScheme) ?? [
+    0,
+    ...ELEMENTS.map(({ symbol }) => getElementRgb(symbol, colorScheme)),
+  ];
+  colorTables.set(colorScheme, table);
+  return table;
+}
+
+function haveEqualSettings(first: SceneInput, second: SceneInput, keys: readonly (keyof DisplaySettings)[]): boolean {
+  return first.colorScheme === second.colorScheme && keys.every((key) => first.display[key] === second.display[key]);
+}
+
+function buildSiteState({ structure: { lattice }, display, colorScheme }: SceneInput, graph: BondGraph): SiteState {
+  const layout = buildSceneLayout(graph.nodes, lattice, display, null);
+  const getTranslation = createTranslationLookup(lattice?.vectors);
+  const context: WriterContext = {
+    layout,
+    mode: display.mode,
+    colorScheme,
+    isCrystal: lattice !== null,
+    colors: getColorTable(colorScheme),
+    getTranslation,
+    getOcclusion: buildOcclusionField(layout, getTranslation),
+  };
+  return { context, instances: writeSiteInstances(context, null) };
+}
+
+/** Keeps the occlusion field, which a few atoms do not visibly change. */
+function updateSiteState(
+  { structure, display }: SceneInput,
+  graph: BondGraph,
+  previous: SiteState,
+  changedNodes: ReadonlySet<BondNode>,
+): SiteState {
+  const history = { layout: previous.context.layout, changedNodes };
+  const context = { ...previous.context, layout: buildSceneLayout(graph.nodes, structure.lattice, display, history) };
+  return { context, instances: writeSiteInstances(context, previous.instances) };
+}
+
+function assembleScene(
+  { structure, display, colorScheme }: SceneInput,
+  { instances: { buffers } }: SiteState,
+  latticeGuides: Guides,
+): Scene {
+  const planes = listPlanePolygons(structure);
+  const guides = addPlaneGuides(latticeGuides, planes, colorScheme);
+  const atoms = buffers.atoms.getValues();
+  const atomReferences = buffers.atomReferences.getValues();
+  const isWireframe = display.mode === 'wireframe';
+  const pointSets = [buffers.atomCenters.getValues(), new Float32Array(guides.corners.flat())];
+  return {
+    atoms,
+    atomReferences,
+    bonds: isWireframe ? NO_INSTANCES : buffers.bonds.getValues(),
+    bondLines: isWireframe ? buffers.bonds.getValues() : NO_INSTANCES,
+    bondReferences: buffers.bondReferences.getValues(),
+    polyhedronEdges: buffers.edges.getValues(),
+    polyhedronFaces: buffers.faces.getValues(),
+    guideLines: guides.lines.getValues(),
+    guideFaces: guides.faces.getValues(),
+    atomLabels: buildAtomLabels(structure, { atoms, atomReferences }, display.labels),
+    guideLabels: guides.labels,
+    legend: buildLegend(structure.sites, colorScheme),
+    bounds: computeBounds(pointSets, buffers.maximumRadius),
+    latticeVectors: structure.lattice?.vectors ?? null,
+    planes,
+  };
+}
+
+/** Builds the scenes of a structure as it is edited, redoing only what each edit or change of settings affects. */
+export class SceneBuilder {
+  private state: BuilderState | null = null;
+
+  update(structure: Structure, display: DisplaySettings, colorScheme: ColorScheme): Scene {
+    const input = { structure, display, colorScheme };
+    const previous = this.state;
+    // The graph changes in place, so a failure part of the way must not leave it for the next update.
+    this.state = null;
+    const graph = previous?.graph ?? new BondGraph(structure, display.bondPairs);
+    const changedNodes = previous && graph.update(structure, display.bondPairs);
+
+    let siteState: SiteState;
+    if (!previous || !changedNodes || !haveEqualSettings(previous.input, input, SITE_SETTINGS)) {
+      siteState = buildSiteState(input, graph);
+    } else if (changedNodes.size === 0 && structure.sites.length === previous.input.structure.sites.length) {
+      siteState = previous.siteState;
+    } else {
+      siteState = updateSiteState(input, graph, previous.siteState, changedNodes);
+    }
+    const latticeGuides =
+      previous?.input.structure.lattice === structure.lattice &&
+      haveEqualSettings(previous.input, input, GUIDE_SETTINGS)
+        ? previous.latticeGuides
+        : buildLatticeGuides(structure.lattice, display, colorScheme);
+
+    this.state = { input, graph, siteState, latticeGuides };
+    return assembleScene(input, siteState, latticeGuides);
+  }
+}
+
+export function buildScene(structure: Structure, display: DisplaySettings, colorScheme: ColorScheme): Scene {
+  return new SceneBuilder().update(structure, display, colorScheme);
+}

@@ -1,0 +1,97 @@
+import type { BondNode } from '../../structure/bonding/types';
+import type { Species } from '../../structure/types';
+import { getElementRgb, GUIDE_COLORS } from '../colors';
+import type { DisplayMode } from '../display-settings';
+import { getAtomRadius, JOINT_RADIUS_ANGSTROM } from '../radii';
+import type { SiteBuffers, SiteWriter, WriterContext } from './types';
+
+/** How much a buried atom is darkened. */
+const OCCLUSION_STRENGTHS: Readonly<Record<DisplayMode, number>> = {
+  ballStick: 0.22,
+  fusedStick: 0,
+  spaceFill: 0.6,
+  wireframe: 0,
+};
+
+/** A total occupancy above this leaves no vacancy sector. */
+const FULL_OCCUPANCY = 0.995;
+
+export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): SiteWriter {
+  const { mode, colorScheme, isCrystal, colors, getTranslation, getOcclusion } = context;
+  const { sites, images } = context.layout;
+  const { atoms, atomCenters, atomReferences } = buffers;
+  const occlusionStrength = OCCLUSION_STRENGTHS[mode];
+
+  function writeSector(
+    node: BondNode,
+    offset: number,
+    radius: number,
+    color: number,
+    start: number,
+    end: number,
+  ): void {
+    const translation = getTranslation(offset);
+    const x = node.x + translation.x;
+    const y = node.y + translation.y;
+    const z = node.z + translation.z;
+    const index = atoms.append(1);
+    const { values } = atoms;
+    values[index] = x;
+    values[index + 1] = y;
+    values[index + 2] = z;
+    values[index + 3] = radius;
+    values[index + 4] = color;
+    values[index + 5] = occlusionStrength > 0 ? occlusionStrength * getOcclusion(x, y, z) : 0;
+    values[index + 6] = start;
+    values[index + 7] = end;
+    const centerIndex = atomCenters.append(1);
+    atomCenters.values[centerIndex] = x;
+    atomCenters.values[centerIndex + 1] = y;
+    atomCenters.values[centerIndex + 2] = z;
+    const referenceIndex = atomReferences.append(1);
+    atomReferences.values[referenceIndex] = node.site.id;
+    atomReferences.values[referenceIndex + 1] = offset;
+  }
+
+  function writeSectors(node: BondNode, offset: number, radius: number, species: readonly Species[]): void {
+    const total = species.reduce((sum, { occupancy }) => sum + occupancy, 0);
+    const fullTurn = total > FULL_OCCUPANCY ? total : 1;
+    let sum = 0;
+    for (const { element, occupancy } of species) {
+      if (occupancy <= 0) continue;
+      writeSector(
+        node,
+        offset,
+        radius,
+        getElementRgb(element, colorScheme),
+        sum / fullTurn,
+        (sum + occupancy) / fullTurn,
+      );
+      sum += occupancy;
+    }
+    if (sum < fullTurn) writeSector(node, offset, radius, GUIDE_COLORS[colorScheme].vacancy, sum, 1);
+  }
+
+  function hasDrawnBond({ links }: BondNode, offset: number): boolean {
+    for (let index = 0; index < links.length; index++) {
+      const link = links[index];
+      if (link.contact.order > 0 && images[link.neighbor.index].includes(offset + link.offset)) return true;
+    }
+    return false;
+  }
+
+  return (siteIndex) => {
+    const { node } = sites[siteIndex];
+    const { species } = node.site;
+    const isPure = species.length === 1 && species[0].occupancy > FULL_OCCUPANCY;
+    const siteRadius = getAtomRadius(sites[siteIndex], mode, isCrystal);
+    if (siteRadius > buffers.maximumRadius) buffers.maximumRadius = siteRadius;
+    const offsets = images[siteIndex];
+    for (let index = 0; index < offsets.length; index++) {
+      const offset = offsets[index];
+      const radius = mode === 'wireframe' && hasDrawnBond(node, offset) ? JOINT_RADIUS_ANGSTROM : siteRadius;
+      if (isPure) writeSector(node, offset, radius, colors[node.element.number], 0, 1);
+      else writeSectors(node, offset, radius, species);
+    }
+  };
+}

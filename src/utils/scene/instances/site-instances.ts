@@ -1,0 +1,101 @@
+/**
+ * Fills the buffers site by site. Runs of unchanged sites are copied from the previous buffers in bulk, so an edit costs
+ * a memory copy plus the sites around it, and takes the same code path as a rebuild.
+ */
+import { createSegmentBuffer, createTriangleBuffer, InstanceBuffer } from '../instance-buffer';
+import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT } from '../types';
+import { createAtomWriter } from './atom-writer';
+import { createBondWriter } from './bond-writer';
+import { createPolyhedronWriter } from './polyhedron-writer';
+import type { SiteBuffers, WriterContext } from './types';
+
+/** For each kind of instance: those of site n are number starts[n] to starts[n + 1] − 1. */
+type InstanceStarts = Readonly<Record<'atoms' | 'bonds' | 'faces' | 'edges', Int32Array>>;
+
+export interface SiteInstances {
+  readonly buffers: SiteBuffers;
+  readonly starts: InstanceStarts;
+}
+
+/** Room for the instances that one edit adds. */
+const SPARE_CAPACITY = 256;
+
+function createBuffers(siteCount: number, previous: SiteBuffers | undefined): SiteBuffers {
+  const atomCapacity = (previous?.atoms.count ?? 1.25 * siteCount) + SPARE_CAPACITY;
+  const bondCapacity = (previous?.bonds.count ?? 2 * siteCount) + SPARE_CAPACITY;
+  return {
+    atoms: new InstanceBuffer<Float32Array>(Float32Array, ATOM_LAYOUT.stride, Math.ceil(atomCapacity)),
+    atomCenters: new InstanceBuffer<Float32Array>(Float32Array, 3, Math.ceil(atomCapacity)),
+    atomReferences: new InstanceBuffer<Float64Array>(
+      Float64Array,
+      ATOM_REFERENCE_LAYOUT.stride,
+      Math.ceil(atomCapacity),
+    ),
+    bonds: createSegmentBuffer(bondCapacity),
+    bondReferences: new InstanceBuffer<Float64Array>(Float64Array, BOND_REFERENCE_LAYOUT.stride, bondCapacity),
+    faces: createTriangleBuffer((previous?.faces.count ?? 0) + SPARE_CAPACITY),
+    edges: createSegmentBuffer((previous?.edges.count ?? 0) + SPARE_CAPACITY),
+    maximumRadius: previous?.maximumRadius ?? 0,
+  };
+}
+
+/** Appends the instances of `count` consecutive sites, which began at `previousIndex` and now begin at `siteIndex`. */
+function copySites(
+  { buffers, starts }: SiteInstances,
+  previous: SiteInstances,
+  { siteIndex, previousIndex, count }: { siteIndex: number; previousIndex: number; count: number },
+): void {
+  const copyRange = <Values extends Float32Array | Float64Array>(
+    kind: keyof InstanceStarts,
+    getBuffer: (siteBuffers: SiteBuffers) => InstanceBuffer<Values>,
+  ): void => {
+    const sourceStarts = previous.starts[kind];
+    getBuffer(buffers).copyFrom(
+      getBuffer(previous.buffers),
+      sourceStarts[previousIndex],
+      sourceStarts[previousIndex + count],
+    );
+  };
+  for (const kind of ['atoms', 'bonds', 'faces', 'edges'] as const) {
+    const source = previous.starts[kind];
+    const target = starts[kind];
+    const shift = buffers[kind].count - source[previousIndex];
+    for (let index = 1; index <= count; index++) target[siteIndex + index] = source[previousIndex + index] + shift;
+    copyRange(kind, (siteBuffers) => siteBuffers[kind]);
+  }
+  copyRange('atoms', (siteBuffers) => siteBuffers.atomCenters);
+  copyRange('atoms', (siteBuffers) => siteBuffers.atomReferences);
+  copyRange('bonds', (siteBuffers) => siteBuffers.bondReferences);
+}
+
+export function writeSiteInstances(context: WriterContext, previous: SiteInstances | null): SiteInstances {
+  const { reusedIndices } = context.layout;
+  const siteCount = reusedIndices.length;
+  const buffers = createBuffers(siteCount, previous?.buffers);
+  const createStarts = (): Int32Array => new Int32Array(siteCount + 1);
+  const starts = { atoms: createStarts(), bonds: createStarts(), faces: createStarts(), edges: createStarts() };
+  const instances = { buffers, starts };
+  const writeAtoms = createAtomWriter(context, buffers);
+  const writeBonds = createBondWriter(context, buffers);
+  const writePolyhedra = createPolyhedronWriter(context, buffers);
+
+  for (let siteIndex = 0; siteIndex < siteCount;) {
+    const previousIndex = reusedIndices[siteIndex];
+    if (previous && previousIndex >= 0) {
+      let count = 1;
+      while (reusedIndices[siteIndex + count] === previousIndex + count) count++;
+      copySites(instances, previous, { siteIndex, previousIndex, count });
+      siteIndex += count;
+    } else {
+      writeAtoms(siteIndex);
+      writeBonds(siteIndex);
+      writePolyhedra(siteIndex);
+      siteIndex++;
+      starts.atoms[siteIndex] = buffers.atoms.count;
+      starts.bonds[siteIndex] = buffers.bonds.count;
+      starts.faces[siteIndex] = buffers.faces.count;
+      starts.edges[siteIndex] = buffers.edges.count;
+    }
+  }
+  return instances;
+}

@@ -1,0 +1,35 @@
+/** Decides which sites have a coordination polyhedron, and which atoms are its corners. */
+import type { Link } from '../../structure/bonding/types';
+import { isAnionOf, listBondLinks, type SiteLayout } from './site-layout';
+
+const MIN_DEFAULT_LIGAND_COUNT = 4;
+const PREFERRED_MAX_LIGAND_COUNT = 6;
+const FALLBACK_MAX_LIGAND_COUNT = 8;
+const MIN_CHOSEN_LIGAND_COUNT = 3;
+export const MAX_LIGAND_COUNT = 24;
+
+export type CenterRule = (layout: SiteLayout) => boolean;
+
+function createDefaultRule(maximumCount: number): CenterRule {
+  return ({ anionCount, node }) =>
+    anionCount >= MIN_DEFAULT_LIGAND_COUNT && anionCount <= maximumCount && node.element.number !== 6;
+}
+
+/** A center that the user chose may lack anions, as in a metal; all its bonded neighbors are then ligands. */
+export function canBeCenter({ anionCount, bondCount }: SiteLayout): boolean {
+  const ligandCount = anionCount >= MIN_CHOSEN_LIGAND_COUNT ? anionCount : bondCount;
+  return ligandCount >= MIN_CHOSEN_LIGAND_COUNT && ligandCount <= MAX_LIGAND_COUNT;
+}
+
+/** Without `chosenElements`: non-carbon sites with 4–6 anion ligands or, where there are none, with up to 8. */
+export function createCenterRule(layouts: readonly SiteLayout[], chosenElements: readonly string[] | null): CenterRule {
+  if (chosenElements) return (layout) => chosenElements.includes(layout.node.element.symbol) && canBeCenter(layout);
+  const preferredRule = createDefaultRule(PREFERRED_MAX_LIGAND_COUNT);
+  return layouts.some(preferredRule) ? preferredRule : createDefaultRule(FALLBACK_MAX_LIGAND_COUNT);
+}
+
+export function listLigandLinks({ node, anionCount, bondCount }: SiteLayout): Link[] {
+  const links = listBondLinks(node);
+  if (anionCount === bondCount || anionCount < MIN_CHOSEN_LIGAND_COUNT) return links;
+  return links.filter((link) => isAnionOf(node, link.neighbor));
+}

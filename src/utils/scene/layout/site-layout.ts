@@ -1,0 +1,69 @@
+/** What the scene needs to know about one site and its bonds. It is kept until an edit changes them. */
+import { packOffset } from '../../structure/bonding/packed-offset';
+import type { BondNode, Link } from '../../structure/bonding/types';
+import type { Lattice } from '../../structure/types';
+
+export interface SiteLayout {
+  readonly node: BondNode;
+  readonly bondCount: number;
+  readonly anionCount: number;
+  /** Bonds between two non-metals. */
+  readonly covalentBondCount: number;
+  /** Packed offsets: the site itself and, with images on, its copies on the cell boundary. */
+  readonly cellOffsets: readonly number[];
+  /** Whether the site has a boundary copy or a bond across the cell boundary. */
+  readonly touchesBoundary: boolean;
+}
+
+/** A site this close to 0 or 1 along an axis has an image at the opposite face. */
+const BOUNDARY_TOLERANCE = 0.01;
+
+/** Shared by all sites without an image, so that most layouts compare by reference. */
+export const ORIGINAL_ONLY: readonly number[] = [0];
+
+const UNIT_OFFSETS = [packOffset(1, 0, 0), packOffset(0, 1, 0), packOffset(0, 0, 1)];
+
+function listCellOffsets({ site: { position } }: BondNode, { periodicity }: Lattice): readonly number[] {
+  let offsets = ORIGINAL_ONLY;
+  for (let axis = 0; axis < 3; axis++) {
+    const value = position[axis];
+    if (value > BOUNDARY_TOLERANCE && value < 1 - BOUNDARY_TOLERANCE) continue;
+    if (value < -BOUNDARY_TOLERANCE || value > 1 + BOUNDARY_TOLERANCE || !periodicity[axis]) continue;
+    const step = value < 0.5 ? UNIT_OFFSETS[axis] : -UNIT_OFFSETS[axis];
+    offsets = offsets.concat(offsets.map((offset) => offset + step));
+  }
+  return offsets;
+}
+
+/** A more electronegative non-metal. Carbon counts only around a metal, and hydrogen only in a hydride. */
+export function isAnionOf(center: BondNode, { element }: BondNode): boolean {
+  if (element.isMetal) return false;
+  if (element.number === 1) return center.hydrogenCutoff > 0;
+  if (center.element.isMetal) return true;
+  return element.number !== 6 && (element.electronegativity ?? 0) > (center.element.electronegativity ?? 0);
+}
+
+export function listBondLinks(node: BondNode): Link[] {
+  return node.links.filter((link) => link.contact.order > 0);
+}
+
+/** `imageLattice` is null for a molecule and while images are off. */
+export function createSiteLayout(node: BondNode, imageLattice: Lattice | null): SiteLayout {
+  const cellOffsets = imageLattice ? listCellOffsets(node, imageLattice) : ORIGINAL_ONLY;
+  let touchesBoundary = cellOffsets.length > 1;
+  let bondCount = 0;
+  let anionCount = 0;
+  let nonMetalCount = 0;
+  const { links } = node;
+  for (let index = 0, count = links.length; index < count; index++) {
+    const link = links[index];
+    if (link.contact.order === 0) continue;
+    bondCount++;
+    if (link.offset !== 0) touchesBoundary = true;
+    if (link.neighbor.element.isMetal) continue;
+    nonMetalCount++;
+    if (isAnionOf(node, link.neighbor)) anionCount++;
+  }
+  const covalentBondCount = node.element.isMetal ? 0 : nonMetalCount;
+  return { node, bondCount, anionCount, covalentBondCount, cellOffsets, touchesBoundary };
+}

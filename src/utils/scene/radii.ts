@@ -1,0 +1,63 @@
+/** The sizes of atoms and bonds in each display mode. */
+import type { DisplayMode } from './display-settings';
+import { isAnionOf, type SiteLayout } from './layout/site-layout';
+
+export const BOND_RADIUS_ANGSTROM = { ballStick: 0.1, fusedStick: 0.19 };
+export const THIN_BOND_RADIUS_ANGSTROM = { ballStick: 0.022, fusedStick: 0.06 };
+export const BOND_LINE_WIDTH = 2;
+export const THIN_BOND_LINE_WIDTH = 1;
+
+/** In wireframe mode, where a bonded atom is only the joint of its lines. */
+export const JOINT_RADIUS_ANGSTROM = 0.03;
+const LONE_ATOM_RADIUS_ANGSTROM = 0.2;
+
+const BALL_BASE_RADIUS_ANGSTROM = 0.17;
+const BALL_RADIUS_FACTOR = 0.2;
+
+/** As fractions of the covalent radius. */
+const MIN_CATION_RADIUS_FACTOR = 0.5;
+const METAL_RADIUS_FACTOR = 1.15;
+
+/** Slightly above one half, so that the spheres of a metal meet in a visible circle. */
+const METALLIC_CONTACT_FRACTION = 0.52;
+const MIN_COVALENT_CATION_ANION_COUNT = 4;
+
+export function getBallRadius(covalentRadius: number): number {
+  return BALL_BASE_RADIUS_ANGSTROM + BALL_RADIUS_FACTOR * covalentRadius;
+}
+
+/**
+ * Van der Waals spheres suit molecules, but those of metals would swallow every anion. A cation gets the room that its
+ * anions leave, which is near its ionic radius, and an atom of a metal touches its nearest neighbors.
+ */
+function getSpaceFillingRadius({ node, anionCount }: SiteLayout, isCrystal: boolean): number {
+  const { element } = node;
+  const isMineralCation = isCrystal && anionCount >= MIN_COVALENT_CATION_ANION_COUNT && element.number !== 6;
+  if (!element.isMetal && !isMineralCation) return element.vanDerWaalsRadius;
+  let radius = Infinity;
+  for (const { neighbor, contact } of node.links) {
+    if (contact.order === 0) continue;
+    if (neighbor.isLigand && isAnionOf(node, neighbor)) {
+      radius = Math.min(radius, contact.distance - neighbor.element.vanDerWaalsRadius);
+    } else if (neighbor.element.isMetal) {
+      const share = element.covalentRadius / (element.covalentRadius + neighbor.element.covalentRadius);
+      radius = Math.min(radius, 2 * METALLIC_CONTACT_FRACTION * share * contact.distance);
+    }
+  }
+  if (radius === Infinity) return METAL_RADIUS_FACTOR * element.covalentRadius;
+  return Math.max(radius, MIN_CATION_RADIUS_FACTOR * element.covalentRadius);
+}
+
+/** In wireframe mode, returns the radius of an atom without a drawn bond. */
+export function getAtomRadius(layout: SiteLayout, mode: DisplayMode, isCrystal: boolean): number {
+  switch (mode) {
+    case 'ballStick':
+      return getBallRadius(layout.node.element.covalentRadius);
+    case 'fusedStick':
+      return layout.bondCount > 0 ? BOND_RADIUS_ANGSTROM.fusedStick : getBallRadius(layout.node.element.covalentRadius);
+    case 'spaceFill':
+      return getSpaceFillingRadius(layout, isCrystal);
+    case 'wireframe':
+      return LONE_ATOM_RADIUS_ANGSTROM;
+  }
+}

@@ -1,0 +1,34 @@
+/** Reads which atom or bond an instance of a scene shows. */
+import { packVector, unpackOffset } from '../structure/bonding/packed-offset';
+import type { AtomReference } from '../structure/types';
+import { ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT, type BondReference, type Scene } from './types';
+
+export function getBondSegments({ bonds, bondLines }: Scene): Float32Array {
+  return bondLines.length > 0 ? bondLines : bonds;
+}
+
+export function readAtomReference({ atomReferences }: Scene, atomIndex: number): AtomReference {
+  const { stride, siteId, offset } = ATOM_REFERENCE_LAYOUT;
+  const start = stride * atomIndex;
+  return { siteId: atomReferences[start + siteId], imageOffset: unpackOffset(atomReferences[start + offset]) };
+}
+
+export function readBondReference({ bondReferences }: Scene, bondIndex: number): BondReference {
+  const { stride, siteA, offsetA, siteB, offsetB } = BOND_REFERENCE_LAYOUT;
+  const start = stride * bondIndex;
+  return {
+    siteA: bondReferences[start + siteA],
+    siteB: bondReferences[start + siteB],
+    imageOffset: unpackOffset(bondReferences[start + offsetB] - bondReferences[start + offsetA]),
+  };
+}
+
+/** Returns the same key for a bond in either direction. `offset` is packed. */
+export function createBondKey(siteA: number, siteB: number, offset: number): string {
+  const isForward = siteA === siteB ? offset > 0 : siteA < siteB;
+  return isForward ? `${siteA} ${siteB} ${offset}` : `${siteB} ${siteA} ${-offset}`;
+}
+
+export function getBondKey({ siteA, siteB, imageOffset }: BondReference): string {
+  return createBondKey(siteA, siteB, packVector(imageOffset));
+}
