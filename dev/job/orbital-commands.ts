@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { readCube } from '../../src/utils/formats/cube';
-import { readMolden } from '../../src/utils/formats/molden';
-import { countFields, locateField, type OrbitalDataset } from '../../src/utils/orbitals/dataset';
+import { readStructureFile } from '../../src/utils/formats/read-structure-file';
+import { countFields, locateField, type FieldLayout, type OrbitalDataset } from '../../src/utils/orbitals/dataset';
 import { decodeGrid, decodeOrbital } from '../../src/utils/orbitals/dataset-encoding';
 import { evaluateAtPoint } from '../../src/utils/orbitals/evaluate';
 import { findValueRange, getPointIndex } from '../../src/utils/orbitals/grid';
+import { calculateHuckelOrbitals } from '../../src/utils/orbitals/huckel';
 import { computeOrbitalGrid } from '../../src/utils/orbitals/orbital-grid';
 import { collectPrimitives } from '../../src/utils/orbitals/primitives';
 import type { InputFile, JobCommands } from './types';
@@ -18,9 +18,16 @@ const paramsSchema = z.object({
   gridSize: z.number().int().min(2).max(256).optional(),
 });
 
-function readField(file: InputFile, orbitalIndex: number) {
-  const text = new TextDecoder().decode(file.bytes);
-  const { metadata, chunks } = (/\[atoms\]/i.test(text) ? readMolden : readCube)(text).dataset as OrbitalDataset;
+interface Field {
+  readonly orbitalCount: number;
+  readonly layout: FieldLayout;
+  readonly chunks: readonly string[];
+}
+
+function readField({ bytes, name }: InputFile, orbitalIndex: number): Field {
+  const { dataset } = readStructureFile(bytes, name);
+  if (!dataset || dataset.kind === 'trajectory') throw new Error(`${name} has no cube or Molden data`);
+  const { metadata, chunks } = dataset as OrbitalDataset;
   const { layout, chunkIndices } = locateField(metadata, orbitalIndex);
   return { orbitalCount: countFields(metadata), layout, chunks: chunkIndices.map((index) => chunks[index]) };
 }
@@ -47,4 +54,13 @@ function evaluateOrbitalGrid(file: InputFile, params: unknown): object {
   return { dimensions, ...findValueRange(values) };
 }
 
-export const ORBITAL_COMMANDS: JobCommands = { orbital: evaluateOrbital, 'orbital-grid': evaluateOrbitalGrid };
+function calculateHuckelEnergies({ bytes, name }: InputFile): object {
+  const { orbitals, electronCount } = calculateHuckelOrbitals(readStructureFile(bytes, name).structure);
+  return { energies: orbitals.map(({ energyEv }) => energyEv), homoIndex: Math.ceil(electronCount / 2) - 1 };
+}
+
+export const ORBITAL_COMMANDS: JobCommands = {
+  orbital: evaluateOrbital,
+  'orbital-grid': evaluateOrbitalGrid,
+  huckel: calculateHuckelEnergies,
+};
