@@ -22,4 +22,15 @@ export const DRAWING_ERROR_TEXTS: ErrorTexts = {
   'smiles-invalid-aromatic-atom': (details) =>
     `${quoteToken(details)} is not in a valid aromatic ring. Use capitals outside rings, and [nH] for a ring NH.`,
   'smiles-excess-valence': (details) => `${quoteToken(details)} has too many bonds. Remove one or add a charge.`,
+  'smiles-space': ({ index }) => `Remove the space at character ${Number(index) + 1}.`,
+  'formula-unexpected-character': (details) => `${quoteToken(details)} does not belong in a formula.`,
+  'formula-unknown-element': (details) => `${quoteToken(details)} is not a chemical element.`,
+  'formula-unmatched-bracket': (details) => `${quoteToken(details)} has no matching bracket.`,
+  'formula-impossible': ({ formula }) =>
+    `No molecule with ordinary valences has the formula ${formula}. Check the counts, or type its SMILES string.`,
+  'formula-metal': ({ formula }) =>
+    `The formula ${formula} does not say how the metal is bonded. Draw it, or type SMILES such as Cl[Fe](Cl)Cl.`,
+  'name-unknown': ({ name }) => `“${name}” is not in the library. Type its formula or SMILES string, or search online.`,
+  'formula-too-large': ({ formula, limit }) =>
+    `${formula} has too many isomers to list: the limit is ${limit} atoms besides hydrogen. Type its SMILES string instead.`,
 };

@@ -1,1 +1,3 @@
-export const DRAWING_JOBS = {};
+import { generateMolecules } from '../molecule/generator/generate';
+
+export const DRAWING_JOBS = { generateMolecules };

@@ -1,0 +1,40 @@
+import type { Molecule } from 'openchemlib';
+
+import { convertToDrawing, layOutMolecule } from '../drawing/chemistry';
+import { BOND_LENGTH, listNeighbors, type Drawing } from '../drawing/drawing';
+import { computeBounds, measureAngle, measureDistance, offsetPoint, type Point } from '../drawing/point';
+
+const ORIGIN: Point = { x: 0, y: 0 };
+/** Turning by 60° keeps the vertical bonds of rings vertical. */
+const ALTERNATIVE_ROTATIONS = [Math.PI / 3, -Math.PI / 3];
+
+/** The ligands of an achiral AXₙ species at equal angles, or null for any other molecule. */
+function spreadLigands(drawing: Drawing): Point[] | null {
+  const { atoms, bonds } = drawing;
+  const centerIndex = atoms.findIndex((_, index) => listNeighbors(drawing, index).length === atoms.length - 1);
+  if (centerIndex < 0 || bonds.length < 4 || bonds.length >= atoms.length) return null;
+  if (bonds.some(({ stereo }) => stereo !== 'none')) return null;
+  const ligands = listNeighbors(drawing, centerIndex);
+  return atoms.map((_, index) => {
+    const angle = (2 * Math.PI * ligands.indexOf(index)) / ligands.length - Math.PI / 2;
+    return index === centerIndex ? ORIGIN : offsetPoint(ORIGIN, angle, BOND_LENGTH);
+  });
+}
+
+function rotateToLandscape(points: readonly Point[]): readonly Point[] {
+  const measureHeight = (candidate: readonly Point[]): number => computeBounds(candidate, 0).height;
+  if (measureHeight(points) < 1.3 * computeBounds(points, 0).width) return points;
+  return ALTERNATIVE_ROTATIONS.map((rotation): readonly Point[] =>
+    points.map((point) => offsetPoint(ORIGIN, measureAngle(ORIGIN, point) + rotation, measureDistance(ORIGIN, point))),
+  ).reduce((best, rotated) => (measureHeight(rotated) < measureHeight(best) ? rotated : best), points);
+}
+
+/** Gives `molecule` the 2D coordinates that suit a wide card. */
+export function layOutPreview(molecule: Molecule): void {
+  layOutMolecule(molecule);
+  const drawing = convertToDrawing(molecule);
+  (spreadLigands(drawing) ?? rotateToLandscape(drawing.atoms)).forEach(({ x, y }, index) => {
+    molecule.setAtomX(index, x);
+    molecule.setAtomY(index, y);
+  });
+}

@@ -1,0 +1,19 @@
+import { INITIAL_HISTORY, reduceHistory } from './history';
+
+const createEdit = (smiles, revision = 0) => ({ type: 'edit', snapshot: { summary: { smiles } }, revision });
+const UNDO = { type: 'undo' };
+const replay = (actions) => actions.reduce(reduceHistory, INITIAL_HISTORY);
+
+test.each([
+  ['undo restores the previous drawing', [createEdit('CC'), createEdit('CCC'), UNDO], 'CC'],
+  ['redo restores the undone drawing', [createEdit('CC'), UNDO, { type: 'redo' }], 'CC'],
+  ['an edit clears the redo stack', [createEdit('CC'), UNDO, createEdit('O', 1), { type: 'redo' }], 'O'],
+  ['clearing can be undone', [createEdit('CC'), { type: 'clear' }, UNDO], 'CC'],
+  ['an edit made before an undo arrived is dropped', [createEdit('CC'), UNDO, createEdit('CCC')], ''],
+])('%s', (_, actions, expectedSmiles) => {
+  expect(replay(actions).present.summary.smiles).toBe(expectedSmiles);
+});
+
+test('keeps 200 steps', () => {
+  expect(replay(new Array(250).fill(createEdit('C'))).past).toHaveLength(200);
+});

@@ -1,0 +1,97 @@
+import { formatHillFormula } from '../../structure/composition';
+import { countElements } from '../drawing/chemistry';
+import { parseSmiles } from '../smiles/parse-smiles';
+import { MAX_ISOMER_COUNT } from './candidates';
+import { generateMolecules } from './generate';
+
+const knownMolecules = [
+  { name: 'Diethyl ether', formula: 'C4H10O', smiles: 'CCOCC' },
+  { name: 'Ethanol', formula: 'C2H6O', smiles: 'CCO' },
+  { name: 'Methanol', formula: 'CH4O', smiles: 'CO' },
+  { name: 'Nitrite', formula: 'NO2', smiles: '[O-]N=O' },
+  { name: 'Xenon tetrafluoride', formula: 'F4Xe', smiles: 'F[Xe](F)(F)F' },
+  { name: 'L-Alanine', formula: 'C3H7NO2', smiles: 'C[C@H](N)C(=O)O' },
+];
+
+const generate = (text) => generateMolecules({ text, knownMolecules });
+const getKey = (smiles) => parseSmiles(smiles).getIDCode();
+const listReadings = (text) => generate(text).map(({ notation, formula }) => `${notation} ${formula}`);
+
+test.each([
+  ['CO', ['smiles CH₄O', 'formula CO']],
+  ['CCO', ['smiles C₂H₆O']],
+  ['c1ccccc1', ['smiles C₆H₆']],
+  ['CCl4', ['formula CCl₄']],
+  ['CH3CH2OH', ['formula C₂H₆O']],
+  ['CF3CF3', ['formula C₂F₆']],
+  ['co2', ['formula CO₂']],
+  ['sicl4', ['formula SiCl₄']],
+  ['nacl', ['formula NaCl']],
+  ['SO42-', ['formula SO₄²⁻']],
+  ['ethanol', ['name C₂H₆O', 'name CH₄O']],
+])('reads %j as %j', (text, expectedReadings) => {
+  expect(listReadings(text)).toEqual(expectedReadings);
+});
+
+test('lists a known molecule first and does not repeat it among the isomers', () => {
+  const [{ candidates, isomerCount, isTruncated }] = generate('C₄H₁₀O');
+  expect(candidates.map(({ name }) => name)).toEqual(['Diethyl ether', null, null, null, null, null, null]);
+  expect({ isomerCount, isTruncated }).toEqual({ isomerCount: 7, isTruncated: false });
+});
+
+test('does not offer a known ion for the neutral formula', () => {
+  expect(generate('NO2')[0].candidates.map(({ name }) => name)).toEqual([null]);
+});
+
+test('gives a known molecule its VSEPR shape', () => {
+  expect(generate('XeF4')[0].candidates).toMatchObject([
+    { name: 'Xenon tetrafluoride', shape: 'Square planar · AX₄E₂' },
+  ]);
+});
+
+test.each([
+  ['C6H14', 'CCCCCC'],
+  ['C6H12', 'C1CCCCC1'],
+  ['C6H6', 'c1ccccc1'],
+  ['C2H4O2', 'CC(=O)O'],
+  ['C2H3O2-', 'CC(=O)[O-]'],
+  ['C5H5N', 'c1ccncc1'],
+  ['C7H6O2', 'OC(=O)c1ccccc1'],
+])('the first isomer of %s is %s', (formula, expectedSmiles) => {
+  expect(getKey(generate(formula)[0].candidates[0].smiles)).toBe(getKey(expectedSmiles));
+});
+
+test('cuts a long list, which holds distinct molecules of the formula', () => {
+  const [{ candidates, isTruncated }] = generate('C8H10');
+  expect(isTruncated).toBe(true);
+  expect(new Set(candidates.map(({ smiles }) => getKey(smiles))).size).toBe(MAX_ISOMER_COUNT);
+  const formulas = candidates.map(({ smiles }) => formatHillFormula(countElements(parseSmiles(smiles))));
+  expect(new Set(formulas)).toEqual(new Set(['C8H10']));
+});
+
+test.each([
+  ['OCC', 'Ethanol'],
+  ['OCC my solvent', 'my solvent'],
+  ['N[C@@H](C)C(=O)O', 'L-Alanine'],
+  ['N[C@H](C)C(=O)O', null],
+])('names the SMILES text %j as %j', (text, expectedName) => {
+  expect(generate(text)[0].candidates[0].name).toBe(expectedName);
+});
+
+test.each([
+  ['C1CC', 'smiles-unclosed-ring'],
+  ['CC(=O', 'smiles-unclosed-branch'],
+  ['CC(C)(C)(C)C', 'smiles-excess-valence'],
+  ['c1cccc1', 'smiles-invalid-aromatic-atom'],
+  ['CC O', 'smiles-space'],
+  ['C6H12Xx', 'formula-unknown-element'],
+  ['C6H12(O', 'formula-unmatched-bracket'],
+  ['C02', 'formula-unexpected-character'],
+  ['C2H7', 'formula-impossible'],
+  ['FeCl3', 'formula-metal'],
+  ['C9999H9999', 'formula-too-large'],
+  ['paclitaxel', 'name-unknown'],
+  ['C'.repeat(200), 'molecule-too-large'],
+])('rejects %j with %s', (text, expectedCode) => {
+  expect(() => generate(text)).toThrow(expect.objectContaining({ code: expectedCode }));
+});
