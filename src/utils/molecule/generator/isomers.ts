@@ -32,7 +32,7 @@ const CATION_CARRIERS = ['N', 'P', 'S', 'O', 'C'];
 
 /** Returns null if an element has no standard valence or no atom can carry the charge. */
 function listHeavyAtoms({ composition, charge }: Formula): GraphAtom[] | null {
-  const { H: _hydrogenCount, ...neutralCounts } = composition;
+  const neutralCounts: Record<string, number> = { ...composition, H: 0 };
   const groups: [element: string, charge: number, count: number][] = [];
   let unplacedCharge = Math.abs(charge);
   for (const element of charge > 0 ? CATION_CARRIERS : ANION_CARRIERS) {
