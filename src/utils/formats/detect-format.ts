@@ -22,6 +22,17 @@ const FORMATS_BY_EXTENSION = new Map<string, FileFormat>([
   ['molden', 'molden'],
 ]);
 
+const KEYWORDS: readonly { format: FileFormat; pattern: RegExp }[] = [
+  { format: 'molden', pattern: /\[(?:molden format|atoms)\]/ },
+  { format: 'cif', pattern: /_cell[._]length_a|_atom_site[._]|data_\S*[ \t]*[\r\n]+[ \t]*(?:#|_|loop_)/ },
+  { format: 'pdb', pattern: /(?:ATOM|HETATM)[ \t]*[\d*]+[ \t].*\d\.\d/ },
+  { format: 'mol', pattern: /M[ \t]+END/ },
+];
+const KEYWORD_PATTERN = new RegExp(
+  `^[ \\t]*(?:${KEYWORDS.map(({ pattern }) => `(${pattern.source})`).join('|')})`,
+  'im',
+);
+
 const HEAD_LINE_COUNT = 9;
 const MAX_HEAD_LINE_LENGTH = 2000;
 /** The header of a large PDB entry, or the text of a paper in a CIF, can come before the first telling line. */
@@ -58,16 +69,13 @@ function detectByLayout(lines: readonly string[]): FileFormat | null {
   return null;
 }
 
+/** Goes by the first line that only one format has. */
 function detectByKeyword(text: string): FileFormat | null {
-  if (/^[ \t]*\[(molden format|atoms)\]/im.test(text)) return 'molden';
-  if (/^[ \t]*(_cell[._]length_a|_atom_site[._]|_chem_comp_atom\.)/im.test(text)) return 'cif';
-  if (/^(ATOM|HETATM)[ \t]*[\d*]+[ \t].*\d\.\d/im.test(text)) return 'pdb';
-  if (/^[ \t]*data_\S*\s+(#|_|loop_)/im.test(text)) return 'cif';
-  if (/^M[ \t]+END/im.test(text)) return 'mol';
-  return null;
+  const match = KEYWORD_PATTERN.exec(text);
+  return match && KEYWORDS[match.slice(1).findIndex(Boolean)].format;
 }
 
-export function findFormatByName(fileName: string): FileFormat | null {
+function findFormatByName(fileName: string): FileFormat | null {
   const name = fileName.toLowerCase();
   const extension = name.slice(name.lastIndexOf('.') + 1);
   return FORMATS_BY_EXTENSION.get(extension) ?? (/poscar|contcar|xdatcar/.test(name) ? 'poscar' : null);

@@ -5,7 +5,7 @@ import { perceiveBondOrders } from '../molecule/bond-orders';
 import { findDefaultBonds } from '../structure/bonding/bonds';
 import { computeCartesianPositions, createBond, createMolecule, getMainElement } from '../structure/structure';
 import type { BondOrder, Structure } from '../structure/types';
-import { createOverlapError } from './crystal/expand-atoms';
+import { createOverlapError } from './text/file-error';
 
 /** Atom index → the indices of its partners. A partner that is repeated has a multiple bond. */
 export type ListedBonds = ReadonlyMap<number, readonly number[]>;

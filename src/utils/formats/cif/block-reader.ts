@@ -36,8 +36,8 @@ export class BlockReader {
   /** Returns "" for a missing value. */
   getText(column: CifColumn | undefined, row = 0): string {
     if (!column || !this.hasRow(column, row)) return '';
-    const text = this.document.getTokenText(column.firstToken + row * column.stride).trim();
-    return text === '?' || text === '.' ? '' : text;
+    const text = this.document.getTokenText(column.firstToken + row * column.stride);
+    return text === '?' || text === '.' ? '' : text.trim();
   }
 
   /** Returns the first of the tags' values that is not missing. */

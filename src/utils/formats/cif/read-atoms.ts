@@ -75,7 +75,7 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
   const readElement = createElementReader(reader, Object.keys(formula));
 
   const atoms: FileAtom[] = [];
-  const multiplicities: number[] = [];
+  const rows: number[] = [];
   for (let row = 0; row < rowCount; row++) {
     const label = reader.getText(labelColumn, row);
     const position = readPosition(reader, columns, row);
@@ -89,14 +89,18 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
       throw symbol ? createElementError(location, symbol) : createValueError(location, 'an element symbol', '');
     }
     atoms.push({ element, occupancy: Number.isNaN(occupancy) ? 1 : occupancy, label: label || null, position });
-    multiplicities.push(Number.parseInt(reader.getText(multiplicityColumn, row), 10));
+    rows.push(row);
   }
 
   const formulaUnitCount = Number(reader.findText('_cell_formula_units_z')) || undefined;
   const skippedCount = rowCount - atoms.length;
   return {
     atoms,
-    contents: { formula, formulaUnitCount, multiplicities },
+    contents: {
+      formula,
+      formulaUnitCount,
+      getMultiplicity: (index) => Number.parseInt(reader.getText(multiplicityColumn, rows[index]), 10),
+    },
     notices: skippedCount > 0 ? [{ code: 'atoms-skipped', details: { count: skippedCount } }] : [],
   };
 }

@@ -1,14 +1,12 @@
 /** Applies a file's symmetry operations to its atoms, and merges the copies into sites. */
-import { DomainError } from '../../errors';
-import { FULL_PERIODICITY, wrapCoordinate } from '../../geometry/cell';
-import { multiplyVectorMatrix, type Matrix3 } from '../../geometry/matrix';
-import { findNeighbors } from '../../geometry/neighbors';
-import { readVector, type Vector3 } from '../../geometry/vector';
+import { wrapCoordinate } from '../../geometry/cell';
+import type { Matrix3 } from '../../geometry/matrix';
+import { computeDotProduct, type Vector3 } from '../../geometry/vector';
 import { getPureSpecies } from '../../structure/structure';
 import { MAX_IMPORTED_SITE_COUNT, type Site, type Species } from '../../structure/types';
-import { applyOperation, type SymmetryOperation } from '../../symmetry/operation';
-import { MERGE_DISTANCE_ANGSTROM } from '../../symmetry/orbit';
-import { assertSiteCount } from '../text/file-error';
+import type { SymmetryOperation } from '../../symmetry/operation';
+import { assertSiteCount, createOverlapError } from '../text/file-error';
+import { PositionSet } from './position-set';
 
 export interface FileAtom {
   readonly element: string;
@@ -21,20 +19,15 @@ export interface FileAtom {
 export interface ExpandedAtoms {
   readonly sites: Site[];
   /** By atom: the number of sites that it occupies. */
-  readonly multiplicities: number[];
+  readonly multiplicities: Int32Array;
   /** The number of sites whose occupancies summed to more than 1 and were scaled. */
   readonly overfilledCount: number;
 }
 
-/** Copies on special positions merge, so there can be more copies than sites, but not many times more. */
-const MAX_IMAGE_COUNT = 12 * MAX_IMPORTED_SITE_COUNT;
-const MAX_COINCIDENT_PAIR_COUNT = 40_000_000;
+/** A file that lists every copy of a mixed site and the operations too gives a few hundred. */
+const MAX_ATOMS_PER_SITE = 1000;
 /** Refined occupancies can sum to a little over 1. */
 const MAX_OCCUPANCY_SUM = 1.05;
-
-export function createOverlapError(): DomainError {
-  return new DomainError('file-overlapping-atoms', 'most atoms overlap; the coordinates are zero or not in Å');
-}
 
 function sumOccupancies(species: readonly Species[]): number {
   return species.reduce((sum, { occupancy }) => sum + occupancy, 0);
@@ -56,18 +49,12 @@ function combineSpecies(atoms: readonly FileAtom[]): Species[] {
   );
 }
 
-/** Returns, for each image, the index of the first image that it coincides with, or its own. */
-function findFirstImages(cartesianPositions: Float64Array, vectors: Matrix3): Int32Array {
-  const firstImages = new Int32Array(cartesianPositions.length / 3).map((_, index) => index);
-  let pairCount = 0;
-  const cell = { vectors, periodicity: FULL_PERIODICITY };
-  findNeighbors(cartesianPositions, cell, MERGE_DISTANCE_ANGSTROM, (first, second) => {
-    if (++pairCount > MAX_COINCIDENT_PAIR_COUNT) throw createOverlapError();
-    const later = Math.max(first, second);
-    firstImages[later] = Math.min(firstImages[later], first, second);
-  });
-  for (let image = 0; image < firstImages.length; image++) firstImages[image] = firstImages[firstImages[image]];
-  return firstImages;
+function computeImage({ rotation, translation }: SymmetryOperation, position: Vector3): Vector3 {
+  return [
+    wrapCoordinate(computeDotProduct(rotation[0], position) + translation[0]),
+    wrapCoordinate(computeDotProduct(rotation[1], position) + translation[1]),
+    wrapCoordinate(computeDotProduct(rotation[2], position) + translation[2]),
+  ];
 }
 
 /** `operations` starts with the identity, so that each atom keeps the position that the file gives it. */
@@ -76,42 +63,43 @@ export function expandAtoms(
   operations: readonly SymmetryOperation[],
   vectors: Matrix3,
 ): ExpandedAtoms {
-  const imageCount = atoms.length * operations.length;
-  if (imageCount > MAX_IMAGE_COUNT) assertSiteCount(imageCount);
-  const positions = new Float64Array(3 * imageCount);
-  const cartesianPositions = new Float64Array(3 * imageCount);
-  for (let image = 0; image < imageCount; image++) {
-    const atom = atoms[Math.floor(image / operations.length)];
-    const position = applyOperation(operations[image % operations.length], atom.position);
-    for (let axis = 0; axis < 3; axis++) positions[3 * image + axis] = wrapCoordinate(position[axis]);
-    const cartesianPosition = multiplyVectorMatrix(readVector(positions, image), vectors);
-    for (let axis = 0; axis < 3; axis++) cartesianPositions[3 * image + axis] = cartesianPosition[axis];
-  }
-
-  const firstImages = findFirstImages(cartesianPositions, vectors);
-  const multiplicities = atoms.map(() => 0);
-  const atomsByFirstImage = new Map<number, FileAtom[]>();
-  for (let image = 0; image < imageCount; image++) {
-    const atomIndex = Math.floor(image / operations.length);
-    const siteAtoms = atomsByFirstImage.get(firstImages[image]);
-    if (siteAtoms?.[siteAtoms.length - 1] === atoms[atomIndex]) continue;
-    if (siteAtoms) siteAtoms.push(atoms[atomIndex]);
-    else atomsByFirstImage.set(image, [atoms[atomIndex]]);
-    multiplicities[atomIndex]++;
-  }
-  assertSiteCount(atomsByFirstImage.size);
-
+  const positions = new PositionSet(vectors);
   const sites: Site[] = [];
-  let overfilledCount = 0;
-  atomsByFirstImage.forEach((siteAtoms, image) => {
-    const { element, occupancy, label } = siteAtoms[0];
-    let species = siteAtoms.length === 1 && occupancy === 1 ? getPureSpecies(element) : combineSpecies(siteAtoms);
-    const occupancySum = sumOccupancies(species);
-    if (occupancySum > MAX_OCCUPANCY_SUM) {
-      species = species.map((item) => ({ element: item.element, occupancy: item.occupancy / occupancySum }));
-      overfilledCount++;
+  const multiplicities = new Int32Array(atoms.length);
+  /** By site ID. */
+  const firstAtoms: FileAtom[] = [];
+  /** By site ID, for the sites that are not one whole atom. */
+  const partialAtoms = new Map<number, FileAtom[]>();
+
+  const addImage = (atom: FileAtom, position: Vector3): boolean => {
+    const id = positions.findOrAdd(position);
+    if (id === sites.length) {
+      sites.push({ id, species: getPureSpecies(atom.element), position, charge: 0, label: atom.label, isFixed: false });
+      firstAtoms.push(atom);
+      if (atom.occupancy !== 1) partialAtoms.set(id, [atom]);
+      return true;
     }
-    sites.push({ id: sites.length, species, position: readVector(positions, image), charge: 0, label, isFixed: false });
+    const siteAtoms = partialAtoms.get(id) ?? [firstAtoms[id]];
+    if (siteAtoms[siteAtoms.length - 1] === atom) return false;
+    if (siteAtoms.push(atom) > MAX_ATOMS_PER_SITE) throw createOverlapError();
+    partialAtoms.set(id, siteAtoms);
+    return true;
+  };
+  atoms.forEach((atom, index) => {
+    for (const operation of operations)
+      if (addImage(atom, computeImage(operation, atom.position))) multiplicities[index]++;
+    // Stopping early, the count for the message is that of the remaining atoms on general positions.
+    if (sites.length > MAX_IMPORTED_SITE_COUNT)
+      assertSiteCount(sites.length + (atoms.length - index - 1) * operations.length);
+  });
+
+  let overfilledCount = 0;
+  partialAtoms.forEach((siteAtoms, id) => {
+    const species = combineSpecies(siteAtoms);
+    const occupancySum = sumOccupancies(species);
+    const divisor = occupancySum > MAX_OCCUPANCY_SUM ? occupancySum : 1;
+    if (divisor > 1) overfilledCount++;
+    sites[id] = { ...sites[id], species: species.map((item) => ({ ...item, occupancy: item.occupancy / divisor })) };
   });
   return { sites, multiplicities, overfilledCount };
 }

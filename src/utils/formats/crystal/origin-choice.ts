@@ -13,8 +13,8 @@ import { expandAtoms, type ExpandedAtoms, type FileAtom } from './expand-atoms';
 export interface CellContents {
   readonly formula?: Composition;
   readonly formulaUnitCount?: number;
-  /** By atom; NaN where the file gives none. */
-  readonly multiplicities?: readonly number[];
+  /** Returns NaN where the file gives none. */
+  readonly getMultiplicity?: (atomIndex: number) => number;
 }
 
 export interface OriginChoice {
@@ -31,7 +31,7 @@ const MIN_CONTACT_RATIO = 0.88;
 /** Returns 0 for a perfect fit. Hydrogens are left out, since many structures do not locate them. */
 function computeMisfit({ sites, multiplicities }: ExpandedAtoms, contents: CellContents): number {
   const multiplicityMisfit = multiplicities.filter(
-    (multiplicity, index) => Math.abs(multiplicity - (contents.multiplicities?.[index] ?? NaN)) > 0,
+    (multiplicity, index) => Math.abs(multiplicity - (contents.getMultiplicity?.(index) ?? NaN)) > 0,
   ).length;
   const composition = computeComposition(sites);
   const formula = contents.formula ?? {};

@@ -43,6 +43,10 @@ export function createNoAtomsError(formatName: string): DomainError {
   return new DomainError('file-no-atoms', `${formatName} file has no atoms with coordinates`);
 }
 
+export function createOverlapError(): DomainError {
+  return new DomainError('file-overlapping-atoms', 'most atoms overlap; the coordinates are zero or not in Å');
+}
+
 export function assertSiteCount(siteCount: number): void {
   if (siteCount <= MAX_IMPORTED_SITE_COUNT) return;
   throw new DomainError('file-too-many-sites', `siteCount ${siteCount} exceeds ${MAX_IMPORTED_SITE_COUNT}`, {

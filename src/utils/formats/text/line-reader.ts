@@ -27,6 +27,7 @@ export class LineReader implements FileLocation, TextCursor {
   private nextLineStart = 0;
   private nextLineFeed = -1;
   private nextCarriageReturn = -1;
+  private lastElement = 'H';
   private readonly elementsByToken = new Map<string, string>();
 
   constructor(
@@ -147,7 +148,12 @@ export class LineReader implements FileLocation, TextCursor {
 
   /** Reads the next token as an element symbol or an atomic number. */
   readElement(): string {
-    return this.parseElement(this.readToken());
+    const start = this.skipToken();
+    // Atoms of one element tend to follow each other, and comparing in place is faster than a lookup.
+    const isRepeated =
+      this.position - start === this.lastElement.length && this.text.startsWith(this.lastElement, start);
+    if (!isRepeated) this.lastElement = this.parseElement(this.text.slice(start, this.position));
+    return this.lastElement;
   }
 
   parseElement(token: string): string {

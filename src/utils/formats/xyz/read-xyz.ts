@@ -44,7 +44,8 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
   const fixedAxisCounts = new Array<number>(mobilityCount > 0 ? atomCount : 0).fill(0);
   for (let index = 0; index < atomCount; index++) {
     if (!reader.nextContentLine()) throw createCountError(reader, atomCount);
-    for (const role of columns) {
+    for (let column = 0; column < columns.length; column++) {
+      const role = columns[column];
       if (role === 'element') {
         elements[index] = reader.readElement();
       } else if (role === 'position') {
