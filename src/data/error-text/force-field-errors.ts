@@ -1,3 +1,12 @@
 import type { ErrorTexts } from './types';
 
-export const FORCE_FIELD_ERROR_TEXTS: ErrorTexts = {};
+export const FORCE_FIELD_ERROR_TEXTS: ErrorTexts = {
+  'no-force-field-type': ({ symbol }) =>
+    `The force field has no parameters for ${symbol}. It covers hydrogen to lawrencium.`,
+  'too-large-to-optimize': ({ limit }) =>
+    `Optimise handles up to ${Number(limit).toLocaleString('en-GB')} atoms. Delete some, or work on a smaller cell.`,
+  'molecule-too-large': ({ atomCount, limit }) =>
+    `This molecule has ${atomCount} atoms with its hydrogens. A 3D structure can be built for up to ${limit}.`,
+  'embedding-failed': () =>
+    'No 3D structure has these bonds and this stereochemistry. Check the wedges and double bonds in small or bridged rings.',
+};

@@ -89,7 +89,7 @@ function createAngleTerm(system: TypedSystem, firstEdge: number, secondEdge: num
 /** `vectors` holds the initial geometry. */
 export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): AngleTerm[] {
   const { topology, types, fixedFlags } = system;
-  const { graph, covalentGraph } = topology;
+  const { graph, covalentGraph, frameworkMetalFlags } = topology;
   const groupIds = groupHapticAtoms(topology);
   const isEdgeFixed = (edge: number): boolean =>
     fixedFlags[graph.targets[edge]] && fixedFlags[getSourceAtom(graph, edge)];
@@ -103,9 +103,9 @@ export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): Angl
 
   const terms: AngleTerm[] = [];
   graph.edges.forEach((edges, atom) => {
-    // A held framework metal has no valence geometry: its angles would push an adsorbate off its site.
-    const isHeldMetal = fixedFlags[atom] && graph.elements[atom].isMetal && covalentGraph.edges[atom].length === 0;
-    if (edges.length < 2 || isHeldMetal || edges.every(isEdgeFixed)) return;
+    if (edges.length < 2 || edges.every(isEdgeFixed)) return;
+    // A metal in or on a held framework has no valence geometry: its angles would push an adsorbate off its site.
+    if (frameworkMetalFlags[atom] && (fixedFlags[atom] || edges.some((edge) => fixedFlags[graph.targets[edge]]))) return;
     const selectForm = createSelector(atom);
     for (let first = 0; first < edges.length; first++) {
       for (let second = first + 1; second < edges.length; second++) {

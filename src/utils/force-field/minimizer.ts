@@ -52,7 +52,7 @@ const SUFFICIENT_DECREASE = 1e-4;
 const SLOPE_REDUCTION = 0.3;
 const MAX_TRIAL_COUNT = 20;
 
-function computeInnerProduct(first: Float64Array, second: Float64Array): number {
+export function computeInnerProduct(first: Float64Array, second: Float64Array): number {
   let sum = 0;
   for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
   return sum;

@@ -1,6 +1,6 @@
 /** Ideal ligand directions of hypervalent atoms (VSEPR) and metal centres, and the assignment of ligands to them. */
 import { computeDotProduct, normalizeVector, type Vector3 } from '../../geometry/vector';
-import { listNeighbors, type MolecularGraph } from './graph';
+import { getBondIndex, listNeighbors, type MolecularGraph } from './graph';
 import { SP3, type Topology } from './hybridization';
 import { isPBlockElement } from './valence';
 
@@ -53,9 +53,9 @@ export function getDomainShape(domainCount: number): Shape | undefined {
 /** Whether the angles at the atom come from a coordination shape, and not from its UFF type. */
 export function isCoordinationCenter({ graph, covalentGraph, domainCounts }: Topology, atom: number): boolean {
   const element = graph.elements[atom];
-  const hasPiLigand = graph.edges[atom].length > covalentGraph.edges[atom].length;
-  if (element.isMetal && (!isPBlockElement(element) || hasPiLigand)) return true;
-  return domainCounts[atom] > SP3;
+  const hasNonCovalentBond = graph.edges[atom].length > covalentGraph.edges[atom].length;
+  if (element.isMetal && (!isPBlockElement(element) || hasNonCovalentBond)) return true;
+  return domainCounts[atom] > SP3 && !hasNonCovalentBond;
 }
 
 /** Four-coordinate nickel is planar with cyanide and N donors, and tetrahedral with halides, phosphines and CO. */
@@ -69,10 +69,10 @@ function prefersSquarePlanar(graph: MolecularGraph, atom: number): boolean {
 
 /** Returns the shapes that a coordination centre can have, the usual one first; none if no fixed shape describes it. */
 export function listCoordinationShapes(topology: Topology, atom: number): Shape[] {
-  const { graph, covalentGraph, domainCounts } = topology;
+  const { graph, frameworkMetalFlags, hapticFlags, domainCounts } = topology;
   const ligandCount = graph.edges[atom].length;
-  if (ligandCount !== covalentGraph.edges[atom].length) return [];
-  if (isPBlockElement(graph.elements[atom])) {
+  if (graph.edges[atom].some((edge) => hapticFlags[getBondIndex(edge)])) return [];
+  if (isPBlockElement(graph.elements[atom]) && !frameworkMetalFlags[atom]) {
     // With six ligands the lone pair has almost no effect on the shape: XeF6, TeCl6²⁻.
     const shape = getDomainShape(ligandCount === 6 ? 6 : domainCounts[atom]);
     return shape ? [shape.slice(0, ligandCount)] : [];

@@ -16,6 +16,8 @@ export interface Topology {
   readonly graph: MolecularGraph;
   /** Without the bonds of π ligands and adsorbates to metals, which leave the ligand atom's hybridisation unchanged. */
   readonly covalentGraph: MolecularGraph;
+  /** By atom: whether it is a metal atom of a solid, a surface or a large cluster. */
+  readonly frameworkMetalFlags: readonly boolean[];
   /** By bond: whether it joins a metal to one of several adjacent ligand atoms, as in ferrocene. */
   readonly hapticFlags: readonly boolean[];
   /** By bond: 1.5 if aromatic, otherwise as written. */
@@ -76,8 +78,7 @@ function countDomains(graph: MolecularGraph, atom: number, isConjugated: boolean
   return hasDativeBond || element.period === 2 ? Math.min(domainCount, Math.max(SP3, ligandCount)) : domainCount;
 }
 
-/** `frameworkMetalFlags` marks the metal atoms of a surface or solid; without it, every metal is part of a molecule. */
-export function perceiveTopology(graph: MolecularGraph, frameworkMetalFlags: readonly boolean[] = []): Topology {
+export function perceiveTopology(graph: MolecularGraph, frameworkMetalFlags: readonly boolean[] = graph.edges.map(() => false)): Topology {
   const isFrameworkBond = ({ indexA, indexB }: GraphBond): boolean =>
     frameworkMetalFlags[indexA] || frameworkMetalFlags[indexB];
   const hapticFlags = graph.bonds.map((bond, index) => !isFrameworkBond(bond) && isHapticBond(graph, bond, index));
@@ -88,5 +89,5 @@ export function perceiveTopology(graph: MolecularGraph, frameworkMetalFlags: rea
   );
   const conjugationFlags = findConjugatedAtoms(covalentGraph, bondOrders);
   const domainCounts = graph.edges.map((_, atom) => countDomains(covalentGraph, atom, conjugationFlags[atom]));
-  return { graph, covalentGraph, hapticFlags, bondOrders, domainCounts, conjugationFlags };
+  return { graph, covalentGraph, frameworkMetalFlags, hapticFlags, bondOrders, domainCounts, conjugationFlags };
 }

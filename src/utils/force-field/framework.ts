@@ -1,0 +1,104 @@
+/**
+ * Finds the metallic or ionic framework of a solid, slab or large cluster. UFF has no electrostatics and no metallic
+ * bonding, so it pulls such a framework apart; Optimise holds it and relaxes what sits on it.
+ */
+import { computeCentroid, computeLength, readVector } from '../geometry/vector';
+import { findComponents, listNeighbors, type MolecularGraph } from '../molecule/topology/graph';
+import type { BondVectors } from './bond-vectors';
+
+export type FrameworkKind = 'metallic' | 'ionic';
+
+export interface Framework {
+  readonly kind: FrameworkKind | null;
+  /** By atom: a metal in a bonded network, adatoms included. */
+  readonly metalFlags: readonly boolean[];
+  /** By atom: part of the lattice itself. */
+  readonly memberFlags: readonly boolean[];
+}
+
+/** A finite component with fewer metal atoms is a molecule. */
+const MIN_CLUSTER_METAL_COUNT = 10;
+/** The mean bond direction is 0.58 long at the most open surface sites, and over 0.7 for an adatom. */
+const MIN_ADATOM_BOND_IMBALANCE = 0.65;
+const MAX_COVALENT_ELECTRONEGATIVITY_DIFFERENCE = 0.7;
+
+/** Ga in GaAs and Cd in CdTe: four bonds of low polarity make a covalent network. */
+function isSemiconductorAtom(graph: MolecularGraph, atom: number): boolean {
+  const { group, electronegativity } = graph.elements[atom];
+  const isCovalentPartner = (neighbor: number): boolean => {
+    const partner = graph.elements[neighbor];
+    const difference = (partner.electronegativity ?? Infinity) - (electronegativity ?? 0);
+    return !partner.isMetal && difference < MAX_COVALENT_ELECTRONEGATIVITY_DIFFERENCE;
+  };
+  return (group ?? 0) >= 12 && graph.edges[atom].length <= 4 && listNeighbors(graph, atom).every(isCovalentPartner);
+}
+
+function findNetworkMetals(graph: MolecularGraph): boolean[] {
+  const metalFlags = graph.edges.map(() => false);
+  for (const { atoms, isPeriodic } of findComponents(graph)) {
+    const metals = atoms.filter((atom) => graph.elements[atom].isMetal && !isSemiconductorAtom(graph, atom));
+    if (isPeriodic || metals.length >= MIN_CLUSTER_METAL_COUNT) for (const atom of metals) metalFlags[atom] = true;
+  }
+  return metalFlags;
+}
+
+function groupByElement(graph: MolecularGraph, atoms: readonly number[]): number[][] {
+  const groups = new Map<string, number[]>();
+  for (const atom of atoms) {
+    const { symbol } = graph.elements[atom];
+    if (!groups.has(symbol)) groups.set(symbol, []);
+    groups.get(symbol)?.push(atom);
+  }
+  return [...groups.values()];
+}
+
+/**
+ * A lattice anion is of an element that most cations of one kind bind, and has at least half of that element's usual
+ * number of cations. The oxygen of water on an oxide has too few, and a chlorine adatom is too rare.
+ */
+function findAnions(graph: MolecularGraph, cations: readonly number[]): number[] {
+  const cationCounts = graph.edges.map(() => 0);
+  for (const cation of cations) for (const neighbor of listNeighbors(graph, cation)) cationCounts[neighbor]++;
+  const cationGroups = groupByElement(graph, cations);
+  const ligands = cationCounts.flatMap((count, atom) => (count > 0 && !graph.elements[atom].isMetal ? [atom] : []));
+
+  return groupByElement(graph, ligands).flatMap((atoms) => {
+    const element = graph.elements[atoms[0]];
+    const bindsElement = (cation: number): boolean =>
+      listNeighbors(graph, cation).some((neighbor) => graph.elements[neighbor] === element);
+    if (!cationGroups.some((group) => group.filter(bindsElement).length > group.length / 2)) return [];
+    const medianCount = atoms.map((atom) => cationCounts[atom]).sort((first, second) => first - second)[atoms.length >> 1];
+    return atoms.filter((atom) => cationCounts[atom] >= medianCount / 2);
+  });
+}
+
+/** Adds the centres of carbonate, phosphate and silicate groups, then the oxygen atoms that bridge two of them. */
+function addPolyanions(graph: MolecularGraph, memberFlags: boolean[]): void {
+  for (let pass = 0; pass < 2; pass++) {
+    const isEnclosed = (atom: number): boolean => {
+      const neighbors = listNeighbors(graph, atom).filter((neighbor) => !graph.elements[neighbor].isMetal);
+      const memberCount = neighbors.filter((neighbor) => memberFlags[neighbor]).length;
+      return graph.elements[atom].number > 1 && memberCount >= Math.max(2, neighbors.length / 2);
+    };
+    const enclosedFlags = graph.elements.map((element, atom) => !element.isMetal && isEnclosed(atom));
+    enclosedFlags.forEach((isAtomEnclosed, atom) => (memberFlags[atom] ||= isAtomEnclosed));
+  }
+}
+
+/** `vectors` holds the current geometry of `graph`. */
+export function findFramework(graph: MolecularGraph, vectors: BondVectors): Framework {
+  const metalFlags = findNetworkMetals(graph);
+  const isAdatom = (atom: number): boolean =>
+    computeLength(computeCentroid(graph.edges[atom].map((edge) => readVector(vectors.directions, edge)))) >
+    MIN_ADATOM_BOND_IMBALANCE;
+  const memberFlags = metalFlags.map((isMetal, atom) => isMetal && !isAdatom(atom));
+  if (!memberFlags.includes(true)) return { kind: null, metalFlags: memberFlags, memberFlags };
+
+  const isCation = (atom: number): boolean =>
+    listNeighbors(graph, atom).filter((neighbor) => metalFlags[neighbor]).length <= graph.edges[atom].length / 2;
+  const anions = findAnions(graph, memberFlags.flatMap((isMember, atom) => (isMember && isCation(atom) ? [atom] : [])));
+  if (anions.length === 0) return { kind: 'metallic', metalFlags, memberFlags };
+  for (const anion of anions) memberFlags[anion] = true;
+  addPolyanions(graph, memberFlags);
+  return { kind: 'ionic', metalFlags, memberFlags };
+}

@@ -1,0 +1,123 @@
+/** Geometry optimisation of a molecule, or of a crystal in its fixed cell. */
+import { encodeBase64 } from '../encoding/base64';
+import { DomainError } from '../errors';
+import { findNeighbors } from '../geometry/neighbors';
+import { AXES } from '../geometry/vector';
+import type { JobProgress, ProgressReporter } from '../jobs/types';
+import { createRandomGenerator } from '../random';
+import type { Structure } from '../structure/types';
+import { createForceField } from './force-field';
+import type { FrameworkKind } from './framework';
+import { minimize, type MinimizerOptions, type MinimizerState, type StopReason } from './minimizer';
+import { GRADIENT_TOLERANCE, MAX_STEP_COUNT, type OptimizationFrame } from './optimization-frame';
+import { buildStructureSystem, type SystemOptions } from './structure-system';
+import type { TypedSystem } from './types';
+
+export interface OptimizationInput extends SystemOptions {
+  readonly structure: Structure;
+}
+
+/** What a run will move and what it will hold. */
+export interface OptimizationScope {
+  readonly frameworkKind: FrameworkKind | null;
+  readonly frameworkAtomCount: number;
+  readonly freeAtomCount: number;
+}
+
+export interface OptimizationProgress extends JobProgress {
+  readonly scope: OptimizationScope;
+  readonly frame: OptimizationFrame;
+  /** The energy before each step so far, and after the last one. */
+  readonly energies: readonly number[];
+}
+
+export interface OptimizationResult extends Omit<OptimizationProgress, 'fraction'> {
+  readonly stopReason: StopReason;
+  /** Earlier frames of a small structure, which relaxes too fast to be seen live. */
+  readonly replayFrames: readonly OptimizationFrame[];
+}
+
+export const UFF_MINIMIZER_OPTIONS: MinimizerOptions = {
+  gradientTolerance: GRADIENT_TOLERANCE,
+  maxStepCount: MAX_STEP_COUNT,
+  maxDisplacement: 0.4,
+};
+
+/** The neighbour list of a denser or larger structure would not fit a phone's memory. */
+const MAX_SITE_COUNT = 20_000;
+const MAX_REPLAYED_ATOM_COUNT = 1_000;
+/** A small structure moves most in its first steps, so the interval between its frames grows with the step count. */
+const FRAME_INTERVAL_RATIO = 0.25;
+const MAX_FRAME_INTERVAL = 50;
+const JITTER_ANGSTROM = 0.02;
+const OVERLAP_ANGSTROM = 0.1;
+
+function findOverlappingAtoms({ cell, fixedFlags }: TypedSystem, positions: Float64Array): Set<number> {
+  const atoms = new Set<number>();
+  findNeighbors(positions, cell, OVERLAP_ANGSTROM, (first, second) => {
+    for (const atom of [first, second]) if (!fixedFlags[atom]) atoms.add(atom);
+  });
+  return atoms;
+}
+
+function addJitter(positions: Float64Array, atoms: Iterable<number>): void {
+  const getRandom = createRandomGenerator(1);
+  for (const atom of atoms) {
+    for (const axis of AXES) positions[3 * atom + axis] += JITTER_ANGSTROM * (2 * getRandom() - 1);
+  }
+}
+
+/** The share of the way, in decades of RMS gradient, from `initial` to convergence. */
+function estimateFraction(initial: MinimizerState, { rmsGradient, stepCount }: MinimizerState): number {
+  const decadeFraction = Math.log(initial.rmsGradient / rmsGradient) / Math.log(initial.rmsGradient / GRADIENT_TOLERANCE);
+  return Math.min(Math.max(decadeFraction, stepCount / MAX_STEP_COUNT), 1);
+}
+
+export function optimizeGeometry(
+  { structure, ...options }: OptimizationInput,
+  reportProgress: ProgressReporter<OptimizationProgress> = () => {},
+): OptimizationResult {
+  if (structure.sites.length > MAX_SITE_COUNT) {
+    const message = `site count ${structure.sites.length} exceeds the optimisation limit of ${MAX_SITE_COUNT}`;
+    throw new DomainError('too-large-to-optimize', message, { limit: MAX_SITE_COUNT });
+  }
+  const { system, positions: initialPositions, ...framework } = buildStructureSystem(structure, options);
+  const forceField = createForceField(system, initialPositions);
+  const scope = { ...framework, freeAtomCount: forceField.freeCoordinateCount / 3 };
+  const positions = initialPositions.slice();
+  const displacements = new Float32Array(positions.length);
+
+  function captureFrame({ stepCount, energy, rmsGradient }: MinimizerState): OptimizationFrame {
+    for (let index = 0; index < positions.length; index++) displacements[index] = positions[index] - initialPositions[index];
+    return { stepCount, energy, rmsGradient, displacements: encodeBase64(displacements) };
+  }
+
+  const initialState = minimize(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, maxStepCount: 0 });
+  const energies = [initialState.energy];
+  const overlappingAtoms = findOverlappingAtoms(system, positions);
+  if (initialState.stopReason === 'converged' && overlappingAtoms.size === 0) {
+    return { scope, frame: captureFrame(initialState), energies, stopReason: 'converged', replayFrames: [] };
+  }
+
+  const isReplayed = structure.sites.length <= MAX_REPLAYED_ATOM_COUNT;
+  const replayFrames = isReplayed ? [captureFrame(initialState)] : [];
+  let nextFrameStep = 1;
+  function recordStep(state: MinimizerState): void {
+    if (state.stepCount === 0) return;
+    energies.push(state.energy);
+    if (state.stepCount < nextFrameStep) return;
+    const frame = captureFrame(state);
+    reportProgress({ fraction: estimateFraction(initialState, state), scope, frame, energies });
+    if (!isReplayed) return;
+    replayFrames.push(frame);
+    nextFrameStep = state.stepCount + Math.min(state.stepCount * FRAME_INTERVAL_RATIO, MAX_FRAME_INTERVAL);
+  }
+
+  // Coincident atoms, and a molecule that is exactly linear, flat or eclipsed, have no force that breaks their symmetry.
+  // A crystal keeps its symmetry.
+  const freeAtoms = system.fixedFlags.flatMap((isFixed, atom) => (isFixed ? [] : [atom]));
+  addJitter(positions, structure.lattice ? overlappingAtoms : freeAtoms);
+  const finalState = minimize(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, onStep: recordStep });
+  energies[finalState.stepCount] = finalState.energy;
+  return { scope, frame: captureFrame(finalState), energies, stopReason: finalState.stopReason, replayFrames };
+}

@@ -1,0 +1,90 @@
+/** Splits a salt or solvate into its molecules, and sets them side by side again. */
+import {
+  addVectors,
+  computeCentroid,
+  computeDistance,
+  computeDotProduct,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../../geometry/vector';
+import { SAMPLE_DIRECTIONS } from '../../structure/edits/open-direction';
+import { createMolecularGraph, findComponents } from '../topology/graph';
+import type { AtomQuadruple, MoleculeSpecification } from './types';
+
+export interface Fragment {
+  /** The index in the whole molecule of each atom of `specification`. */
+  readonly atomIndices: readonly number[];
+  readonly specification: MoleculeSpecification;
+}
+
+export interface PositionedAtom {
+  readonly position: Vector3;
+  readonly charge: number;
+}
+
+const CONTACT_DISTANCE_ANGSTROM = 3;
+
+/** Returns the connected parts, the largest first. */
+export function splitFragments(whole: MoleculeSpecification): Fragment[] {
+  const components = findComponents(createMolecularGraph(whole.atoms, whole.bonds));
+  return components
+    .map(({ atoms }) => [...atoms].sort((first, second) => first - second))
+    .sort((first, second) => second.length - first.length)
+    .map((atomIndices) => {
+      const localIndices = new Map(atomIndices.map((atom, index) => [atom, index]));
+      const toLocal = (atom: number): number => localIndices.get(atom) ?? -1;
+      const selectConstraints = <Item extends { atoms: AtomQuadruple }>(items: readonly Item[]): Item[] =>
+        items
+          .filter(({ atoms }) => localIndices.has(atoms[0]))
+          .map((item) => ({ ...item, atoms: item.atoms.map(toLocal) }));
+      const specification = {
+        atoms: atomIndices.map((atom) => whole.atoms[atom]),
+        bonds: whole.bonds
+          .filter(({ indexA }) => localIndices.has(indexA))
+          .map((bond) => ({ ...bond, indexA: toLocal(bond.indexA), indexB: toLocal(bond.indexB) })),
+        chiralConstraints: selectConstraints(whole.chiralConstraints),
+        doubleBondConstraints: selectConstraints(whole.doubleBondConstraints),
+      };
+      return { atomIndices, specification };
+    });
+}
+
+/** Returns how far `movingPoints` must go along `direction` to be clear of `fixedPoints` for good. */
+function computeClearance(fixedPoints: readonly Vector3[], movingPoints: readonly Vector3[], direction: Vector3): number {
+  let clearance = 0;
+  for (const fixedPoint of fixedPoints) {
+    for (const movingPoint of movingPoints) {
+      const separation = subtractVectors(fixedPoint, movingPoint);
+      const along = computeDotProduct(separation, direction);
+      const slack = CONTACT_DISTANCE_ANGSTROM ** 2 - computeDotProduct(separation, separation) + along * along;
+      if (slack > 0) clearance = Math.max(clearance, along + Math.sqrt(slack));
+    }
+  }
+  return clearance;
+}
+
+function computeCoulombEnergy(first: readonly PositionedAtom[], second: readonly PositionedAtom[]): number {
+  let energy = 0;
+  for (const { position, charge } of first.filter((atom) => atom.charge !== 0)) {
+    for (const other of second) energy += (charge * other.charge) / computeDistance(position, other.position);
+  }
+  return energy;
+}
+
+/** Moves `fragment` to touch `placedAtoms` on the side with the lowest Coulomb energy or, if neutral, the nearest side. */
+export function dockFragment(placedAtoms: readonly PositionedAtom[], fragment: readonly PositionedAtom[]): readonly PositionedAtom[] {
+  if (placedAtoms.length === 0) return fragment;
+  const translate = (offset: Vector3): PositionedAtom[] =>
+    fragment.map(({ position, charge }) => ({ position: addVectors(position, offset), charge }));
+  const fixedPoints = placedAtoms.map(({ position }) => position);
+  const origin = subtractVectors(computeCentroid(fixedPoints), computeCentroid(fragment.map(({ position }) => position)));
+  const movingPoints = translate(origin).map(({ position }) => position);
+  const placements = SAMPLE_DIRECTIONS.map((direction) => {
+    const clearance = computeClearance(fixedPoints, movingPoints, direction);
+    const atoms = translate(addVectors(origin, scaleVector(direction, clearance)));
+    return { atoms, clearance, energy: computeCoulombEnergy(atoms, placedAtoms) };
+  });
+  placements.sort((first, second) => first.energy - second.energy || first.clearance - second.clearance);
+  return placements[0].atoms;
+}

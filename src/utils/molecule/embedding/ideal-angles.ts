@@ -1,0 +1,92 @@
+/** The bond angles that distance geometry aims for. */
+import { getNaturalAngleDegrees } from '../../force-field/angle-forms';
+import { groupHapticAtoms } from '../../force-field/angle-terms';
+import type { TypedSystem } from '../../force-field/types';
+import { computeAngleDegrees } from '../../geometry/vector';
+import {
+  assignLigands,
+  isCoordinationCenter,
+  listCoordinationShapes,
+  type LigandPairCost,
+} from '../topology/coordination-shapes';
+import { getBondIndex, getSourceAtom } from '../topology/graph';
+import { SP2, SP3, type Topology } from '../topology/hybridization';
+import { findAngleRingSize } from '../topology/rings';
+import { isPBlockElement } from '../topology/valence';
+
+/** Returns the angle in degrees between two edges from one atom, or null if it has no target. */
+export type AngleLookup = (firstEdge: number, secondEdge: number) => number | null;
+
+/** By ring size. */
+const RING_ANGLE_DEGREES: Readonly<Record<number, number>> = { 3: 60, 4: 89, 5: 106 };
+/** The angle outside a ring at an sp³ atom, by the angle inside it. */
+const EXOCYCLIC_SP3_DEGREES: Readonly<Record<number, number>> = { 60: 117, 89: 114 };
+const MAX_CHELATE_RING_SIZE = 7;
+const CHELATE_COST = 100;
+/** Between a π ligand and another ligand, by the number of ligands at the metal. */
+const PI_LIGAND_DEGREES: Readonly<Record<number, number>> = { 2: 145, 3: 118 };
+
+/**
+ * The two ends of a chelate go cis. Otherwise the most electronegative ligands of a main-group atom go trans, which makes
+ * them axial (Bent's rule), and like ligands of a metal go cis.
+ */
+function createLigandPairCost({ graph }: Topology, atom: number): LigandPairCost {
+  const edges = graph.edges[atom];
+  const ligands = edges.map((edge) => graph.elements[graph.targets[edge]]);
+  const chelateFlags = edges.map((first) =>
+    edges.map((second) => first !== second && findAngleRingSize(graph, first, second, MAX_CHELATE_RING_SIZE) > 0),
+  );
+  const isMainGroup = isPBlockElement(graph.elements[atom]);
+  return (first, second, cosine) => {
+    if (chelateFlags[first][second]) return CHELATE_COST * cosine * cosine;
+    if (cosine > -0.99) return 0;
+    if (isMainGroup) return 8 - (ligands[first].electronegativity ?? 0) - (ligands[second].electronegativity ?? 0);
+    return Number(ligands[first] === ligands[second]);
+  };
+}
+
+function createCoordinationLookup(topology: Topology, atom: number): AngleLookup {
+  const { graph, hapticFlags } = topology;
+  const edges = graph.edges[atom];
+  const shapes = listCoordinationShapes(topology, atom);
+  if (shapes.length > 0) {
+    const directions = assignLigands(shapes.slice(0, 1), createLigandPairCost(topology, atom));
+    return (first, second) => computeAngleDegrees(directions[edges.indexOf(first)], directions[edges.indexOf(second)]);
+  }
+  // One obtuse target for every pair cannot be met, and the compromise spreads the ligands evenly.
+  const groupIds = groupHapticAtoms(topology);
+  const ligandCount = new Set(edges.map((edge) => groupIds[graph.targets[edge]])).size;
+  return (first, second) => {
+    const isSameLigand =
+      hapticFlags[getBondIndex(first)] && groupIds[graph.targets[first]] === groupIds[graph.targets[second]];
+    return isSameLigand ? null : (PI_LIGAND_DEGREES[ligandCount] ?? 105);
+  };
+}
+
+function createValenceLookup({ topology, types }: TypedSystem, atom: number): AngleLookup {
+  const { covalentGraph, domainCounts } = topology;
+  const edges = covalentGraph.edges[atom];
+  const ringAngles = edges.map((first, firstIndex) =>
+    edges.slice(0, firstIndex).map((second) => RING_ANGLE_DEGREES[findAngleRingSize(covalentGraph, first, second, 5)]),
+  );
+  const knownAngles = ringAngles.flat().filter((degrees) => degrees !== undefined);
+  let openAngle = getNaturalAngleDegrees(topology, atom, types[atom]);
+  if (domainCounts[atom] === SP2 && knownAngles.length > 0) {
+    const remainingDegrees = knownAngles.reduce((remainder, degrees) => remainder - degrees, 360);
+    openAngle = Math.min(remainingDegrees / Math.max(3 - knownAngles.length, 1), 150);
+  } else if (domainCounts[atom] === SP3) {
+    openAngle = EXOCYCLIC_SP3_DEGREES[Math.min(...knownAngles)] ?? openAngle;
+  }
+  return (first, second) => {
+    const [low, high] = [edges.indexOf(first), edges.indexOf(second)].sort((a, b) => a - b);
+    return low < 0 ? null : (ringAngles[high][low] ?? openAngle);
+  };
+}
+
+export function createAngleLookup(system: TypedSystem): AngleLookup {
+  const { topology } = system;
+  const lookups = topology.graph.edges.map((_, atom) =>
+    isCoordinationCenter(topology, atom) ? createCoordinationLookup(topology, atom) : createValenceLookup(system, atom),
+  );
+  return (firstEdge, secondEdge) => lookups[getSourceAtom(topology.graph, firstEdge)](firstEdge, secondEdge);
+}

@@ -1,0 +1,137 @@
+/**
+ * The error function of distance geometry, in four dimensions: Σ w (d − d₀)² over the restraints, (d − d_min)² over
+ * atoms that are too close, (V − V_min)² over chiral volumes that are too small, and a penalty on the fourth coordinate.
+ * The extra dimension lets atoms pass one another, so that centres invert and rings unknot without a barrier.
+ * Havel, Encyclopedia of Computational Chemistry (1998); Blaney and Dixon, Rev. Comput. Chem. 5, 299 (1994).
+ */
+import {
+  AXES,
+  computeCrossProduct,
+  subtractVectors,
+  type Vector3,
+} from '../../geometry/vector';
+import type { AtomQuadruple, ChiralConstraint, DistanceRestraint } from './types';
+
+export const DIMENSION = 4;
+
+/** The pairs that must keep a minimum distance. */
+export interface ContactList {
+  /** Two atoms a pair. */
+  readonly atoms: Int32Array;
+  readonly minSquaredDistances: Float64Array;
+}
+
+const CONTACT_WEIGHT = 0.2;
+const CHIRAL_WEIGHT = 0.05;
+
+function computeSquaredDistance(coordinates: Float64Array, first: number, second: number): number {
+  const dx = coordinates[first] - coordinates[second];
+  const dy = coordinates[first + 1] - coordinates[second + 1];
+  const dz = coordinates[first + 2] - coordinates[second + 2];
+  const dw = coordinates[first + 3] - coordinates[second + 3];
+  return dx * dx + dy * dy + dz * dz + dw * dw;
+}
+
+/** Adds `scale` times the difference of two points to the gradient of the first, and its opposite to the second. */
+function addPairGradient(coordinates: Float64Array, gradient: Float64Array, first: number, second: number, scale: number): void {
+  for (let axis = 0; axis < DIMENSION; axis++) {
+    const component = scale * (coordinates[first + axis] - coordinates[second + axis]);
+    gradient[first + axis] += component;
+    gradient[second + axis] -= component;
+  }
+}
+
+export function accumulateRestraintError(
+  restraints: readonly DistanceRestraint[],
+  coordinates: Float64Array,
+  gradient: Float64Array,
+): number {
+  let error = 0;
+  for (let index = 0; index < restraints.length; index++) {
+    const { first, second, distance: targetDistance, weight } = restraints[index];
+    const distance = Math.sqrt(computeSquaredDistance(coordinates, DIMENSION * first, DIMENSION * second));
+    const deviation = distance - targetDistance;
+    error += weight * deviation * deviation;
+    addPairGradient(coordinates, gradient, DIMENSION * first, DIMENSION * second, (2 * weight * deviation) / distance);
+  }
+  return error;
+}
+
+export function accumulateContactError(
+  { atoms, minSquaredDistances }: ContactList,
+  coordinates: Float64Array,
+  gradient: Float64Array,
+): number {
+  let error = 0;
+  for (let pair = 0; pair < minSquaredDistances.length; pair++) {
+    const first = DIMENSION * atoms[2 * pair];
+    const second = DIMENSION * atoms[2 * pair + 1];
+    const squaredDistance = computeSquaredDistance(coordinates, first, second);
+    if (squaredDistance >= minSquaredDistances[pair]) continue;
+    const distance = Math.sqrt(squaredDistance);
+    const deviation = distance - Math.sqrt(minSquaredDistances[pair]);
+    error += CONTACT_WEIGHT * deviation * deviation;
+    addPairGradient(coordinates, gradient, first, second, (2 * CONTACT_WEIGHT * deviation) / distance);
+  }
+  return error;
+}
+
+/** Returns the vectors from the first of four atoms to the others. Each atom has `stride` coordinates. */
+function readTetrahedronEdges(coordinates: Float64Array, stride: number, atoms: AtomQuadruple): Vector3[] {
+  const readPoint = (atom: number): Vector3 => [
+    coordinates[stride * atom],
+    coordinates[stride * atom + 1],
+    coordinates[stride * atom + 2],
+  ];
+  const origin = readPoint(atoms[0]);
+  return [1, 2, 3].map((index) => subtractVectors(readPoint(atoms[index]), origin));
+}
+
+export function computeChiralVolume(coordinates: Float64Array, stride: number, atoms: AtomQuadruple): number {
+  const a = stride * atoms[0];
+  const b = stride * atoms[1];
+  const c = stride * atoms[2];
+  const d = stride * atoms[3];
+  let volume = 0;
+  for (let x = 0; x < 3; x++) {
+    const y = (x + 1) % 3;
+    const z = (x + 2) % 3;
+    const minor =
+      (coordinates[c + y] - coordinates[a + y]) * (coordinates[d + z] - coordinates[a + z]) -
+      (coordinates[c + z] - coordinates[a + z]) * (coordinates[d + y] - coordinates[a + y]);
+    volume += (coordinates[b + x] - coordinates[a + x]) * minor;
+  }
+  return volume;
+}
+
+export function accumulateChiralError(
+  constraints: readonly ChiralConstraint[],
+  coordinates: Float64Array,
+  gradient: Float64Array,
+): number {
+  let error = 0;
+  for (const { atoms, minVolume } of constraints) {
+    const deviation = computeChiralVolume(coordinates, DIMENSION, atoms) - minVolume;
+    if (deviation >= 0) continue;
+    error += CHIRAL_WEIGHT * deviation * deviation;
+    const edges = readTetrahedronEdges(coordinates, DIMENSION, atoms);
+    for (const index of AXES) {
+      const derivative = computeCrossProduct(edges[(index + 1) % 3], edges[(index + 2) % 3]);
+      for (const axis of AXES) {
+        const component = 2 * CHIRAL_WEIGHT * deviation * derivative[axis];
+        gradient[DIMENSION * atoms[index + 1] + axis] += component;
+        gradient[DIMENSION * atoms[0] + axis] -= component;
+      }
+    }
+  }
+  return error;
+}
+
+export function accumulateFourthDimensionError(weight: number, coordinates: Float64Array, gradient: Float64Array): number {
+  let error = 0;
+  for (let index = DIMENSION - 1; index < coordinates.length; index += DIMENSION) {
+    error += weight * coordinates[index] * coordinates[index];
+    gradient[index] += 2 * weight * coordinates[index];
+  }
+  return error;
+}

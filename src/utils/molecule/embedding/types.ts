@@ -1,0 +1,32 @@
+import type { GraphAtom, GraphBond } from '../topology/graph';
+
+export type AtomQuadruple = readonly [number, number, number, number];
+
+/** Four atoms a, b, c, d, ordered so that (b − a) · ((c − a) × (d − a)) is positive. */
+export interface ChiralConstraint {
+  readonly atoms: AtomQuadruple;
+  /** The least value of that product in an undistorted structure, in Å³. */
+  readonly minVolume: number;
+}
+
+/** The chain substituent–C=C–substituent. */
+export interface DoubleBondConstraint {
+  readonly atoms: AtomQuadruple;
+  readonly isCis: boolean;
+}
+
+/** A molecule with all of its hydrogens and its stated stereochemistry, without coordinates. */
+export interface MoleculeSpecification {
+  readonly atoms: readonly GraphAtom[];
+  readonly bonds: readonly GraphBond[];
+  readonly chiralConstraints: readonly ChiralConstraint[];
+  readonly doubleBondConstraints: readonly DoubleBondConstraint[];
+}
+
+export interface DistanceRestraint {
+  readonly first: number;
+  readonly second: number;
+  /** In Å. */
+  readonly distance: number;
+  readonly weight: number;
+}
