@@ -29,7 +29,8 @@ export function findAdsorptionBonds(
   for (const { atoms, isPeriodic } of findComponents(graph)) {
     if (isPeriodic || atoms.length === 1 || atoms.some((atom) => metalFlags[atom])) continue;
     const contacts: Contact[] = [];
-    for (const atom of atoms) if (elements[atom].number > 1 && edges[atom].length < 4) contactsByAtom.set(atom, contacts);
+    for (const atom of atoms)
+      if (elements[atom].number > 1 && edges[atom].length < 4) contactsByAtom.set(atom, contacts);
   }
   if (contactsByAtom.size === 0) return [];
 

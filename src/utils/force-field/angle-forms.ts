@@ -40,7 +40,11 @@ function createTrigonalForm(restCosine: number): AngleForm {
 }
 
 /** Returns the natural angle at an atom with at most four electron domains, outside small rings. */
-export function getNaturalAngleDegrees({ graph, covalentGraph, domainCounts }: Topology, atom: number, type: AtomType): number {
+export function getNaturalAngleDegrees(
+  { graph, covalentGraph, domainCounts }: Topology,
+  atom: number,
+  type: AtomType,
+): number {
   if (type.name === 'H_b') return type.theta0;
   if (domainCounts[atom] <= SP) return 180;
   if (domainCounts[atom] === SP2) return 120;

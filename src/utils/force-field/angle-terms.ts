@@ -26,7 +26,9 @@ export function groupHapticAtoms({ graph, hapticFlags }: Topology): number[] {
     !graph.elements[atom].isMetal && graph.edges[atom].some((edge) => hapticFlags[getBondIndex(edge)]);
   const groupIds = graph.edges.map((_, atom) => atom);
   if (!hapticFlags.includes(true)) return groupIds;
-  for (const { atoms } of findComponents(filterBonds(graph, (bond) => isHaptic(bond.indexA) && isHaptic(bond.indexB)))) {
+  for (const { atoms } of findComponents(
+    filterBonds(graph, (bond) => isHaptic(bond.indexA) && isHaptic(bond.indexB)),
+  )) {
     for (const atom of atoms) groupIds[atom] = atoms[0];
   }
   return groupIds;
@@ -105,7 +107,8 @@ export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): Angl
   graph.edges.forEach((edges, atom) => {
     if (edges.length < 2 || edges.every(isEdgeFixed)) return;
     // A metal in or on a held framework has no valence geometry: its angles would push an adsorbate off its site.
-    if (frameworkMetalFlags[atom] && (fixedFlags[atom] || edges.some((edge) => fixedFlags[graph.targets[edge]]))) return;
+    if (frameworkMetalFlags[atom] && (fixedFlags[atom] || edges.some((edge) => fixedFlags[graph.targets[edge]])))
+      return;
     const selectForm = createSelector(atom);
     for (let first = 0; first < edges.length; first++) {
       for (let second = first + 1; second < edges.length; second++) {

@@ -62,7 +62,9 @@ export class BondVectors {
     const { directions } = this;
     const u = 3 * firstEdge;
     const v = 3 * secondEdge;
-    return directions[u] * directions[v] + directions[u + 1] * directions[v + 1] + directions[u + 2] * directions[v + 2];
+    return (
+      directions[u] * directions[v] + directions[u + 1] * directions[v + 1] + directions[u + 2] * directions[v + 2]
+    );
   }
 
   /** Records that the energy changes by `slope` per unit of the cosine between two edges. */

@@ -67,7 +67,9 @@ function findAnions(graph: MolecularGraph, cations: readonly number[]): number[]
     const bindsElement = (cation: number): boolean =>
       listNeighbors(graph, cation).some((neighbor) => graph.elements[neighbor] === element);
     if (!cationGroups.some((group) => group.filter(bindsElement).length > group.length / 2)) return [];
-    const medianCount = atoms.map((atom) => cationCounts[atom]).sort((first, second) => first - second)[atoms.length >> 1];
+    const medianCount = atoms.map((atom) => cationCounts[atom]).sort((first, second) => first - second)[
+      atoms.length >> 1
+    ];
     return atoms.filter((atom) => cationCounts[atom] >= medianCount / 2);
   });
 }
@@ -96,7 +98,10 @@ export function findFramework(graph: MolecularGraph, vectors: BondVectors): Fram
 
   const isCation = (atom: number): boolean =>
     listNeighbors(graph, atom).filter((neighbor) => metalFlags[neighbor]).length <= graph.edges[atom].length / 2;
-  const anions = findAnions(graph, memberFlags.flatMap((isMember, atom) => (isMember && isCation(atom) ? [atom] : [])));
+  const anions = findAnions(
+    graph,
+    memberFlags.flatMap((isMember, atom) => (isMember && isCation(atom) ? [atom] : [])),
+  );
   if (anions.length === 0) return { kind: 'metallic', metalFlags, memberFlags };
   for (const anion of anions) memberFlags[anion] = true;
   addPolyanions(graph, memberFlags);

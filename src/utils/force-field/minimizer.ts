@@ -117,7 +117,8 @@ export function minimize(objective: Objective, coordinates: Float64Array, option
   const preconditionedGradient = preconditioner ? createVector() : gradient;
 
   function evaluateAt(stepLength: number): LinePoint {
-    for (let index = 0; index < start.length; index++) coordinates[index] = start[index] + stepLength * direction[index];
+    for (let index = 0; index < start.length; index++)
+      coordinates[index] = start[index] + stepLength * direction[index];
     return { stepLength, energy: evaluate(coordinates, gradient), slope: computeInnerProduct(gradient, direction) };
   }
 

@@ -69,7 +69,8 @@ function addJitter(positions: Float64Array, atoms: Iterable<number>): void {
 
 /** The share of the way, in decades of RMS gradient, from `initial` to convergence. */
 function estimateFraction(initial: MinimizerState, { rmsGradient, stepCount }: MinimizerState): number {
-  const decadeFraction = Math.log(initial.rmsGradient / rmsGradient) / Math.log(initial.rmsGradient / GRADIENT_TOLERANCE);
+  const decadeFraction =
+    Math.log(initial.rmsGradient / rmsGradient) / Math.log(initial.rmsGradient / GRADIENT_TOLERANCE);
   return Math.min(Math.max(decadeFraction, stepCount / MAX_STEP_COUNT), 1);
 }
 
@@ -88,7 +89,8 @@ export function optimizeGeometry(
   const displacements = new Float32Array(positions.length);
 
   function captureFrame({ stepCount, energy, rmsGradient }: MinimizerState): OptimizationFrame {
-    for (let index = 0; index < positions.length; index++) displacements[index] = positions[index] - initialPositions[index];
+    for (let index = 0; index < positions.length; index++)
+      displacements[index] = positions[index] - initialPositions[index];
     return { stepCount, energy, rmsGradient, displacements: encodeBase64(displacements) };
   }
 

@@ -12,7 +12,14 @@ import {
   scaleVector,
   type Vector3,
 } from '../geometry/vector';
-import { filterBonds, findComponents, getBondIndex, getSourceAtom, reverseEdge, type MolecularGraph } from '../molecule/topology/graph';
+import {
+  filterBonds,
+  findComponents,
+  getBondIndex,
+  getSourceAtom,
+  reverseEdge,
+  type MolecularGraph,
+} from '../molecule/topology/graph';
 import type { BondVectors } from './bond-vectors';
 import type { Preconditioner } from './minimizer';
 import { SkylineMatrix } from './skyline-matrix';
@@ -148,7 +155,10 @@ class BondedPreconditioner implements Preconditioner {
 
   private addTorsion({ firstEdge, axisEdge, lastEdge, barrier, multiplicity }: TorsionTerm): void {
     const axis = this.getDirection(axisEdge);
-    for (const [edge, sign] of [[firstEdge, -1], [lastEdge, 1]]) {
+    for (const [edge, sign] of [
+      [firstEdge, -1],
+      [lastEdge, 1],
+    ]) {
       const direction = this.getDirection(edge);
       const normal = computeCrossProduct(axis, direction);
       const scale = sign / Math.max(computeDotProduct(normal, normal), MIN_SINE ** 2);
@@ -161,11 +171,22 @@ class BondedPreconditioner implements Preconditioner {
 }
 
 /** Returns null for a structure whose matrix is too wide to factorise in time proportional to its size. */
-export function createPreconditioner(system: TypedSystem, terms: BondedTerms, vectors: BondVectors): Preconditioner | null {
+export function createPreconditioner(
+  system: TypedSystem,
+  terms: BondedTerms,
+  vectors: BondVectors,
+): Preconditioner | null {
   const { graph } = system.topology;
   const atomRows = orderRows(system);
   const firstColumns = findFirstColumns(graph, terms, atomRows);
   const squaredWidthSum = firstColumns.reduce((sum, firstColumn, row) => sum + (row - firstColumn) ** 2, 0);
   if (squaredWidthSum > MAX_MEAN_SQUARED_ROW_WIDTH * firstColumns.length) return null;
-  return new BondedPreconditioner(graph, terms, vectors, atomRows, new SkylineMatrix(firstColumns), firstColumns.length);
+  return new BondedPreconditioner(
+    graph,
+    terms,
+    vectors,
+    atomRows,
+    new SkylineMatrix(firstColumns),
+    firstColumns.length,
+  );
 }

@@ -1,12 +1,14 @@
 /** Turns a `Structure` into the typed system that the force field evaluates. */
-import { createMolecularGraph, type GraphAtom, type GraphBond } from '../molecule/topology/graph';
+import { createMolecularGraph, listGraphAtoms } from '../molecule/topology/graph';
 import { perceiveTopology } from '../molecule/topology/hybridization';
 import { listEffectiveBonds } from '../structure/bonding/bonds';
+import { getPairKey } from '../structure/bonding/pair-table';
 import type { PairSwitches } from '../structure/bonding/types';
-import { computeCartesianPositions, getMainElement } from '../structure/structure';
+import { computeCartesianPositions } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { findAdsorptionBonds } from './adsorption';
 import { BondVectors } from './bond-vectors';
+import { perceiveCrystalBonding } from './crystal-bond-orders';
 import { createTypedSystem } from './force-field';
 import { findFramework, type FrameworkKind } from './framework';
 import type { TypedSystem } from './types';
@@ -25,23 +27,22 @@ export interface StructureSystem {
   readonly frameworkAtomCount: number;
 }
 
-export function listGraphAtoms({ sites }: Structure): GraphAtom[] {
-  return sites.map((site) => ({ element: getMainElement(site), charge: site.charge }));
-}
-
 export function buildStructureSystem(structure: Structure, options: SystemOptions = {}): StructureSystem {
   const { lattice, sites } = structure;
+  const { bondPairs = {}, releasesFramework = false } = options;
   const positions = computeCartesianPositions(structure);
-  const atoms = listGraphAtoms(structure);
-  const drawnBonds: readonly GraphBond[] = listEffectiveBonds(structure, options.bondPairs);
-  const drawnGraph = createMolecularGraph(atoms, drawnBonds);
+  const drawnGraph = createMolecularGraph(listGraphAtoms(sites), listEffectiveBonds(structure, bondPairs));
   const vectors = new BondVectors(drawnGraph, lattice);
   vectors.update(positions);
   const { kind, metalFlags, memberFlags } = findFramework(drawnGraph, vectors);
 
-  const bonds = [...drawnBonds, ...findAdsorptionBonds(drawnGraph, metalFlags, positions, lattice)];
-  const topology = perceiveTopology(createMolecularGraph(atoms, bonds), metalFlags);
-  const fixedFlags = sites.map((site, atom) => site.isFixed || (memberFlags[atom] && !options.releasesFramework));
+  const { elements, charges, bonds } = lattice ? perceiveCrystalBonding(drawnGraph, vectors) : drawnGraph;
+  const adsorptionBonds = findAdsorptionBonds(drawnGraph, metalFlags, positions, lattice).filter(
+    ({ indexA, indexB }) => bondPairs[getPairKey(elements[indexA].symbol, elements[indexB].symbol)] !== false,
+  );
+  const atoms = elements.map(({ symbol }, atom) => ({ element: symbol, charge: charges[atom] }));
+  const topology = perceiveTopology(createMolecularGraph(atoms, [...bonds, ...adsorptionBonds]), metalFlags);
+  const fixedFlags = sites.map((site, atom) => site.isFixed || (memberFlags[atom] && !releasesFramework));
   return {
     system: createTypedSystem(topology, lattice, fixedFlags),
     positions,

@@ -102,7 +102,8 @@ function chooseInversionForm({ topology }: TypedSystem, atom: number): readonly 
 export function buildInversionTerms(system: TypedSystem): InversionTerm[] {
   const { covalentGraph: graph } = system.topology;
   return graph.edges.flatMap((edges, atom) => {
-    if (edges.length !== 3 || [atom, ...listNeighbors(graph, atom)].every((other) => system.fixedFlags[other])) return [];
+    if (edges.length !== 3 || [atom, ...listNeighbors(graph, atom)].every((other) => system.fixedFlags[other]))
+      return [];
     const form = chooseInversionForm(system, atom);
     if (!form) return [];
     const [c0, c1, c2] = form.map((coefficient) => coefficient / 3);

@@ -62,7 +62,10 @@ export function findConformer(specification: MoleculeSpecification): Float64Arra
   const sampleConformer = createConformerSampler(system, specification, createRandomGenerator(1));
   const isValid = (positions: Float64Array): boolean =>
     hasStereochemistry(specification, positions) && hasIntactBonds(system, positions);
-  const candidateCount = Math.min(Math.max(CANDIDATE_ATOM_BUDGET / atomCount, MIN_CANDIDATE_COUNT), MAX_CANDIDATE_COUNT);
+  const candidateCount = Math.min(
+    Math.max(CANDIDATE_ATOM_BUDGET / atomCount, MIN_CANDIDATE_COUNT),
+    MAX_CANDIDATE_COUNT,
+  );
 
   const candidates: Conformer[] = [];
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && candidates.length < candidateCount; attempt++) {

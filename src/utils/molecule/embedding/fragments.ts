@@ -4,11 +4,11 @@ import {
   computeCentroid,
   computeDistance,
   computeDotProduct,
+  normalizeVector,
   scaleVector,
   subtractVectors,
   type Vector3,
 } from '../../geometry/vector';
-import { SAMPLE_DIRECTIONS } from '../../structure/edits/open-direction';
 import { createMolecularGraph, findComponents } from '../topology/graph';
 import type { AtomQuadruple, MoleculeSpecification } from './types';
 
@@ -24,6 +24,10 @@ export interface PositionedAtom {
 }
 
 const CONTACT_DISTANCE_ANGSTROM = 3;
+const GRID_STEPS = [-3, -1, 1, 3];
+const APPROACH_DIRECTIONS = GRID_STEPS.flatMap((x) =>
+  GRID_STEPS.flatMap((y) => GRID_STEPS.map((z) => normalizeVector([x, y, z]))),
+);
 
 /** Returns the connected parts, the largest first. */
 export function splitFragments(whole: MoleculeSpecification): Fragment[] {
@@ -51,7 +55,11 @@ export function splitFragments(whole: MoleculeSpecification): Fragment[] {
 }
 
 /** Returns how far `movingPoints` must go along `direction` to be clear of `fixedPoints` for good. */
-function computeClearance(fixedPoints: readonly Vector3[], movingPoints: readonly Vector3[], direction: Vector3): number {
+function computeClearance(
+  fixedPoints: readonly Vector3[],
+  movingPoints: readonly Vector3[],
+  direction: Vector3,
+): number {
   let clearance = 0;
   for (const fixedPoint of fixedPoints) {
     for (const movingPoint of movingPoints) {
@@ -73,14 +81,20 @@ function computeCoulombEnergy(first: readonly PositionedAtom[], second: readonly
 }
 
 /** Moves `fragment` to touch `placedAtoms` on the side with the lowest Coulomb energy or, if neutral, the nearest side. */
-export function dockFragment(placedAtoms: readonly PositionedAtom[], fragment: readonly PositionedAtom[]): readonly PositionedAtom[] {
+export function dockFragment(
+  placedAtoms: readonly PositionedAtom[],
+  fragment: readonly PositionedAtom[],
+): readonly PositionedAtom[] {
   if (placedAtoms.length === 0) return fragment;
   const translate = (offset: Vector3): PositionedAtom[] =>
     fragment.map(({ position, charge }) => ({ position: addVectors(position, offset), charge }));
   const fixedPoints = placedAtoms.map(({ position }) => position);
-  const origin = subtractVectors(computeCentroid(fixedPoints), computeCentroid(fragment.map(({ position }) => position)));
+  const origin = subtractVectors(
+    computeCentroid(fixedPoints),
+    computeCentroid(fragment.map(({ position }) => position)),
+  );
   const movingPoints = translate(origin).map(({ position }) => position);
-  const placements = SAMPLE_DIRECTIONS.map((direction) => {
+  const placements = APPROACH_DIRECTIONS.map((direction) => {
     const clearance = computeClearance(fixedPoints, movingPoints, direction);
     const atoms = translate(addVectors(origin, scaleVector(direction, clearance)));
     return { atoms, clearance, energy: computeCoulombEnergy(atoms, placedAtoms) };

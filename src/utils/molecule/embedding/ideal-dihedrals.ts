@@ -118,7 +118,10 @@ function listChainTargets({ covalentGraph: graph, domainCounts }: Topology, axis
   return listPlanarTargets(axis, firstCarbonyl ?? first, lastCarbonyl ?? last, isAcyl, weight);
 }
 
-export function listDihedralTargets(topology: Topology, doubleBonds: readonly DoubleBondConstraint[]): DihedralTarget[] {
+export function listDihedralTargets(
+  topology: Topology,
+  doubleBonds: readonly DoubleBondConstraint[],
+): DihedralTarget[] {
   const { covalentGraph: graph, domainCounts } = topology;
   const isInner = (atom: number): boolean => graph.edges[atom].length > 1;
   const innerGraph = filterBonds(graph, ({ indexA, indexB }) => isInner(indexA) && isInner(indexB));

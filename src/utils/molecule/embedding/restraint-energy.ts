@@ -4,12 +4,7 @@
  * The extra dimension lets atoms pass one another, so that centres invert and rings unknot without a barrier.
  * Havel, Encyclopedia of Computational Chemistry (1998); Blaney and Dixon, Rev. Comput. Chem. 5, 299 (1994).
  */
-import {
-  AXES,
-  computeCrossProduct,
-  subtractVectors,
-  type Vector3,
-} from '../../geometry/vector';
+import { AXES, computeCrossProduct, subtractVectors, type Vector3 } from '../../geometry/vector';
 import type { AtomQuadruple, ChiralConstraint, DistanceRestraint } from './types';
 
 export const DIMENSION = 4;
@@ -33,7 +28,13 @@ function computeSquaredDistance(coordinates: Float64Array, first: number, second
 }
 
 /** Adds `scale` times the difference of two points to the gradient of the first, and its opposite to the second. */
-function addPairGradient(coordinates: Float64Array, gradient: Float64Array, first: number, second: number, scale: number): void {
+function addPairGradient(
+  coordinates: Float64Array,
+  gradient: Float64Array,
+  first: number,
+  second: number,
+  scale: number,
+): void {
   for (let axis = 0; axis < DIMENSION; axis++) {
     const component = scale * (coordinates[first + axis] - coordinates[second + axis]);
     gradient[first + axis] += component;
@@ -127,7 +128,11 @@ export function accumulateChiralError(
   return error;
 }
 
-export function accumulateFourthDimensionError(weight: number, coordinates: Float64Array, gradient: Float64Array): number {
+export function accumulateFourthDimensionError(
+  weight: number,
+  coordinates: Float64Array,
+  gradient: Float64Array,
+): number {
   let error = 0;
   for (let index = DIMENSION - 1; index < coordinates.length; index += DIMENSION) {
     error += weight * coordinates[index] * coordinates[index];

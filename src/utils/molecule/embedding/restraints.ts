@@ -9,7 +9,10 @@ import type { DistanceRestraint, DoubleBondConstraint } from './types';
 const BOND_WEIGHT = 2;
 const ANGLE_WEIGHT = 1;
 
-export function listDistanceRestraints(system: TypedSystem, doubleBonds: readonly DoubleBondConstraint[]): DistanceRestraint[] {
+export function listDistanceRestraints(
+  system: TypedSystem,
+  doubleBonds: readonly DoubleBondConstraint[],
+): DistanceRestraint[] {
   const { topology, restLengths } = system;
   const { bonds, edges: edgesByAtom, targets } = topology.graph;
   const getAngleDegrees = createAngleLookup(system);

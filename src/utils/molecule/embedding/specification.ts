@@ -4,7 +4,14 @@ import { Molecule } from 'openchemlib';
 import { DomainError } from '../../errors';
 import { ZERO_VECTOR } from '../../geometry/vector';
 import { ELEMENTS } from '../../tables/elements';
-import { createMolecularGraph, getEdgeOrder, listNeighbors, type GraphAtom, type GraphBond, type MolecularGraph } from '../topology/graph';
+import {
+  createMolecularGraph,
+  getEdgeOrder,
+  listNeighbors,
+  type GraphAtom,
+  type GraphBond,
+  type MolecularGraph,
+} from '../topology/graph';
 import { listMetalloceneBonds } from './metallocenes';
 import type { ChiralConstraint, DoubleBondConstraint, MoleculeSpecification } from './types';
 
@@ -40,7 +47,8 @@ function listChiralAtoms(graph: MolecularGraph, atom: number): number[] | null {
 
 function readChiralConstraint(molecule: Molecule, graph: MolecularGraph, atom: number): ChiralConstraint[] {
   const parity = molecule.getAtomParity(atom);
-  const atoms = parity === Molecule.cAtomParity1 || parity === Molecule.cAtomParity2 ? listChiralAtoms(graph, atom) : null;
+  const atoms =
+    parity === Molecule.cAtomParity1 || parity === Molecule.cAtomParity2 ? listChiralAtoms(graph, atom) : null;
   if (!atoms) return [];
   const [a, b, c, d] = atoms;
   const minVolume = d === atom ? MIN_PYRAMID_VOLUME : MIN_TETRAHEDRON_VOLUME;
@@ -62,15 +70,13 @@ export function readSpecification(molecule: Molecule): MoleculeSpecification {
   const writtenAtoms = Array.from({ length: molecule.getAllAtoms() }, (_, atom) => atom);
   const writtenBonds = Array.from({ length: molecule.getAllBonds() }, (_, bond) => bond);
   const atoms = writtenAtoms.map((atom) => readAtom(molecule, atom));
-  const bonds = writtenBonds.map(
-    (bond): GraphBond => ({
-      indexA: molecule.getBondAtom(0, bond),
-      indexB: molecule.getBondAtom(1, bond),
-      imageOffset: ZERO_VECTOR,
-      // A structure stores dative bonds (order 0) as single and quadruple bonds as triple.
-      order: Math.min(Math.max(molecule.getBondOrder(bond), 1), 3),
-    }),
-  );
+  const bonds = writtenBonds.map((bond): GraphBond => ({
+    indexA: molecule.getBondAtom(0, bond),
+    indexB: molecule.getBondAtom(1, bond),
+    imageOffset: ZERO_VECTOR,
+    // A structure stores dative bonds (order 0) as single and quadruple bonds as triple.
+    order: Math.min(Math.max(molecule.getBondOrder(bond), 1), 3),
+  }));
   for (const atom of writtenAtoms) {
     for (let count = molecule.getImplicitHydrogens(atom); count > 0; count--) {
       bonds.push({ indexA: atom, indexB: atoms.length, imageOffset: ZERO_VECTOR, order: 1 });

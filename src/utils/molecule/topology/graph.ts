@@ -3,6 +3,8 @@
  * and 2b + 1 back. Angles and torsions are tuples of edges, so they cross cell boundaries like any other.
  */
 import type { Vector3 } from '../../geometry/vector';
+import { getMainElement } from '../../structure/structure';
+import type { Site } from '../../structure/types';
 import { getElement, type ChemicalElement } from '../../tables/elements';
 
 export interface GraphAtom {
@@ -51,6 +53,10 @@ export function reverseEdge(edge: number): number {
   return edge ^ 1;
 }
 
+export function listGraphAtoms(sites: readonly Site[]): GraphAtom[] {
+  return sites.map((site) => ({ element: getMainElement(site), charge: site.charge }));
+}
+
 export function createMolecularGraph(atoms: readonly GraphAtom[], bonds: readonly GraphBond[]): MolecularGraph {
   const edges = atoms.map((): number[] => []);
   const targets = new Int32Array(2 * bonds.length);
@@ -68,7 +74,10 @@ export function createMolecularGraph(atoms: readonly GraphAtom[], bonds: readonl
 }
 
 /** Returns the subgraph of the bonds that `isKept` accepts. Atoms, bonds and edges keep their indices. */
-export function filterBonds(graph: MolecularGraph, isKept: (bond: GraphBond, bondIndex: number) => boolean): MolecularGraph {
+export function filterBonds(
+  graph: MolecularGraph,
+  isKept: (bond: GraphBond, bondIndex: number) => boolean,
+): MolecularGraph {
   const keptFlags = graph.bonds.map(isKept);
   if (!keptFlags.includes(false)) return graph;
   return { ...graph, edges: graph.edges.map((edges) => edges.filter((edge) => keptFlags[getBondIndex(edge)])) };

@@ -78,7 +78,10 @@ function countDomains(graph: MolecularGraph, atom: number, isConjugated: boolean
   return hasDativeBond || element.period === 2 ? Math.min(domainCount, Math.max(SP3, ligandCount)) : domainCount;
 }
 
-export function perceiveTopology(graph: MolecularGraph, frameworkMetalFlags: readonly boolean[] = graph.edges.map(() => false)): Topology {
+export function perceiveTopology(
+  graph: MolecularGraph,
+  frameworkMetalFlags: readonly boolean[] = graph.edges.map(() => false),
+): Topology {
   const isFrameworkBond = ({ indexA, indexB }: GraphBond): boolean =>
     frameworkMetalFlags[indexA] || frameworkMetalFlags[indexB];
   const hapticFlags = graph.bonds.map((bond, index) => !isFrameworkBond(bond) && isHapticBond(graph, bond, index));

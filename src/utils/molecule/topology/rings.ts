@@ -36,7 +36,12 @@ export function findRing(
 }
 
 /** Returns the size of the smallest ring that contains two edges from one atom, or 0 if it exceeds `maxSize`. */
-export function findAngleRingSize(graph: MolecularGraph, firstEdge: number, secondEdge: number, maxSize: number): number {
+export function findAngleRingSize(
+  graph: MolecularGraph,
+  firstEdge: number,
+  secondEdge: number,
+  maxSize: number,
+): number {
   const { edges, targets } = graph;
   if (edges[targets[firstEdge]].length < 2 || edges[targets[secondEdge]].length < 2) return 0;
   const closingEdge = reverseEdge(secondEdge);
