@@ -9,8 +9,6 @@ import { BOND_LENGTH, type BondStereo, type Drawing, type DrawnAtom, type DrawnB
 export interface MoleculeSummary {
   readonly composition: Composition;
   readonly charge: number;
-  /** With the configurations that wedges and double bonds define. */
-  readonly smiles: string;
   readonly valenceErrorCount: number;
 }
 
@@ -105,6 +103,5 @@ export function summarizeDrawing(drawing: Drawing): MoleculeSummary {
     composition: countElements(molecule),
     charge: sumCharges(molecule),
     valenceErrorCount: listAtomIndices(molecule).filter((index) => hasValenceError(molecule, index)).length,
-    smiles: molecule.toIsomericSmiles(),
   };
 }

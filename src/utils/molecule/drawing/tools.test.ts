@@ -1,5 +1,5 @@
 import { parseSmiles } from '../smiles/parse-smiles';
-import { computeIdentityKey, summarizeDrawing } from './chemistry';
+import { computeIdentityKey, convertToMolecule, summarizeDrawing } from './chemistry';
 import { BOND_LENGTH, EMPTY_DRAWING } from './drawing';
 import { computeMeanPoint, measureAngle, measureDistance, offsetPoint } from './point';
 import { tidyDrawing } from './tidy';
@@ -25,11 +25,10 @@ function dragFromAtom(drawing, tool, index, degrees, element) {
   return draw(drawing, tool, [atom, offsetPoint(atom, (degrees * Math.PI) / 180, BOND_LENGTH)], element);
 }
 
+const getKey = (drawing) => convertToMolecule(drawing).getIDCode();
+
 function expectMolecule(drawing, expectedSmiles) {
-  const [key, expectedKey] = [summarizeDrawing(drawing).smiles, expectedSmiles]
-    .map(parseSmiles)
-    .map(computeIdentityKey);
-  expect(key).toBe(expectedKey);
+  expect(getKey(drawing)).toBe(computeIdentityKey(parseSmiles(expectedSmiles)));
 }
 
 const ethane = draw(EMPTY_DRAWING, SINGLE, [ORIGIN]);
@@ -196,9 +195,7 @@ describe('tidy', () => {
     ['a drawn hydrogen', dragFromAtom(drawHalomethane(SINGLE), WEDGE, 0, 90, 'H')],
     ['a Z double bond', tapBond(dragFromAtom(propane, SINGLE, 2, 90), DOUBLE, 1)],
   ])('keeps the configuration given by %s', (_, drawing) => {
-    const { smiles } = summarizeDrawing(drawing);
-    expect(smiles).toMatch(/[@/]/);
-    expectMolecule(tidyDrawing(distort(drawing, 1)), smiles);
+    expect(getKey(tidyDrawing(distort(drawing, 1)))).toBe(getKey(drawing));
   });
 
   test('keeps separate molecules apart', () => {

@@ -71,6 +71,8 @@ test.each([
   ['CC=', 'missing-atom', 2, '='],
   ['Cco', 'invalid-aromatic-atom', 1, 'c'],
   ['CC(C)(C)(C)C', 'excess-valence', 1, 'C'],
+  ['CClC', 'excess-valence', 1, 'Cl'],
+  ['C[CH2](C)C', 'excess-valence', 1, '[CH2]'],
   ['CO(C)C', 'excess-valence', 1, 'O'],
   ['CN(C)(C)C', 'excess-valence', 1, 'N'],
 ])('rejects %j with %s at index %i', (text, fault, index, token) => {

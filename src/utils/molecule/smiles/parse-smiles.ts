@@ -12,7 +12,7 @@ function normalizePunctuation(text: string): string {
 }
 
 /** Overrides OpenChemLib, which reads "[Al]" as AlH₃ and "O=[N]=O" as HNO₂. */
-export function setImplicitHydrogenCount(molecule: Molecule, atomIndex: number, hydrogenCount: number): void {
+function setImplicitHydrogenCount(molecule: Molecule, atomIndex: number, hydrogenCount: number): void {
   if (molecule.getImplicitHydrogens(atomIndex) === hydrogenCount) return;
   const occupiedValence = molecule.getOccupiedValence(atomIndex);
   const correction = molecule.getElectronValenceCorrection(atomIndex, occupiedValence);
@@ -34,14 +34,21 @@ function buildMolecule(smiles: string, atoms: readonly SmilesAtom[]): Molecule {
   }
 }
 
+function hasExcessValence(molecule: Molecule, atomIndex: number, { element, hydrogenCount }: SmilesAtom): boolean {
+  if (element === 'H' || molecule.isMetalAtom(atomIndex)) return false;
+  const valence = molecule.getOccupiedValence(atomIndex);
+  // OpenChemLib would read the slips "CClC" and "C[CH2](C)C" as hypervalent hydrides.
+  if (molecule.isHalogene(atomIndex) && hydrogenCount === null && valence > 1 && valence % 2 === 0) return true;
+  if (element === 'C' && hydrogenCount && molecule.getAtomCharge(atomIndex) === 0) return valence + hydrogenCount > 4;
+  return molecule.getFreeValence(atomIndex) < 0;
+}
+
 function validateAtom(molecule: Molecule, atomIndex: number, atom: SmilesAtom): void {
   const isUnpaired = atom.hydrogenCount === null && molecule.getAtomRadical(atomIndex) !== 0;
   if (atom.isAromatic && (isUnpaired || !molecule.isRingAtom(atomIndex))) {
     throw createSmilesError('invalid-aromatic-atom', atom.index, atom.token);
   }
-  if (molecule.getFreeValence(atomIndex) < 0 && atom.element !== 'H' && !molecule.isMetalAtom(atomIndex)) {
-    throw createSmilesError('excess-valence', atom.index, atom.token);
-  }
+  if (hasExcessValence(molecule, atomIndex, atom)) throw createSmilesError('excess-valence', atom.index, atom.token);
 }
 
 /**
