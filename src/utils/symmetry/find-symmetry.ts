@@ -1,6 +1,6 @@
 /** The symmetry search: reduce to a primitive cell, identify the group with moyo, and assign Wyckoff positions. */
 import { DomainError, hasErrorCode } from '../errors';
-import { buildCellVectors, computeWrappedDistance, FULL_PERIODICITY, type PeriodicCell } from '../geometry/cell';
+import { buildCellVectors, computeCellParameters, computeWrappedDistance, FULL_PERIODICITY, type PeriodicCell } from '../geometry/cell';
 import {
   computeDeterminant,
   IDENTITY_MATRIX,
@@ -9,16 +9,18 @@ import {
   multiplyMatrices,
   multiplyVectorMatrix,
 } from '../geometry/matrix';
-import { scaleVector, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
+import { mapVector, scaleVector, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import { computeGreatestCommonDivisor } from '../geometry/integers';
 import type { Crystal } from '../structure/types';
+import { getSettingConstraints, satisfiesConstraints } from './crystal-system';
 import { identifyLargeCellGroup } from './large-cell-search';
+import { transformOperation } from './lattice-basis';
 import { identifyGroup, listWyckoffPositions, type GroupIdentification, type WyckoffPosition } from './moyo';
 import { applyOperation } from './operation';
-import { DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
+import { createOperationMatcher, DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
 import { computeOrbit } from './orbit';
 import { changeBasis, reduceToPrimitive, type ReducedCell } from './primitive-reduction';
-import { fitsSetting, labelLattice } from './setting-fit';
+import { labelLattice, listGenerators } from './setting-fit';
 import { createTypedCell, type TypedCell } from './site-locator';
 import { getSetting, listOperations, P1_HALL_NUMBER } from './space-groups';
 import { createSiteSymmetrizer, symmetrizeCell } from './symmetrize';
@@ -35,22 +37,23 @@ const SPECIAL_POSITION_TOLERANCE_ANGSTROM = 1e-3;
 /** Prefers the given axes and origin where they are standard already, so that indices and Wyckoff letters stay. */
 function preferGivenAxes(
   group: GroupIdentification,
-  givenCell: TypedCell,
-  { matrix }: ReducedCell,
+  { cell, matrix }: ReducedCell,
   toleranceAngstrom: number,
 ): GroupIdentification {
-  const givenAxes = invertMatrix(matrix);
-  const repeatCounts = givenAxes.map((row) => row.map(Math.round).reduce(computeGreatestCommonDivisor));
-  const shorten = (row: Vector3, axis: number): Vector3 => scaleVector(row, 1 / repeatCounts[axis]);
-  const conventionalMatrix = mapRows(givenAxes, shorten);
-  const isStandard =
-    Math.abs(computeDeterminant(conventionalMatrix) - computeDeterminant(group.conventionalMatrix)) < 1e-6 &&
-    fitsSetting(
-      changeBasis(givenCell, mapRows(IDENTITY_MATRIX, shorten)),
-      getSetting(group.hallNumber),
-      toleranceAngstrom,
-    );
-  if (!isStandard) return group;
+  // The shortest lattice vector along each given axis.
+  const conventionalMatrix = mapRows(invertMatrix(matrix), (row) => {
+    const indices = mapVector(row, Math.round);
+    return scaleVector(indices, 1 / indices.reduce(computeGreatestCommonDivisor));
+  });
+  const setting = getSetting(group.hallNumber);
+  const parameters = computeCellParameters(multiplyMatrices(conventionalMatrix, cell.vectors));
+  if (Math.abs(computeDeterminant(conventionalMatrix) - computeDeterminant(group.conventionalMatrix)) > 0.5) return group;
+  if (!satisfiesConstraints(parameters, getSettingConstraints(setting))) return group;
+  const matchOperation = createOperationMatcher(cell, toleranceAngstrom);
+  const toReducedCell = invertMatrix(conventionalMatrix);
+  if (!listGenerators(setting).every((generator) => matchOperation(transformOperation(generator, toReducedCell)))) {
+    return group;
+  }
   const centeringMatrix = multiplyMatrices(group.primitiveMatrix, invertMatrix(group.conventionalMatrix));
   const primitiveMatrix = multiplyMatrices(centeringMatrix, conventionalMatrix);
   return { ...group, conventionalMatrix, primitiveMatrix, origin: ZERO_VECTOR };
@@ -81,7 +84,7 @@ function searchAtTolerance(crystal: Crystal, givenCell: TypedCell, toleranceAngs
   const identification = identify(reduced.cell, toleranceAngstrom);
   if (!identification) return null;
 
-  const group = preferGivenAxes(identification, givenCell, reduced, toleranceAngstrom);
+  const group = preferGivenAxes(identification, reduced, toleranceAngstrom);
   const setting = getSetting(group.hallNumber);
   const operations = listOperations(setting);
   const wyckoffPositions = listWyckoffPositions(group.hallNumber);

@@ -2,7 +2,10 @@
 import {
   computeDeterminant,
   IDENTITY_MATRIX,
+  invertMatrix,
   mapRows,
+  multiplyMatrices,
+  multiplyMatrixVector,
   multiplyVectorMatrix,
   transposeMatrix,
   type Matrix3,
@@ -17,6 +20,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '../geometry/vector';
+import type { SymmetryOperation } from './operation';
 
 const UNIT_STEPS = [-1, 0, 1];
 export const NEAREST_LATTICE_POINTS = UNIT_STEPS.flatMap((a) =>
@@ -82,3 +86,14 @@ export function listLatticeRotations(vectors: Matrix3, toleranceAngstrom: number
     .filter(keepsShape)
     .map(transposeMatrix);
 }
+
+/** Expresses `operation` in the basis `matrix` · its own. */
+export function transformOperation({ rotation, translation }: SymmetryOperation, matrix: Matrix3): SymmetryOperation {
+  const toOldColumn = transposeMatrix(matrix);
+  const toNewColumn = invertMatrix(toOldColumn);
+  return {
+    rotation: multiplyMatrices(toNewColumn, multiplyMatrices(rotation, toOldColumn)),
+    translation: multiplyMatrixVector(toNewColumn, translation),
+  };
+}
+

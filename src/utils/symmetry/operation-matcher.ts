@@ -1,5 +1,5 @@
 /** Tests whether an operation maps the sites of a cell onto each other. */
-import { invertMatrix, multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
+import { IDENTITY_MATRIX, invertMatrix, multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
 import { readVector, subtractVectors, type Vector3 } from '../geometry/vector';
 import { applyOperation, type SymmetryOperation } from './operation';
 import { createSiteLocator, type TypedCell } from './site-locator';
@@ -18,7 +18,7 @@ export const DEFAULT_TOLERANCE_ANGSTROM = 0.01;
 const MAX_MISMATCH_COUNT = 8;
 const PREIMAGE_RADIUS_ANGSTROM = 0.4;
 /** A mismatch among this many first sites is as quick to find again as to remember. */
-const EARLY_SITE_COUNT = 16;
+const EARLY_SITE_COUNT = 3;
 
 /**
  * In a supercell with a point defect, thousands of candidate operations fail at one site only, and scanning for that
@@ -30,6 +30,8 @@ export function createOperationMatcher(cell: TypedCell, toleranceAngstrom: numbe
   const locateSite = createSiteLocator(cell);
   const mismatches: Mismatch[] = [];
   const images = new Int32Array(types.length);
+  let lastRotation = IDENTITY_MATRIX;
+  let inverseRotation = IDENTITY_MATRIX;
 
   function locateImage({ rotation, translation }: SymmetryOperation, site: number): number {
     const u = positions[3 * site];
@@ -45,7 +47,10 @@ export function createOperationMatcher(cell: TypedCell, toleranceAngstrom: numbe
   }
 
   function repeatsMismatch(operation: SymmetryOperation): boolean {
-    const inverseRotation = invertMatrix(operation.rotation);
+    if (operation.rotation !== lastRotation) {
+      lastRotation = operation.rotation;
+      inverseRotation = invertMatrix(lastRotation);
+    }
     return mismatches.some(({ site, image }) => {
       if (locateImage(operation, site) < 0) return true;
       const [u, v, w] = multiplyMatrixVector(inverseRotation, subtractVectors(image, operation.translation));

@@ -2,18 +2,16 @@
 import { buildCellVectors, type CellParameters } from '../geometry/cell';
 import {
   IDENTITY_MATRIX,
-  transposeMatrix,
   invertMatrix,
   mapRows,
   multiplyMatrices,
-  multiplyMatrixVector,
   multiplyVectorMatrix,
   type Matrix3,
 } from '../geometry/matrix';
 import { mapVector, type Vector3 } from '../geometry/vector';
 import { createCrystal, createLattice, getSite } from '../structure/structure';
 import type { Crystal, Lattice, Site } from '../structure/types';
-import type { SymmetryOperation } from './operation';
+import { transformOperation } from './lattice-basis';
 import { computeOrbit } from './orbit';
 import { labelLattice } from './setting-fit';
 import { getSetting, listOperations } from './space-groups';
@@ -51,16 +49,6 @@ export type StandardCellKind = 'primitive' | 'conventional';
 
 /** Every centering translation is a multiple of 1/2 or 1/3. */
 const CENTERING_DENOMINATOR = 6;
-
-/** Expresses `operation` in the basis `matrix` · its own. */
-function transformOperation({ rotation, translation }: SymmetryOperation, matrix: Matrix3): SymmetryOperation {
-  const toOldColumn = transposeMatrix(matrix);
-  const toNewColumn = invertMatrix(toOldColumn);
-  return {
-    rotation: multiplyMatrices(toNewColumn, multiplyMatrices(rotation, toOldColumn)),
-    translation: multiplyMatrixVector(toNewColumn, translation),
-  };
-}
 
 /** Fills the cell `matrix` · the conventional cell. It has no stored bonds or planes. */
 export function buildStandardCell(crystal: Crystal, dataset: SymmetryDataset, matrix: Matrix3): Crystal {
