@@ -18,11 +18,14 @@ export interface FileParts {
   readonly titles: readonly string[];
 }
 
-export interface ReadOptions {
+export interface ImportSelection {
   /** Which CIF block with atoms, SDF record or PDB model to read. The default is the first. */
   readonly partIndex?: number;
   /** Reads a PDB or mmCIF crystal as the molecule that the file lists, without applying its space group. */
   readonly isAsymmetricUnitOnly?: boolean;
+}
+
+export interface ReadOptions extends ImportSelection {
   readonly reportProgress?: ProgressReporter;
 }
 

@@ -1,1 +1,3 @@
-export const FILE_JOBS = {};
+import { importFile, importText } from '../formats/import-project';
+
+export const FILE_JOBS = { importFile, importText };

@@ -14,13 +14,18 @@ export interface KekuleBond extends AtomPair {
   readonly isAromatic: boolean;
 }
 
-function listPiPriorities({ element, charge }: KekuleAtom, orderSum: number, hasMultipleBond: boolean): number[] {
+function listPiPriorities(
+  { element, charge }: KekuleAtom,
+  orderSum: number,
+  hasMultipleBond: boolean,
+  hasHydrogens: boolean,
+): number[] {
   const electronCount = (getElement(element).group ?? 0) - 10 - charge;
   const valence = Math.min(electronCount, 8 - electronCount);
   if (hasMultipleBond || orderSum >= valence) return [];
   if (element === 'C') return [charge === 0 ? PI_PRIORITY.carbon : PI_PRIORITY.optional];
   // A neutral nitrogen is like pyridine's, or like pyrrole's with an implicit hydrogen.
-  return [charge === 0 ? PI_PRIORITY.optional : PI_PRIORITY.required];
+  return [charge === 0 && !hasHydrogens ? PI_PRIORITY.optional : PI_PRIORITY.required];
 }
 
 export function kekulizeBonds(atoms: readonly KekuleAtom[], bonds: readonly KekuleBond[]): BondOrder[] {
@@ -34,8 +39,9 @@ export function kekulizeBonds(atoms: readonly KekuleAtom[], bonds: readonly Keku
       hasMultipleBond[atom] ||= order > 1;
     }
   }
+  const hasHydrogens = atoms.some(({ element }) => element === 'H');
   const piCounts = assignPiBonds(
-    atoms.map((atom, index) => listPiPriorities(atom, orderSums[index], hasMultipleBond[index])),
+    atoms.map((atom, index) => listPiPriorities(atom, orderSums[index], hasMultipleBond[index], hasHydrogens)),
     aromaticBonds,
   );
   let aromaticIndex = 0;

@@ -36,9 +36,9 @@ interface Atom {
   valence: number;
 }
 
-/** C–C up to 1.45 Å can be double where only the geometry tells, and up to 1.52 Å where hydrogens fix the valence. */
+/** C–C up to 1.45 Å can be double where only the geometry tells, and up to 1.60 Å where hydrogens fix the valence. */
 const MAX_DOUBLE_RATIO = 0.955;
-const MAX_DOUBLE_RATIO_WITH_HYDROGENS = 1;
+const MAX_DOUBLE_RATIO_WITH_HYDROGENS = 1.05;
 /** C–C up to 1.26 Å and C–N up to 1.22 Å. */
 const MAX_TRIPLE_RATIO = 0.83;
 /** C–O up to 1.31 Å is a carbonyl group and not a hydroxyl group whose hydrogen is missing. */
@@ -117,7 +117,13 @@ function computeCharge(atom: Atom, hasHydrogens: boolean): number {
     );
     return isInBorane ? 0 : -1;
   }
-  if (element === 'P' && valence === 4 && hasHydrogens) return 1;
+  if (hasHydrogens && ((element === 'P' && valence === 4) || (element === 'S' && valence === 3))) return 1;
+  if (
+    element === 'N' &&
+    valence === 2 &&
+    neighbors.some((other) => isCation(other.atom) && other.atom.neighbors.length === 2)
+  )
+    return -1;
   if (neighbors.length !== 1 || group < 14 || group > 16 || valence !== 17 - group) return 0;
   const { atom: center } = neighbors[0];
   const isOxoanion = hasHydrogens && !atom.isCoordinated && center.valence > center.neighbors.length;
@@ -146,9 +152,8 @@ export function perceiveBondOrders(elements: readonly string[], bonds: readonly 
   });
 
   // Many files list no hydrogens, or only those on nitrogen and oxygen.
-  const isHydrogenOn = (atom: Atom, element: string): boolean =>
-    atom.element === 'H' && atom.neighbors[0]?.atom.element === element;
-  const hasHydrogens = elements.includes('C') ? atoms.some((atom) => isHydrogenOn(atom, 'C')) : elements.includes('H');
+  const isHydrogenOnCarbon = (atom: Atom): boolean => atom.element === 'H' && atom.neighbors[0]?.atom.element === 'C';
+  const hasHydrogens = !elements.includes('C') || atoms.some(isHydrogenOnCarbon);
   const maxRatio = hasHydrogens ? MAX_DOUBLE_RATIO_WITH_HYDROGENS : MAX_DOUBLE_RATIO;
   const candidates = covalentBonds
     .filter(({ first, second, lengthRatio }) => first !== second && lengthRatio < maxRatio)
