@@ -1,4 +1,5 @@
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/support/esbuild-transformer.js';
+const WASM_SETUP = '<rootDir>/tests/support/wasm-setup.ts';
 const CHEMISTRY_PACKAGES = 'openchemlib|@spglib|quickhull3d';
 const ES_MODULE_PACKAGES = `${CHEMISTRY_PACKAGES}|three|d3-[a-z-]+|internmap|p-queue|p-timeout`;
 const REACT_NATIVE_PACKAGES =
@@ -11,8 +12,8 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/screen-setup.ts'],
-    transform: { [`node_modules/(${ES_MODULE_PACKAGES})/.+\\.(js|wasm)$`]: ESBUILD_TRANSFORMER, ...preset.transform },
+    setupFilesAfterEnv: [WASM_SETUP, '<rootDir>/tests/support/screen-setup.ts'],
+    transform: { [`node_modules/(${ES_MODULE_PACKAGES})/.+\\.js$`]: ESBUILD_TRANSFORMER, ...preset.transform },
     transformIgnorePatterns: [
       `node_modules/(?!${REACT_NATIVE_PACKAGES}|(${ES_MODULE_PACKAGES})/)`,
       '\\.generated\\.js$',
@@ -26,8 +27,9 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      setupFilesAfterEnv: [WASM_SETUP],
       testMatch: ['<rootDir>/{src,context,components,server,dev}/**/*.test.ts'],
-      transform: { '\\.(tsx?|js|wasm)$': ESBUILD_TRANSFORMER },
+      transform: { '\\.(tsx?|js)$': ESBUILD_TRANSFORMER },
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
     },
     createScreenProject('ios'),

@@ -1,0 +1,7 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// The router's test library would replace Reanimated with a mock that lacks what the bottom sheet uses.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+
+require('@testing-library/react-native').configure({ asyncUtilTimeout: 10_000 });

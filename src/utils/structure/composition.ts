@@ -1,4 +1,5 @@
 import { computeCellVolume } from '../geometry/cell';
+import { computeGreatestCommonDivisor } from '../geometry/integers';
 import { getElement } from '../tables/elements';
 import type { Crystal, Site } from './types';
 
@@ -65,10 +66,6 @@ export function formatFormula(composition: Composition): string {
 
 export function formatHillFormula(composition: Composition): string {
   return joinTerms(composition, sortByHillOrder(Object.keys(composition)));
-}
-
-function computeGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : computeGreatestCommonDivisor(second, first % second);
 }
 
 /** Divides by the common divisor of the whole-number counts: Na4Cl4 becomes NaCl. */

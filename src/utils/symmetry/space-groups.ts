@@ -54,3 +54,8 @@ export function listOperations(setting: SpaceGroupSetting): SymmetryOperation[] 
     })),
   );
 }
+
+/** One setting for each of the 230 groups. */
+export function listStandardSettings(): SpaceGroupSetting[] {
+  return Array.from({ length: SPACE_GROUP_COUNT }, (_, index) => getStandardSetting(index + 1));
+}

@@ -1,0 +1,30 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BUNDLE_IDENTIFIER = 'app.cellwright';
+const LIGHT_BACKGROUND = '#F5F7FA';
+const DARK_BACKGROUND = '#0D121C';
+
+const config: ExpoConfig = {
+  name: 'Cellwright',
+  slug: 'cellwright',
+  scheme: 'cellwright',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: BUNDLE_IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: BUNDLE_IDENTIFIER,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_BACKGROUND },
+  },
+  plugins: [
+    'expo-router',
+    'expo-sqlite',
+    'expo-font',
+    'expo-asset',
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: LIGHT_BACKGROUND, dark: { backgroundColor: DARK_BACKGROUND } }],
+  ],
+};
+
+export default config;

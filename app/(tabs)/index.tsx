@@ -1,0 +1,2 @@
+export { RouteErrorBoundary as ErrorBoundary } from '../../components/common/RouteErrorBoundary';
+export { ProjectsScreen as default } from '../../components/projects/ProjectsScreen';

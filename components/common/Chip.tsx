@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { createStyles, SCREEN_MARGIN, TOUCH_TARGET } from '../../context/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  readonly label: string;
+  readonly onPress: () => void;
+  readonly icon?: string;
+  readonly trailingIcon?: string;
+  /** Leave undefined for a chip that is an action and not a choice. */
+  readonly isSelected?: boolean;
+  readonly isDisabled?: boolean;
+  readonly accessibilityLabel?: string;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function Chip({ label, onPress, icon, trailingIcon, isSelected, isDisabled, accessibilityLabel, style }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <Touchable label={accessibilityLabel ?? label} onPress={onPress} isDisabled={isDisabled} aria-selected={isSelected} style={[styles.target, style]}>
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon path={icon} size={17} color={color} />}
+        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </AppText>
+        {trailingIcon && <Icon path={trailingIcon} size={15} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** A sideways-scrolling row. It extends through its parent's side margins, so that chips scroll to the edge. */
+export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
+  chip: { minHeight: 36, paddingHorizontal: 13, borderRadius: 22, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, backgroundColor: colors.surfaceVariant },
+  selected: { backgroundColor: colors.primary },
+  label: { flexShrink: 1 },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
+  rowContent: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
+}));

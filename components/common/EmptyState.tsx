@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { createStyles } from '../../context/theme';
+import { getErrorText } from '../../src/data/error-text';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { ICONS } from './icons';
+import type { LabelledAction } from './Notice';
+
+interface EmptyStateProps {
+  readonly icon: string;
+  readonly title: string;
+  /** Says what to do next. */
+  readonly message: string;
+  readonly action?: LabelledAction;
+  readonly children?: ReactNode;
+}
+
+/** Fills and centers in the space that is left. */
+export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <View style={styles.badge}>
+        <Icon path={icon} size={32} color="onPrimaryContainer" />
+      </View>
+      <AppText variant="sheetTitle" role="heading" style={styles.text}>
+        {title}
+      </AppText>
+      <AppText color="secondaryText" style={styles.text}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ErrorState({ title, error, onRetry }: { title: string; error: unknown; onRetry: () => void }): ReactElement {
+  return <EmptyState icon={ICONS.warning} title={title} message={getErrorText(error)} action={{ label: 'Try again', onPress: onRetry }} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  content: { flexGrow: 1, padding: 24, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  badge: { width: 68, height: 68, marginBottom: 8, borderRadius: 22, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryContainer },
+  text: { maxWidth: 340, textAlign: 'center' },
+  action: { marginTop: 12, minWidth: 180 },
+}));

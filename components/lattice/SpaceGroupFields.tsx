@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { CRYSTAL_SYSTEMS, type CrystalSystem } from '../../src/utils/symmetry/crystal-system';
+import { describeSetting, formatSystemName, searchSpaceGroups } from '../../src/utils/symmetry/space-group-text';
+import { listSettings, SPACE_GROUP_COUNT, type SpaceGroupSetting } from '../../src/utils/symmetry/space-groups';
+import { AppText } from '../common/AppText';
+import { Dialog } from '../common/Dialog';
+import { FieldRow } from '../common/FieldRow';
+import { ListRow } from '../common/ListRow';
+import { SearchField } from '../common/SearchField';
+import { PickerField, SelectField } from '../common/SelectField';
+import { formatSpaceGroupLabel, SpaceGroupSymbol } from './SpaceGroupSymbol';
+
+interface SpaceGroupFieldsProps {
+  readonly system: CrystalSystem;
+  readonly setting: SpaceGroupSetting;
+  readonly onSystemChange: (system: CrystalSystem) => void;
+  /** The setting can belong to another system. */
+  readonly onSettingChange: (setting: SpaceGroupSetting) => void;
+}
+
+const SYSTEM_OPTIONS = [...CRYSTAL_SYSTEMS].reverse().map((system) => ({ value: system, label: formatSystemName(system) }));
+
+function SpaceGroupDialog({ system, setting, onSettingChange, onClose }: SpaceGroupFieldsProps & { onClose: () => void }): ReactElement {
+  const [query, setQuery] = useState('');
+  const matches = useMemo(() => searchSpaceGroups(query, system), [query, system]);
+  function selectSetting(match: SpaceGroupSetting): void {
+    onClose();
+    onSettingChange(match);
+  }
+  return (
+    <Dialog title="Space group" onClose={onClose} isScrollable={false}>
+      <SearchField label="Number or symbol" value={query} onChange={setQuery} onSubmitEditing={() => query && matches[0] && selectSetting(matches[0])} />
+      <FlatList
+        data={matches}
+        keyExtractor={({ hallNumber }) => String(hallNumber)}
+        keyboardShouldPersistTaps="handled"
+        style={styles.list}
+        ListEmptyComponent={
+          <AppText color="secondaryText" style={styles.empty}>
+            No space group matches. Type a number from 1 to {SPACE_GROUP_COUNT}, or a symbol such as Pnma.
+          </AppText>
+        }
+        renderItem={({ item }) => (
+          <ListRow label={formatSpaceGroupLabel(item)} description={query && formatSystemName(item.crystalSystem)} isSelected={item.number === setting.number} onPress={() => selectSetting(item)}>
+            <SpaceGroupSymbol setting={item} />
+          </ListRow>
+        )}
+      />
+    </Dialog>
+  );
+}
+
+/** The crystal system, the space group and, where the group has several, its setting. */
+export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
+  const { system, setting, onSystemChange, onSettingChange } = props;
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const settingOptions = listSettings(setting.number).map((value) => ({ value, label: describeSetting(value) }));
+  return (
+    <>
+      <FieldRow>
+        <SelectField label="Crystal system" options={SYSTEM_OPTIONS} value={system} onChange={(value) => value !== system && onSystemChange(value)} />
+        <PickerField label="Space group" valueText={formatSpaceGroupLabel(setting)} onPress={() => setIsDialogOpen(true)}>
+          <SpaceGroupSymbol setting={setting} variant="fieldValue" />
+        </PickerField>
+      </FieldRow>
+      {settingOptions.length > 1 && <SelectField label="Setting" options={settingOptions} value={setting} onChange={onSettingChange} />}
+      {isDialogOpen && <SpaceGroupDialog {...props} onClose={() => setIsDialogOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ list: { height: 400, flexGrow: 0, flexShrink: 1, marginHorizontal: -8 }, empty: { padding: 12 } });

@@ -1,0 +1,57 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '../../context/theme';
+import { buildRecipeCrystal, createRecipe } from '../../src/data/presets/crystal-recipe';
+import { PRESET_CATEGORIES, PRESETS, type Preset } from '../../src/data/presets/presets';
+import { buildThumbnail } from '../../src/utils/scene/thumbnail';
+import { AppText } from '../common/AppText';
+import { Chip, ChipRow } from '../common/Chip';
+import { Touchable } from '../common/Touchable';
+import { StructureThumbnail } from '../thumbnail/StructureThumbnail';
+
+interface PresetPickerProps {
+  readonly preset: Preset;
+  readonly onChange: (preset: Preset) => void;
+}
+
+export const PresetThumbnail = memo(function PresetThumbnail({ preset, size, hasTile }: { preset: Preset; size: number; hasTile?: boolean }): ReactElement {
+  const thumbnail = useMemo(() => buildThumbnail(buildRecipeCrystal(createRecipe(preset))), [preset]);
+  return <StructureThumbnail thumbnail={thumbnail} size={size} hasTile={hasTile} />;
+});
+
+export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElement {
+  const styles = useStyles();
+  const listPresets = (category: string): Preset[] => PRESETS.filter((candidate) => candidate.category === category);
+  return (
+    <View style={styles.picker}>
+      <ChipRow>
+        {PRESET_CATEGORIES.map((category) => (
+          <Chip key={category} label={category} isSelected={category === preset.category} onPress={() => category !== preset.category && onChange(listPresets(category)[0])} />
+        ))}
+      </ChipRow>
+      <ChipRow key={preset.category}>
+        {listPresets(preset.category).map((candidate) => {
+          const isSelected = candidate === preset;
+          return (
+            <Touchable key={candidate.label} label={candidate.label} role="radio" aria-checked={isSelected} onPress={() => onChange(candidate)} style={styles.tile}>
+              <View style={[styles.ring, isSelected && styles.selectedRing]}>
+                <PresetThumbnail preset={candidate} size={70} />
+              </View>
+              <AppText variant="caption" color={isSelected ? 'primary' : 'text'}>
+                {candidate.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </ChipRow>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  picker: { gap: 6 },
+  tile: { alignItems: 'center', gap: 3 },
+  ring: { padding: 2, borderRadius: 17, borderWidth: 2, borderColor: 'transparent' },
+  selectedRing: { borderColor: colors.primary },
+}));

@@ -1,0 +1,25 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { AppRoot } from '../AppRoot';
+import { createDeviceServices } from '../src/data/services/device-services';
+import { nativeFiles } from '../src/data/services/native-files';
+import type { Services } from '../src/data/services/services';
+import { NativeWebViewHost } from '../src/data/webview/NativeWebViewHost';
+import { browserFiles } from './browser/browser-files';
+import { IframeHost } from './browser/IframeHost';
+import { injectWriteFailures } from './failing-database';
+import { behaviorStore } from './stand-in-behavior';
+
+const deviceServices = createDeviceServices();
+const platformServices = Platform.OS === 'web' ? { WebViewHost: IframeHost, files: browserFiles } : { WebViewHost: NativeWebViewHost, files: nativeFiles };
+
+const services: Services = {
+  ...deviceServices,
+  ...platformServices,
+  connectDatabase: async () => injectWriteFailures(await deviceServices.connectDatabase(), () => behaviorStore.getState().isWriteFailing),
+};
+
+registerRootComponent(() => <AppRoot services={services} />);

@@ -1,0 +1,13 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from './files';
+
+export const nativeFiles: FileService = {
+  async shareFile({ name, mimeType, content }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  },
+};

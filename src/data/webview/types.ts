@@ -1,0 +1,16 @@
+import type { Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export interface WebViewHandle {
+  postMessage(text: string): void;
+}
+
+export interface WebViewHostProps {
+  /** A self-contained page from scripts/build-pages.mjs. */
+  readonly html: string;
+  readonly onMessage: (text: string) => void;
+  /** The system killed the page. Remount the host to load it again. */
+  readonly onTerminate: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly ref?: Ref<WebViewHandle>;
+}

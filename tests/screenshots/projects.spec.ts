@@ -1,0 +1,37 @@
+import { chooseStartOption, createPresetProject, getControl, setStandInBehavior, tapControl, test } from '../support/app-page';
+import { captureScreen } from './capture';
+
+test('new crystal', async ({ page }) => {
+  await captureScreen(page, 'projects-empty');
+  await chooseStartOption(page, 'New crystal');
+  await captureScreen(page, 'new-crystal');
+  await tapControl(page, /^Element:/);
+  await captureScreen(page, 'element-picker');
+  await tapControl(page, 'Close Choose an element');
+  await tapControl(page, 'Ionic');
+  await tapControl(page, /^Space group:/);
+  await captureScreen(page, 'space-group-picker');
+  await getControl(page, 'Number or symbol').fill('166');
+  await tapControl(page, /^166/);
+  await tapControl(page, /^Setting:/);
+  await tapControl(page, 'Rhombohedral axes');
+  await getControl(page, 'α (°)').fill('125');
+  await getControl(page, 'a (Å)').fill('250');
+  await captureScreen(page, 'new-crystal-errors');
+});
+
+test('project list', async ({ page }) => {
+  await createPresetProject(page, 'Rock salt', 'Ionic');
+  await createPresetProject(page, 'MoS₂', 'Layered');
+  await createPresetProject(page, 'FCC');
+  await createPresetProject(page, 'Perovskite', 'Ionic');
+  await tapControl(page, 'Projects');
+  await captureScreen(page, 'projects-list');
+  await getControl(page, /^Rock salt,/).click({ delay: 800 });
+  await captureScreen(page, 'projects-menu');
+  await tapControl(page, 'Rename');
+  await captureScreen(page, 'projects-rename');
+  await setStandInBehavior(page, { isWriteFailing: true });
+  await tapControl(page, 'Save');
+  await captureScreen(page, 'projects-save-failed');
+});

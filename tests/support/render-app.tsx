@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { View } from 'react-native';
+
+import { ServicesProvider } from '../../context/services';
+import type { ProjectDraft } from '../../src/data/projects/types';
+import type { Services } from '../../src/data/services/services';
+import { directComputeClient } from './direct-compute-client';
+import { createTestStore } from './project-store';
+import { createSqliteConnection } from './sqlite-connection';
+
+interface RenderOptions {
+  url?: string;
+  /** Stored before the app starts. The last one is open. */
+  projects?: ProjectDraft[];
+  services?: Partial<Services>;
+  connection?: ReturnType<typeof createSqliteConnection>;
+}
+
+/** Renders the real routes on the native component tree, with an in-memory database and stand-in services. */
+export async function renderApp({ url = '/', projects = [], services: overrides, connection = createSqliteConnection() }: RenderOptions = {}) {
+  if (projects.length > 0) {
+    const { actions } = createTestStore(connection);
+    projects.forEach(actions.createProject);
+    await actions.refreshProjects();
+  }
+  const settings = new Map();
+  const services: Services = {
+    connectDatabase: async () => connection,
+    settings: { getItem: async (key) => settings.get(key) ?? null, setItem: async (key, value) => void settings.set(key, value) },
+    generateId: randomUUID,
+    WebViewHost: () => <View />,
+    compute: directComputeClient,
+    files: { shareFile: jest.fn(async () => undefined) },
+    playHapticTick: jest.fn(),
+    ...overrides,
+  };
+  const wrapper = ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>;
+  renderRouter('./app', { initialUrl: url, wrapper });
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  return { services, connection };
+}
+
+/** Presses the control with this accessibility label, once it exists, and lets the resulting promises settle. */
+export async function pressControl(label: string | RegExp) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
+
+export async function typeIntoField(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
