@@ -23,7 +23,15 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-font',
     'expo-asset',
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: LIGHT_BACKGROUND, dark: { backgroundColor: DARK_BACKGROUND } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 200,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
+    ],
   ],
 };
 

@@ -12,14 +12,21 @@ export function createEditActions({ store, storage, saveDocument, stageDataset }
     return document;
   }
 
-  function updateDocument(changes: Partial<ProjectDocument>, patch: StructurePatch = {}, stateChanges: Partial<ProjectState> = {}): void {
+  function updateDocument(
+    changes: Partial<ProjectDocument>,
+    patch: StructurePatch = {},
+    stateChanges: Partial<ProjectState> = {},
+  ): void {
     const document = { ...getOpenDocument(), isThumbnailStale: true, ...changes };
     store.setState({ ...stateChanges, document });
     void saveDocument(document, patch);
   }
 
   /** `updateHistory` receives the entry that reverses `entry`. */
-  function applyEntry({ label, patch }: HistoryEntry, updateHistory: (inverseEntry: HistoryEntry) => Partial<ProjectState>): void {
+  function applyEntry(
+    { label, patch }: HistoryEntry,
+    updateHistory: (inverseEntry: HistoryEntry) => Partial<ProjectState>,
+  ): void {
     const { project, structure: previousStructure } = getOpenDocument();
     const { structure, inverse } = applyPatch(previousStructure, patch);
     const history = updateHistory({ label, patch: inverse });
@@ -30,19 +37,28 @@ export function createEditActions({ store, storage, saveDocument, stageDataset }
     commitEdit(label, patch) {
       if (isPatchEmpty(patch)) return store.setState({ preview: null });
       const { undoStack } = store.getState();
-      applyEntry({ label, patch }, (entry) => ({ undoStack: [...undoStack, entry].slice(-MAX_UNDO_DEPTH), redoStack: [] }));
+      applyEntry({ label, patch }, (entry) => ({
+        undoStack: [...undoStack, entry].slice(-MAX_UNDO_DEPTH),
+        redoStack: [],
+      }));
     },
 
     undoEdit() {
       const { undoStack, redoStack } = store.getState();
       if (undoStack.length === 0) return;
-      applyEntry(undoStack[undoStack.length - 1], (entry) => ({ undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, entry] }));
+      applyEntry(undoStack[undoStack.length - 1], (entry) => ({
+        undoStack: undoStack.slice(0, -1),
+        redoStack: [...redoStack, entry],
+      }));
     },
 
     redoEdit() {
       const { undoStack, redoStack } = store.getState();
       if (redoStack.length === 0) return;
-      applyEntry(redoStack[redoStack.length - 1], (entry) => ({ undoStack: [...undoStack, entry], redoStack: redoStack.slice(0, -1) }));
+      applyEntry(redoStack[redoStack.length - 1], (entry) => ({
+        undoStack: [...undoStack, entry],
+        redoStack: redoStack.slice(0, -1),
+      }));
     },
 
     setPreview(preview) {

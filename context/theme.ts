@@ -44,7 +44,12 @@ const DARK_COLORS: Record<ColorName, string> = {
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 
-export const FONTS = { regular: 'Inter_400Regular', medium: 'Inter_500Medium', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
+export const FONTS = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+} as const;
 export const RADII = { field: 12, button: 14, card: 16, sheet: 24 } as const;
 export const SCREEN_MARGIN = 16;
 export const TOUCH_TARGET = 44;
@@ -67,7 +72,9 @@ export function useTheme(): Theme {
 }
 
 /** Returns a hook that gives the style sheet for the current theme. */
-export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(buildStyles: (theme: Theme) => Styles): () => Styles {
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
   const sheets: Partial<Record<Theme['colorScheme'], Styles>> = {};
   const getSheet = (theme: Theme): Styles => (sheets[theme.colorScheme] ??= StyleSheet.create(buildStyles(theme)));
   return function useStyles() {

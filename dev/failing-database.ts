@@ -5,6 +5,7 @@ export function injectWriteFailures(connection: SqlConnection, shouldFail: () =>
   return {
     execAsync: (source) => connection.execAsync(source),
     getAllAsync: (source, params) => connection.getAllAsync(source, params),
-    runAsync: (source, params) => (shouldFail() ? Promise.reject(new Error('database or disk is full')) : connection.runAsync(source, params)),
+    runAsync: (source, params) =>
+      shouldFail() ? Promise.reject(new Error('database or disk is full')) : connection.runAsync(source, params),
   };
 }

@@ -14,12 +14,16 @@ import { injectWriteFailures } from './failing-database';
 import { behaviorStore } from './stand-in-behavior';
 
 const deviceServices = createDeviceServices();
-const platformServices = Platform.OS === 'web' ? { WebViewHost: IframeHost, files: browserFiles } : { WebViewHost: NativeWebViewHost, files: nativeFiles };
+const platformServices =
+  Platform.OS === 'web'
+    ? { WebViewHost: IframeHost, files: browserFiles }
+    : { WebViewHost: NativeWebViewHost, files: nativeFiles };
 
 const services: Services = {
   ...deviceServices,
   ...platformServices,
-  connectDatabase: async () => injectWriteFailures(await deviceServices.connectDatabase(), () => behaviorStore.getState().isWriteFailing),
+  connectDatabase: async () =>
+    injectWriteFailures(await deviceServices.connectDatabase(), () => behaviorStore.getState().isWriteFailing),
 };
 
 registerRootComponent(() => <AppRoot services={services} />);

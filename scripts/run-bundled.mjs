@@ -29,6 +29,7 @@ await build({
   outfile,
   bundle: true,
   platform: 'node',
+  target: 'node20',
   loader: { '.wasm': 'binary' },
   plugins: [resolveUnbundledPackages],
   logLevel: 'error',

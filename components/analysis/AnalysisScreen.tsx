@@ -9,7 +9,12 @@ export function AnalysisScreen(): ReactElement {
   return (
     <Screen isTab>
       <ScreenHeader title="Analysis" />
-      <EmptyState icon={ICONS.analysis} title="No project is open" message="Open or create a project first." action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }} />
+      <EmptyState
+        icon={ICONS.analysis}
+        title="No project is open"
+        message="Open or create a project first."
+        action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }}
+      />
     </Screen>
   );
 }

@@ -9,7 +9,12 @@ export function AssistantScreen(): ReactElement {
   return (
     <Screen isTab>
       <ScreenHeader title="Assistant" />
-      <EmptyState icon={ICONS.assistant} title="No project is open" message="Open or create a project first." action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }} />
+      <EmptyState
+        icon={ICONS.assistant}
+        title="No project is open"
+        message="Open or create a project first."
+        action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }}
+      />
     </Screen>
   );
 }

@@ -30,5 +30,11 @@ interface AppTextProps extends TextProps {
 export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text';
-  return <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]} {...textProps} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}
+      {...textProps}
+    />
+  );
 }

@@ -29,7 +29,16 @@ interface ButtonProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, variant = 'primary', icon, isDisabled, isBusy = false, isCompact, style }: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy = false,
+  isCompact,
+  style,
+}: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -40,7 +49,11 @@ export function Button({ label, onPress, variant = 'primary', icon, isDisabled, 
       aria-busy={isBusy}
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
-      {isBusy ? <ActivityIndicator size={18} color={colors[foreground]} /> : icon && <Icon path={icon} size={20} color={foreground} />}
+      {isBusy ? (
+        <ActivityIndicator size={18} color={colors[foreground]} />
+      ) : (
+        icon && <Icon path={icon} size={20} color={foreground} />
+      )}
       <AppText variant="strong" color={foreground} style={styles.label}>
         {label}
       </AppText>
@@ -54,19 +67,47 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'varia
   readonly color?: ColorName;
 }
 
-export function IconButton({ label, onPress, icon, variant = 'plain', color, isDisabled, style }: IconButtonProps): ReactElement {
+export function IconButton({
+  label,
+  onPress,
+  icon,
+  variant = 'plain',
+  color,
+  isDisabled,
+  style,
+}: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
-    <Touchable label={label} onPress={onPress} isDisabled={isDisabled} style={[styles.iconButton, background && { backgroundColor: colors[background] }, style]}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      isDisabled={isDisabled}
+      style={[styles.iconButton, background && { backgroundColor: colors[background] }, style]}
+    >
       <Icon path={icon} color={color ?? (background ? foreground : 'text')} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 50, paddingHorizontal: 18, paddingVertical: 6, borderRadius: RADII.button, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  button: {
+    minHeight: 50,
+    paddingHorizontal: 18,
+    paddingVertical: 6,
+    borderRadius: RADII.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
   compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 14 },
   label: { flexShrink: 1, textAlign: 'center' },
-  iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: RADII.button, alignItems: 'center', justifyContent: 'center' },
+  iconButton: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: RADII.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

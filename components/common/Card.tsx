@@ -5,7 +5,13 @@ import { RADII, useTheme, type Theme } from '../../context/theme';
 
 /** For a card that is itself a control. */
 export function getCardStyle({ colors }: Theme): ViewStyle {
-  return { borderRadius: RADII.card, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface, overflow: 'hidden' };
+  return {
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  };
 }
 
 /** Has no padding of its own. */

@@ -18,11 +18,26 @@ interface ChipProps {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, trailingIcon, isSelected, isDisabled, accessibilityLabel, style }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  isSelected,
+  isDisabled,
+  accessibilityLabel,
+  style,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <Touchable label={accessibilityLabel ?? label} onPress={onPress} isDisabled={isDisabled} aria-selected={isSelected} style={[styles.target, style]}>
+    <Touchable
+      label={accessibilityLabel ?? label}
+      onPress={onPress}
+      isDisabled={isDisabled}
+      aria-selected={isSelected}
+      style={[styles.target, style]}
+    >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon path={icon} size={17} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
@@ -38,7 +53,13 @@ export function Chip({ label, onPress, icon, trailingIcon, isSelected, isDisable
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
       {children}
     </ScrollView>
   );
@@ -46,7 +67,16 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
-  chip: { minHeight: 36, paddingHorizontal: 13, borderRadius: 22, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, backgroundColor: colors.surfaceVariant },
+  chip: {
+    minHeight: 36,
+    paddingHorizontal: 13,
+    borderRadius: 22,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    backgroundColor: colors.surfaceVariant,
+  },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },

@@ -19,7 +19,13 @@ export function Dialog({ title, onClose, headerAction, maxWidth = 420, ...bodyPr
   const insets = useSafeAreaInsets();
   return (
     <Overlay isModal onClose={onClose}>
-      <View pointerEvents="box-none" style={[styles.area, { marginTop: insets.top, marginBottom: insets.bottom, marginLeft: insets.left, marginRight: insets.right }]}>
+      <View
+        pointerEvents="box-none"
+        style={[
+          styles.area,
+          { marginTop: insets.top, marginBottom: insets.bottom, marginLeft: insets.left, marginRight: insets.right },
+        ]}
+      >
         <View role="dialog" aria-label={title} style={[styles.dialog, { maxWidth }]}>
           <SurfaceHeader title={title} onClose={onClose} headerAction={headerAction} />
           <SurfaceBody {...bodyProps} />
@@ -38,7 +44,15 @@ interface ConfirmDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
   readonly onConfirm: () => void;
 }
 
-export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive, onConfirm, onClose }: ConfirmDialogProps): ReactElement {
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onClose,
+}: ConfirmDialogProps): ReactElement {
   function handleConfirm(): void {
     onClose();
     onConfirm();
@@ -58,5 +72,13 @@ export function ConfirmDialog({ title, message, confirmLabel, cancelLabel = 'Can
 
 const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1, padding: 12, alignItems: 'center', justifyContent: 'center' },
-  dialog: { width: '100%', flexShrink: 1, paddingTop: 8, paddingBottom: 4, borderRadius: RADII.sheet, backgroundColor: colors.surface, boxShadow: '0 12px 40px rgba(0, 0, 0, 0.28)' },
+  dialog: {
+    width: '100%',
+    flexShrink: 1,
+    paddingTop: 8,
+    paddingBottom: 4,
+    borderRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: '0 12px 40px rgba(0, 0, 0, 0.28)',
+  },
 }));

@@ -3,7 +3,12 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles, TOUCH_TARGET, useTheme } from '../../context/theme';
 import { getElementColor } from '../../src/utils/scene/colors';
-import { getTablePosition, searchElements, TABLE_COLUMN_COUNT, TABLE_ROW_COUNT } from '../../src/utils/tables/periodic-table';
+import {
+  getTablePosition,
+  searchElements,
+  TABLE_COLUMN_COUNT,
+  TABLE_ROW_COUNT,
+} from '../../src/utils/tables/periodic-table';
 import { ELEMENTS, getElement, type ChemicalElement } from '../../src/utils/tables/elements';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
@@ -14,12 +19,25 @@ import { Touchable } from './Touchable';
 const COMMON_SYMBOLS = ['H', 'C', 'N', 'O', 'Si', 'Fe'];
 const TILE_PITCH = TOUCH_TARGET + 3;
 
-function ElementTile({ element, isSelected, onSelect }: { element: ChemicalElement; isSelected: boolean; onSelect: (symbol: string) => void }): ReactElement {
+function ElementTile({
+  element,
+  isSelected,
+  onSelect,
+}: {
+  element: ChemicalElement;
+  isSelected: boolean;
+  onSelect: (symbol: string) => void;
+}): ReactElement {
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const color = isSelected ? 'onPrimary' : undefined;
   return (
-    <Touchable label={element.name} aria-selected={isSelected} onPress={() => onSelect(element.symbol)} style={[styles.tile, isSelected && styles.selectedTile]}>
+    <Touchable
+      label={element.name}
+      aria-selected={isSelected}
+      onPress={() => onSelect(element.symbol)}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
       <AppText variant="caption" color={color} maxFontSizeMultiplier={1} style={styles.number}>
         {element.number}
       </AppText>
@@ -41,7 +59,12 @@ interface ElementPickerProps {
 }
 
 /** A dialog with the periodic table, which scrolls sideways on a phone, and a search by name, symbol or number. */
-export function ElementPicker({ selectedSymbol, recentSymbols = [], onSelect, onClose }: ElementPickerProps): ReactElement {
+export function ElementPicker({
+  selectedSymbol,
+  recentSymbols = [],
+  onSelect,
+  onClose,
+}: ElementPickerProps): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const matches = searchElements(query);
@@ -52,12 +75,22 @@ export function ElementPicker({ selectedSymbol, recentSymbols = [], onSelect, on
     onSelect(symbol);
   }
   const renderTile = (element: ChemicalElement): ReactElement => (
-    <ElementTile key={element.symbol} element={element} isSelected={element.symbol === selectedSymbol} onSelect={selectElement} />
+    <ElementTile
+      key={element.symbol}
+      element={element}
+      isSelected={element.symbol === selectedSymbol}
+      onSelect={selectElement}
+    />
   );
 
   return (
     <Dialog title="Choose an element" onClose={onClose} maxWidth={TABLE_COLUMN_COUNT * TILE_PITCH + 32}>
-      <SearchField label="Name, symbol or number" value={query} onChange={setQuery} onSubmitEditing={() => query && matches[0] && selectElement(matches[0].symbol)} />
+      <SearchField
+        label="Name, symbol or number"
+        value={query}
+        onChange={setQuery}
+        onSubmitEditing={() => query && matches[0] && selectElement(matches[0].symbol)}
+      />
       <View style={styles.tiles}>{(query ? matches : shortcuts).map(renderTile)}</View>
       {matches.length === 0 && <AppText color="secondaryText">No element matches. Try its symbol, such as Fe.</AppText>}
       {!query && (
@@ -66,7 +99,10 @@ export function ElementPicker({ selectedSymbol, recentSymbols = [], onSelect, on
             {ELEMENTS.map((element) => {
               const { row, column } = getTablePosition(element);
               return (
-                <View key={element.symbol} style={{ position: 'absolute', top: row * TILE_PITCH, left: column * TILE_PITCH }}>
+                <View
+                  key={element.symbol}
+                  style={{ position: 'absolute', top: row * TILE_PITCH, left: column * TILE_PITCH }}
+                >
                   {renderTile(element)}
                 </View>
               );
@@ -86,12 +122,29 @@ interface ElementFieldProps extends Pick<ElementPickerProps, 'recentSymbols'> {
   readonly isCompact?: boolean;
 }
 
-export function ElementField({ label = 'Element', symbol, onChange, recentSymbols, isCompact }: ElementFieldProps): ReactElement {
+export function ElementField({
+  label = 'Element',
+  symbol,
+  onChange,
+  recentSymbols,
+  isCompact,
+}: ElementFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField label={label} valueText={isCompact ? symbol : `${symbol} · ${getElement(symbol).name}`} onPress={() => setIsOpen(true)} />
-      {isOpen && <ElementPicker selectedSymbol={symbol} recentSymbols={recentSymbols} onSelect={onChange} onClose={() => setIsOpen(false)} />}
+      <PickerField
+        label={label}
+        valueText={isCompact ? symbol : `${symbol} · ${getElement(symbol).name}`}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <ElementPicker
+          selectedSymbol={symbol}
+          recentSymbols={recentSymbols}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -100,7 +153,15 @@ const useStyles = createStyles(({ colors }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_PITCH - TOUCH_TARGET },
   tableScroller: { marginHorizontal: -16, paddingTop: 12, borderTopWidth: 1, borderColor: colors.outline },
   table: { width: TABLE_COLUMN_COUNT * TILE_PITCH, height: TABLE_ROW_COUNT * TILE_PITCH, marginHorizontal: 16 },
-  tile: { width: TOUCH_TARGET, height: TOUCH_TARGET, paddingTop: 9, borderRadius: 9, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceVariant },
+  tile: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    paddingTop: 9,
+    borderRadius: 9,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.surfaceVariant,
+  },
   selectedTile: { backgroundColor: colors.primary },
   number: { position: 'absolute', top: 1, left: 5, fontSize: 9 },
   swatch: { position: 'absolute', top: 5, right: 5, width: 7, height: 7, borderRadius: 4 },

@@ -38,13 +38,36 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
   );
 }
 
-export function ErrorState({ title, error, onRetry }: { title: string; error: unknown; onRetry: () => void }): ReactElement {
-  return <EmptyState icon={ICONS.warning} title={title} message={getErrorText(error)} action={{ label: 'Try again', onPress: onRetry }} />;
+export function ErrorState({
+  title,
+  error,
+  onRetry,
+}: {
+  title: string;
+  error: unknown;
+  onRetry: () => void;
+}): ReactElement {
+  return (
+    <EmptyState
+      icon={ICONS.warning}
+      title={title}
+      message={getErrorText(error)}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1, padding: 24, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  badge: { width: 68, height: 68, marginBottom: 8, borderRadius: 22, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primaryContainer },
+  badge: {
+    width: 68,
+    height: 68,
+    marginBottom: 8,
+    borderRadius: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryContainer,
+  },
   text: { maxWidth: 340, textAlign: 'center' },
   action: { marginTop: 12, minWidth: 180 },
 }));

@@ -45,9 +45,24 @@ export function FieldFrame({ label, error, isFocused, isLocked, style, children 
 const useStyles = createStyles(({ colors }) => ({
   frame: { borderRadius: RADII.field, borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   locked: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
-  labelRow: { position: 'absolute', top: 7, left: 11, right: 10, flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
+  labelRow: {
+    position: 'absolute',
+    top: 7,
+    left: 11,
+    right: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   label: { flex: 1 },
-  ring: { position: 'absolute', inset: -1, borderRadius: RADII.field, borderWidth: 2, borderColor: colors.primary, pointerEvents: 'none' },
+  ring: {
+    position: 'absolute',
+    inset: -1,
+    borderRadius: RADII.field,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    pointerEvents: 'none',
+  },
   errorRing: { borderColor: colors.error },
   error: { marginTop: 4, marginHorizontal: 4 },
 }));

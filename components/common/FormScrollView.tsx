@@ -10,14 +10,22 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
   const contentRef = useRef<View>(null as never);
 
   function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
-      (_left, top, _width, height) => scrollRef.current?.scrollTo({ y: Math.max(top + height + FIELD_CLEARANCE - layout.height, 0) }),
+      (_left, top, _width, height) =>
+        scrollRef.current?.scrollTo({ y: Math.max(top + height + FIELD_CLEARANCE - layout.height, 0) }),
       // The focused field is in another scroll view.
       () => undefined,
     );
   }
 
-  return <ScrollView ref={scrollRef} innerViewRef={contentRef} keyboardShouldPersistTaps="handled" onLayout={revealFocusedField} {...props} />;
+  return (
+    <ScrollView
+      ref={scrollRef}
+      innerViewRef={contentRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedField}
+      {...props}
+    />
+  );
 }

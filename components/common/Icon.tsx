@@ -14,7 +14,14 @@ export function Icon({ path, size = 22, color = 'text' }: IconProps): ReactEleme
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
-      <Path d={path} fill="none" stroke={colors[color]} strokeWidth={1.8} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={path}
+        fill="none"
+        stroke={colors[color]}
+        strokeWidth={1.8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </Svg>
   );
 }

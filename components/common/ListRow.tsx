@@ -19,10 +19,26 @@ export interface ListRowProps {
   readonly onPress: () => void;
 }
 
-export function ListRow({ label, description, icon, children, isSelected, isDisabled, isDestructive, onPress }: ListRowProps): ReactElement {
+export function ListRow({
+  label,
+  description,
+  icon,
+  children,
+  isSelected,
+  isDisabled,
+  isDestructive,
+  onPress,
+}: ListRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} accessibilityHint={description} aria-selected={isSelected} isDisabled={isDisabled} onPress={onPress} style={[styles.row, isSelected && styles.selected]}>
+    <Touchable
+      label={label}
+      accessibilityHint={description}
+      aria-selected={isSelected}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.row, isSelected && styles.selected]}
+    >
       {icon && <Icon path={icon} color={isDestructive ? 'error' : 'primary'} />}
       <View style={styles.texts}>
         {children ?? (
@@ -38,7 +54,15 @@ export function ListRow({ label, description, icon, children, isSelected, isDisa
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { minHeight: 48, paddingHorizontal: 12, paddingVertical: 8, borderRadius: RADII.field, flexDirection: 'row', alignItems: 'center', gap: 14 },
+  row: {
+    minHeight: 48,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
   selected: { backgroundColor: colors.primaryContainer },
   texts: { flex: 1 },
 }));

@@ -26,7 +26,11 @@ export function Notice({ message, tone = 'info', icon, action, style }: NoticePr
   const isError = tone === 'error';
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.notice, isError && styles.error, style]}>
-      <Icon path={icon ?? (isError ? ICONS.warning : ICONS.info)} size={19} color={isError ? 'error' : 'secondaryText'} />
+      <Icon
+        path={icon ?? (isError ? ICONS.warning : ICONS.info)}
+        size={19}
+        color={isError ? 'error' : 'secondaryText'}
+      />
       <AppText variant="secondary" color="text" style={styles.message}>
         {message}
       </AppText>
@@ -36,7 +40,15 @@ export function Notice({ message, tone = 'info', icon, action, style }: NoticePr
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  notice: { minHeight: TOUCH_TARGET, paddingHorizontal: 12, borderRadius: RADII.field, flexDirection: 'row', alignItems: 'center', gap: 10, backgroundColor: colors.surfaceVariant },
+  notice: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 12,
+    borderRadius: RADII.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    backgroundColor: colors.surfaceVariant,
+  },
   error: { backgroundColor: colors.errorContainer },
   message: { flex: 1, paddingVertical: 10 },
   action: { marginRight: -12 },

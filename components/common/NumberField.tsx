@@ -4,7 +4,10 @@ import { Platform } from 'react-native';
 import { formatNumber, parseTypedNumber } from '../../src/utils/text/number-text';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface NumberFieldProps extends Pick<TextFieldProps, 'label' | 'error' | 'isLocked' | 'style' | 'onBlur' | 'autoFocus'> {
+interface NumberFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'error' | 'isLocked' | 'style' | 'onBlur' | 'autoFocus'
+> {
   readonly value: number;
   /** Called for each keystroke that gives a valid number. */
   readonly onChange: (value: number) => void;
@@ -22,7 +25,18 @@ interface NumberFieldProps extends Pick<TextFieldProps, 'label' | 'error' | 'isL
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export function NumberField(props: NumberFieldProps): ReactElement {
-  const { value, onChange, onInvalid, minimum = -Infinity, maximum = Infinity, isInteger, findError, decimalCount = 5, error, ...fieldProps } = props;
+  const {
+    value,
+    onChange,
+    onInvalid,
+    minimum = -Infinity,
+    maximum = Infinity,
+    isInteger,
+    findError,
+    decimalCount = 5,
+    error,
+    ...fieldProps
+  } = props;
   const [typedText, setTypedText] = useState<string | null>(null);
   const [previousValue, setPreviousValue] = useState(value);
   if (value !== previousValue) {

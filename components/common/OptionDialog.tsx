@@ -4,7 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Dialog } from './Dialog';
 import { ListRow, type ListRowProps } from './ListRow';
 
-export interface Option<Value> extends Pick<ListRowProps, 'label' | 'description' | 'icon' | 'isDisabled' | 'isDestructive'> {
+export interface Option<Value> extends Pick<
+  ListRowProps,
+  'label' | 'description' | 'icon' | 'isDisabled' | 'isDestructive'
+> {
   readonly value: Value;
 }
 
@@ -18,7 +21,13 @@ interface OptionDialogProps<Value> {
   readonly onClose: () => void;
 }
 
-export function OptionDialog<Value>({ title, options, selectedValue, onSelect, onClose }: OptionDialogProps<Value>): ReactElement {
+export function OptionDialog<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: OptionDialogProps<Value>): ReactElement {
   return (
     <Dialog title={title} onClose={onClose} isScrollable={false}>
       <FlatList

@@ -20,8 +20,19 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
   useBackButton(onClose);
   return (
     <Portal>
-      <View aria-modal={isModal} onAccessibilityEscape={onClose} pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-        {isModal && <Pressable accessible={false} onPress={onClose} style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]} />}
+      <View
+        aria-modal={isModal}
+        onAccessibilityEscape={onClose}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
+        {isModal && (
+          <Pressable
+            accessible={false}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          />
+        )}
         <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}>
           {children}
         </View>

@@ -30,7 +30,15 @@ export function Panel(props: PanelProps): ReactElement | null {
   return useIsFocused() ? <OpenPanel {...props} /> : null;
 }
 
-function OpenPanel({ title, onClose, headerAction, isModal = true, isFullHeight = false, onCoverChange, ...bodyProps }: PanelProps): ReactElement {
+function OpenPanel({
+  title,
+  onClose,
+  headerAction,
+  isModal = true,
+  isFullHeight = false,
+  onCoverChange,
+  ...bodyProps
+}: PanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -50,12 +58,24 @@ function OpenPanel({ title, onClose, headerAction, isModal = true, isFullHeight 
   return (
     <Overlay isModal={isModal} onClose={onClose}>
       {isWide ? (
-        <View style={[styles.side, { width: sideWidth, paddingTop: insets.top + 8, paddingRight: insets.right, paddingBottom }]}>
+        <View
+          style={[
+            styles.side,
+            { width: sideWidth, paddingTop: insets.top + 8, paddingRight: insets.right, paddingBottom },
+          ]}
+        >
           {header}
           {body}
         </View>
       ) : (
-        <Sheet header={header} heightFraction={isModal ? 1 : 0.56} isFullHeight={isFullHeight} paddingBottom={paddingBottom} onClose={onClose} onHeightChange={setSheetHeight}>
+        <Sheet
+          header={header}
+          heightFraction={isModal ? 1 : 0.56}
+          isFullHeight={isFullHeight}
+          paddingBottom={paddingBottom}
+          onClose={onClose}
+          onHeightChange={setSheetHeight}
+        >
           {body}
         </Sheet>
       )}
@@ -64,5 +84,11 @@ function OpenPanel({ title, onClose, headerAction, isModal = true, isFullHeight 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  side: { flex: 1, alignSelf: 'flex-end', borderLeftWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  side: {
+    flex: 1,
+    alignSelf: 'flex-end',
+    borderLeftWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
 }));

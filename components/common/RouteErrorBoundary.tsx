@@ -9,7 +9,12 @@ import { Screen } from './Screen';
 export function RouteErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return (
     <Screen isTab>
-      <EmptyState icon={ICONS.warning} title="This screen stopped working" message="Your projects are safe. Try again, or open another project." action={{ label: 'Try again', onPress: retry }} />
+      <EmptyState
+        icon={ICONS.warning}
+        title="This screen stopped working"
+        message="Your projects are safe. Try again, or open another project."
+        action={{ label: 'Try again', onPress: retry }}
+      />
     </Screen>
   );
 }

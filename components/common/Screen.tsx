@@ -33,7 +33,12 @@ export function Screen({ isTab = false, children }: ScreenProps): ReactElement {
   return (
     <View style={[styles.screen, padding]}>
       {hasUnsavedChanges && (
-        <Notice tone="error" message="Your changes are kept until the app closes. Free up storage, then retry." action={{ label: 'Retry', onPress: retrySave }} style={styles.notice} />
+        <Notice
+          tone="error"
+          message="Your changes are kept until the app closes. Free up storage, then retry."
+          action={{ label: 'Retry', onPress: retrySave }}
+          style={styles.notice}
+        />
       )}
       {children}
     </View>
@@ -45,7 +50,13 @@ export function ScreenHeader({ title, children }: { title: string; children?: Re
   const styles = useStyles();
   return (
     <View style={styles.header}>
-      <AppText variant="screenTitle" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.screenTitle}>
+      <AppText
+        variant="screenTitle"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.screenTitle}
+      >
         {title}
       </AppText>
       {children}
@@ -91,9 +102,24 @@ export function DetailHeader({ title, subtitle, leading, children }: DetailHeade
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   notice: { marginHorizontal: SCREEN_MARGIN, marginTop: 8 },
-  header: { minHeight: 64, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  header: {
+    minHeight: 64,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   screenTitle: { flexGrow: 1, flexShrink: 0 },
-  detailHeader: { minHeight: 56, paddingLeft: 4, paddingRight: 8, paddingTop: 4, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  detailHeader: {
+    minHeight: 56,
+    paddingLeft: 4,
+    paddingRight: 8,
+    paddingTop: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
   withoutLeading: { paddingLeft: SCREEN_MARGIN },
   titles: { flex: 1 },
 }));

@@ -37,12 +37,30 @@ export function SearchField({ label, value, onChange, ...inputProps }: SearchFie
         {...textProps}
         {...inputProps}
       />
-      {value !== '' && <IconButton label="Clear text" icon={ICONS.close} color="secondaryText" onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton label="Clear text" icon={ICONS.close} color="secondaryText" onPress={() => onChange('')} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 12, borderRadius: RADII.field, backgroundColor: colors.surfaceVariant },
-  input: { flex: 1, minWidth: 0, minHeight: TOUCH_TARGET, fontFamily: FONTS.regular, fontSize: 15, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 12,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceVariant,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    fontFamily: FONTS.regular,
+    fontSize: 15,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 }));

@@ -14,14 +14,27 @@ interface SegmentedControlProps<Value> {
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function SegmentedControl<Value>({ label, options, value, onChange, style }: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable key={option.label} label={option.label} role="radio" aria-checked={isSelected} onPress={() => onChange(option.value)} style={styles.target}>
+          <Touchable
+            key={option.label}
+            label={option.label}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText variant="label" color={isSelected ? 'text' : 'secondaryText'} numberOfLines={1}>
                 {option.label}
@@ -35,8 +48,22 @@ export function SegmentedControl<Value>({ label, options, value, onChange, style
 }
 
 const useStyles = createStyles(({ colors, colorScheme }) => ({
-  track: { flexDirection: 'row', paddingHorizontal: 3, borderRadius: RADII.field, backgroundColor: colors.surfaceVariant },
+  track: {
+    flexDirection: 'row',
+    paddingHorizontal: 3,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceVariant,
+  },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, paddingVertical: 3 },
-  segment: { flexGrow: 1, paddingHorizontal: 10, borderRadius: RADII.field - 3, alignItems: 'center', justifyContent: 'center' },
-  selected: { backgroundColor: colorScheme === 'dark' ? colors.background : colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: 10,
+    borderRadius: RADII.field - 3,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  selected: {
+    backgroundColor: colorScheme === 'dark' ? colors.background : colors.surface,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)',
+  },
 }));

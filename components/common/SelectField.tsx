@@ -46,8 +46,20 @@ export function SelectField<Value>({ label, options, value, onChange }: SelectFi
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <PickerField label={label} valueText={options.find((option) => option.value === value)?.label ?? ''} onPress={() => setIsOpen(true)} />
-      {isOpen && <OptionDialog title={label} options={options} selectedValue={value} onSelect={onChange} onClose={() => setIsOpen(false)} />}
+      <PickerField
+        label={label}
+        valueText={options.find((option) => option.value === value)?.label ?? ''}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionDialog
+          title={label}
+          options={options}
+          selectedValue={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -34,7 +34,15 @@ function SheetHandle(): ReactElement {
 }
 
 /** The phone form of `Panel`. Only the header drags it, which leaves the content's own gestures free. */
-export function Sheet({ header, children, heightFraction, isFullHeight, paddingBottom, onClose, onHeightChange }: SheetProps): ReactElement {
+export function Sheet({
+  header,
+  children,
+  heightFraction,
+  isFullHeight,
+  paddingBottom,
+  onClose,
+  onHeightChange,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const topInset = useSafeAreaInsets().top + TOP_CLEARANCE;
   const windowHeight = useWindowDimensions().height;
@@ -49,7 +57,11 @@ export function Sheet({ header, children, heightFraction, isFullHeight, paddingB
   }
 
   return (
-    <View pointerEvents="box-none" style={styles.area} onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}>
+    <View
+      pointerEvents="box-none"
+      style={styles.area}
+      onLayout={({ nativeEvent }) => setAreaHeight(nativeEvent.layout.height)}
+    >
       <HeaderContext value={header}>
         <BottomSheet
           ref={sheetRef}
@@ -64,7 +76,10 @@ export function Sheet({ header, children, heightFraction, isFullHeight, paddingB
           onClose={handleSwipeClose}
         >
           <BottomSheetView>
-            <View style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]} onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height + HANDLE_HEIGHT)}>
+            <View
+              style={[{ maxHeight, paddingBottom }, isFullHeight && { height: maxHeight }]}
+              onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height + HANDLE_HEIGHT)}
+            >
               {children}
             </View>
           </BottomSheetView>
@@ -76,7 +91,20 @@ export function Sheet({ header, children, heightFraction, isFullHeight, paddingB
 
 const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1 },
-  sheet: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet, backgroundColor: colors.surface, boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)' },
+  sheet: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)',
+  },
   handle: { height: HANDLE_HEIGHT, justifyContent: 'flex-end' },
-  grip: { position: 'absolute', top: 8, alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
+  grip: {
+    position: 'absolute',
+    top: 8,
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.outline,
+  },
 }));

@@ -19,12 +19,22 @@ interface SliderProps {
 
 const THUMB_SIZE = 24;
 
-export function Slider({ label, fraction, onChange, valueText, stepFraction = 0.05, style }: SliderProps): ReactElement {
+export function Slider({
+  label,
+  fraction,
+  onChange,
+  valueText,
+  stepFraction = 0.05,
+  style,
+}: SliderProps): ReactElement {
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(1);
   const changeFraction = (value: number): void => onChange(Math.min(Math.max(value, 0), 1));
   const moveThumb = ({ x }: { x: number }): void => changeFraction((x - THUMB_SIZE / 2) / trackWidth);
-  const gesture = Gesture.Race(Gesture.Pan().activeOffsetX([-2, 2]).onStart(moveThumb).onUpdate(moveThumb).runOnJS(true), Gesture.Tap().onStart(moveThumb).runOnJS(true));
+  const gesture = Gesture.Race(
+    Gesture.Pan().activeOffsetX([-2, 2]).onStart(moveThumb).onUpdate(moveThumb).runOnJS(true),
+    Gesture.Tap().onStart(moveThumb).runOnJS(true),
+  );
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -33,7 +43,9 @@ export function Slider({ label, fraction, onChange, valueText, stepFraction = 0.
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => changeFraction(fraction + (nativeEvent.actionName === 'increment' ? stepFraction : -stepFraction))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          changeFraction(fraction + (nativeEvent.actionName === 'increment' ? stepFraction : -stepFraction))
+        }
         onLayout={({ nativeEvent }) => setTrackWidth(Math.max(nativeEvent.layout.width - THUMB_SIZE, 1))}
         style={[styles.slider, style]}
       >
@@ -50,5 +62,11 @@ const useStyles = createStyles(({ colors }) => ({
   slider: { height: TOUCH_TARGET, justifyContent: 'center' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.outline },
   fill: { height: 4, borderRadius: 2, backgroundColor: colors.primary },
-  thumb: { position: 'absolute', width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: THUMB_SIZE / 2, backgroundColor: colors.primary },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: colors.primary,
+  },
 }));

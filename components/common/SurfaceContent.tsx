@@ -52,7 +52,14 @@ export function SurfaceBody({ children, footer, isScrollable = true }: SurfaceBo
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48, paddingLeft: SCREEN_MARGIN, paddingRight: 6, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  header: {
+    minHeight: 48,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
   title: { flex: 1 },
   body: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12, gap: 12 },

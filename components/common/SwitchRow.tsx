@@ -18,7 +18,15 @@ interface SwitchRowProps {
 export function SwitchRow({ label, description, leading, isOn, onChange, isDisabled }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} accessibilityHint={description} role="switch" aria-checked={isOn} isDisabled={isDisabled} onPress={() => onChange(!isOn)} style={styles.row}>
+    <Touchable
+      label={label}
+      accessibilityHint={description}
+      role="switch"
+      aria-checked={isOn}
+      isDisabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       {leading}
       <View style={styles.texts}>
         <AppText>{label}</AppText>
@@ -34,7 +42,19 @@ export function SwitchRow({ label, description, leading, isOn, onChange, isDisab
 const useStyles = createStyles(({ colors, colorScheme }) => ({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1, paddingVertical: 4 },
-  track: { width: 46, height: 28, padding: 3, borderRadius: 14, backgroundColor: colorScheme === 'dark' ? '#46536A' : '#8A95A7' },
+  track: {
+    width: 46,
+    height: 28,
+    padding: 3,
+    borderRadius: 14,
+    backgroundColor: colorScheme === 'dark' ? '#46536A' : '#8A95A7',
+  },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: '#FFFFFF', boxShadow: '0 1px 2px rgba(0, 0, 0, 0.25)' },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: 11,
+    backgroundColor: '#FFFFFF',
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.25)',
+  },
 }));

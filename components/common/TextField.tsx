@@ -6,7 +6,10 @@ import { MAX_FONT_SCALE } from './AppText';
 import { FIELD_VALUE_INSETS, FieldFrame } from './FieldFrame';
 import { useInputText } from './useInputText';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'onFocus'> {
+export interface TextFieldProps extends Omit<
+  TextInputProps,
+  'style' | 'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'onFocus'
+> {
   readonly label: string;
   readonly value: string;
   readonly onChange: (text: string) => void;
@@ -16,7 +19,16 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'value' |
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, value, onChange, onBlur, error, isLocked = false, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  value,
+  onChange,
+  onBlur,
+  error,
+  isLocked = false,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -47,6 +59,14 @@ export function TextField({ label, value, onChange, onBlur, error, isLocked = fa
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  input: { ...FIELD_VALUE_INSETS, minHeight: 54, fontFamily: FONTS.medium, fontSize: 17, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    ...FIELD_VALUE_INSETS,
+    minHeight: 54,
+    fontFamily: FONTS.medium,
+    fontSize: 17,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   lockedInput: { color: colors.secondaryText },
 }));

@@ -15,7 +15,11 @@ const MINIMUM_DURATION_MS = 2500;
 const READING_MS_PER_CHARACTER = 55;
 
 export function showToast(message: string, tone: ToastTone = 'info'): void {
-  Toast.show({ type: tone, text1: message, visibilityTime: Math.max(MINIMUM_DURATION_MS, message.length * READING_MS_PER_CHARACTER) });
+  Toast.show({
+    type: tone,
+    text1: message,
+    visibilityTime: Math.max(MINIMUM_DURATION_MS, message.length * READING_MS_PER_CHARACTER),
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -47,7 +51,18 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  toast: { maxWidth: 480, marginHorizontal: 16, paddingHorizontal: 14, paddingVertical: 12, borderRadius: RADII.button, flexDirection: 'row', alignItems: 'center', gap: 10, backgroundColor: colors.text, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)' },
+  toast: {
+    maxWidth: 480,
+    marginHorizontal: 16,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+    borderRadius: RADII.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    backgroundColor: colors.text,
+    boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
+  },
   error: { backgroundColor: colors.error },
   message: { flexShrink: 1 },
 }));

@@ -4,13 +4,25 @@ import { computeCellVolume, isCellDegenerate, type CellParameters } from '../../
 import { getCellLimits } from '../../src/utils/geometry/cell-limits';
 import { computeDensity } from '../../src/utils/structure/composition';
 import type { Crystal } from '../../src/utils/structure/types';
-import { applyConstraints, CELL_PARAMETER_NAMES, type CellConstraints, type CellParameterName } from '../../src/utils/symmetry/crystal-system';
+import {
+  applyConstraints,
+  CELL_PARAMETER_NAMES,
+  type CellConstraints,
+  type CellParameterName,
+} from '../../src/utils/symmetry/crystal-system';
 import { FieldRow } from '../common/FieldRow';
 import { Notice } from '../common/Notice';
 import { NumberField } from '../common/NumberField';
 import { showToast } from '../common/toast';
 
-const LABELS: Record<CellParameterName, string> = { a: 'a (Å)', b: 'b (Å)', c: 'c (Å)', alpha: 'α (°)', beta: 'β (°)', gamma: 'γ (°)' };
+const LABELS: Record<CellParameterName, string> = {
+  a: 'a (Å)',
+  b: 'b (Å)',
+  c: 'c (Å)',
+  alpha: 'α (°)',
+  beta: 'β (°)',
+  gamma: 'γ (°)',
+};
 const DEGENERATE_MESSAGE = 'Cell is degenerate';
 
 interface CellFieldsProps {
@@ -69,7 +81,9 @@ export function CellFields({ cell, constraints, onChange, onCommit }: CellFields
     <>
       <FieldRow>{fields.slice(0, 3)}</FieldRow>
       <FieldRow>{fields.slice(3)}</FieldRow>
-      {isCellDegenerate(shownCell) && <Notice tone="error" message={`${DEGENERATE_MESSAGE}: these three angles enclose no volume.`} />}
+      {isCellDegenerate(shownCell) && (
+        <Notice tone="error" message={`${DEGENERATE_MESSAGE}: these three angles enclose no volume.`} />
+      )}
     </>
   );
 }

@@ -20,9 +20,16 @@ interface SpaceGroupFieldsProps {
   readonly onSettingChange: (setting: SpaceGroupSetting) => void;
 }
 
-const SYSTEM_OPTIONS = [...CRYSTAL_SYSTEMS].reverse().map((system) => ({ value: system, label: formatSystemName(system) }));
+const SYSTEM_OPTIONS = [...CRYSTAL_SYSTEMS]
+  .reverse()
+  .map((system) => ({ value: system, label: formatSystemName(system) }));
 
-function SpaceGroupDialog({ system, setting, onSettingChange, onClose }: SpaceGroupFieldsProps & { onClose: () => void }): ReactElement {
+function SpaceGroupDialog({
+  system,
+  setting,
+  onSettingChange,
+  onClose,
+}: SpaceGroupFieldsProps & { onClose: () => void }): ReactElement {
   const [query, setQuery] = useState('');
   const matches = useMemo(() => searchSpaceGroups(query, system), [query, system]);
   function selectSetting(match: SpaceGroupSetting): void {
@@ -31,7 +38,12 @@ function SpaceGroupDialog({ system, setting, onSettingChange, onClose }: SpaceGr
   }
   return (
     <Dialog title="Space group" onClose={onClose} isScrollable={false}>
-      <SearchField label="Number or symbol" value={query} onChange={setQuery} onSubmitEditing={() => query && matches[0] && selectSetting(matches[0])} />
+      <SearchField
+        label="Number or symbol"
+        value={query}
+        onChange={setQuery}
+        onSubmitEditing={() => query && matches[0] && selectSetting(matches[0])}
+      />
       <FlatList
         data={matches}
         keyExtractor={({ hallNumber }) => String(hallNumber)}
@@ -43,7 +55,12 @@ function SpaceGroupDialog({ system, setting, onSettingChange, onClose }: SpaceGr
           </AppText>
         }
         renderItem={({ item }) => (
-          <ListRow label={formatSpaceGroupLabel(item)} description={query && formatSystemName(item.crystalSystem)} isSelected={item.number === setting.number} onPress={() => selectSetting(item)}>
+          <ListRow
+            label={formatSpaceGroupLabel(item)}
+            description={query && formatSystemName(item.crystalSystem)}
+            isSelected={item.number === setting.number}
+            onPress={() => selectSetting(item)}
+          >
             <SpaceGroupSymbol setting={item} />
           </ListRow>
         )}
@@ -60,15 +77,29 @@ export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
   return (
     <>
       <FieldRow>
-        <SelectField label="Crystal system" options={SYSTEM_OPTIONS} value={system} onChange={(value) => value !== system && onSystemChange(value)} />
-        <PickerField label="Space group" valueText={formatSpaceGroupLabel(setting)} onPress={() => setIsDialogOpen(true)}>
+        <SelectField
+          label="Crystal system"
+          options={SYSTEM_OPTIONS}
+          value={system}
+          onChange={(value) => value !== system && onSystemChange(value)}
+        />
+        <PickerField
+          label="Space group"
+          valueText={formatSpaceGroupLabel(setting)}
+          onPress={() => setIsDialogOpen(true)}
+        >
           <SpaceGroupSymbol setting={setting} variant="fieldValue" />
         </PickerField>
       </FieldRow>
-      {settingOptions.length > 1 && <SelectField label="Setting" options={settingOptions} value={setting} onChange={onSettingChange} />}
+      {settingOptions.length > 1 && (
+        <SelectField label="Setting" options={settingOptions} value={setting} onChange={onSettingChange} />
+      )}
       {isDialogOpen && <SpaceGroupDialog {...props} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ list: { height: 400, flexGrow: 0, flexShrink: 1, marginHorizontal: -8 }, empty: { padding: 12 } });
+const styles = StyleSheet.create({
+  list: { height: 400, flexGrow: 0, flexShrink: 1, marginHorizontal: -8 },
+  empty: { padding: 12 },
+});

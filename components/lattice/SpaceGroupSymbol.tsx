@@ -11,7 +11,13 @@ export function formatSpaceGroupLabel(setting: SpaceGroupSetting): string {
 }
 
 /** The number and symbol, with overbars drawn as lines, since fonts misplace a combining overline on a digit. */
-export function SpaceGroupSymbol({ setting, variant = 'body' }: { setting: SpaceGroupSetting; variant?: TextVariant }): ReactElement {
+export function SpaceGroupSymbol({
+  setting,
+  variant = 'body',
+}: {
+  setting: SpaceGroupSetting;
+  variant?: TextVariant;
+}): ReactElement {
   const { colors } = useTheme();
   const label = formatSpaceGroupLabel(setting);
   return (

@@ -1,7 +1,15 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 
 import { getErrorText } from '../../src/data/error-text';
-import { buildRecipeCrystal, changeRecipeElement, changeRecipeSetting, changeRecipeSystem, createRecipe, suggestRecipeName, type CrystalRecipe } from '../../src/data/presets/crystal-recipe';
+import {
+  buildRecipeCrystal,
+  changeRecipeElement,
+  changeRecipeSetting,
+  changeRecipeSystem,
+  createRecipe,
+  suggestRecipeName,
+  type CrystalRecipe,
+} from '../../src/data/presets/crystal-recipe';
 import { getPreset } from '../../src/data/presets/presets';
 import { findNameError } from '../../src/data/projects/project';
 import { useCreateProject } from '../../src/hooks/useCreateProject';
@@ -62,13 +70,29 @@ export function NewCrystalPanel({ onClose }: { onClose: () => void }): ReactElem
   const hasTypedText = typedName !== null || cellStatus !== 'untouched';
   const hasOneElement = recipe.elements.length === 1;
   const elementFields = recipe.elements.map((symbol, index) => (
-    <ElementField key={index} label={hasOneElement ? 'Element' : `Element ${index + 1}`} symbol={symbol} isCompact={recipe.elements.length !== 2} onChange={(nextSymbol) => replaceRecipe(changeRecipeElement(recipe, index, nextSymbol))} />
+    <ElementField
+      key={index}
+      label={hasOneElement ? 'Element' : `Element ${index + 1}`}
+      symbol={symbol}
+      isCompact={recipe.elements.length !== 2}
+      onChange={(nextSymbol) => replaceRecipe(changeRecipeElement(recipe, index, nextSymbol))}
+    />
   ));
   const footer = (
     <>
       {errorText && <Notice tone="error" message={errorText} />}
-      {crystal && <AppText variant="secondary">{cellStatus === 'invalid' ? 'Correct the cell to continue.' : `${formatCount(crystal.sites.length, 'site')} · ${describeVolumeAndDensity(crystal)}`}</AppText>}
-      <Button label="Create crystal" onPress={handleCreate} isDisabled={!crystal || cellStatus === 'invalid' || nameError !== null} />
+      {crystal && (
+        <AppText variant="secondary">
+          {cellStatus === 'invalid'
+            ? 'Correct the cell to continue.'
+            : `${formatCount(crystal.sites.length, 'site')} · ${describeVolumeAndDensity(crystal)}`}
+        </AppText>
+      )}
+      <Button
+        label="Create crystal"
+        onPress={handleCreate}
+        isDisabled={!crystal || cellStatus === 'invalid' || nameError !== null}
+      />
     </>
   );
   return (
@@ -86,10 +110,23 @@ export function NewCrystalPanel({ onClose }: { onClose: () => void }): ReactElem
           onSystemChange={(system) => replaceRecipe(changeRecipeSystem(recipe, system))}
           onSettingChange={(setting) => replaceRecipe(changeRecipeSetting(recipe, setting))}
         />
-        <CellFields key={cellFieldsKey} cell={recipe.cell} constraints={getSettingConstraints(recipe.setting)} onChange={handleCellChange} />
+        <CellFields
+          key={cellFieldsKey}
+          cell={recipe.cell}
+          constraints={getSettingConstraints(recipe.setting)}
+          onChange={handleCellChange}
+        />
       </Panel>
       {isConfirmingClose && (
-        <ConfirmDialog title="Discard this crystal?" message="The values that you typed will be lost." confirmLabel="Discard" cancelLabel="Keep editing" isDestructive onConfirm={onClose} onClose={() => setIsConfirmingClose(false)} />
+        <ConfirmDialog
+          title="Discard this crystal?"
+          message="The values that you typed will be lost."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingClose(false)}
+        />
       )}
     </>
   );

@@ -15,7 +15,15 @@ interface PresetPickerProps {
   readonly onChange: (preset: Preset) => void;
 }
 
-export const PresetThumbnail = memo(function PresetThumbnail({ preset, size, hasTile }: { preset: Preset; size: number; hasTile?: boolean }): ReactElement {
+export const PresetThumbnail = memo(function PresetThumbnail({
+  preset,
+  size,
+  hasTile,
+}: {
+  preset: Preset;
+  size: number;
+  hasTile?: boolean;
+}): ReactElement {
   const thumbnail = useMemo(() => buildThumbnail(buildRecipeCrystal(createRecipe(preset))), [preset]);
   return <StructureThumbnail thumbnail={thumbnail} size={size} hasTile={hasTile} />;
 });
@@ -27,14 +35,26 @@ export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElem
     <View style={styles.picker}>
       <ChipRow>
         {PRESET_CATEGORIES.map((category) => (
-          <Chip key={category} label={category} isSelected={category === preset.category} onPress={() => category !== preset.category && onChange(listPresets(category)[0])} />
+          <Chip
+            key={category}
+            label={category}
+            isSelected={category === preset.category}
+            onPress={() => category !== preset.category && onChange(listPresets(category)[0])}
+          />
         ))}
       </ChipRow>
       <ChipRow key={preset.category}>
         {listPresets(preset.category).map((candidate) => {
           const isSelected = candidate === preset;
           return (
-            <Touchable key={candidate.label} label={candidate.label} role="radio" aria-checked={isSelected} onPress={() => onChange(candidate)} style={styles.tile}>
+            <Touchable
+              key={candidate.label}
+              label={candidate.label}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(candidate)}
+              style={styles.tile}
+            >
               <View style={[styles.ring, isSelected && styles.selectedRing]}>
                 <PresetThumbnail preset={candidate} size={70} />
               </View>

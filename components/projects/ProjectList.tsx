@@ -38,14 +38,17 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
     if (isBusyRef.current) return;
     isBusyRef.current = true;
     setBusyId(projectId);
-    await task().catch((error) => (error instanceof DomainError ? showErrorToast(error) : showToast('Could not save', 'error')));
+    await task().catch((error) =>
+      error instanceof DomainError ? showErrorToast(error) : showToast('Could not save', 'error'),
+    );
     isBusyRef.current = false;
     setBusyId(null);
   }, []);
 
   const handleAction = useCallback(
     (action: ProjectAction, summary: ProjectSummary) => {
-      if (action === 'open') return void runTask(summary.id, () => actions.openProject(summary.id).then(navigateToWorkspace));
+      if (action === 'open')
+        return void runTask(summary.id, () => actions.openProject(summary.id).then(navigateToWorkspace));
       if (action === 'duplicate') return void runTask(summary.id, () => actions.duplicateProject(summary));
       if (action === 'menu') playHapticTick();
       setDialog({ action, summary });
@@ -56,8 +59,23 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
   function renderDialog(action: ProjectAction, summary: ProjectSummary): ReactElement {
     const { id, name } = summary;
     const closeDialog = (): void => setDialog(null);
-    if (action === 'rename') return <RenameDialog initialName={name} onClose={closeDialog} onRename={(newName) => runTask(id, () => actions.renameProject(id, newName))} />;
-    if (action === 'menu') return <OptionDialog title={name} options={PROJECT_ACTIONS} onClose={closeDialog} onSelect={(choice) => handleAction(choice, summary)} />;
+    if (action === 'rename')
+      return (
+        <RenameDialog
+          initialName={name}
+          onClose={closeDialog}
+          onRename={(newName) => runTask(id, () => actions.renameProject(id, newName))}
+        />
+      );
+    if (action === 'menu')
+      return (
+        <OptionDialog
+          title={name}
+          options={PROJECT_ACTIONS}
+          onClose={closeDialog}
+          onSelect={(choice) => handleAction(choice, summary)}
+        />
+      );
     return (
       <ConfirmDialog
         title="Delete this project?"
@@ -76,7 +94,12 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
         <SearchField label="Name or formula" value={query} onChange={setQuery} />
       </View>
       {matches.length === 0 ? (
-        <EmptyState icon={ICONS.search} title="No project matches" message="Try another name or formula." action={{ label: 'Show all projects', onPress: () => setQuery('') }} />
+        <EmptyState
+          icon={ICONS.search}
+          title="No project matches"
+          message="Try another name or formula."
+          action={{ label: 'Show all projects', onPress: () => setQuery('') }}
+        />
       ) : (
         <FlatList
           key={columnCount}

@@ -51,9 +51,19 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
   const renderActions = (): ReactElement => (
     <View aria-hidden={!isSwiped} style={styles.actions}>
       {PROJECT_ACTIONS.map(({ value, label, icon, isDestructive }) => (
-        <Touchable key={value} label={label} onPress={() => runSwipeAction(value)} style={[styles.action, isDestructive && styles.destructiveAction]}>
+        <Touchable
+          key={value}
+          label={label}
+          onPress={() => runSwipeAction(value)}
+          style={[styles.action, isDestructive && styles.destructiveAction]}
+        >
           <Icon path={icon} color={isDestructive ? 'onError' : 'text'} />
-          <AppText variant="tool" color={isDestructive ? 'onError' : 'text'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="tool"
+            color={isDestructive ? 'onError' : 'text'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {label}
           </AppText>
         </Touchable>
@@ -62,7 +72,13 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
   );
 
   return (
-    <Swipeable ref={swipeableRef} renderRightActions={renderActions} overshootRight={false} onSwipeableOpenStartDrag={() => setIsSwiped(true)} onSwipeableClose={() => setIsSwiped(false)}>
+    <Swipeable
+      ref={swipeableRef}
+      renderRightActions={renderActions}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
       <View style={styles.card}>
         <Touchable
           label={`${name}, ${contents}, ${kindAndDate}`}
@@ -100,10 +116,24 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
 const useStyles = createStyles((theme) => ({
   card: getCardStyle(theme),
   content: { padding: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  missingThumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.field, alignItems: 'center', justifyContent: 'center', backgroundColor: theme.colors.surfaceVariant },
+  missingThumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: RADII.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.colors.surfaceVariant,
+  },
   texts: { flex: 1 },
   contents: { fontVariant: [] },
   actions: { flexDirection: 'row', gap: 6, paddingLeft: 6 },
-  action: { width: 68, borderRadius: RADII.card, alignItems: 'center', justifyContent: 'center', gap: 6, backgroundColor: theme.colors.surfaceVariant },
+  action: {
+    width: 68,
+    borderRadius: RADII.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    backgroundColor: theme.colors.surfaceVariant,
+  },
   destructiveAction: { backgroundColor: theme.colors.error },
 }));

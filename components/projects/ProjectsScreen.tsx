@@ -27,7 +27,8 @@ export function ProjectsScreen(): ReactElement {
   }
 
   function renderContent(): ReactElement {
-    if (listError) return <ErrorState title="Could not load your projects" error={listError} onRetry={refreshProjects} />;
+    if (listError)
+      return <ErrorState title="Could not load your projects" error={listError} onRetry={refreshProjects} />;
     if (!summaries) return <LoadingState label="Loading projects…" />;
     return summaries.length === 0 ? <WelcomeView onStart={startProject} /> : <ProjectList summaries={summaries} />;
   }
@@ -35,8 +36,15 @@ export function ProjectsScreen(): ReactElement {
   return (
     <Screen isTab>
       <ScreenHeader title="Projects">
-        <IconButton label="About Cellwright" icon={ICONS.info} color="secondaryText" onPress={() => router.navigate('/about')} />
-        {Boolean(summaries?.length) && <IconButton label="New project" icon={ICONS.plus} variant="primary" onPress={() => setPanel('start')} />}
+        <IconButton
+          label="About Cellwright"
+          icon={ICONS.info}
+          color="secondaryText"
+          onPress={() => router.navigate('/about')}
+        />
+        {Boolean(summaries?.length) && (
+          <IconButton label="New project" icon={ICONS.plus} variant="primary" onPress={() => setPanel('start')} />
+        )}
       </ScreenHeader>
       {renderContent()}
       {panel === 'start' && (

@@ -20,8 +20,20 @@ export function RenameDialog({ initialName, onRename, onClose }: RenameDialogPro
     onRename(name);
   }
   return (
-    <Dialog title="Rename project" onClose={onClose} footer={<Button label="Save" onPress={submitName} isDisabled={error !== null} />}>
-      <TextField label="Name" value={name} onChange={setName} error={error} onSubmitEditing={submitName} autoFocus selectTextOnFocus />
+    <Dialog
+      title="Rename project"
+      onClose={onClose}
+      footer={<Button label="Save" onPress={submitName} isDisabled={error !== null} />}
+    >
+      <TextField
+        label="Name"
+        value={name}
+        onChange={setName}
+        error={error}
+        onSubmitEditing={submitName}
+        autoFocus
+        selectTextOnFocus
+      />
     </Dialog>
   );
 }

@@ -22,7 +22,13 @@ export function StartOptions({ onSelect }: { onSelect: (id: StartOptionId) => vo
   return (
     <View style={styles.grid}>
       {START_OPTIONS.map(({ id, label, description, icon }) => (
-        <Touchable key={id} label={label} accessibilityHint={description} onPress={() => onSelect(id)} style={styles.card}>
+        <Touchable
+          key={id}
+          label={label}
+          accessibilityHint={description}
+          onPress={() => onSelect(id)}
+          style={styles.card}
+        >
           <View style={styles.badge}>
             <Icon path={icon} size={21} color="onPrimaryContainer" />
           </View>
@@ -39,6 +45,14 @@ export function StartOptions({ onSelect }: { onSelect: (id: StartOptionId) => vo
 const useStyles = createStyles((theme) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   card: { ...getCardStyle(theme), flexBasis: '40%', flexGrow: 1, padding: 13 },
-  badge: { width: 44, height: 44, marginBottom: 12, borderRadius: RADII.field, alignItems: 'center', justifyContent: 'center', backgroundColor: theme.colors.primaryContainer },
+  badge: {
+    width: 44,
+    height: 44,
+    marginBottom: 12,
+    borderRadius: RADII.field,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.colors.primaryContainer,
+  },
   description: { fontSize: 12 },
 }));

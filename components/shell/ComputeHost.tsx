@@ -14,17 +14,30 @@ const PRELOAD_DELAY_MS = 1000;
 export function ComputeHost({ client }: { client: WebViewComputeClient }): ReactElement {
   const { WebViewHost } = useServices();
   const loadCount = useStore(client.pageStore, (state) => state.loadCount);
-  const attachPage = useCallback((page: WebViewHandle | null) => client.attachPage((frame) => page?.postMessage(frame)), [client]);
+  const attachPage = useCallback(
+    (page: WebViewHandle | null) => client.attachPage((frame) => page?.postMessage(frame)),
+    [client],
+  );
   useEffect(() => {
     const timer = setTimeout(() => client.loadPage(), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [client]);
   return (
     <View aria-hidden style={styles.host}>
-      {loadCount > 0 && <WebViewHost key={loadCount} ref={attachPage} html={PAGE_HTML} onMessage={(frame) => client.receiveFrame(frame)} onTerminate={() => client.handleTermination()} />}
+      {loadCount > 0 && (
+        <WebViewHost
+          key={loadCount}
+          ref={attachPage}
+          html={PAGE_HTML}
+          onMessage={(frame) => client.receiveFrame(frame)}
+          onTerminate={() => client.handleTermination()}
+        />
+      )}
     </View>
   );
 }
 
 // iOS does not load a WebView that has no size or is fully hidden.
-const styles = StyleSheet.create({ host: { position: 'absolute', width: 1, height: 1, opacity: 0.01, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  host: { position: 'absolute', width: 1, height: 1, opacity: 0.01, pointerEvents: 'none' },
+});

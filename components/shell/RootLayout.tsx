@@ -28,7 +28,9 @@ export function RootLayout(): ReactElement | null {
   const { compute } = useServices();
   const { restoreLastProject } = useProjectActions();
   const saveFailureCount = useProjectState((state) => state.saveFailureCount);
-  const [queryClient] = useState(() => new QueryClient({ defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS } }));
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: REQUEST_OPTIONS, mutations: REQUEST_OPTIONS } }),
+  );
   const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold });
   const isReady = areFontsLoaded || fontError !== null;
 

@@ -23,7 +23,9 @@ export const TAB_BAR_HEIGHT = 58;
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const isRail = useIsWideLayout();
-  const barStyle = isRail ? [styles.rail, { paddingTop: insets.top + 16, paddingLeft: insets.left + 8 }] : [styles.bar, { paddingBottom: insets.bottom }];
+  const barStyle = isRail
+    ? [styles.rail, { paddingTop: insets.top + 16, paddingLeft: insets.left + 8 }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
   return (
     <View role="tablist" style={barStyle}>
       {TABS.map(({ name, label, icon }) => {
@@ -31,7 +33,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
         const selectedColor = isRail ? 'onPrimaryContainer' : 'primary';
         const color = isSelected ? selectedColor : 'secondaryText';
         return (
-          <Touchable key={name} role="tab" label={label} aria-selected={isSelected} onPress={() => navigation.navigate(name)} style={[styles.tab, isRail ? styles.railTab : styles.barTab, isRail && isSelected && styles.selectedRailTab]}>
+          <Touchable
+            key={name}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={[
+              styles.tab,
+              isRail ? styles.railTab : styles.barTab,
+              isRail && isSelected && styles.selectedRailTab,
+            ]}
+          >
             <Icon path={icon} size={24} color={color} />
             <AppText variant="tool" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}

@@ -9,7 +9,12 @@ export function WorkspaceScreen(): ReactElement {
   return (
     <Screen isTab>
       <ScreenHeader title="Workspace" />
-      <EmptyState icon={ICONS.crystal} title="No project is open" message="Open or create a project first." action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }} />
+      <EmptyState
+        icon={ICONS.crystal}
+        title="No project is open"
+        message="Open or create a project first."
+        action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }}
+      />
     </Screen>
   );
 }

@@ -39,7 +39,11 @@ export function useComputeJob<Name extends JobName>(name: Name, worker?: WorkerC
       };
       updateState(STARTING_STATE);
       try {
-        const result = await compute.runJob(name, input, { signal, worker, onProgress: (progress) => updateState({ status: 'running', progress }) });
+        const result = await compute.runJob(name, input, {
+          signal,
+          worker,
+          onProgress: (progress) => updateState({ status: 'running', progress }),
+        });
         updateState({ status: 'done', result });
         return signal.aborted ? null : result;
       } catch (error) {
@@ -66,7 +70,11 @@ export interface JobResult<Name extends JobName> {
 }
 
 /** A job that runs whenever the memoized `input` changes. Null runs nothing. */
-export function useJobResult<Name extends JobName>(name: Name, input: InputOf<Name> | null, worker?: WorkerChoice): JobResult<Name> {
+export function useJobResult<Name extends JobName>(
+  name: Name,
+  input: InputOf<Name> | null,
+  worker?: WorkerChoice,
+): JobResult<Name> {
   const { state, startJob, cancelJob } = useComputeJob(name, worker);
   const [startedInput, setStartedInput] = useState<InputOf<Name> | null>(null);
   const retryJob = useCallback(() => {

@@ -9,7 +9,9 @@ export function useKeyboardHeight(): number {
   const isAndroid = Platform.OS === 'android';
   useEffect(() => {
     const subscriptions = [
-      Keyboard.addListener(isAndroid ? 'keyboardDidShow' : 'keyboardWillShow', ({ endCoordinates }) => setHeight(endCoordinates.height)),
+      Keyboard.addListener(isAndroid ? 'keyboardDidShow' : 'keyboardWillShow', ({ endCoordinates }) =>
+        setHeight(endCoordinates.height),
+      ),
       Keyboard.addListener(isAndroid ? 'keyboardDidHide' : 'keyboardWillHide', () => setHeight(0)),
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());

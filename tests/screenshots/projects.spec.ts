@@ -1,4 +1,11 @@
-import { chooseStartOption, createPresetProject, getControl, setStandInBehavior, tapControl, test } from '../support/app-page';
+import {
+  chooseStartOption,
+  createPresetProject,
+  getControl,
+  setStandInBehavior,
+  tapControl,
+  test,
+} from '../support/app-page';
 import { captureScreen } from './capture';
 
 test('new crystal', async ({ page }) => {

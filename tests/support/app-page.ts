@@ -15,7 +15,11 @@ export { expect };
 
 /** The visible control with this accessibility label. Tabs that are not shown stay mounted. */
 export function getControl(page: Page, label: string | RegExp) {
-  return page.getByLabel(label, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true }).last();
+  return page
+    .getByLabel(label, { exact: true })
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true })
+    .last();
 }
 
 export async function tapControl(page: Page, label: string | RegExp) {

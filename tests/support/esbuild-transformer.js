@@ -6,7 +6,14 @@ const { transformSync } = require('esbuild');
 module.exports = {
   process(source, path) {
     const loader = extname(path).slice(1);
-    const options = { loader, format: 'cjs', jsx: 'automatic', sourcefile: path, sourcemap: 'inline', logLevel: 'error' };
+    const options = {
+      loader,
+      format: 'cjs',
+      jsx: 'automatic',
+      sourcefile: path,
+      sourcemap: 'inline',
+      logLevel: 'error',
+    };
     return { code: transformSync(source, options).code };
   },
 };

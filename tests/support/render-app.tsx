@@ -19,7 +19,12 @@ interface RenderOptions {
 }
 
 /** Renders the real routes on the native component tree, with an in-memory database and stand-in services. */
-export async function renderApp({ url = '/', projects = [], services: overrides, connection = createSqliteConnection() }: RenderOptions = {}) {
+export async function renderApp({
+  url = '/',
+  projects = [],
+  services: overrides,
+  connection = createSqliteConnection(),
+}: RenderOptions = {}) {
   if (projects.length > 0) {
     const { actions } = createTestStore(connection);
     projects.forEach(actions.createProject);
@@ -28,7 +33,10 @@ export async function renderApp({ url = '/', projects = [], services: overrides,
   const settings = new Map();
   const services: Services = {
     connectDatabase: async () => connection,
-    settings: { getItem: async (key) => settings.get(key) ?? null, setItem: async (key, value) => void settings.set(key, value) },
+    settings: {
+      getItem: async (key) => settings.get(key) ?? null,
+      setItem: async (key, value) => void settings.set(key, value),
+    },
     generateId: randomUUID,
     WebViewHost: () => <View />,
     compute: directComputeClient,

@@ -23,10 +23,18 @@ const JSON_EXPRESSIONS: Record<ColumnType, (column: string) => string> = {
 };
 
 function listColumns<Item>(table: CollectionTable<Item>): { key: string; name: string; type: ColumnType }[] {
-  return Object.entries<readonly [string, ColumnType]>(table.columns).map(([key, [name, type]]) => ({ key, name, type }));
+  return Object.entries<readonly [string, ColumnType]>(table.columns).map(([key, [name, type]]) => ({
+    key,
+    name,
+    type,
+  }));
 }
 
-export async function readCollection<Item extends Identified>(sql: SqlConnection, table: CollectionTable<Item>, projectId: string): Promise<Item[]> {
+export async function readCollection<Item extends Identified>(
+  sql: SqlConnection,
+  table: CollectionTable<Item>,
+  projectId: string,
+): Promise<Item[]> {
   const properties = listColumns(table).map(({ key, name, type }) => `'${key}', ${JSON_EXPRESSIONS[type](name)}`);
   const query = `
     SELECT json_group_array(json_object(${properties.join()})) AS batch

@@ -10,7 +10,12 @@ export async function readDatasetHeaders(sql: SqlConnection, projectId: string):
   return rows.map((row) => ({ ...row, metadata: JSON.parse(row.metadata) }));
 }
 
-export async function readDatasetChunk(sql: SqlConnection, projectId: string, kind: DatasetKind, chunkIndex: number): Promise<string> {
+export async function readDatasetChunk(
+  sql: SqlConnection,
+  projectId: string,
+  kind: DatasetKind,
+  chunkIndex: number,
+): Promise<string> {
   const [row] = await sql.getAllAsync<{ data: string }>(
     'SELECT data FROM dataset_chunks WHERE project_id = ? AND kind = ? AND chunk_index = ?',
     [projectId, kind, chunkIndex],
@@ -20,7 +25,12 @@ export async function readDatasetChunk(sql: SqlConnection, projectId: string, ki
 }
 
 /** Replaces the project's dataset of the same kind. */
-export async function writeDataset(sql: SqlConnection, projectId: string, header: DatasetHeader, chunks: readonly string[]): Promise<void> {
+export async function writeDataset(
+  sql: SqlConnection,
+  projectId: string,
+  header: DatasetHeader,
+  chunks: readonly string[],
+): Promise<void> {
   const key = [projectId, header.kind];
   await sql.runAsync('DELETE FROM datasets WHERE project_id = ? AND kind = ?', key);
   await sql.runAsync('INSERT INTO datasets (project_id, kind, id, metadata, chunk_count) VALUES (?, ?, ?, ?, ?)', [
@@ -30,6 +40,10 @@ export async function writeDataset(sql: SqlConnection, projectId: string, header
     header.chunkCount,
   ]);
   for (const [chunkIndex, chunk] of chunks.entries()) {
-    await sql.runAsync('INSERT INTO dataset_chunks (project_id, kind, chunk_index, data) VALUES (?, ?, ?, ?)', [...key, chunkIndex, chunk]);
+    await sql.runAsync('INSERT INTO dataset_chunks (project_id, kind, chunk_index, data) VALUES (?, ?, ?, ?)', [
+      ...key,
+      chunkIndex,
+      chunk,
+    ]);
   }
 }

@@ -100,7 +100,10 @@ const MIGRATIONS = [SCHEMA_VERSION_1];
 export async function migrateDatabase(sql: SqlConnection): Promise<void> {
   const [{ user_version: storedVersion }] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   if (storedVersion > MIGRATIONS.length) {
-    throw new DomainError('database-too-new', `database version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`);
+    throw new DomainError(
+      'database-too-new',
+      `database version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
+    );
   }
   for (let version = storedVersion; version < MIGRATIONS.length; version++) {
     await runTransaction(sql, () => sql.execAsync(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1};`));

@@ -60,11 +60,27 @@ export async function writeProjectRow(sql: SqlConnection, document: ProjectDocum
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, updated_at = excluded.updated_at, display = excluded.display,
        formula = excluded.formula, site_count = excluded.site_count, is_thumbnail_stale = excluded.is_thumbnail_stale,
        thumbnail = excluded.thumbnail`,
-    [id, name, kind, source, createdAt, updatedAt, JSON.stringify(display), formula, siteCount, Number(document.isThumbnailStale), thumbnailJson],
+    [
+      id,
+      name,
+      kind,
+      source,
+      createdAt,
+      updatedAt,
+      JSON.stringify(display),
+      formula,
+      siteCount,
+      Number(document.isThumbnailStale),
+      thumbnailJson,
+    ],
   );
 }
 
-export async function copyProject(sql: SqlConnection, sourceId: string, copy: Pick<Project, 'id' | 'name' | 'createdAt'>): Promise<void> {
+export async function copyProject(
+  sql: SqlConnection,
+  sourceId: string,
+  copy: Pick<Project, 'id' | 'name' | 'createdAt'>,
+): Promise<void> {
   const copiedColumns = 'kind, source, display, formula, site_count, is_thumbnail_stale, thumbnail';
   await sql.runAsync(
     `INSERT INTO projects (id, name, created_at, updated_at, ${copiedColumns})
@@ -72,7 +88,10 @@ export async function copyProject(sql: SqlConnection, sourceId: string, copy: Pi
     [copy.id, copy.name, copy.createdAt, copy.createdAt, sourceId],
   );
   for (const [table, columns] of Object.entries(PROJECT_TABLES)) {
-    await sql.runAsync(`INSERT INTO ${table} (project_id, ${columns}) SELECT ?, ${columns} FROM ${table} WHERE project_id = ?`, [copy.id, sourceId]);
+    await sql.runAsync(
+      `INSERT INTO ${table} (project_id, ${columns}) SELECT ?, ${columns} FROM ${table} WHERE project_id = ?`,
+      [copy.id, sourceId],
+    );
   }
 }
 
@@ -82,7 +101,11 @@ export async function deleteProjectRow(sql: SqlConnection, projectId: string): P
 
 /** Only the open project has a value in `opened_at`. */
 export async function writeOpenProjectId(sql: SqlConnection, projectId: string): Promise<void> {
-  await sql.runAsync('UPDATE projects SET opened_at = iif(id = ?, ?, NULL) WHERE id = ? OR opened_at IS NOT NULL', [projectId, Date.now(), projectId]);
+  await sql.runAsync('UPDATE projects SET opened_at = iif(id = ?, ?, NULL) WHERE id = ? OR opened_at IS NOT NULL', [
+    projectId,
+    Date.now(),
+    projectId,
+  ]);
 }
 
 export async function readOpenProjectId(sql: SqlConnection): Promise<string | null> {

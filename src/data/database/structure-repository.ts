@@ -40,7 +40,9 @@ async function readLattice(sql: SqlConnection, projectId: string): Promise<Latti
 }
 
 async function writeLattice(sql: SqlConnection, projectId: string, lattice: Lattice): Promise<void> {
-  const jsonValues = [lattice.vectors, lattice.periodicity, lattice.supercellMatrix].map((value) => JSON.stringify(value));
+  const jsonValues = [lattice.vectors, lattice.periodicity, lattice.supercellMatrix].map((value) =>
+    JSON.stringify(value),
+  );
   await sql.runAsync(
     `INSERT OR REPLACE INTO lattices (project_id, system, hall_number, vectors, periodicity, supercell_matrix)
      VALUES (?, ?, ?, ?, ?, ?)`,
@@ -66,7 +68,8 @@ export async function patchStructure(sql: SqlConnection, projectId: string, patc
 }
 
 export async function replaceStructure(sql: SqlConnection, projectId: string, structure: Structure): Promise<void> {
-  for (const { name } of [SITES, BONDS, PLANES]) await sql.runAsync(`DELETE FROM ${name} WHERE project_id = ?`, [projectId]);
+  for (const { name } of [SITES, BONDS, PLANES])
+    await sql.runAsync(`DELETE FROM ${name} WHERE project_id = ?`, [projectId]);
   await patchStructure(sql, projectId, {
     lattice: structure.lattice ?? undefined,
     sites: { upserts: structure.sites },
@@ -76,10 +79,15 @@ export async function replaceStructure(sql: SqlConnection, projectId: string, st
 }
 
 export async function readBasis(sql: SqlConnection, projectId: string): Promise<Structure | null> {
-  const [row] = await sql.getAllAsync<{ structure: string }>('SELECT structure FROM bases WHERE project_id = ?', [projectId]);
+  const [row] = await sql.getAllAsync<{ structure: string }>('SELECT structure FROM bases WHERE project_id = ?', [
+    projectId,
+  ]);
   return row ? JSON.parse(row.structure) : null;
 }
 
 export async function writeBasis(sql: SqlConnection, projectId: string, basis: Structure): Promise<void> {
-  await sql.runAsync('INSERT OR REPLACE INTO bases (project_id, structure) VALUES (?, ?)', [projectId, JSON.stringify(basis)]);
+  await sql.runAsync('INSERT OR REPLACE INTO bases (project_id, structure) VALUES (?, ?)', [
+    projectId,
+    JSON.stringify(basis),
+  ]);
 }

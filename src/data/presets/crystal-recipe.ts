@@ -1,13 +1,24 @@
 /** The values of the New crystal form, the rules that link them, and the crystal that they describe. */
 import { buildCellVectors, isCellDegenerate, type CellParameters } from '../../utils/geometry/cell';
-import { computeComposition, convertToSubscripts, formatFormula, reduceComposition } from '../../utils/structure/composition';
+import {
+  computeComposition,
+  convertToSubscripts,
+  formatFormula,
+  reduceComposition,
+} from '../../utils/structure/composition';
 import { changeSpaceGroup } from '../../utils/structure/edits/change-lattice';
 import { applyPatch } from '../../utils/structure/patch';
 import { createCrystal, createLattice, createSite } from '../../utils/structure/structure';
 import type { Crystal } from '../../utils/structure/types';
 import { applyConstraints, getSettingConstraints, type CrystalSystem } from '../../utils/symmetry/crystal-system';
 import { computeOrbit } from '../../utils/symmetry/orbit';
-import { getStandardSetting, listOperations, listStandardSettings, SPACE_GROUP_SETTINGS, type SpaceGroupSetting } from '../../utils/symmetry/space-groups';
+import {
+  getStandardSetting,
+  listOperations,
+  listStandardSettings,
+  SPACE_GROUP_SETTINGS,
+  type SpaceGroupSetting,
+} from '../../utils/symmetry/space-groups';
 import { getElement } from '../../utils/tables/elements';
 import type { Preset, PresetCompound } from './presets';
 
@@ -20,7 +31,15 @@ export interface CrystalRecipe {
 }
 
 /** The primitive group with the full symmetry of each system's lattice; P1 for triclinic. */
-const DEFAULT_GROUP_NUMBERS: Record<CrystalSystem, number> = { triclinic: 1, monoclinic: 10, orthorhombic: 47, tetragonal: 123, trigonal: 164, hexagonal: 191, cubic: 221 };
+const DEFAULT_GROUP_NUMBERS: Record<CrystalSystem, number> = {
+  triclinic: 1,
+  monoclinic: 10,
+  orthorhombic: 47,
+  tetragonal: 123,
+  trigonal: 164,
+  hexagonal: 191,
+  cubic: 221,
+};
 
 function getPresetSetting(preset: Preset): SpaceGroupSetting {
   const setting = SPACE_GROUP_SETTINGS.find(({ hmSetting }) => hmSetting === preset.setting);
@@ -58,8 +77,12 @@ export function changeRecipeSystem(recipe: CrystalRecipe, system: CrystalSystem)
   if (presetSetting.crystalSystem === system) return changeRecipeSetting(recipe, presetSetting);
   const presetSiteCount = buildRecipeCrystal(createRecipe(recipe.preset)).sites.length;
   const groups = listStandardSettings().filter(({ crystalSystem }) => crystalSystem === system);
-  const candidates = [getStandardSetting(DEFAULT_GROUP_NUMBERS[system]), ...groups.reverse()].map((setting) => changeRecipeSetting(recipe, setting));
-  return candidates.find((candidate) => countRecipeSites(candidate) === presetSiteCount) ?? candidates[candidates.length - 1];
+  const candidates = [getStandardSetting(DEFAULT_GROUP_NUMBERS[system]), ...groups.reverse()].map((setting) =>
+    changeRecipeSetting(recipe, setting),
+  );
+  return (
+    candidates.find((candidate) => countRecipeSites(candidate) === presetSiteCount) ?? candidates[candidates.length - 1]
+  );
 }
 
 function countRecipeSites(recipe: CrystalRecipe): number | null {
@@ -77,9 +100,16 @@ export function buildRecipeCrystal({ preset, elements, setting, cell }: CrystalR
   // Orbits are found in the preset's own cell, where no typed length can bring two sites within the merge distance.
   const presetLattice = createLattice(buildCellVectors(presetRecipe.cell));
   const sites = preset.positions
-    .flatMap((positions, index) => positions.flatMap((position) => computeOrbit(position, operations, presetLattice)).map((position) => ({ element: elements[index], position })))
+    .flatMap((positions, index) =>
+      positions
+        .flatMap((position) => computeOrbit(position, operations, presetLattice))
+        .map((position) => ({ element: elements[index], position })),
+    )
     .map(({ element, position }, id) => createSite(id, element, position));
-  const crystal = createCrystal({ ...createLattice(buildCellVectors(cell)), system: setting.crystalSystem, hallNumber: setting.hallNumber }, sites);
+  const crystal = createCrystal(
+    { ...createLattice(buildCellVectors(cell)), system: setting.crystalSystem, hallNumber: setting.hallNumber },
+    sites,
+  );
   if (setting === presetRecipe.setting || sites.length === 0) return crystal;
   return applyPatch(crystal, changeSpaceGroup(crystal, setting.hallNumber)).structure as Crystal;
 }

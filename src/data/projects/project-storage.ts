@@ -52,7 +52,9 @@ export class ProjectStorage {
   loadProject(projectId: string): Promise<ProjectDocument> {
     return this.queue.add(async () => {
       try {
-        const document = this.unsavedDocuments.get(projectId) ?? (await this.database.read((sql) => readProjectDocument(sql, projectId)));
+        const document =
+          this.unsavedDocuments.get(projectId) ??
+          (await this.database.read((sql) => readProjectDocument(sql, projectId)));
         assertValidStructure(document.structure, document.project.kind === 'crystal');
         return document;
       } catch (error) {
@@ -87,7 +89,8 @@ export class ProjectStorage {
   duplicateProject(sourceId: string, copy: Pick<Project, 'id' | 'name' | 'createdAt'>): Promise<void> {
     return this.queue.add(async () => {
       const unsavedSource = this.unsavedDocuments.get(sourceId);
-      if (unsavedSource && !(await this.writeDocument(unsavedSource))) throw new Error(`project ${sourceId} could not be saved`);
+      if (unsavedSource && !(await this.writeDocument(unsavedSource)))
+        throw new Error(`project ${sourceId} could not be saved`);
       await this.database.write((sql) => copyProject(sql, sourceId, copy));
     });
   }
@@ -106,7 +109,9 @@ export class ProjectStorage {
   /** A failure loses no work, and the next whole write repeats this one, so it is not reported. */
   saveOpenProjectId(projectId: string): Promise<void> {
     this.openProjectId = projectId;
-    return this.queue.add(() => this.database.write((sql) => writeOpenProjectId(sql, projectId))).catch(() => undefined);
+    return this.queue
+      .add(() => this.database.write((sql) => writeOpenProjectId(sql, projectId)))
+      .catch(() => undefined);
   }
 
   private async writeDocument(document: ProjectDocument, patch?: StructurePatch): Promise<boolean> {

@@ -3,7 +3,8 @@ import type { Dataset, DatasetKind } from '../../utils/structure/dataset';
 import type { Structure } from '../../utils/structure/types';
 
 export type ProjectKind = 'crystal' | 'molecule';
-export type ProjectSource = 'blank' | 'preset' | 'library' | 'generator' | 'drawn' | 'pubchem' | 'materials' | 'import' | 'surface';
+export type ProjectSource =
+  'blank' | 'preset' | 'library' | 'generator' | 'drawn' | 'pubchem' | 'materials' | 'import' | 'surface';
 
 export interface Project {
   readonly id: string;

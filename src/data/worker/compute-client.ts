@@ -13,7 +13,11 @@ export interface JobOptions<Progress> {
 }
 
 export interface ComputeClient {
-  runJob<Name extends JobName>(name: Name, input: InputOf<Name>, options?: JobOptions<ProgressOf<Name>>): Promise<ResultOf<Name>>;
+  runJob<Name extends JobName>(
+    name: Name,
+    input: InputOf<Name>,
+    options?: JobOptions<ProgressOf<Name>>,
+  ): Promise<ResultOf<Name>>;
 }
 
 export function createCancellationError(name: string): DomainError {

@@ -26,11 +26,21 @@ export class WebViewComputeClient implements ComputeClient {
   private readyTimer: ReturnType<typeof setTimeout> | undefined;
   private nextJobId = 1;
 
-  runJob<Name extends JobName>(name: Name, input: InputOf<Name>, options: JobOptions<ProgressOf<Name>> = {}): Promise<ResultOf<Name>> {
+  runJob<Name extends JobName>(
+    name: Name,
+    input: InputOf<Name>,
+    options: JobOptions<ProgressOf<Name>> = {},
+  ): Promise<ResultOf<Name>> {
     const { signal } = options;
     if (signal?.aborted) return Promise.reject(createCancellationError(name));
     const jobId = this.nextJobId++;
-    const request: RunRequest = { type: 'run', jobId, name, isPersistent: options.worker === 'persistent', payload: input };
+    const request: RunRequest = {
+      type: 'run',
+      jobId,
+      name,
+      isPersistent: options.worker === 'persistent',
+      payload: input,
+    };
     const cancelJob = (): void => {
       if (this.pageState === 'ready') this.channel.send({ type: 'cancel', jobId });
       this.rejectJob(jobId, createCancellationError(name));
@@ -65,7 +75,11 @@ export class WebViewComputeClient implements ComputeClient {
     clearTimeout(this.readyTimer);
     this.pageState = 'unloaded';
     for (const [jobId, job] of this.jobs) {
-      if (job.hasBeenResubmitted) this.rejectJob(jobId, new DomainError('worker-terminated', `WebView was terminated twice during job ${job.request.name}`));
+      if (job.hasBeenResubmitted)
+        this.rejectJob(
+          jobId,
+          new DomainError('worker-terminated', `WebView was terminated twice during job ${job.request.name}`),
+        );
       job.hasBeenResubmitted = true;
     }
     if (this.jobs.size > 0) this.loadPage();

@@ -13,7 +13,8 @@ export function assertValidStructure(structure: Structure, isLatticeExpected: bo
     if (!(computeCellVolume(lattice.vectors) > 0)) throw new Error('lattice vectors have no positive volume');
   }
   for (const { id, species, position } of sites) {
-    if (!Number.isFinite(position[0] + position[1] + position[2])) throw new Error(`site ${id} has a non-finite position`);
+    if (!Number.isFinite(position[0] + position[1] + position[2]))
+      throw new Error(`site ${id} has a non-finite position`);
     if (species.length === 0) throw new Error(`site ${id} has no species`);
     for (const { element } of species) getElement(element);
   }

@@ -32,7 +32,10 @@ export function describeSetting(setting: SpaceGroupSetting): string {
 }
 
 function foldSymbol(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/[\s_\-−]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s_\-−]/g, '');
 }
 
 /** Without a query, the groups of `system`. With one, the groups of any system whose number or symbol starts with it. */
@@ -40,7 +43,8 @@ export function searchSpaceGroups(query: string, system: CrystalSystem): SpaceGr
   const text = foldSymbol(query);
   const groups = listStandardSettings();
   if (text === '') return groups.filter(({ crystalSystem }) => crystalSystem === system);
-  const listNames = ({ number, hmShort, hmSetting }: SpaceGroupSetting): string[] => [String(number), hmShort, hmSetting].map(foldSymbol);
+  const listNames = ({ number, hmShort, hmSetting }: SpaceGroupSetting): string[] =>
+    [String(number), hmShort, hmSetting].map(foldSymbol);
   // A symbol such as Pbnm or P21/n names a setting other than the standard one.
   const exactMatch = [...groups, ...SPACE_GROUP_SETTINGS].find((setting) => listNames(setting).includes(text));
   const prefixMatches = groups.filter((setting) => listNames(setting).some((name) => name.startsWith(text)));

@@ -16,7 +16,11 @@ export function getTablePosition({ number, group, period }: ChemicalElement): { 
 /** An exact symbol or atomic number first, then the elements whose symbol or name starts with `query`. */
 export function searchElements(query: string): ChemicalElement[] {
   const text = query.trim().toLowerCase();
-  const exactMatches = ELEMENTS.filter(({ symbol, number }) => symbol.toLowerCase() === text || String(number) === text);
-  const prefixMatches = ELEMENTS.filter(({ symbol, name }) => [symbol, name].some((word) => word.toLowerCase().startsWith(text)));
+  const exactMatches = ELEMENTS.filter(
+    ({ symbol, number }) => symbol.toLowerCase() === text || String(number) === text,
+  );
+  const prefixMatches = ELEMENTS.filter(({ symbol, name }) =>
+    [symbol, name].some((word) => word.toLowerCase().startsWith(text)),
+  );
   return [...new Set([...exactMatches, ...prefixMatches])];
 }

@@ -6,7 +6,11 @@ function parseDecimal(text: string): number {
 
 /** Parses what a user types: a decimal point or comma, a typographic minus, or a fraction such as 1/3. */
 export function parseTypedNumber(text: string): number | null {
-  const [numerator, denominator = '1', surplus] = text.replace(/,/g, '.').replace(/[−–]/g, '-').split('/').map((part) => part.trim());
+  const [numerator, denominator = '1', surplus] = text
+    .replace(/,/g, '.')
+    .replace(/[−–]/g, '-')
+    .split('/')
+    .map((part) => part.trim());
   const value = parseDecimal(numerator) / parseDecimal(denominator);
   return surplus === undefined && Number.isFinite(value) ? value : null;
 }

@@ -24,7 +24,9 @@ export class WorkerPool {
   }
 
   cancelJob(jobId: number): void {
-    this.persistentRequests = this.persistentRequests.filter((request, index) => index === 0 || request.jobId !== jobId);
+    this.persistentRequests = this.persistentRequests.filter(
+      (request, index) => index === 0 || request.jobId !== jobId,
+    );
     this.workersByJobId.get(jobId)?.terminate();
     if (this.workersByJobId.delete(jobId)) this.idleWorker ??= this.createWorker();
   }
