@@ -1,5 +1,3 @@
-import { join } from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './scripts/find-chromium';
@@ -20,5 +18,9 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: { executablePath: findChromium(), args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'] },
   },
-  webServer: { command: `npx expo serve dev --port ${port}`, cwd: join(__dirname), port },
+  webServer: {
+    command: `npx esbuild --serve=127.0.0.1:${port} --servedir=dev/dist --serve-fallback=dev/dist/index.html --log-level=error`,
+    cwd: __dirname,
+    port,
+  },
 });

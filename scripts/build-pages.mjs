@@ -33,7 +33,7 @@ async function writePage(directory, define) {
 <meta http-equiv="Content-Security-Policy" content="${CONTENT_SECURITY_POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, user-scalable=no">
 </head><body><script>${script}</script></body></html>`;
-  writeFileSync(`${directory}/page.generated.js`, `export const PAGE_HTML = ${JSON.stringify(html)};\n`);
+  writeFileSync(`${directory}/page.generated.js`, `exports.PAGE_HTML = ${JSON.stringify(html)};\n`);
 }
 
 const workerSource = await bundleScript('src/data/worker/page/worker-main.ts');

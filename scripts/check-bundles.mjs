@@ -19,7 +19,9 @@ function listModules(platform) {
 }
 
 function listFaults(modules) {
-  const faults = Object.entries(FORBIDDEN_MODULES).flatMap(([reason, pattern]) => modules.filter((path) => pattern.test(path)).map((path) => `${path} is ${reason}`));
+  const faults = Object.entries(FORBIDDEN_MODULES).flatMap(([reason, pattern]) =>
+    modules.filter((path) => pattern.test(path)).map((path) => `${path} is ${reason}`),
+  );
   const threeCopies = modules.filter((path) => THREE_CORE.test(path));
   if (threeCopies.length !== 1) faults.push(`expected one copy of three, found [${threeCopies}]`);
   if (!modules.some((path) => /^\/?AppRoot\.tsx$/.test(path))) faults.push('the source map does not list /AppRoot.tsx');
@@ -29,7 +31,9 @@ function listFaults(modules) {
 const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 // The Hermes compiler has no build for Linux on Arm.
 const bytecodeArguments = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-execFileSync('npx', ['expo', 'export', ...platformArguments, ...bytecodeArguments, '--source-maps'], { stdio: 'inherit' });
+execFileSync('npx', ['expo', 'export', ...platformArguments, ...bytecodeArguments, '--source-maps'], {
+  stdio: 'inherit',
+});
 
 for (const platform of PLATFORMS) {
   const modules = listModules(platform);

@@ -10,3 +10,7 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+// Jest resolves this entry to its compiled form, whose callbacks are not worklets. Metro takes the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

@@ -14,6 +14,9 @@ test.each([
   [{ O: 4, P: 1, Fe: 1, Li: 1 }, 'LiFePO4'],
   [{ O: 2, N: 4, H: 10, C: 8 }, 'C8H10N4O2'],
   [{ H: 3, N: 1 }, 'NH3'],
+  [{ O: 4, P: 1, H: 3 }, 'H3PO4'],
+  [{ S: 1, O: 1, C: 1 }, 'COS'],
+  [{ C: 1, Si: 1 }, 'SiC'],
   [{ O: 3, Pb: 1, Zr: 0.52, Ti: 0.48 }, 'Zr0.52Ti0.48PbO3'],
 ])('formats %j as %s', (composition, expected) => {
   expect(formatFormula(composition)).toBe(expected);

@@ -42,7 +42,12 @@ export function sortByHillOrder(symbols: readonly string[]): string[] {
 
 /** Hill order for organic compounds; otherwise by increasing electronegativity, as in SrTiO3. */
 export function sortByConvention(symbols: readonly string[]): string[] {
-  if (symbols.includes('C') && symbols.includes('H')) return sortByHillOrder(symbols);
+  const hasMetal = symbols.some((symbol) => getElement(symbol).isMetal);
+  const hasHydrogen = symbols.includes('H');
+  if (symbols.includes('C') && (hasHydrogen || (!hasMetal && !symbols.includes('Si') && !symbols.includes('B'))))
+    return sortByHillOrder(symbols);
+  const isOxoacid = hasHydrogen && symbols.includes('O') && !hasMetal;
+  if (isOxoacid) return ['H', ...sortByConvention(symbols.filter((symbol) => symbol !== 'H' && symbol !== 'O')), 'O'];
   if (symbols.length === 2 && symbols.includes('N') && symbols.includes('H')) return ['N', 'H'];
   const getElectronegativity = (symbol: string): number => getElement(symbol).electronegativity ?? 0;
   return [...symbols].sort(
