@@ -10,8 +10,11 @@ import type { Services } from '../src/data/services/services';
 import { NativeWebViewHost } from '../src/data/webview/NativeWebViewHost';
 import { browserFiles } from './browser/browser-files';
 import { IframeHost } from './browser/IframeHost';
+import { matchPhoneBehavior } from './browser/match-phone-behavior';
 import { injectWriteFailures } from './failing-database';
 import { behaviorStore } from './stand-in-behavior';
+
+if (Platform.OS === 'web') matchPhoneBehavior();
 
 const deviceServices = createDeviceServices();
 const platformServices =

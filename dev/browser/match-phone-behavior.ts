@@ -1,0 +1,13 @@
+import { TextInput } from 'react-native';
+
+/** Closes two gaps between react-native-web and a phone. */
+export function matchPhoneBehavior(): void {
+  // react-native-web has only the older name of this function.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+  // A browser scrolls even a clipping view to reveal an element, such as a sheet that is still sliding in.
+  const resetScroll = ({ target }: Event): void => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
+  };
+  document.addEventListener('scroll', resetScroll, { capture: true });
+}
