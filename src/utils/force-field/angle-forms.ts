@@ -13,6 +13,7 @@ export interface AngleForm {
 }
 
 const TETRAHEDRAL_DEGREES = 109.47;
+const MIN_TETRAHEDRAL_DEGREES = 105;
 /** 1 − cos 3θ has a false minimum at θ = 0, so the form is continued as a wall below 80°. */
 const TRIGONAL_MAX_COSINE = Math.cos(80 * RADIANS_PER_DEGREE);
 /** The angles inside and outside a three- or four-membered ring at an sp² atom. */
@@ -48,10 +49,11 @@ export function getNaturalAngleDegrees(
   if (type.name === 'H_b') return type.theta0;
   if (domainCounts[atom] <= SP) return 180;
   if (domainCounts[atom] === SP2) return 120;
-  // The θ₀ of halogens, noble gases, Tl and the heavier pnictogens is not that of a four-domain centre.
-  const { group, symbol } = graph.elements[atom];
-  const isTetrahedral = covalentGraph.edges[atom].length === 4 || (group ?? 0) >= 17 || symbol === 'Tl';
-  return isTetrahedral || group === 1 ? TETRAHEDRAL_DEGREES : type.theta0;
+  // The table's θ₀ describes another geometry for halogens, noble gases and Tl, and for four-coordinate As, Sb and Se.
+  const isPyramidal = type.theta0 < MIN_TETRAHEDRAL_DEGREES;
+  const group = graph.elements[atom].group ?? 0;
+  if (group === 1 || group >= 17 || type.name === 'Tl3+3') return TETRAHEDRAL_DEGREES;
+  return isPyramidal && covalentGraph.edges[atom].length === 4 ? TETRAHEDRAL_DEGREES : type.theta0;
 }
 
 /** Returns the function that gives the form for each pair of edges at an atom with at most four electron domains. */

@@ -3,13 +3,14 @@ export const LIBRARY_CATEGORIES = [
   'VSEPR shapes',
   'Hydrocarbons',
   'Functional groups',
+  'Small molecules',
   'Solvents',
   'Amino acids',
   'Sugars',
   'Nucleobases',
   'Drugs',
   'Natural products',
-  'Cages',
+  'Cages and macrocycles',
   'Metal complexes',
 ] as const;
 

@@ -32,9 +32,10 @@ export function findAromaticBonds(graph: MolecularGraph): boolean[] {
     graph,
     ({ indexA, indexB }) => piElectronCounts[indexA] !== null && piElectronCounts[indexB] !== null,
   );
+  // A ring of lone pairs alone, such as S₅, has no empty π orbital to delocalise into.
   const hasHuckelCount = (ring: readonly number[]): boolean =>
     ring.reduce((sum, edge) => sum + (piElectronCounts[graph.targets[edge]] ?? 0), 0) % 4 === 2 &&
-    ring.some((edge) => piElectronCounts[graph.targets[edge]] === 1);
+    ring.some((edge) => piElectronCounts[graph.targets[edge]] !== 2);
 
   const aromaticFlags = graph.bonds.map(() => false);
   const candidateEdges = piGraph.edges.flat().filter((edge) => edge % 2 === 0);
