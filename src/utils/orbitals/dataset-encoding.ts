@@ -38,7 +38,7 @@ function describeCubeField(grid: ScalarGrid, orbitalNumber: number | null): Cube
   const isOrbital = orbitalNumber !== null || isNormalizedOrbital(grid);
   const showsAtDefaultIsovalue = isOrbital && Math.max(max, -min) > 1.5 * ORBITAL_ISOVALUES.initial;
   const isovalues = showsAtDefaultIsovalue ? ORBITAL_ISOVALUES : suggestIsovalues(grid.values);
-  return { orbitalNumber, isOrbital, isovalues };
+  return { orbitalNumber, isOrbital, isSigned: min < -isovalues.min, isovalues };
 }
 
 export function encodeCube({ fieldValues, orbitalNumbers, ...content }: CubeContent): OrbitalDataset {

@@ -15,6 +15,8 @@ export interface CubeField {
   /** The orbital's number in the calculation, where the file gives it. */
   readonly orbitalNumber: number | null;
   readonly isOrbital: boolean;
+  /** False for a density, which has no negative surface. */
+  readonly isSigned: boolean;
   readonly isovalues: IsovalueRange;
 }
 

@@ -18,6 +18,7 @@ export interface FieldRow {
   readonly name: string;
   /** Null for a cube file, which has no energies. */
   readonly level: OrbitalLevel | null;
+  readonly isSigned: boolean;
   readonly isovalues: IsovalueRange;
 }
 
@@ -64,7 +65,7 @@ function listOrbitals(levels: readonly OrbitalLevel[]): FieldList {
     .map(({ fieldIndex, level }) => {
       const rank = counts[level.spin]++;
       const name = getFrontierName(rank, occupiedCounts[level.spin]);
-      return { fieldIndex, number: rank + 1, name, level, isovalues: ORBITAL_ISOVALUES };
+      return { fieldIndex, number: rank + 1, name, level, isSigned: true, isovalues: ORBITAL_ISOVALUES };
     })
     .reverse();
   const homoRowIndex = rows.findIndex(({ level }) => isOccupied(level));
@@ -76,11 +77,12 @@ function listOrbitals(levels: readonly OrbitalLevel[]): FieldList {
 }
 
 function listCubeFields({ fields }: CubeMetadata): FieldList {
-  const rows = fields.map(({ orbitalNumber, isOrbital, isovalues }, fieldIndex) => ({
+  const rows = fields.map(({ orbitalNumber, isOrbital, isSigned, isovalues }, fieldIndex) => ({
     fieldIndex,
     number: orbitalNumber ?? fieldIndex + 1,
     name: isOrbital ? 'Orbital' : 'Grid data',
     level: null,
+    isSigned,
     isovalues,
   }));
   return { rows, initialRowIndex: 0, hasBothSpins: false };

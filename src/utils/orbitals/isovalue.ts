@@ -66,7 +66,9 @@ export function convertIsovalueToPosition({ min, max }: IsovalueRange, isovalue:
   return Math.log(isovalue / min) / Math.log(max / min);
 }
 
-/** Writes two significant digits: "0.020", "1.5", "3.0e-7". */
+/** Writes two significant digits, or more for a typed value that has them: "0.020", "0.0125", "3.0e-7". */
 export function formatIsovalue(isovalue: number): string {
-  return isovalue < 1e-4 ? isovalue.toExponential(SIGNIFICANT_DIGITS - 1) : isovalue.toPrecision(SIGNIFICANT_DIGITS);
+  const isRound = roundIsovalue(isovalue) === isovalue;
+  if (isovalue < 1e-4) return isovalue.toExponential(isRound ? SIGNIFICANT_DIGITS - 1 : undefined);
+  return isRound && isovalue < 10 ? isovalue.toPrecision(SIGNIFICANT_DIGITS) : String(isovalue);
 }

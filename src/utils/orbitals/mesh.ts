@@ -35,9 +35,10 @@ export function encodeMesh({ positions, normals, indices }: IsosurfaceMesh): Enc
   const step = (max - min) / MAX_UINT16;
   const quantizedPositions = new Uint16Array(positions.length);
   const quantizedNormals = new Int8Array(positions.length);
+  // Math.floor is one instruction, while Math.round takes a tenth of an isovalue change.
   for (let index = 0; index < positions.length; index++) {
-    quantizedPositions[index] = Math.round((positions[index] - min) / step);
-    quantizedNormals[index] = Math.round(normals[index] * MAX_INT8);
+    quantizedPositions[index] = Math.floor((positions[index] - min) / step + 0.5);
+    quantizedNormals[index] = Math.floor(normals[index] * MAX_INT8 + 0.5);
   }
   const IndexArray = getIndexArrayType(positions.length);
   return {
