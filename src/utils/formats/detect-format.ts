@@ -55,7 +55,9 @@ function detectByLayout(lines: readonly string[]): FileFormat | null {
   const numberCounts = lines.map(countLeadingNumbers);
   const contentLines = lines.filter(Boolean);
   if (lines.some((line) => /^[\s\d]+V[23]000$/i.test(line))) return 'mol';
-  if ([1, 3].includes(numberCounts[1]) && [2, 3, 4].every((index) => numberCounts[index] === 3)) return 'poscar';
+  const isScaleLine = (index: number): boolean =>
+    [1, 3].includes(numberCounts[index]) && numberCounts.slice(index + 1, index + 4).join() === '3,3,3';
+  if (isScaleLine(1) || isScaleLine(lines.indexOf(contentLines[0]) + 1)) return 'poscar';
   if ([2, 3, 4, 5].every((index) => numberCounts[index] >= 4 && /^-?\d+\s/.test(lines[index]))) {
     // Atom lines with atomic numbers look the same, but follow a count.
     const isCube = numberCounts[6] === 5 && [3, 4, 5].every((index) => numberCounts[index] === 4);

@@ -12,7 +12,9 @@ export function parseFormula(text: string): Composition {
     const group = groups[groups.length - 1];
     group[element] = (group[element] ?? 0) + count;
   };
-  for (const [, token, digits] of text.matchAll(/([A-Z][a-z]?|[()])(\d*\.?\d*)/g)) {
+  const hasMixedCase = /[A-Z][a-z]/.test(text);
+  const formula = hasMixedCase ? text : text.replace(/[a-z]+/gi, (letters) => findSymbol(letters) ?? letters);
+  for (const [, token, digits] of formula.matchAll(/([A-Z][a-z]?|[()])(\d*\.?\d*)/g)) {
     const count = Number(digits) || 1;
     const element = findSymbol(token);
     if (element) addCount(element, count);

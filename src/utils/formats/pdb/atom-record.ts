@@ -40,6 +40,8 @@ function parseFreeRecord(reader: LineReader, line: string): AtomRecord {
     .slice(0, match.index)
     .replace(/^\s*(ATOM|HETATM)/i, '')
     .trim()
+    // A name that fills its columns touches the location and the residue: "OE1AGLN".
+    .replace(/^(\S+\s+\S{3,4})(\S{4})(?=\s)/, '$1 $2')
     .split(/\s+/);
   const lastWord =
     line

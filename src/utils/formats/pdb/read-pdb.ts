@@ -38,12 +38,13 @@ function readCryst1(reader: LineReader, records: PdbRecords): void {
     .map((field) => reader.parseNumber(field, 'a cell parameter'));
   records.cell = { a, b, c, alpha, beta, gamma };
   // The symbol is followed by Z, the number of chains in the cell.
-  records.spaceGroup = hasColumns ? reader.getColumns(54, 66) : removeChainCount(fields.slice(6));
+  records.spaceGroup = hasColumns ? reader.getColumns(54, 66) : findLeadingSymbol(fields.slice(6));
 }
 
-function removeChainCount(words: readonly string[]): string {
-  const shortenedSymbol = words.slice(0, -1).join(' ');
-  return findSettingsBySymbol(shortenedSymbol).length > 0 ? shortenedSymbol : words.join(' ');
+/** Returns the longest run of leading words that is a space-group symbol, or else all of them. */
+function findLeadingSymbol(words: readonly string[]): string {
+  const prefixes = words.slice(0, 4).map((_, index) => words.slice(0, index + 1).join(' '));
+  return prefixes.reverse().find((prefix) => findSettingsBySymbol(prefix).length > 0) ?? words.join(' ');
 }
 
 /** Serial numbers run together from 10,000 on, so tokens are split from the right where they are too long. */

@@ -65,9 +65,10 @@ function findTitleElements(title: string, speciesCount: number): string[] | null
   return null;
 }
 
-/** The reader is on the title line. VASP wraps the symbols and the counts after 20 species. */
-function readHeader(reader: LineReader): Header {
-  const title = reader.getLine().trim();
+/** The reader is on the title or, without one, the scale factor. VASP wraps symbols and counts after 20 species. */
+function readHeader(reader: LineReader, hasTitle: boolean): Header {
+  const title = hasTitle ? reader.getLine().trim() : '';
+  if (!hasTitle) reader.repeatLine();
   const cell = readCell(reader);
   const symbols: string[] = [];
   reader.requireContentLine('the atom counts');
@@ -145,9 +146,7 @@ function readLaterFrames(
   let header = firstHeader;
   while (reader.nextContentLine()) {
     if (!FRAME_LINE_PATTERN.test(reader.getLine())) {
-      // A blank title has been skipped, which leaves the reader on the scale factor.
-      if (firstHeader.title === '') reader.repeatLine();
-      header = readHeader(reader);
+      header = readHeader(reader, firstHeader.title !== '');
       if (header.atomCount !== firstHeader.atomCount) {
         throw createValueError(reader, `${firstHeader.atomCount} atoms in every frame`, String(header.atomCount));
       }
@@ -161,8 +160,9 @@ function readLaterFrames(
 
 export function readPoscar(text: string, options: ReadOptions = {}): FileContent {
   const reader = new LineReader(text, 'POSCAR');
-  reader.requireLine('a title');
-  const header = readHeader(reader);
+  reader.requireContentLine('a title');
+  // After blank lines, a number is the scale factor of a file whose title is blank.
+  const header = readHeader(reader, reader.lineNumber === 1 || readLeadingNumbers(reader).length === 0);
   reader.requireLine('"Direct" or "Cartesian"');
   const isSelective = /^\s*s/i.test(reader.getLine());
   if (isSelective) reader.requireLine('"Direct" or "Cartesian"');

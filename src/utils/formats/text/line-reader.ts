@@ -43,7 +43,10 @@ export class LineReader implements FileLocation, TextCursor {
     if (this.nextCarriageReturn < start) this.nextCarriageReturn = this.findCharacter('\r', start);
     this.lineStart = this.position = start;
     this.lineEnd = Math.min(this.nextLineFeed, this.nextCarriageReturn);
-    this.nextLineStart = (this.nextLineFeed === this.lineEnd + 1 ? this.nextLineFeed : this.lineEnd) + 1;
+    // Converting CRLF a second time leaves two carriage returns before each line feed.
+    const gap = this.nextLineFeed - this.lineEnd;
+    const endsWithLineFeed = gap <= 1 || (gap === 2 && this.text[this.lineEnd + 1] === '\r');
+    this.nextLineStart = (endsWithLineFeed ? this.nextLineFeed : this.lineEnd) + 1;
     this.lineNumber++;
     return true;
   }
