@@ -1,3 +1,4 @@
+import { embedDrawing } from '../molecule/drawing/embed-drawing';
 import { generateMolecules } from '../molecule/generator/generate';
 
-export const DRAWING_JOBS = { generateMolecules };
+export const DRAWING_JOBS = { generateMolecules, embedDrawing };

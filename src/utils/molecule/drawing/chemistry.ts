@@ -1,21 +1,21 @@
 /** The bridge between a drawing and OpenChemLib's molecule model, which supplies hydrogens, valences and stereochemistry. */
 import { Molecule } from 'openchemlib';
 
-import type { Composition } from '../../structure/composition';
 import type { BondOrder } from '../../structure/types';
 import { ELEMENTS, getElement } from '../../tables/elements';
+import type { Formula } from '../generator/formula-text';
 import { BOND_LENGTH, type BondStereo, type Drawing, type DrawnAtom, type DrawnBond } from './drawing';
 
-export interface MoleculeSummary {
-  readonly composition: Composition;
-  readonly charge: number;
+export interface MoleculeSummary extends Formula {
   readonly valenceErrorCount: number;
+  /** The stereocentres whose wedges are missing or contradict each other. */
+  readonly undefinedCenterCount: number;
 }
 
 const STEREO_BOND_TYPES = { wedge: Molecule.cBondTypeUp, hash: Molecule.cBondTypeDown };
 const PLAIN_BOND_TYPES = { 1: Molecule.cBondTypeSingle, 2: Molecule.cBondTypeDouble, 3: Molecule.cBondTypeTriple };
 
-export function listAtomIndices(molecule: Molecule): number[] {
+function listAtomIndices(molecule: Molecule): number[] {
   return Array.from({ length: molecule.getAllAtoms() }, (_, index) => index);
 }
 
@@ -72,36 +72,40 @@ export function layOutMolecule(molecule: Molecule): void {
   molecule.ensureHelperArrays(Molecule.cHelperRings);
 }
 
-/** Equal for identical molecules, configurations included. Lays `molecule` out: its ID code takes them from the wedges. */
+/** Equal for identical molecules, configurations included. */
 export function computeIdentityKey(molecule: Molecule): string {
-  molecule.inventCoordinates();
-  return molecule.getIDCode();
+  molecule.ensureHelperArrays(Molecule.cHelperParities);
+  // An ID code takes the configurations from wedges and coordinates, which a molecule read from SMILES lacks.
+  const copy = molecule.getCompactCopy();
+  copy.inventCoordinates();
+  return copy.getIDCode();
 }
 
 export function hasValenceError(molecule: Molecule, atomIndex: number): boolean {
   return molecule.getFreeValence(atomIndex) < 0 && !molecule.isMetalAtom(atomIndex);
 }
 
-export function countElements(molecule: Molecule): Composition {
+export function computeFormula(molecule: Molecule): Formula {
   const composition: Record<string, number> = {};
+  let charge = 0;
   for (const atomIndex of listAtomIndices(molecule)) {
     const symbol = getSymbol(molecule, atomIndex);
     const hydrogenCount = molecule.getImplicitHydrogens(atomIndex);
     composition[symbol] = (composition[symbol] ?? 0) + 1;
     if (hydrogenCount > 0) composition.H = (composition.H ?? 0) + hydrogenCount;
+    charge += molecule.getAtomCharge(atomIndex);
   }
-  return composition;
-}
-
-export function sumCharges(molecule: Molecule): number {
-  return listAtomIndices(molecule).reduce((sum, atomIndex) => sum + molecule.getAtomCharge(atomIndex), 0);
+  return { composition, charge };
 }
 
 export function summarizeDrawing(drawing: Drawing): MoleculeSummary {
   const molecule = convertToMolecule(drawing);
+  molecule.ensureHelperArrays(Molecule.cHelperParities);
+  const atomIndices = listAtomIndices(molecule);
   return {
-    composition: countElements(molecule),
-    charge: sumCharges(molecule),
-    valenceErrorCount: listAtomIndices(molecule).filter((index) => hasValenceError(molecule, index)).length,
+    ...computeFormula(molecule),
+    valenceErrorCount: atomIndices.filter((index) => hasValenceError(molecule, index)).length,
+    undefinedCenterCount: atomIndices.filter((index) => molecule.getAtomParity(index) === Molecule.cAtomParityUnknown)
+      .length,
   };
 }

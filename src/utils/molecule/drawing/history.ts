@@ -16,7 +16,7 @@ export type HistoryAction =
 const MAX_UNDO_COUNT = 200;
 const EMPTY_SNAPSHOT: DrawingSnapshot = {
   drawing: EMPTY_DRAWING,
-  summary: { composition: {}, charge: 0, valenceErrorCount: 0 },
+  summary: { composition: {}, charge: 0, valenceErrorCount: 0, undefinedCenterCount: 0 },
 };
 
 export const INITIAL_HISTORY: DrawingHistory = { past: [], present: EMPTY_SNAPSHOT, future: [], revision: 0 };

@@ -97,6 +97,11 @@ describe('stereochemistry', () => {
 
   test('a hash gives the (R) enantiomer', () => expectMolecule(drawHalomethane(HASH), 'F[C@H](Cl)Br'));
 
+  test('a stereocentre without a wedge is reported', () => {
+    const counts = [SINGLE, WEDGE].map((tool) => summarizeDrawing(drawHalomethane(tool)).undefinedCenterCount);
+    expect(counts).toEqual([1, 0]);
+  });
+
   test('a tap puts the narrow end of a wedge on the branched atom', () => {
     expect(tapBond(propane, WEDGE, 0).bonds[0]).toMatchObject({ from: 1, to: 0, stereo: 'wedge' });
   });

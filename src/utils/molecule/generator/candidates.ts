@@ -1,14 +1,15 @@
 import { CanonizerUtil, type Molecule } from 'openchemlib';
 
-import { computeMolarMass, formatHillFormula } from '../../structure/composition';
+import { computeMolarMass } from '../../structure/composition';
 import type { BondOrder } from '../../structure/types';
 import { depictMolecule } from '../depiction/depict-molecule';
 import { layOutPreview } from '../depiction/preview-layout';
-import { computeIdentityKey, convertToMolecule, countElements, sumCharges } from '../drawing/chemistry';
+import { computeFormula, convertToMolecule } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { countAtoms, formatMolecularFormula, type Formula } from './formula-text';
 import { getBondOrder, listBonds, type IsomerGraph } from './isomer-graph';
 import { MAX_ISOMER_HEAVY_ATOM_COUNT, searchIsomers } from './isomers';
+import { findKnownName, listKnownMatches } from './known-molecules';
 import type { Candidate, Interpretation, KnownMolecule } from './types';
 import { findVseprSpecies } from './vsepr';
 
@@ -21,13 +22,6 @@ function createCandidate(smiles: string, name: string | null, molecule = parseSm
 
 function describeFormula(formula: Formula): Pick<Interpretation, 'formula' | 'molarMass'> {
   return { formula: formatMolecularFormula(formula), molarMass: computeMolarMass(formula.composition) };
-}
-
-function listKnownMatches({ composition, charge }: Formula, knownMolecules: readonly KnownMolecule[]): KnownMolecule[] {
-  const hillFormula = formatHillFormula(composition);
-  return knownMolecules.filter(
-    ({ formula, smiles }) => formula === hillFormula && sumCharges(parseSmiles(smiles)) === charge,
-  );
 }
 
 /** Equal for stereoisomers and for the Kekulé structures of one molecule. */
@@ -95,10 +89,12 @@ export function interpretSmiles(
   title: string | null,
   knownMolecules: readonly KnownMolecule[],
 ): Interpretation {
-  const formula = { composition: countElements(molecule), charge: sumCharges(molecule) };
-  const known = listKnownMatches(formula, knownMolecules).find(
-    (match) => computeIdentityKey(parseSmiles(match.smiles)) === computeIdentityKey(parseSmiles(smiles)),
-  );
-  const candidates = [createCandidate(smiles, title ?? known?.name ?? null, molecule)];
-  return { notation: 'smiles', ...describeFormula(formula), candidates, isomerCount: null, isTruncated: false };
+  const candidates = [createCandidate(smiles, title ?? findKnownName(molecule, knownMolecules), molecule)];
+  return {
+    notation: 'smiles',
+    ...describeFormula(computeFormula(molecule)),
+    candidates,
+    isomerCount: null,
+    isTruncated: false,
+  };
 }

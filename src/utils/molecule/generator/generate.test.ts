@@ -1,5 +1,5 @@
 import { formatHillFormula } from '../../structure/composition';
-import { countElements } from '../drawing/chemistry';
+import { computeFormula } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { MAX_ISOMER_COUNT } from './candidates';
 import { generateMolecules } from './generate';
@@ -65,7 +65,7 @@ test('cuts a long list, which holds distinct molecules of the formula', () => {
   const [{ candidates, isTruncated }] = generate('C8H10');
   expect(isTruncated).toBe(true);
   expect(new Set(candidates.map(({ smiles }) => getKey(smiles))).size).toBe(MAX_ISOMER_COUNT);
-  const formulas = candidates.map(({ smiles }) => formatHillFormula(countElements(parseSmiles(smiles))));
+  const formulas = candidates.map(({ smiles }) => formatHillFormula(computeFormula(parseSmiles(smiles)).composition));
   expect(new Set(formulas)).toEqual(new Set(['C8H10']));
 });
 

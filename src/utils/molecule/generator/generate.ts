@@ -1,6 +1,6 @@
 import { DomainError } from '../../errors';
 import { getElement } from '../../tables/elements';
-import { countElements } from '../drawing/chemistry';
+import { computeFormula } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { hasTooManyAtomsToSearch, interpretFormula, interpretSmiles } from './candidates';
 import { countAtoms, formatMolecularFormula } from './formula-text';
@@ -32,7 +32,7 @@ function readSmiles(text: string, knownMolecules: readonly KnownMolecule[]): Int
       token: ' ',
     });
   }
-  const atomCount = countAtoms(countElements(molecule));
+  const atomCount = countAtoms(computeFormula(molecule).composition);
   if (atomCount > MAX_ATOM_COUNT) {
     throw new DomainError('molecule-too-large', `atom count ${atomCount} exceeds ${MAX_ATOM_COUNT}`, {
       atomCount,

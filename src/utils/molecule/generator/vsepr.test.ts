@@ -1,4 +1,4 @@
-import { countElements, sumCharges } from '../drawing/chemistry';
+import { computeFormula } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { parseFormula } from './parse-formula';
 import { findVseprSpecies } from './vsepr';
@@ -31,7 +31,7 @@ test.each([...TEXTBOOK_SHAPES.map(([formula]) => formula), 'CO', 'NO', 'OH-', 'H
   (text) => {
     const formula = readFormula(text);
     const molecule = parseSmiles(findVseprSpecies(formula).smiles);
-    expect([countElements(molecule), sumCharges(molecule)]).toEqual([formula.composition, formula.charge]);
+    expect(computeFormula(molecule)).toEqual({ composition: formula.composition, charge: formula.charge });
   },
 );
 

@@ -11,6 +11,7 @@ export type SmilesFault =
   | 'invalid-ring-bond'
   | 'missing-atom'
   | 'invalid-aromatic-atom'
+  | 'coordination-stereo'
   | 'excess-valence';
 
 /** `details.index` (from 0) and `details.token` locate the fault in the input text. */

@@ -84,6 +84,9 @@ function readAtom(token: Token): SmilesAtom {
   if (!symbol || prefix.length < text.length - 1) {
     throw createSmilesError('unexpected-character', index + prefix.length, text[prefix.length]);
   }
+  // OpenChemLib drops these descriptors without an error, which would turn a trans complex into either isomer.
+  const descriptor = /@(SP|TB|OH)\d+/.exec(text);
+  if (descriptor) throw createSmilesError('coordination-stereo', index + descriptor.index, descriptor[0]);
   const atom = createAtom(token, symbol, hydrogens ? Number(hydrogens[1] ?? 1) : 0);
   if (!findElement(atom.element)) throw createSmilesError('unknown-element', index + 1 + isotope.length, symbol);
   return atom;
