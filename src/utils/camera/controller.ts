@@ -15,7 +15,7 @@ import { createObliqueRotation, interpolateRotations } from './orientation';
 /** Calls `callback` before the next frame is drawn, with the time in milliseconds. */
 export type FrameScheduler = (callback: (timeMs: number) => void) => void;
 
-const TRANSITION_DURATION_MS = 280;
+export const TRANSITION_DURATION_MS = 280;
 const INERTIA_TIME_CONSTANT_MS = 320;
 /** Speeds in points per second. A slower release is a deliberate stop. */
 const INERTIA_START_SPEED = 180;

@@ -1,0 +1,123 @@
+import { useIsFocused } from 'expo-router';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { useServices } from '../../context/services';
+import { useTheme } from '../../context/theme';
+import { useCameraGesture } from '../../src/hooks/useCameraGesture';
+import type { ScreenRectangle } from '../../src/utils/camera/camera';
+import type { ToolHandlers } from '../../src/utils/camera/touch-interpreter';
+import { DomainError } from '../../src/utils/errors';
+import { EmptyState } from '../common/EmptyState';
+import { ICONS } from '../common/icons';
+import { GraphicsErrorBoundary } from './GraphicsErrorBoundary';
+import { VIEWPORT_PALETTES } from './palette';
+import { SceneCanvas, type SceneCanvasHandle } from './SceneCanvas';
+import { attachSelectionBox, SelectionBox } from './SelectionBox';
+import type { ViewportContent, ViewportHandle, ViewportInsets } from './types';
+import { useViewportCamera, type ViewportCameraOptions } from './useViewportCamera';
+import { ViewportControls } from './ViewportControls';
+
+/** In points: the fit button above the triad. */
+const MIN_HEIGHT_FOR_CONTROLS = 120;
+
+export interface ViewportProps extends ViewportContent, ViewportCameraOptions, ToolHandlers {
+  readonly insets?: ViewportInsets;
+  /** Whether to show the fit button, the axis triad and the legend. */
+  readonly showsControls?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly ref?: Ref<ViewportHandle>;
+}
+
+/** The 3D view of a scene, with its camera gestures. It fills its parent. */
+export function Viewport(props: ViewportProps): ReactElement {
+  const { scene, highlight, meshes, siteBadges, onTap, onDragStart, showsControls = true, style, ref } = props;
+  const { top = 0, right = 0, bottom = 0, left = 0 } = props.insets ?? {};
+  const insets = { top, right, bottom, left };
+  const palette = VIEWPORT_PALETTES[useTheme().colorScheme];
+  const { framebufferEncoder } = useServices();
+  // Android destroys the GL context of a hidden screen without reporting it.
+  const isFocused = useIsFocused();
+  const [graphicsError, setGraphicsError] = useState<Error | null>(null);
+  const canvasRef = useRef<SceneCanvasHandle>(null);
+  const boxRectangle = useSharedValue<ScreenRectangle | null>(null);
+  const content = useMemo(() => ({ scene, highlight, meshes, siteBadges }), [scene, highlight, meshes, siteBadges]);
+  const { controller, frameHeight, getOpeningRotation, onLayout } = useViewportCamera(scene, insets, props);
+
+  const gesture = useCameraGesture(controller, {
+    onTap,
+    onDragStart(start, camera) {
+      const drag = onDragStart?.(start, camera) ?? null;
+      return drag?.showsBox ? attachSelectionBox(drag, start, boxRectangle) : drag;
+    },
+  });
+
+  useImperativeHandle(ref, () => ({
+    fit: () => controller.fit(),
+    getCamera: controller.getCamera,
+    async capturePng() {
+      if (!canvasRef.current) throw new DomainError('view-unavailable', 'capturePng was called without a GL context');
+      return canvasRef.current.capturePng(framebufferEncoder);
+    },
+  }));
+
+  return (
+    <View
+      testID="viewport"
+      onLayout={onLayout}
+      style={[styles.viewport, { backgroundColor: palette.background }, style]}
+    >
+      {graphicsError ? (
+        <View style={[styles.failure, insets]}>
+          <EmptyState
+            icon={ICONS.warning}
+            title="The 3D view could not start"
+            message="Your structure is safe, and you can still analyse and export it. Close other apps and try again."
+            action={{ label: 'Try again', onPress: () => setGraphicsError(null) }}
+          />
+        </View>
+      ) : (
+        <>
+          <GestureDetector gesture={gesture}>
+            <View
+              accessible
+              role="img"
+              aria-label="3D view"
+              accessibilityHint="Drag to rotate, pinch to zoom and double-tap to fit"
+              collapsable={false}
+              style={StyleSheet.absoluteFill}
+            >
+              {isFocused && (
+                <GraphicsErrorBoundary onError={setGraphicsError}>
+                  <SceneCanvas
+                    content={content}
+                    palette={palette}
+                    controller={controller}
+                    onError={setGraphicsError}
+                    handleRef={canvasRef}
+                  />
+                </GraphicsErrorBoundary>
+              )}
+            </View>
+          </GestureDetector>
+          <SelectionBox rectangle={boxRectangle} />
+          {showsControls && (frameHeight ?? Infinity) >= MIN_HEIGHT_FOR_CONTROLS && (
+            <ViewportControls
+              controller={controller}
+              scene={scene}
+              insets={insets}
+              getOpeningRotation={getOpeningRotation}
+            />
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  failure: { position: 'absolute' },
+});

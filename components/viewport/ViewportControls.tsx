@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { createStyles } from '../../context/theme';
+import { TRANSITION_DURATION_MS, type CameraController } from '../../src/utils/camera/controller';
+import { createAxisRotation } from '../../src/utils/camera/orientation';
+import { IDENTITY_MATRIX, type Matrix3 } from '../../src/utils/geometry/matrix';
+import { AXES } from '../../src/utils/geometry/vector';
+import type { Scene } from '../../src/utils/scene/types';
+import { IconButton } from '../common/Button';
+import { Chip } from '../common/Chip';
+import { ICONS } from '../common/icons';
+import { Touchable } from '../common/Touchable';
+import { AxisTriad, TRIAD_SIZE } from './AxisTriad';
+import { Legend } from './Legend';
+import type { ViewportInsets } from './types';
+
+const TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+interface ViewportControlsProps {
+  readonly controller: CameraController;
+  readonly scene: Scene;
+  readonly insets: Required<ViewportInsets>;
+  readonly getOpeningRotation: () => Matrix3;
+}
+
+/** The fit button, the axis triad with its views, and the legend, in the corners of the uncovered area. */
+export function ViewportControls({
+  controller,
+  scene,
+  insets,
+  getOpeningRotation,
+}: ViewportControlsProps): ReactElement {
+  const styles = useStyles();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const vectors = scene.latticeVectors ?? IDENTITY_MATRIX;
+  const axisNames = scene.latticeVectors ? 'abc' : 'xyz';
+  const { top, right, bottom, left } = insets;
+  const frameStyle = useAnimatedStyle(() => ({
+    top: withTiming(top, TIMING),
+    right: withTiming(right, TIMING),
+    bottom: withTiming(bottom, TIMING),
+    left: withTiming(left, TIMING),
+  }));
+
+  const showView = (rotation: Matrix3): void => {
+    setIsMenuOpen(false);
+    controller.fit(rotation);
+  };
+
+  return (
+    <Animated.View style={[styles.frame, frameStyle]}>
+      <IconButton
+        label="Fit to screen"
+        icon={ICONS.fitView}
+        color="secondaryText"
+        onPress={() => controller.fit()}
+        style={styles.fitButton}
+      />
+      <View style={styles.bottomRow}>
+        <Touchable
+          label="View direction"
+          aria-expanded={isMenuOpen}
+          onPress={() => setIsMenuOpen(!isMenuOpen)}
+          style={styles.triadButton}
+        >
+          <AxisTriad controller={controller} vectors={vectors} names={axisNames} />
+        </Touchable>
+        {isMenuOpen ? (
+          <View style={styles.menu}>
+            {AXES.map((axis) => (
+              <Chip
+                key={axis}
+                label={axisNames[axis]}
+                accessibilityLabel={`View along ${axisNames[axis]}`}
+                onPress={() => showView(createAxisRotation(vectors, axis))}
+              />
+            ))}
+            <Chip label="Oblique" accessibilityLabel="Oblique view" onPress={() => showView(getOpeningRotation())} />
+          </View>
+        ) : (
+          <View style={styles.legend}>
+            <Legend entries={scene.legend} />
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  fitButton: { alignSelf: 'flex-end', marginRight: 6, backgroundColor: `${colors.background}C0` },
+  bottomRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 6,
+    paddingLeft: 4,
+    paddingRight: 8,
+    pointerEvents: 'box-none',
+  },
+  triadButton: { borderRadius: TRIAD_SIZE / 2 },
+  menu: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingBottom: 6, pointerEvents: 'box-none' },
+  legend: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: 6, pointerEvents: 'box-none' },
+}));

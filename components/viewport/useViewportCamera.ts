@@ -1,0 +1,67 @@
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+
+import { useCameraController } from '../../src/hooks/useCameraController';
+import type { CameraController } from '../../src/utils/camera/controller';
+import { createMoleculeRotation } from '../../src/utils/camera/molecule-orientation';
+import { createObliqueRotation } from '../../src/utils/camera/orientation';
+import type { Matrix3 } from '../../src/utils/geometry/matrix';
+import type { Scene } from '../../src/utils/scene/types';
+import type { ViewportInsets } from './types';
+
+/** A lone atom or a diatomic molecule is shown at the scale of a small molecule. */
+const MINIMUM_EXTENT_ANGSTROM = 5;
+/** In points. A keyboard and a panel together can cover the whole view. */
+const MIN_FRAME_SIZE = 48;
+
+export interface ViewportCameraOptions {
+  /** A change returns to the opening view at once: pass the ID of what is shown. */
+  readonly fitKey?: string | number;
+  /** Extra space in Å to keep around the atoms when fitting, for meshes that extend beyond them. */
+  readonly fitPadding?: number;
+  /** Replaces the default: oblique for a crystal, nearly face-on for a molecule. */
+  readonly openingRotation?: Matrix3;
+}
+
+interface ViewportCamera {
+  readonly controller: CameraController;
+  /** The height in points that the insets leave, or null before the first layout. */
+  readonly frameHeight: number | null;
+  readonly getOpeningRotation: () => Matrix3;
+  readonly onLayout: (event: LayoutChangeEvent) => void;
+}
+
+/** Keeps a camera framed on `scene` in the part of the view that `insets` leave. */
+export function useViewportCamera(
+  scene: Scene,
+  { top, right, bottom, left }: Required<ViewportInsets>,
+  { fitKey, fitPadding = 0, openingRotation }: ViewportCameraOptions,
+): ViewportCamera {
+  const controller = useCameraController();
+  const [size, setSize] = useState<{ width: number; height: number } | null>(null);
+  const { pointSets, padding } = scene.bounds;
+  const frameWidth = size && Math.max(size.width - left - right, MIN_FRAME_SIZE);
+  const frameHeight = size && Math.max(size.height - top - bottom, MIN_FRAME_SIZE);
+
+  const getOpeningRotation = (): Matrix3 =>
+    openingRotation ??
+    (scene.latticeVectors ? createObliqueRotation(scene.latticeVectors) : createMoleculeRotation(pointSets[0] ?? []));
+  const resetCamera = useEffectEvent(() => controller.reset(getOpeningRotation()));
+
+  useLayoutEffect(() => {
+    controller.setContent({ pointSets, padding: padding + fitPadding, minimumExtent: MINIMUM_EXTENT_ANGSTROM });
+  }, [controller, pointSets, padding, fitPadding]);
+
+  useLayoutEffect(() => {
+    if (frameWidth && frameHeight) controller.setFrame({ x: left, y: top, width: frameWidth, height: frameHeight });
+  }, [controller, left, top, frameWidth, frameHeight]);
+
+  useLayoutEffect(() => resetCamera(), [fitKey]);
+
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    // A hidden screen can be laid out with no size.
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
+  };
+
+  return { controller, frameHeight, getOpeningRotation, onLayout };
+}
