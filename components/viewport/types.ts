@@ -34,11 +34,15 @@ export interface ViewportHandle {
   capturePng(): Promise<Uint8Array>;
 }
 
-/** Colors as "#RRGGBB". */
+/** Colors are "#RRGGBB". */
 export interface ViewportPalette {
   readonly background: string;
   readonly glow: string;
   readonly text: string;
   readonly badge: string;
   readonly selection: string;
+  /** Light that reaches every side of an atom, from 0 to 1. A light background needs more. */
+  readonly ambientLight: number;
+  /** How far the back of a large structure fades into the background, from 0 to 1. */
+  readonly fogStrength: number;
 }

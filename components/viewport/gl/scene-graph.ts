@@ -12,6 +12,7 @@ import type { ShaderSource } from '../shaders/common';
 import { LABEL_SHADER } from '../shaders/label';
 import { RING_QUAD_COUNT, RING_SHADER } from '../shaders/ring';
 import { CYLINDER_SHADER, LINE_SHADER, MAX_STRAND_COUNT } from '../shaders/segment';
+import { SHADOW_DISK_COUNT, SHADOW_SHADER } from '../shaders/shadow';
 import { SPHERE_SHADER } from '../shaders/sphere';
 import { FACE_SHADER, SURFACE_SHADER, TRANSLUCENT_PASS } from '../shaders/translucent';
 import type { SurfaceMesh, ViewportContent } from '../types';
@@ -32,6 +33,8 @@ import { SharedUniforms, type FrameView } from './uniforms';
 const HIDDEN_RING_OPACITY = 0.3;
 /** More rings than this would cover the picture if the hidden ones showed through. */
 const MAX_HIDDEN_RING_COUNT = 64;
+/** With more atoms, shadows cost the most and show the least. */
+const MAX_SHADOW_COUNT = 12_000;
 /** Depth range for surfaces beyond the atoms. Parts outside it are still drawn, at the nearest or farthest depth. */
 const SURFACE_MARGIN_ANGSTROM = 5;
 
@@ -60,10 +63,12 @@ export class SceneGraph {
   private bounds: SceneBounds | null = null;
   private readonly glyphCache = new WeakMap<readonly SceneLabel[], Float32Array>();
   private readonly hiddenLinePass: PassMesh;
+  private readonly frontLinePass: PassMesh;
   private readonly layers = {
     background: new Layer<BaseShape>(([shape]) => createShapeGeometry(shape)),
     spheres: createInstanceLayer(createQuadShape(), ATOM_LAYOUT),
     cylinders: createInstanceLayer(createQuadShape(MAX_STRAND_COUNT), SEGMENT_LAYOUT),
+    shadows: createInstanceLayer(createQuadShape(SHADOW_DISK_COUNT), ATOM_LAYOUT),
     lines: createInstanceLayer(createQuadShape(MAX_STRAND_COUNT), SEGMENT_LAYOUT),
     faces: createInstanceLayer(TRIANGLE_SHAPE, TRIANGLE_LAYOUT),
     surfaces: new Layer<SurfaceMesh>(createSurfaceGeometry),
@@ -72,12 +77,12 @@ export class SceneGraph {
   };
 
   constructor() {
-    const { background, spheres, cylinders, lines, faces, surfaces, rings, labels } = this.layers;
-    this.addPass(background, BACKGROUND_SHADER, { depthTest: false });
+    const { background, spheres, cylinders, shadows, lines, faces, surfaces, rings, labels } = this.layers;
     this.addPass(spheres, SPHERE_SHADER);
     this.addPass(cylinders, CYLINDER_SHADER);
-    this.addPass(spheres, SPHERE_SHADER, OUTLINE_PASS);
-    this.addPass(cylinders, CYLINDER_SHADER, OUTLINE_PASS);
+    this.addPass(shadows, SHADOW_SHADER, { depthWrite: false });
+    // The background fills what the atoms and bonds left, which erases the shadows that fell on nothing.
+    this.addPass(background, BACKGROUND_SHADER);
     // Lines are drawn before the translucent layers, to show through them, and again after, to be crisp in front.
     this.hiddenLinePass = this.addPass(lines, LINE_SHADER, { depthWrite: false });
     this.addPass(faces, FACE_SHADER, ALL_LAYERS_PASS);
@@ -86,7 +91,9 @@ export class SceneGraph {
     this.addPass(faces, FACE_SHADER, NEAREST_LAYER_PASS);
     this.addPass(surfaces, SURFACE_SHADER, NEAREST_DEPTH_PASS);
     this.addPass(surfaces, SURFACE_SHADER, NEAREST_LAYER_PASS);
-    this.addPass(lines, LINE_SHADER);
+    this.frontLinePass = this.addPass(lines, LINE_SHADER);
+    this.addPass(spheres, SPHERE_SHADER, OUTLINE_PASS);
+    this.addPass(cylinders, CYLINDER_SHADER, OUTLINE_PASS);
     this.addPass(rings, RING_SHADER, { depthWrite: false });
     this.addPass(labels, LABEL_SHADER, { depthWrite: false });
     background.setSources([createQuadShape()]);
@@ -96,6 +103,8 @@ export class SceneGraph {
     const { layers } = this;
     const { values } = this.uniforms;
     const lines = listNonEmpty(scene.bondLines, scene.polyhedronEdges, scene.guideLines, highlight?.lines);
+    const hasPolyhedra = scene.polyhedronFaces.length > 0;
+    const hasShadows = !hasPolyhedra && scene.atoms.length <= MAX_SHADOW_COUNT * ATOM_LAYOUT.stride;
     const surfaces = meshes.filter((mesh) => mesh.indices.length > 0);
     const glyphs = listNonEmpty(
       this.getGlyphs(scene.atomLabels, LABEL_KIND.atom),
@@ -105,12 +114,15 @@ export class SceneGraph {
 
     layers.spheres.setSources(listNonEmpty(scene.atoms));
     layers.cylinders.setSources(listNonEmpty(scene.bonds, highlight?.bonds));
+    layers.shadows.setSources(hasShadows ? listNonEmpty(scene.atoms) : []);
     layers.lines.setSources(lines);
     layers.faces.setSources(listNonEmpty(scene.polyhedronFaces, scene.guideFaces));
     layers.surfaces.setSources(surfaces);
     layers.rings.setSources(listNonEmpty(highlight?.rings));
     layers.labels.setSources(glyphs);
-    this.hiddenLinePass.visible = lines.length > 0 && (scene.polyhedronFaces.length > 0 || surfaces.length > 0);
+    this.hiddenLinePass.visible = lines.length > 0 && (hasPolyhedra || surfaces.length > 0);
+    // The soft edge of a line that writes depth cuts into the lines behind it, which only a wireframe gains from.
+    this.frontLinePass.material.depthWrite = scene.bondLines.length > 0;
 
     const ringCount = (highlight?.rings.length ?? 0) / RING_LAYOUT.stride;
     values.uHiddenRingOpacity.value = ringCount <= MAX_HIDDEN_RING_COUNT ? HIDDEN_RING_OPACITY : 0;

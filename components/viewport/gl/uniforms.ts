@@ -14,7 +14,6 @@ export interface FrameView {
 }
 
 /** Fog grows with the radius of the scene: a small molecule needs little depth cueing. */
-const MAX_FOG_STRENGTH = 0.62;
 const HALF_FOG_RADIUS_ANGSTROM = 5;
 
 /** The shaders work on sRGB values, so three's `Color`, which converts to linear light, is not used. */
@@ -25,6 +24,7 @@ function setColor(uniform: Uniform<Vector3>, hexColor: string): void {
 
 /** The uniforms that all materials share, under their GLSL names. */
 export class SharedUniforms {
+  private fogStrength = 0;
   readonly values = {
     uRotation: new Uniform(new Matrix3()),
     uSceneCenter: new Uniform(new Vector3()),
@@ -36,7 +36,7 @@ export class SharedUniforms {
     uGlowCenter: new Uniform(new Vector2()),
     uGlowRadius: new Uniform(1),
     uFogStrength: new Uniform(0),
-    uFogColor: new Uniform(new Vector3()),
+    uAmbientLight: new Uniform(0),
     uBackgroundColor: new Uniform(new Vector3()),
     uGlowColor: new Uniform(new Vector3()),
     uTextColor: new Uniform(new Vector3()),
@@ -50,10 +50,11 @@ export class SharedUniforms {
   setPalette(palette: ViewportPalette): void {
     setColor(this.values.uBackgroundColor, palette.background);
     setColor(this.values.uGlowColor, palette.glow);
-    setColor(this.values.uFogColor, palette.glow);
     setColor(this.values.uTextColor, palette.text);
     setColor(this.values.uBadgeColor, palette.badge);
     setColor(this.values.uSelectionColor, palette.selection);
+    this.values.uAmbientLight.value = palette.ambientLight;
+    this.fogStrength = palette.fogStrength;
   }
 
   setView({ camera, region, pixelsPerPoint, glowRadius }: FrameView, bounds: SceneBounds): void {
@@ -72,6 +73,6 @@ export class SharedUniforms {
     values.uPixelsPerAngstrom.value = camera.scale * pixelsPerPoint;
     values.uSceneRadiusPixels.value = Math.max(bounds.radius * camera.scale * pixelsPerPoint, 1);
     values.uBufferSize.value.set(region.width, region.height).multiplyScalar(pixelsPerPoint);
-    values.uFogStrength.value = (MAX_FOG_STRENGTH * bounds.radius) / (bounds.radius + HALF_FOG_RADIUS_ANGSTROM);
+    values.uFogStrength.value = (this.fogStrength * bounds.radius) / (bounds.radius + HALF_FOG_RADIUS_ANGSTROM);
   }
 }

@@ -19,7 +19,8 @@ uniform float uPixelsPerPoint;
 uniform vec2 uBufferSize;
 uniform float uSceneRadiusPixels;
 uniform float uFogStrength;
-uniform vec3 uFogColor;
+uniform float uAmbientLight;
+uniform vec3 uGlowColor;
 
 // Android's depth buffer has 16 bits, so the range hugs the scene. The margin is for depth offsets in points.
 float toDepth(float z) {
@@ -55,25 +56,26 @@ float toCoverage(float signedDistance) {
   return clamp(signedDistance + 0.5, 0.0, 1.0);
 }
 
-float computeFog(float z) {
-  return uFogStrength * smoothstep(-0.45, 0.85, -z / uSceneRadiusPixels);
+// Interleaved gradient noise, from 0 to 1.
+float getPixelNoise() {
+  return fract(52.9829189 * fract(dot(gl_FragCoord.xy, vec2(0.06711056, 0.00583715))));
 }
 
 vec3 applyFog(vec3 color, float z) {
-  return mix(color, uFogColor, computeFog(z));
+  return mix(color, uGlowColor, uFogStrength * smoothstep(-0.35, 0.85, -z / uSceneRadiusPixels));
 }
 
 float computeHighlight(vec3 normal) {
   float alignment = max(dot(normal, KEY_HALF_VECTOR), 0.0);
-  return 0.3 * pow(alignment, 110.0) + 0.055 * pow(alignment, 12.0);
+  return 0.42 * pow(alignment, 170.0) + 0.085 * pow(alignment, 16.0);
 }
 
 // Key light, hemisphere fill, darkened rim and highlight, summed in linear light with a gamma of 2.
 vec3 shadeSurface(vec3 color, vec3 normal, float exposure) {
   float key = max(dot(normal, KEY_DIRECTION) + 0.12, 0.0) / 1.12;
-  float fill = 0.17 + 0.07 * normal.y;
+  float fill = uAmbientLight + 0.07 * normal.y;
   float rim = mix(0.42, 1.0, smoothstep(0.0, 0.6, normal.z));
-  vec3 light = color * color * (0.93 * key + fill) * rim + computeHighlight(normal);
+  vec3 light = color * color * ((1.1 - 0.5 * uAmbientLight) * key + fill) * rim + computeHighlight(normal);
   return sqrt(light * exposure);
 }
 `;

@@ -36,8 +36,9 @@ void main() {
   vec2 cell = vec2(int(glyphIndex) % ${columnCount}, int(glyphIndex) / ${columnCount});
   vAtlasPosition = (cell + 0.5 + vec2(0.5, -0.5) * position.xy) / vec2(${columnCount}, ${rowCount});
 
-  // The extra 0.4 Å clears the atom's own bonds and polyhedron edges.
-  vec3 corner = toPixelSpace(anchor) + vec3(offset, sphereRadius + 0.4 * uPixelsPerAngstrom);
+  // An atom label must clear the bonds of its atom, and a guide label the atoms that its face cuts.
+  float clearanceAngstrom = isGuide ? 2.0 : 0.4;
+  vec3 corner = toPixelSpace(anchor) + vec3(offset, sphereRadius + clearanceAngstrom * uPixelsPerAngstrom);
   gl_Position = vColor.a > 0.0 ? toClipSpace(corner) : CULLED_POSITION;
 }`,
   fragmentShader: /* glsl */ `${FRAGMENT_PRELUDE}
@@ -51,7 +52,7 @@ uniform vec3 uBackgroundColor;
 void main() {
   float distanceTexels = (texture(uFontAtlas, vAtlasPosition).r - 0.5) * 2.0 * ${distanceRange}.0;
   float glyph = toCoverage(distanceTexels * vPixelsPerTexel);
-  float halo = 0.7 * smoothstep(-3.8, -2.0, distanceTexels);
+  float halo = 0.72 * smoothstep(-3.4, -1.2, distanceTexels);
   outputColor = vColor.a * mix(halo * vec4(uBackgroundColor, 1.0), vec4(vColor.rgb, 1.0), glyph);
 }`,
 };

@@ -53,9 +53,7 @@ void main() {
   vec2 unitOffset = vOffset / vRadius;
   vec3 normal = vec3(unitOffset, sqrt(max(1.0 - dot(unitOffset, unitOffset), 0.0)));
   // Neighbors shade the flanks of an atom more than the cap that faces the viewer.
-  float exposure = 1.0 - vOcclusion * mix(1.25, 0.6, normal.z * normal.z);
-  exposure = max(exposure, 0.12);
-  exposure *= exposure;
+  float exposure = pow(max(1.0 - vOcclusion * mix(1.15, 0.55, normal.z * normal.z), 0.12), 1.6);
 
   if (vSector.y - vSector.x < 0.999) {
     float turn = fract(atan(vOffset.x, vOffset.y + 1e-6) / TURN);

@@ -35,7 +35,10 @@ void main() {
   bool isDrawn = isPolyhedron || uPass == ${TRANSLUCENT_PASS.allLayers};
   if (isPolyhedron && uPass == ${TRANSLUCENT_PASS.allLayers}) {
     isDrawn = normal.z < 0.0;
-    vColor.rgb *= 0.8;
+    vColor.rgb *= 0.85;
+  } else if (isPolyhedron) {
+    // The nearest layer stands for all front faces, and must dominate for its shape to read.
+    vColor.a = min(1.4 * opacity, 1.0);
   }
   gl_Position = isDrawn ? toClipSpace(corner) : CULLED_POSITION;
 }`,
@@ -46,7 +49,7 @@ flat in vec4 vColor;
 
 void main() {
   float key = 0.5 + 0.5 * dot(vNormal, KEY_DIRECTION);
-  vec3 color = vColor.rgb * (0.3 + 0.8 * key * key) + 0.3 * computeHighlight(vNormal);
+  vec3 color = vColor.rgb * mix(1.4 * uAmbientLight, 1.2, key * key * key) + 0.3 * computeHighlight(vNormal);
   outputColor = vColor.a * vec4(applyFog(color, vZ), 1.0);
 }`,
 };
@@ -81,13 +84,16 @@ void main() {
   normal.z = abs(normal.z);
   float key = 0.5 + 0.5 * dot(normal, KEY_DIRECTION);
   vec3 color = applyFog(vColor * (0.42 + 0.62 * key * key), vZ);
+  // Near the outline, the square of normal.z is proportional to the distance from it.
+  float facing = normal.z * normal.z;
+  float coverage = min(facing / max(1.5 * fwidth(facing), 1e-6), 1.0);
 
   if (uPass == ${TRANSLUCENT_PASS.allLayers}) {
-    outputColor = 0.3 * vec4(0.8 * color, 1.0);
+    outputColor = 0.3 * coverage * vec4(0.8 * color, 1.0);
     return;
   }
   // A shell is more opaque where the ray grazes it, and its reflections do not fade with it.
-  float opacity = mix(0.94, 0.56, smoothstep(0.0, 0.85, normal.z));
-  outputColor = opacity * vec4(color, 1.0) + vec4(vec3(1.3 * computeHighlight(normal)), 0.0);
+  float opacity = coverage * mix(0.94, 0.56, smoothstep(0.0, 0.85, normal.z));
+  outputColor = opacity * vec4(color, 1.0) + vec4(vec3(0.9 * computeHighlight(normal)), 0.0);
 }`,
 };

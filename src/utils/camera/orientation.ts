@@ -2,6 +2,7 @@
 import { IDENTITY_MATRIX, mapRows, multiplyMatrices, transposeMatrix, type Matrix3 } from '../geometry/matrix';
 import {
   addVectors,
+  computeAngleDegrees,
   computeCrossProduct,
   computeDotProduct,
   computeLength,
@@ -12,9 +13,12 @@ import {
   type Vector3,
 } from '../geometry/vector';
 
-/** Not a low-index direction of any common lattice, so that few atoms hide each other. */
-const OBLIQUE_YAW_DEGREES = -27;
-const OBLIQUE_PITCH_DEGREES = 17;
+/** Near this direction, the sites of the FCC, rock-salt and perovskite cells are farthest apart on screen. */
+const OBLIQUE_YAW_DEGREES = -29;
+const OBLIQUE_PITCH_DEGREES = 13;
+/** In a hexagonal cell the yaw above would look almost along [210]. */
+const HEXAGONAL_YAW_DEGREES = -17;
+const HEXAGONAL_MIN_SKEW_DEGREES = 20;
 const PARALLEL_TOLERANCE = 1e-9;
 
 /** Returns the rotation with `direction` toward the viewer and `up` as nearly upward as that allows. */
@@ -49,7 +53,12 @@ export function tiltView(rotation: Matrix3, yawDegrees: number, pitchDegrees: nu
 export function createObliqueRotation([a, b, c]: Matrix3 = IDENTITY_MATRIX): Matrix3 {
   const normal = computeCrossProduct(a, b);
   const up = computeDotProduct(normal, c) < 0 ? scaleVector(normal, -1) : normal;
-  return tiltView(createViewRotation(a, up), OBLIQUE_YAW_DEGREES, OBLIQUE_PITCH_DEGREES);
+  const isHexagonal = Math.abs(computeAngleDegrees(a, b) - 90) > HEXAGONAL_MIN_SKEW_DEGREES;
+  return tiltView(
+    createViewRotation(a, up),
+    isHexagonal ? HEXAGONAL_YAW_DEGREES : OBLIQUE_YAW_DEGREES,
+    OBLIQUE_PITCH_DEGREES,
+  );
 }
 
 /** The view with row `axis` of `vectors` toward the viewer: c is up along a and b, and a is to the right along c. */
