@@ -13,6 +13,7 @@ in float offsetEm;
 in float glyphIndex;
 in float kind;
 
+uniform int uPolyhedronFaceCount;
 uniform vec3 uTextColor;
 uniform vec3 uBadgeColor;
 
@@ -36,8 +37,8 @@ void main() {
   vec2 cell = vec2(int(glyphIndex) % ${columnCount}, int(glyphIndex) / ${columnCount});
   vAtlasPosition = (cell + 0.5 + vec2(0.5, -0.5) * position.xy) / vec2(${columnCount}, ${rowCount});
 
-  // An atom label must clear the bonds of its atom, and a guide label the atoms that its face cuts.
-  float clearanceAngstrom = isGuide ? 2.0 : 0.4;
+  // An atom label must clear the bonds or polyhedron of its atom, and a guide label the atoms that its face cuts.
+  float clearanceAngstrom = isGuide || uPolyhedronFaceCount > 0 ? 1.8 : 0.4;
   vec3 corner = toPixelSpace(anchor) + vec3(offset, sphereRadius + clearanceAngstrom * uPixelsPerAngstrom);
   gl_Position = vColor.a > 0.0 ? toClipSpace(corner) : CULLED_POSITION;
 }`,

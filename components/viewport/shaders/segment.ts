@@ -64,9 +64,10 @@ vec3 getColor(float fraction, float projectedLength) {
 /** Ray-cast cylinders with round ends, in the same two passes as the spheres. */
 export const CYLINDER_SHADER: ShaderSource = {
   vertexShader: createVertexShader(/* glsl */ `
-  float singleRadius = size * uPixelsPerAngstrom;
-  vRadius = max(singleRadius * (order > 2.5 ? 0.48 : order > 1.5 ? 0.62 : 1.0), 0.6);
-  strandSpacing = 2.7 * vRadius;`),
+  // In Å. Together, the strands of a multiple bond are no wider than a fused stick.
+  float strandRadius = order < 1.5 ? size : min(size, 0.3 * size + 0.033) * (order < 2.5 ? 1.0 : 0.72);
+  vRadius = max(strandRadius * uPixelsPerAngstrom, 0.6);
+  strandSpacing = (order < 2.5 ? 0.19 : 0.135) * uPixelsPerAngstrom;`),
   fragmentShader: /* glsl */ `${SEGMENT_FRAGMENT_PRELUDE}
 void main() {
   float projectedLength = length(vAxis.xy);
