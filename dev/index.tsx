@@ -5,10 +5,12 @@ import { Platform } from 'react-native';
 
 import { AppRoot } from '../AppRoot';
 import { createDeviceServices } from '../src/data/services/device-services';
+import { nativeFramebufferEncoder } from '../src/data/services/framebuffer-encoder';
 import { nativeFiles } from '../src/data/services/native-files';
 import type { Services } from '../src/data/services/services';
 import { NativeWebViewHost } from '../src/data/webview/NativeWebViewHost';
 import { browserFiles } from './browser/browser-files';
+import { browserFramebufferEncoder } from './browser/browser-framebuffer-encoder';
 import { IframeHost } from './browser/IframeHost';
 import { matchPhoneBehavior } from './browser/match-phone-behavior';
 import { injectWriteFailures } from './failing-database';
@@ -19,8 +21,8 @@ if (Platform.OS === 'web') matchPhoneBehavior();
 const deviceServices = createDeviceServices();
 const platformServices =
   Platform.OS === 'web'
-    ? { WebViewHost: IframeHost, files: browserFiles }
-    : { WebViewHost: NativeWebViewHost, files: nativeFiles };
+    ? { WebViewHost: IframeHost, files: browserFiles, framebufferEncoder: browserFramebufferEncoder }
+    : { WebViewHost: NativeWebViewHost, files: nativeFiles, framebufferEncoder: nativeFramebufferEncoder };
 
 const services: Services = {
   ...deviceServices,

@@ -1,13 +1,13 @@
 // Writes assets/label-font.json, the signed-distance-field atlas of Inter with which the viewport draws labels.
-// Usage: node scripts/run-bundled.mjs scripts/build-label-font.ts
+// Usage: npm run build:label-font
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { chromium } from '@playwright/test';
 import { deflateSync } from 'fflate';
-import which from 'which';
 
 import { LABEL_FONT_GRID } from '../components/viewport/gl/label-layout';
 import { encodeBase64 } from '../src/utils/encoding/base64';
+import { findChromium } from './find-chromium';
 
 const FONT_PATH = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 const OUTPUT_PATH = 'assets/label-font.json';
@@ -27,7 +27,7 @@ interface GlyphBitmap {
 }
 
 async function rasterizeGlyphs(): Promise<GlyphBitmap[]> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   const fontUrl = `data:font/ttf;base64,${readFileSync(FONT_PATH, 'base64')}`;
   const glyphs = await page.evaluate(

@@ -24,7 +24,7 @@ interface SceneCanvasProps {
 const RESIZE_FRAME_COUNT = 6;
 const GLOW_RADIUS_FRACTION = 0.72;
 
-function SceneRenderer({ content, palette, controller, onError, handleRef }: SceneCanvasProps): ReactElement {
+function SceneRenderer({ content, palette, controller, onError, handleRef }: SceneCanvasProps): null {
   const getRootState = useThree((state) => state.get);
   const invalidate = useThree((state) => state.invalidate);
   const size = useThree((state) => state.size);
@@ -46,7 +46,14 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
 
   useFrame(() => graph.setView(getScreenView()));
 
-  useEffect(() => () => graph.dispose(), [graph]);
+  useEffect(() => {
+    const { scene } = getRootState();
+    scene.add(graph.root);
+    return () => {
+      scene.remove(graph.root);
+      graph.dispose();
+    };
+  }, [getRootState, graph]);
 
   useEffect(() => {
     getRootState().gl.debug.onShaderError = (gl, program) =>
@@ -79,7 +86,7 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
     },
   }));
 
-  return <primitive object={graph.root} />;
+  return null;
 }
 
 /** The GL surface. It draws a frame only when the camera, the content or its size has changed. */

@@ -41,6 +41,7 @@ export async function renderApp({
     WebViewHost: () => <View />,
     compute: directComputeClient,
     files: { shareFile: jest.fn(async () => undefined) },
+    framebufferEncoder: { encodePng: jest.fn() },
     playHapticTick: jest.fn(),
     ...overrides,
   };

@@ -7,7 +7,10 @@ import { findAtomPoint, findEmptyPoint, type ViewportState } from './atom-points
 const MOVE_STEP_COUNT = 8;
 
 function getViewport(page: Page) {
-  return page.getByTestId('viewport').filter({ has: page.locator('canvas') }).last();
+  return page
+    .getByTestId('viewport')
+    .filter({ has: page.locator('canvas') })
+    .last();
 }
 
 /** Waits for the camera to rest, and reads it and the scene from the props of the mounted canvas component. */

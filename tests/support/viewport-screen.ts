@@ -23,7 +23,10 @@ function fireGesture(testId: string, events: object[]) {
 }
 
 export function tapViewport(point: ScreenPoint) {
-  return fireGesture('camera-tap', [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })));
+  return fireGesture(
+    'camera-tap',
+    [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })),
+  );
 }
 
 export function dragFinger(start: ScreenPoint, end: ScreenPoint) {

@@ -38,6 +38,7 @@ const MAX_SHADOW_COUNT = 12_000;
 /** Depth range for surfaces beyond the atoms. Parts outside it are still drawn, at the nearest or farthest depth. */
 const SURFACE_MARGIN_ANGSTROM = 5;
 
+const BACKGROUND_SHAPE = createQuadShape();
 const OUTLINE_PASS: ShaderMaterialParameters = { defines: { OUTLINE_PASS: true }, depthWrite: false };
 const ALL_LAYERS_PASS: ShaderMaterialParameters = {
   uniforms: { uPass: new Uniform(TRANSLUCENT_PASS.allLayers) },
@@ -96,7 +97,6 @@ export class SceneGraph {
     this.addPass(cylinders, CYLINDER_SHADER, OUTLINE_PASS);
     this.addPass(rings, RING_SHADER, { depthWrite: false });
     this.addPass(labels, LABEL_SHADER, { depthWrite: false });
-    background.setSources([createQuadShape()]);
   }
 
   setContent({ scene, highlight, meshes = [], siteBadges }: ViewportContent): void {
@@ -112,6 +112,7 @@ export class SceneGraph {
       siteBadges?.size ? buildGlyphInstances(listSiteLabels(scene, siteBadges), LABEL_KIND.badge) : undefined,
     );
 
+    layers.background.setSources([BACKGROUND_SHAPE]);
     layers.spheres.setSources(listNonEmpty(scene.atoms));
     layers.cylinders.setSources(listNonEmpty(scene.bonds, highlight?.bonds));
     layers.shadows.setSources(hasShadows ? listNonEmpty(scene.atoms) : []);

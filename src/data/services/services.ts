@@ -4,6 +4,7 @@ import type { SqlConnection } from '../database/connection';
 import type { WebViewHostProps } from '../webview/types';
 import type { ComputeClient } from '../worker/compute-client';
 import type { FileService } from './files';
+import type { FramebufferEncoder } from './framebuffer-encoder';
 
 /** The part of AsyncStorage that the app uses. */
 export interface SettingsStorage {
@@ -19,5 +20,6 @@ export interface Services {
   readonly WebViewHost: ComponentType<WebViewHostProps>;
   readonly compute: ComputeClient;
   readonly files: FileService;
+  readonly framebufferEncoder: FramebufferEncoder;
   readonly playHapticTick: () => void;
 }

@@ -1,4 +1,4 @@
-import type { FramebufferEncoder } from '../src/data/services/framebuffer-encoder';
+import type { FramebufferEncoder } from '../../src/data/services/framebuffer-encoder';
 
 /** In a browser, expo-gl's snapshot ignores the framebuffer that it is given and returns the canvas. */
 export const browserFramebufferEncoder: FramebufferEncoder = {
