@@ -10,14 +10,18 @@ export interface NeighborGrid {
   readonly binStarts: Int32Array;
   /** The point index of each entry. */
   readonly pointIndices: Int32Array;
-  /** The Cartesian position of each entry, wrapped into the cell. */
-  readonly coordinates: Float64Array;
-  /** By point index: the lattice translation that wrapping subtracted. */
-  readonly wrapOffsets: Int32Array;
+  /** The bin along c of each entry. */
+  readonly entryBins: Int32Array;
+  /** The Cartesian x, y and z of each entry, wrapped into the cell. */
+  readonly coordinates: readonly Float64Array[];
+  /** By point index: the lattice translation that wrapping subtracted. Null if every point lies in the cell. */
+  readonly wrapOffsets: Int32Array | null;
 }
 
 const MAX_BINS_PER_AXIS = 128;
 const TARGET_POINTS_PER_BIN = 4;
+/** Bins along c are consecutive in memory, so narrower ones cost nothing and fit the cutoff more closely. */
+const BIN_SUBDIVISIONS = [1, 1, 4];
 
 interface AxisProjection {
   /** The coordinate of each point, scaled to [0, 1]. */
@@ -76,8 +80,8 @@ export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, c
   });
 
   const binWidth = chooseBinWidth(projections, pointCount, cutoffAngstrom);
-  const binCounts = projections.map(({ widthAngstrom }) =>
-    Math.min(Math.max(Math.floor(widthAngstrom / binWidth), 1), MAX_BINS_PER_AXIS),
+  const binCounts = projections.map(({ widthAngstrom }, axis) =>
+    Math.min(Math.max(Math.floor((BIN_SUBDIVISIONS[axis] * widthAngstrom) / binWidth), 1), MAX_BINS_PER_AXIS),
   );
   const binRanges = AXES.map((axis) => {
     const range = Math.ceil((cutoffAngstrom * binCounts[axis]) / projections[axis].widthAngstrom);
@@ -100,16 +104,30 @@ export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, c
   for (let bin = 1; bin < binStarts.length; bin++) binStarts[bin] += binStarts[bin - 1];
   const nextEntries = binStarts.slice();
   const pointIndices = new Int32Array(pointCount);
-  for (let index = 0; index < pointCount; index++) pointIndices[nextEntries[binIndices[index]]++] = index;
-
-  const coordinates = new Float64Array(positions.length);
-  for (const axis of AXES) {
-    const [a, b, c] = cell.vectors.map((vector) => vector[axis]);
-    for (let entry = 0; entry < pointCount; entry++) {
-      const start = 3 * pointIndices[entry];
-      coordinates[3 * entry + axis] =
-        positions[start + axis] - wrapOffsets[start] * a - wrapOffsets[start + 1] * b - wrapOffsets[start + 2] * c;
-    }
+  const entryBins = new Int32Array(pointCount);
+  const coordinates = AXES.map(() => new Float64Array(pointCount));
+  const [xs, ys, zs] = coordinates;
+  const [[ax, ay, az], [bx, by, bz], [cx, cy, cz]] = cell.vectors;
+  let hasWrappedPoints = false;
+  for (let index = 0, start = 0; index < pointCount; index++, start += 3) {
+    const entry = nextEntries[binIndices[index]]++;
+    const a = wrapOffsets[start];
+    const b = wrapOffsets[start + 1];
+    const c = wrapOffsets[start + 2];
+    if (a !== 0 || b !== 0 || c !== 0) hasWrappedPoints = true;
+    pointIndices[entry] = index;
+    entryBins[entry] = binIndices[index] % binCounts[2];
+    xs[entry] = positions[start] - a * ax - b * bx - c * cx;
+    ys[entry] = positions[start + 1] - a * ay - b * by - c * cy;
+    zs[entry] = positions[start + 2] - a * az - b * bz - c * cz;
   }
-  return { binCounts, binRanges, binStarts, pointIndices, coordinates, wrapOffsets };
+  return {
+    binCounts,
+    binRanges,
+    binStarts,
+    pointIndices,
+    entryBins,
+    coordinates,
+    wrapOffsets: hasWrappedPoints ? wrapOffsets : null,
+  };
 }

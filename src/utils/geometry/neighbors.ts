@@ -15,65 +15,76 @@ export type PairVisitor = (
 
 const OPEN_SPACE: PeriodicCell = { vectors: IDENTITY_MATRIX, periodicity: [false, false, false] };
 
-/** Visits the pairs between every bin and the bin at (stepA, stepB, stepC) from it. */
-function visitBinPairs(
+/** Visits the pairs between every column of bins along c and the column at (stepA, stepB) from it. */
+function visitColumnPairs(
   grid: NeighborGrid,
   cell: PeriodicCell,
-  [stepA, stepB, stepC]: readonly number[],
+  [stepA, stepB]: readonly number[],
   squaredCutoff: number,
   visitPair: PairVisitor,
 ): void {
-  const { binStarts, coordinates, pointIndices, wrapOffsets } = grid;
+  const { binStarts, entryBins, pointIndices } = grid;
+  const [xs, ys, zs] = grid.coordinates;
   const [countA, countB, countC] = grid.binCounts;
   const [isPeriodicA, isPeriodicB, isPeriodicC] = cell.periodicity;
   const [[ax, ay, az], [bx, by, bz], [cx, cy, cz]] = cell.vectors;
-  const isSameBin = stepA === 0 && stepB === 0 && stepC === 0;
-  const floor = Math.floor;
+  const rangeC = grid.binRanges[2];
+  const isSameColumn = stepA === 0 && stepB === 0;
+  const lastImageC = isPeriodicC ? Math.ceil(rangeC / countC) : 0;
+  const firstImageC = isSameColumn ? 0 : 0 - lastImageC;
 
   for (let binA = 0; binA < countA; binA++) {
-    const imageA = floor((binA + stepA) / countA);
+    const imageA = Math.floor((binA + stepA) / countA);
     if (imageA !== 0 && !isPeriodicA) continue;
     for (let binB = 0; binB < countB; binB++) {
-      const imageB = floor((binB + stepB) / countB);
+      const imageB = Math.floor((binB + stepB) / countB);
       if (imageB !== 0 && !isPeriodicB) continue;
-      const rowStart = (binA * countB + binB) * countC;
-      const otherRowStart = ((binA + stepA - imageA * countA) * countB + binB + stepB - imageB * countB) * countC;
-      for (let binC = 0; binC < countC; binC++) {
-        const imageC = floor((binC + stepC) / countC);
-        if (imageC !== 0 && !isPeriodicC) continue;
-        const otherBin = otherRowStart + binC + stepC - imageC * countC;
-        const otherStart = binStarts[otherBin];
-        const otherEnd = binStarts[otherBin + 1];
-        const end = binStarts[rowStart + binC + 1];
+      const column = (binA * countB + binB) * countC;
+      const otherColumn = ((binA + stepA - imageA * countA) * countB + binB + stepB - imageB * countB) * countC;
+
+      for (let imageC = firstImageC; imageC <= lastImageC; imageC++) {
+        // Bin n reaches from bin n + lowStep up to, but not including, bin n + highStep of the other column's image.
+        const lowStep = -rangeC - imageC * countC;
+        const highStep = rangeC + 1 - imageC * countC;
+        const end = binStarts[column + (lowStep > 0 ? countC - lowStep : countC)];
+        const startsAfterEntry = isSameColumn && imageC === 0;
         const shiftX = imageA * ax + imageB * bx + imageC * cx;
         const shiftY = imageA * ay + imageB * by + imageC * cy;
         const shiftZ = imageA * az + imageB * bz + imageC * cz;
 
-        for (let entry = binStarts[rowStart + binC]; entry < end; entry++) {
-          const x = coordinates[3 * entry] - shiftX;
-          const y = coordinates[3 * entry + 1] - shiftY;
-          const z = coordinates[3 * entry + 2] - shiftZ;
-          for (let other = isSameBin ? entry + 1 : otherStart; other < otherEnd; other++) {
-            const dx = coordinates[3 * other] - x;
-            const dy = coordinates[3 * other + 1] - y;
-            const dz = coordinates[3 * other + 2] - z;
+        for (let entry = binStarts[column + (highStep > 0 ? 0 : 1 - highStep)]; entry < end; entry++) {
+          const lowBin = entryBins[entry] + lowStep;
+          const highBin = entryBins[entry] + highStep;
+          const otherStart = startsAfterEntry ? entry + 1 : binStarts[otherColumn + (lowBin > 0 ? lowBin : 0)];
+          const otherEnd = binStarts[otherColumn + (highBin < countC ? highBin : countC)];
+          const x = xs[entry] - shiftX;
+          const y = ys[entry] - shiftY;
+          const z = zs[entry] - shiftZ;
+          for (let other = otherStart; other < otherEnd; other++) {
+            const dx = xs[other] - x;
+            const dy = ys[other] - y;
+            const dz = zs[other] - z;
             const squaredDistance = dx * dx + dy * dy + dz * dz;
             if (squaredDistance >= squaredCutoff) continue;
-            const first = pointIndices[entry];
-            const second = pointIndices[other];
-            visitPair(
-              first,
-              second,
-              squaredDistance,
-              imageA + wrapOffsets[3 * first] - wrapOffsets[3 * second],
-              imageB + wrapOffsets[3 * first + 1] - wrapOffsets[3 * second + 1],
-              imageC + wrapOffsets[3 * first + 2] - wrapOffsets[3 * second + 2],
-            );
+            visitPair(pointIndices[entry], pointIndices[other], squaredDistance, imageA, imageB, imageC);
           }
         }
       }
     }
   }
+}
+
+/** Returns a visitor that converts offsets between wrapped points to offsets between the points as given. */
+function unwrapOffsets(wrapOffsets: Int32Array, visitPair: PairVisitor): PairVisitor {
+  return (first, second, squaredDistance, offsetA, offsetB, offsetC) =>
+    visitPair(
+      first,
+      second,
+      squaredDistance,
+      offsetA + wrapOffsets[3 * first] - wrapOffsets[3 * second],
+      offsetB + wrapOffsets[3 * first + 1] - wrapOffsets[3 * second + 1],
+      offsetC + wrapOffsets[3 * first + 2] - wrapOffsets[3 * second + 2],
+    );
 }
 
 /**
@@ -89,13 +100,12 @@ export function findNeighbors(
   if (positions.length === 0 || cutoffAngstrom <= 0) return;
   const searchCell = cell ?? OPEN_SPACE;
   const grid = buildNeighborGrid(positions, searchCell, cutoffAngstrom);
-  const [rangeA, rangeB, rangeC] = grid.binRanges;
-  // Steps that are lexicographically at least zero reach each unordered pair of bins once.
+  const [rangeA, rangeB] = grid.binRanges;
+  const visitWrappedPair = grid.wrapOffsets ? unwrapOffsets(grid.wrapOffsets, visitPair) : visitPair;
+  // Steps that are lexicographically at least zero reach each unordered pair of columns once.
   for (let stepA = 0; stepA <= rangeA; stepA++) {
     for (let stepB = stepA === 0 ? 0 : -rangeB; stepB <= rangeB; stepB++) {
-      for (let stepC = stepA === 0 && stepB === 0 ? 0 : -rangeC; stepC <= rangeC; stepC++) {
-        visitBinPairs(grid, searchCell, [stepA, stepB, stepC], cutoffAngstrom ** 2, visitPair);
-      }
+      visitColumnPairs(grid, searchCell, [stepA, stepB], cutoffAngstrom ** 2, visitWrappedPair);
     }
   }
 }

@@ -19,18 +19,22 @@ export const GUIDE_COLORS: Readonly<Record<ColorScheme, GuideColors>> = {
   dark: { cell: 0x8794a8, grid: 0x39455b, vacancy: 0xf4f6fa, form: 0x55dbd2, plane: 0xa89cff },
 };
 
-/** The most common elements are tuned one by one. Titanium leaves Jmol's gray, which hides its octahedra. */
+/** The most common elements are tuned one by one. Al and Ti leave Jmol's grays, which dull their polyhedra. */
 const TUNED_COLORS: Readonly<Record<string, number>> = {
   N: 0x4a72f0,
   O: 0xec4638,
   F: 0x96d96a,
   Na: 0xa56be8,
   Mg: 0x9bcf45,
+  Al: 0xa3b6d2,
+  Si: 0xe2b87e,
   P: 0xf2923a,
   S: 0xecd045,
   Cl: 0x4ccb62,
   Ca: 0x6cc98c,
   Ti: 0x64a5ea,
+  Fe: 0xcf7040,
+  Zn: 0x8591dc,
   Sr: 0x3cb868,
   Ba: 0x2fa870,
 };

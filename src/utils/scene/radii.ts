@@ -1,18 +1,22 @@
 /** The sizes of atoms and bonds in each display mode. */
+import { listLinks } from '../structure/bonding/links';
 import type { DisplayMode } from './display-settings';
+import { BOND_STYLES } from './layout/bond-styles';
 import { isAnionOf, type SiteLayout } from './layout/site-layout';
 
-export const BOND_RADIUS_ANGSTROM = { ballStick: 0.1, fusedStick: 0.19 };
-export const THIN_BOND_RADIUS_ANGSTROM = { ballStick: 0.022, fusedStick: 0.06 };
-export const BOND_LINE_WIDTH = 2;
-export const THIN_BOND_LINE_WIDTH = 1;
+/** By bond style: a radius in Å, or in wireframe mode a width in points. */
+export const BOND_SIZES = {
+  ballStick: [0.1, 0.065, 0.03, 0.1],
+  fusedStick: [0.19, 0.19, 0.07, 0.19],
+  wireframe: [2, 2, 1, 2],
+} as const;
 
 /** In wireframe mode, where a bonded atom is only the joint of its lines. */
 export const JOINT_RADIUS_ANGSTROM = 0.03;
 const LONE_ATOM_RADIUS_ANGSTROM = 0.2;
 
 const BALL_BASE_RADIUS_ANGSTROM = 0.17;
-const BALL_RADIUS_FACTOR = 0.2;
+export const BALL_RADIUS_FACTOR = 0.2;
 
 /** As fractions of the covalent radius. */
 const MIN_CATION_RADIUS_FACTOR = 0.5;
@@ -22,7 +26,7 @@ const METAL_RADIUS_FACTOR = 1.15;
 const METALLIC_CONTACT_FRACTION = 0.52;
 const MIN_COVALENT_CATION_ANION_COUNT = 4;
 
-export function getBallRadius(covalentRadius: number): number {
+function getBallRadius(covalentRadius: number): number {
   return BALL_BASE_RADIUS_ANGSTROM + BALL_RADIUS_FACTOR * covalentRadius;
 }
 
@@ -35,7 +39,7 @@ function getSpaceFillingRadius({ node, anionCount }: SiteLayout, isCrystal: bool
   const isMineralCation = isCrystal && anionCount >= MIN_COVALENT_CATION_ANION_COUNT && element.number !== 6;
   if (!element.isMetal && !isMineralCation) return element.vanDerWaalsRadius;
   let radius = Infinity;
-  for (const { neighbor, contact } of node.links) {
+  for (const { neighbor, contact } of listLinks(node)) {
     if (contact.order === 0) continue;
     if (neighbor.isLigand && isAnionOf(node, neighbor)) {
       radius = Math.min(radius, contact.distance - neighbor.element.vanDerWaalsRadius);
@@ -49,12 +53,19 @@ function getSpaceFillingRadius({ node, anionCount }: SiteLayout, isCrystal: bool
 }
 
 /** In wireframe mode, returns the radius of an atom without a drawn bond. */
-export function getAtomRadius(layout: SiteLayout, mode: DisplayMode, isCrystal: boolean): number {
+export function getAtomRadius(
+  layout: SiteLayout,
+  mode: DisplayMode,
+  isCrystal: boolean,
+  hasHiddenBonds: boolean,
+): number {
   switch (mode) {
     case 'ballStick':
       return getBallRadius(layout.node.element.covalentRadius);
     case 'fusedStick':
-      return layout.bondCount > 0 ? BOND_RADIUS_ANGSTROM.fusedStick : getBallRadius(layout.node.element.covalentRadius);
+      return layout.bondCount > 0 && !hasHiddenBonds
+        ? BOND_SIZES.fusedStick[BOND_STYLES.full]
+        : getBallRadius(layout.node.element.covalentRadius);
     case 'spaceFill':
       return getSpaceFillingRadius(layout, isCrystal);
     case 'wireframe':

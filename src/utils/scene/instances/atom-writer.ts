@@ -2,6 +2,8 @@ import type { BondNode } from '../../structure/bonding/types';
 import type { Species } from '../../structure/types';
 import { getElementRgb, GUIDE_COLORS } from '../colors';
 import type { DisplayMode } from '../display-settings';
+import { BOND_STYLES, getBondStyle } from '../layout/bond-styles';
+import { hasOffset } from '../layout/drawn-images';
 import { getAtomRadius, JOINT_RADIUS_ANGSTROM } from '../radii';
 import type { SiteBuffers, SiteWriter, WriterContext } from './types';
 
@@ -18,7 +20,7 @@ const FULL_OCCUPANCY = 0.995;
 
 export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): SiteWriter {
   const { mode, colorScheme, isCrystal, colors, getTranslation, getOcclusion } = context;
-  const { sites, images } = context.layout;
+  const { sites, images, bondStyles } = context.layout;
   const { atoms, atomCenters, atomReferences } = buffers;
   const occlusionStrength = OCCLUSION_STRENGTHS[mode];
 
@@ -72,10 +74,10 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
     if (sum < fullTurn) writeSector(node, offset, radius, GUIDE_COLORS[colorScheme].vacancy, sum, 1);
   }
 
-  function hasDrawnBond({ links }: BondNode, offset: number): boolean {
-    for (let index = 0; index < links.length; index++) {
-      const link = links[index];
-      if (link.contact.order > 0 && images[link.neighbor.index].includes(offset + link.offset)) return true;
+  function hasDrawnBond(node: BondNode, offset: number): boolean {
+    for (let link = node.firstLink; link; link = link.next) {
+      if (getBondStyle(node, link, bondStyles) < 0) continue;
+      if (hasOffset(images[link.neighbor.index], offset + link.offset)) return true;
     }
     return false;
   }
@@ -84,7 +86,7 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
     const { node } = sites[siteIndex];
     const { species } = node.site;
     const isPure = species.length === 1 && species[0].occupancy > FULL_OCCUPANCY;
-    const siteRadius = getAtomRadius(sites[siteIndex], mode, isCrystal);
+    const siteRadius = getAtomRadius(sites[siteIndex], mode, isCrystal, bondStyles[siteIndex] === BOND_STYLES.hidden);
     if (siteRadius > buffers.maximumRadius) buffers.maximumRadius = siteRadius;
     const offsets = images[siteIndex];
     for (let index = 0; index < offsets.length; index++) {

@@ -67,7 +67,7 @@ export function createPolyhedronWriter(context: WriterContext, { faces, edges }:
   const getShellShape = createShellShapeLookup(getTranslation);
   const edgeColors: number[] = [];
   const computeEdgeColor = (color: number): number =>
-    colorScheme === 'dark' ? mixColors(color, WHITE, 0.55) : mixColors(color, BLACK, 0.25);
+    colorScheme === 'dark' ? mixColors(color, WHITE, 0.55) : mixColors(color, BLACK, 0.45);
 
   return (siteIndex) => {
     if (centerFlags[siteIndex] === 0) return;

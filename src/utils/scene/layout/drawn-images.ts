@@ -4,7 +4,7 @@ import { packVector, unpackOffset } from '../../structure/bonding/packed-offset'
 import type { Lattice } from '../../structure/types';
 import { findBoundaryFragments, type Fragment } from './fragments';
 import { listLigandLinks } from './polyhedron-centers';
-import type { SiteLayout } from './site-layout';
+import { ORIGINAL_ONLY, type SiteLayout } from './site-layout';
 
 /** By site index: packed offsets. */
 export type ImageLists = (readonly number[])[];
@@ -39,8 +39,14 @@ function listTouchingTranslations(fragment: Fragment, layouts: readonly SiteLayo
   return [...translations];
 }
 
+/** On Hermes, a loop over these few values is several times faster than `includes`. */
+export function hasOffset(offsets: readonly number[], offset: number): boolean {
+  for (let index = 0; index < offsets.length; index++) if (offsets[index] === offset) return true;
+  return false;
+}
+
 function addImage(images: ImageLists, siteIndex: number, offset: number): void {
-  if (!images[siteIndex].includes(offset)) images[siteIndex] = images[siteIndex].concat(offset);
+  if (!hasOffset(images[siteIndex], offset)) images[siteIndex] = images[siteIndex].concat(offset);
 }
 
 /** Returns each site with its boundary images, and with the copies that make every molecule whole. */
@@ -73,22 +79,16 @@ export function addLigandImages(
   centerFlags: Uint8Array,
 ): ImageLists {
   const images = primaryImages.slice();
+  const hasMovedSites = primaryImages.some((offsets) => offsets[0] !== 0);
   for (let siteIndex = 0; siteIndex < layouts.length; siteIndex++) {
     if (centerFlags[siteIndex] === 0) continue;
-    const layout = layouts[siteIndex];
     const centerOffsets = primaryImages[siteIndex];
-    if (!layout.touchesBoundary && centerOffsets === layout.cellOffsets && !hasMovedLigand(layout, images)) continue;
-    for (const { neighbor, offset } of listLigandLinks(layout)) {
-      for (let index = 0; index < centerOffsets.length; index++) {
-        addImage(images, neighbor.index, centerOffsets[index] + offset);
+    if (!hasMovedSites && centerOffsets === ORIGINAL_ONLY && !layouts[siteIndex].touchesBoundary) continue;
+    for (const { neighbor, offset } of listLigandLinks(layouts[siteIndex])) {
+      for (const centerOffset of centerOffsets) {
+        if (hasMovedSites || centerOffset + offset !== 0) addImage(images, neighbor.index, centerOffset + offset);
       }
     }
   }
   return images;
-}
-
-/** Whether a ligand belongs to a large molecule that is drawn away from its stored position. */
-function hasMovedLigand({ node: { links } }: SiteLayout, images: ImageLists): boolean {
-  for (let index = 0; index < links.length; index++) if (images[links[index].neighbor.index][0] !== 0) return true;
-  return false;
 }

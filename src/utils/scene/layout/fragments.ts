@@ -32,9 +32,8 @@ function collectFragment({ layouts, states, offsets, skipsMetals }: SearchState,
   states[seed] = IN_SEARCH;
   while (isFinite && stack.length > 0) {
     const siteIndex = stack.pop() as number;
-    const { links } = layouts[siteIndex].node;
-    for (let linkIndex = 0; isFinite && linkIndex < links.length; linkIndex++) {
-      const { neighbor, offset, contact } = links[linkIndex];
+    for (let link = layouts[siteIndex].node.firstLink; link && isFinite; link = link.next) {
+      const { neighbor, offset, contact } = link;
       if (contact.order === 0 || (skipsMetals && neighbor.element.isMetal)) continue;
       const { index } = neighbor;
       if (states[index] !== UNVISITED) {
@@ -52,9 +51,8 @@ function collectFragment({ layouts, states, offsets, skipsMetals }: SearchState,
 }
 
 function isBondedToNetwork({ layouts, states, skipsMetals }: SearchState, siteIndex: number): boolean {
-  const { links } = layouts[siteIndex].node;
-  for (let index = 0; index < links.length; index++) {
-    const { neighbor, contact } = links[index];
+  for (let link = layouts[siteIndex].node.firstLink; link; link = link.next) {
+    const { neighbor, contact } = link;
     if (states[neighbor.index] === INFINITE && contact.order > 0 && !(skipsMetals && neighbor.element.isMetal)) {
       return true;
     }

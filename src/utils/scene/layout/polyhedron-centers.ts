@@ -1,6 +1,6 @@
 /** Decides which sites have a coordination polyhedron, and which atoms are its corners. */
 import type { Link } from '../../structure/bonding/types';
-import { isAnionOf, listBondLinks, type SiteLayout } from './site-layout';
+import { isAnionOf, type SiteLayout } from './site-layout';
 
 const MIN_DEFAULT_LIGAND_COUNT = 4;
 const PREFERRED_MAX_LIGAND_COUNT = 6;
@@ -29,7 +29,11 @@ export function createCenterRule(layouts: readonly SiteLayout[], chosenElements:
 }
 
 export function listLigandLinks({ node, anionCount, bondCount }: SiteLayout): Link[] {
-  const links = listBondLinks(node);
-  if (anionCount === bondCount || anionCount < MIN_CHOSEN_LIGAND_COUNT) return links;
-  return links.filter((link) => isAnionOf(node, link.neighbor));
+  const takesAllBonds = anionCount === bondCount || anionCount < MIN_CHOSEN_LIGAND_COUNT;
+  const links = new Array<Link>(takesAllBonds ? bondCount : anionCount);
+  let count = 0;
+  for (let link = node.firstLink; link; link = link.next) {
+    if (link.contact.order > 0 && (takesAllBonds || isAnionOf(node, link.neighbor))) links[count++] = link;
+  }
+  return links;
 }

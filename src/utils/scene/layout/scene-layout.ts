@@ -1,7 +1,9 @@
 /** Which atoms and polyhedra a scene draws, and which sites differ from the scene before it. */
+import { listLinks } from '../../structure/bonding/links';
 import type { BondNode } from '../../structure/bonding/types';
 import type { Lattice } from '../../structure/types';
 import type { DisplaySettings } from '../display-settings';
+import { chooseBondStyles } from './bond-styles';
 import { addLigandImages, listPrimaryImages, type ImageLists } from './drawn-images';
 import { createCenterRule } from './polyhedron-centers';
 import { createSiteLayout, type SiteLayout } from './site-layout';
@@ -14,6 +16,8 @@ export interface SceneLayout {
   /** With the ligands that polyhedra need. */
   readonly images: ImageLists;
   readonly centerFlags: Uint8Array;
+  /** Values of BOND_STYLES. */
+  readonly bondStyles: Uint8Array;
   /** The index in the previous layout of a site that is drawn exactly as it was there, or −1. */
   readonly reusedIndices: Int32Array;
 }
@@ -21,13 +25,6 @@ export interface SceneLayout {
 export interface LayoutHistory {
   readonly layout: SceneLayout;
   readonly changedNodes: ReadonlySet<BondNode>;
-}
-
-/** The bonds of an atom with more than this are drawn thin, so that they do not hide the rest. */
-const MAX_FULL_WIDTH_BOND_COUNT = 8;
-
-export function hasThinBonds(layout: SiteLayout): boolean {
-  return layout.bondCount > MAX_FULL_WIDTH_BOND_COUNT;
 }
 
 /** Returns, for each node, the index of the same node in the previous layout, or −1. */
@@ -52,17 +49,15 @@ function findReusedIndices(
   previousIndices: Int32Array,
 ): Int32Array {
   const reusedIndices = previousIndices.slice();
-  const { sites, images, primaryImages, centerFlags } = layout;
+  const { sites, images, primaryImages, centerFlags, bondStyles } = layout;
   for (let index = 0; index < sites.length; index++) {
     const previousIndex = previousIndices[index];
     if (previousIndex < 0) continue;
-    const site = sites[index];
-    const previousSite = previous.sites[previousIndex];
     const previousImages = previous.images[previousIndex];
     const affectsNeighbors =
       (images[index] !== previousImages && !areListsEqual(images[index], previousImages)) ||
-      (site !== previousSite && hasThinBonds(site) !== hasThinBonds(previousSite));
-    if (affectsNeighbors) for (const { neighbor } of site.node.links) reusedIndices[neighbor.index] = -1;
+      bondStyles[index] !== previous.bondStyles[previousIndex];
+    if (affectsNeighbors) for (const { neighbor } of listLinks(sites[index].node)) reusedIndices[neighbor.index] = -1;
     if (
       affectsNeighbors ||
       centerFlags[index] !== previous.centerFlags[previousIndex] ||
@@ -97,6 +92,6 @@ export function buildSceneLayout(
   }
   const primaryImages = listPrimaryImages(sites, lattice, display.showImages);
   const images = lattice ? addLigandImages(sites, primaryImages, centerFlags) : primaryImages;
-  const layout = { sites, primaryImages, images, centerFlags };
+  const layout = { sites, primaryImages, images, centerFlags, bondStyles: chooseBondStyles(sites, centerFlags) };
   return { ...layout, reusedIndices: history ? findReusedIndices(layout, history, previousIndices) : previousIndices };
 }

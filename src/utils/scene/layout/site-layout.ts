@@ -1,6 +1,6 @@
 /** What the scene needs to know about one site and its bonds. It is kept until an edit changes them. */
 import { packOffset } from '../../structure/bonding/packed-offset';
-import type { BondNode, Link } from '../../structure/bonding/types';
+import type { BondNode } from '../../structure/bonding/types';
 import type { Lattice } from '../../structure/types';
 
 export interface SiteLayout {
@@ -43,24 +43,19 @@ export function isAnionOf(center: BondNode, { element }: BondNode): boolean {
   return element.number !== 6 && (element.electronegativity ?? 0) > (center.element.electronegativity ?? 0);
 }
 
-export function listBondLinks(node: BondNode): Link[] {
-  return node.links.filter((link) => link.contact.order > 0);
-}
-
 /** `imageLattice` is null for a molecule and while images are off. */
 export function createSiteLayout(node: BondNode, imageLattice: Lattice | null): SiteLayout {
   const cellOffsets = imageLattice ? listCellOffsets(node, imageLattice) : ORIGINAL_ONLY;
   let touchesBoundary = cellOffsets.length > 1;
+  const hasNonMetalLinks = node.nonMetalLinkCount > 0;
   let bondCount = 0;
   let anionCount = 0;
   let nonMetalCount = 0;
-  const { links } = node;
-  for (let index = 0, count = links.length; index < count; index++) {
-    const link = links[index];
+  for (let link = node.firstLink; link; link = link.next) {
     if (link.contact.order === 0) continue;
     bondCount++;
     if (link.offset !== 0) touchesBoundary = true;
-    if (link.neighbor.element.isMetal) continue;
+    if (!hasNonMetalLinks || link.neighbor.element.isMetal) continue;
     nonMetalCount++;
     if (isAnionOf(node, link.neighbor)) anionCount++;
   }

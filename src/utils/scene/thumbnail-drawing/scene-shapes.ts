@@ -1,7 +1,8 @@
 /** The thumbnail of a structure that is small enough to show its bonds and polyhedra. */
 import type { Camera } from '../../camera/camera';
 import { addVectors, computeDistance, scaleVector, subtractVectors, type Vector3 } from '../../geometry/vector';
-import { THIN_BOND_RADIUS_ANGSTROM } from '../radii';
+import { BOND_STYLES } from '../layout/bond-styles';
+import { BOND_SIZES } from '../radii';
 import { ATOM_LAYOUT, SEGMENT_LAYOUT, TRIANGLE_LAYOUT, type Scene } from '../types';
 import { projectDot, projectFace, projectLine, projectSphere } from './shapes';
 import type { DepthShape } from './types';
@@ -80,7 +81,7 @@ export function projectScene(scene: Scene, camera: Camera): DepthShape[] {
   const faceCount = scene.polyhedronFaces.length / TRIANGLE_LAYOUT.stride;
   const hasPolyhedra = faceCount > 0 && faceCount <= MAX_FACE_COUNT;
   const bonds = splitInstances(scene.bonds, SEGMENT_LAYOUT.stride).filter(
-    (bond) => bond[SEGMENT_LAYOUT.size] > THIN_BOND_RADIUS_ANGSTROM.fusedStick,
+    (bond) => bond[SEGMENT_LAYOUT.size] > 1.01 * BOND_SIZES.ballStick[BOND_STYLES.thin],
   );
   const maxBondCount = hasPolyhedra && faceCount > bonds.length ? MAX_BOND_COUNT_WITH_POLYHEDRA : MAX_BOND_COUNT;
 

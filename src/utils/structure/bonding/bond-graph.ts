@@ -1,52 +1,16 @@
 import { areVectorsEqual, AXES } from '../../geometry/vector';
 import { findIndexById } from '../structure';
 import type { Lattice, Structure } from '../types';
-import { findContacts, selectNearbyNodes } from './contact-search';
-import { addNeighbors, createNode, linkNodes, linkStoredBonds, unlinkNode } from './links';
-import { getEffectiveOrder, PairTable } from './pair-table';
-import { isBondBridged, isDistanceBond, updateFallbackCutoff, updateMetalCutoffs } from './rules';
+import { assignOrders, classifyBridges, classifyDistances } from './classification';
+import { linkContacts, selectNearbyNodes } from './contact-search';
+import { addNeighbors, createNode, linkStoredBonds, unlinkNode } from './links';
+import { PairTable } from './pair-table';
+import { updateFallbackCutoff, updateMetalCutoffs } from './rules';
 import { findChangedSiteIds } from './structure-diff';
-import type { BondNode, ElementPair, Link, PairSwitches } from './types';
+import type { BondNode, ElementPair, PairSwitches } from './types';
 
 /** Above this, scanning the structure around each changed site costs more than a rebuild. */
 const MAX_CHANGED_SITE_COUNT = 64;
-
-/** Calls `visitLink` once for each contact of `nodes` if they are the whole graph, and at least once otherwise. */
-function forEachContact(
-  nodes: readonly BondNode[],
-  isWholeGraph: boolean,
-  visitLink: (node: BondNode, link: Link) => void,
-): void {
-  for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
-    const node = nodes[nodeIndex];
-    const { links } = node;
-    for (let index = 0, count = links.length; index < count; index++) {
-      const link = links[index];
-      if (link.isForward || !isWholeGraph) visitLink(node, link);
-    }
-  }
-}
-
-function classifyContact(node: BondNode, { neighbor, contact }: Link): void {
-  const isDerived = isDistanceBond(node, neighbor, contact.distance);
-  if (isDerived === contact.isDerived) return;
-  const { pair } = contact;
-  const change = isDerived ? 1 : -1;
-  contact.isDerived = isDerived;
-  pair.derivedCount += change;
-  if (contact.storedOrder === null) pair.bondCount += change;
-}
-
-function classifyBridge(node: BondNode, { neighbor, offset, contact }: Link): void {
-  const isBridged =
-    contact.isDerived &&
-    (node.links.length <= neighbor.links.length
-      ? isBondBridged(node, neighbor, offset, contact.distance)
-      : isBondBridged(neighbor, node, -offset, contact.distance));
-  if (isBridged === contact.isBridged) return;
-  contact.isBridged = isBridged;
-  contact.pair.bridgedCount += isBridged ? 1 : -1;
-}
 
 function areCellsEqual(first: Lattice | null, second: Lattice | null): boolean {
   if (!first || !second) return first === second;
@@ -107,34 +71,22 @@ export class BondGraph {
     this.nodes = this.structure.sites.map((site, index) => createNode(this.structure, site, index));
   }
 
-  private linkContacts(nodes: readonly BondNode[]): boolean {
-    const { pairTable } = this;
-    return findContacts(nodes, this.structure.lattice, (first, second, offset, distance) => {
-      linkNodes(pairTable, first, second, offset, distance);
-    });
-  }
-
   private rebuild(switches: PairSwitches): void {
     this.resetNodes();
-    this.hasOverlappingAtoms = this.derivesBonds && !this.linkContacts(this.nodes);
+    this.hasOverlappingAtoms = this.derivesBonds && !linkContacts(this.nodes, this.structure.lattice, this.pairTable);
     if (this.hasOverlappingAtoms) this.resetNodes();
     const { nodes } = this;
     linkStoredBonds(this.structure, nodes, this.pairTable);
     for (const node of nodes) node.isUnlinked = false;
+    const scope = { nodes, changedNodes: null };
     if (this.derivesBonds) {
       nodes.forEach(updateMetalCutoffs);
       nodes.forEach(updateFallbackCutoff);
-      forEachContact(nodes, true, classifyContact);
-      if (this.hasBridgeElements()) forEachContact(nodes, true, classifyBridge);
+      classifyDistances(scope);
+      classifyBridges(scope);
     }
     this.pairTable.applySwitches(switches);
-    forEachContact(nodes, true, (_, { contact }) => {
-      contact.order = getEffectiveOrder(contact);
-    });
-  }
-
-  private hasBridgeElements(): boolean {
-    return this.nodes.some((node) => node.element.isMetal) && this.nodes.some((node) => !node.element.isMetal);
+    assignOrders(scope);
   }
 
   /** Returns null if the edit made atoms overlap, which needs a rebuild. */
@@ -156,7 +108,8 @@ export class BondGraph {
     for (let index = 0; index < nodes.length; index++) nodes[index].index = index;
     this.nodes = nodes;
 
-    if (structure.lattice && !this.linkContacts(selectNearbyNodes(nodes, newNodes, structure.lattice))) return null;
+    const { lattice } = structure;
+    if (lattice && !linkContacts(selectNearbyNodes(nodes, newNodes, lattice), lattice, this.pairTable)) return null;
     linkStoredBonds(structure, nodes, this.pairTable);
     for (const node of newNodes) node.isUnlinked = false;
     return this.reclassifyAround(new Set([...formerNeighbors, ...addNeighbors(newNodes)]), switches);
@@ -166,22 +119,13 @@ export class BondGraph {
   private reclassifyAround(changedNodes: Set<BondNode>, switches: PairSwitches): Set<BondNode> {
     const affectedNodes = addNeighbors(changedNodes);
     if (this.derivesBonds) {
-      const bridgeNodes = new Set(changedNodes);
       changedNodes.forEach(updateMetalCutoffs);
       affectedNodes.forEach(updateFallbackCutoff);
-      forEachContact(affectedNodes, false, (node, link) => {
-        const wasDerived = link.contact.isDerived;
-        classifyContact(node, link);
-        if (link.contact.isDerived !== wasDerived) bridgeNodes.add(node).add(link.neighbor);
-      });
-      forEachContact([...bridgeNodes], false, classifyBridge);
+      classifyDistances({ nodes: affectedNodes, changedNodes });
+      classifyBridges({ nodes: [...changedNodes], changedNodes });
     }
     const isSwitched = this.pairTable.applySwitches(switches).length > 0;
-    forEachContact(isSwitched ? this.nodes : affectedNodes, isSwitched, (node, { neighbor, contact }) => {
-      const order = getEffectiveOrder(contact);
-      if (order !== contact.order) changedNodes.add(node).add(neighbor);
-      contact.order = order;
-    });
+    assignOrders({ nodes: isSwitched ? this.nodes : affectedNodes, changedNodes });
     return changedNodes;
   }
 }

@@ -18,8 +18,9 @@ export interface EffectiveBond {
 
 function collectBonds({ nodes }: BondGraph, getOrder: (contact: Contact) => BondOrder | 0): EffectiveBond[] {
   const bonds: EffectiveBond[] = [];
-  for (const { index, links } of nodes) {
-    for (const { neighbor, offset, isForward, contact } of links) {
+  for (const { index, firstLink } of nodes) {
+    for (let link = firstLink; link; link = link.next) {
+      const { neighbor, offset, isForward, contact } = link;
       const order = isForward ? getOrder(contact) : 0;
       if (order === 0) continue;
       const imageOffset = offset === 0 ? ZERO_VECTOR : unpackOffset(offset);
@@ -32,7 +33,7 @@ function collectBonds({ nodes }: BondGraph, getOrder: (contact: Contact) => Bond
 /** Returns every bond of the distance rule, in a molecule too, whatever is stored or switched off. */
 export function findDistanceBonds(structure: Structure): EffectiveBond[] {
   const graph = new BondGraph({ ...structure, bonds: [] }, {}, true);
-  return collectBonds(graph, (contact) => (contact.isDerived ? 1 : 0));
+  return collectBonds(graph, (contact) => (contact.derivation === 'none' ? 0 : 1));
 }
 
 /**

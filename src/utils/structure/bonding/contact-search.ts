@@ -1,11 +1,12 @@
 /** Finds the pairs of atoms that are close enough for the distance rule to consider. */
 import { computeCellHeights, type PeriodicCell } from '../../geometry/cell';
 import { findNeighbors } from '../../geometry/neighbors';
+import { AXES } from '../../geometry/vector';
+import { linkNodes } from './links';
 import { packOffset } from './packed-offset';
+import type { PairTable } from './pair-table';
 import { CONTACT_FACTOR } from './rules';
 import type { BondNode } from './types';
-
-export type ContactVisitor = (first: BondNode, second: BondNode, offset: number, distance: number) => void;
 
 /** Real matter has under 20 contacts an atom. A cell that is being typed can have thousands. */
 const MAX_CONTACTS_PER_ATOM = 48;
@@ -49,7 +50,7 @@ function searchContacts(
   nodes: readonly BondNode[],
   cell: PeriodicCell | null,
   { cutoffAngstrom, radiusLimit }: { cutoffAngstrom: number; radiusLimit: number },
-  visitContact: ContactVisitor,
+  pairTable: PairTable,
 ): void {
   const positions = new Float64Array(3 * nodes.length);
   const radii = new Float64Array(nodes.length);
@@ -73,27 +74,23 @@ function searchContacts(
     if (distance < SPLIT_SITE_FACTOR * (firstRadius + secondRadius)) {
       if (distance < COINCIDENT_DISTANCE_ANGSTROM || isSplitSite(first, second)) return;
     }
-    if (first.isUnlinked || second.isUnlinked) visitContact(first, second, packOffset(a, b, c), distance);
+    if (first.isUnlinked || second.isUnlinked) linkNodes(pairTable, first, second, packOffset(a, b, c), distance);
   });
 }
 
 /**
- * Visits each contact among `nodes` that involves an unlinked node. Stops and returns false if the atoms overlap too
+ * Links each contact among `nodes` that involves an unlinked node. Stops and returns false if the atoms overlap too
  * much to have meaningful bonds.
  */
-export function findContacts(
-  nodes: readonly BondNode[],
-  cell: PeriodicCell | null,
-  visitContact: ContactVisitor,
-): boolean {
+export function linkContacts(nodes: readonly BondNode[], cell: PeriodicCell | null, pairTable: PairTable): boolean {
   if (nodes.length === 0) return true;
   const { largeRadius, smallRadius } = divideByRadius(nodes);
   const largeNodes = nodes.filter((node) => node.element.covalentRadius > smallRadius);
   const mixedRange = { cutoffAngstrom: CONTACT_FACTOR * (largeRadius + smallRadius), radiusLimit: smallRadius };
   const largeRange = { cutoffAngstrom: CONTACT_FACTOR * 2 * largeRadius, radiusLimit: Infinity };
   try {
-    searchContacts(nodes, cell, mixedRange, visitContact);
-    searchContacts(largeNodes, cell, largeRange, visitContact);
+    searchContacts(nodes, cell, mixedRange, pairTable);
+    searchContacts(largeNodes, cell, largeRange, pairTable);
     return true;
   } catch (error) {
     if (error instanceof ContactLimitError) return false;
@@ -105,20 +102,26 @@ export function findContacts(
 export function selectNearbyNodes(
   nodes: readonly BondNode[],
   centers: readonly BondNode[],
-  cell: PeriodicCell,
+  { vectors, periodicity }: PeriodicCell,
 ): BondNode[] {
-  const heights = computeCellHeights(cell.vectors);
-  const { abs, round } = Math;
-  const isNearAlong = (axis: number, node: BondNode, center: BondNode): boolean => {
-    const difference = node.site.position[axis] - center.site.position[axis];
-    const separation = abs(cell.periodicity[axis] ? difference - round(difference) : difference) * heights[axis];
-    return separation < CONTACT_FACTOR * (node.element.covalentRadius + center.element.covalentRadius);
-  };
-  return nodes.filter((node) => {
-    for (let index = 0; index < centers.length; index++) {
-      const center = centers[index];
-      if (isNearAlong(0, node, center) && isNearAlong(1, node, center) && isNearAlong(2, node, center)) return true;
-    }
-    return false;
-  });
+  const heights = computeCellHeights(vectors);
+  const { round } = Math;
+  const selectedNodes = new Set<BondNode>();
+  for (const { site, element } of centers) {
+    const selectSlab = (candidates: readonly BondNode[], axis: number): BondNode[] => {
+      const slab: BondNode[] = [];
+      const center = site.position[axis];
+      const isPeriodic = periodicity[axis];
+      const scale = heights[axis] / CONTACT_FACTOR;
+      for (const node of candidates) {
+        const difference = node.site.position[axis] - center;
+        const separation = (isPeriodic ? difference - round(difference) : difference) * scale;
+        const range = node.element.covalentRadius + element.covalentRadius;
+        if (separation < range && separation > -range) slab.push(node);
+      }
+      return slab;
+    };
+    for (const node of AXES.reduce<readonly BondNode[]>(selectSlab, nodes)) selectedNodes.add(node);
+  }
+  return [...selectedNodes];
 }

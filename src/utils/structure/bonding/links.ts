@@ -7,7 +7,7 @@ import type { Site, Structure } from '../types';
 import { packVector } from './packed-offset';
 import { countContact, type PairTable } from './pair-table';
 import { findLink, isLigandElement } from './rules';
-import type { BondNode, Contact } from './types';
+import type { BondNode, Contact, Link } from './types';
 
 export function createNode({ lattice }: Structure, site: Site, index: number): BondNode {
   const element = getElement(site.species[0].element);
@@ -26,7 +26,8 @@ export function createNode({ lattice }: Structure, site: Site, index: number): B
     y: u * a[1] + v * b[1] + w * c[1],
     z: u * a[2] + v * b[2] + w * c[2],
     index,
-    links: [],
+    firstLink: null,
+    nonMetalLinkCount: 0,
     isUnlinked: true,
     ligandCutoff: 0,
     hydrogenCutoff: 0,
@@ -42,21 +43,41 @@ export function linkNodes(
   distance: number,
 ): Contact {
   const pair = pairTable.getPair(first.element, second.element);
-  const contact: Contact = { distance, pair, isDerived: false, isBridged: false, storedOrder: null, order: 0 };
+  const contact: Contact = { distance, pair, derivation: 'none', storedOrder: null, order: 0 };
   // The direction does not depend on the order of the search, so an updated graph equals a rebuilt one.
   const isForward = first === second ? offset > 0 : first.index < second.index;
-  first.links.push({ neighbor: second, offset, isForward, contact });
-  second.links.push({ neighbor: first, offset: 0 - offset, isForward: !isForward, contact });
+  first.firstLink = { neighbor: second, offset, isForward, contact, next: first.firstLink };
+  second.firstLink = { neighbor: first, offset: 0 - offset, isForward: !isForward, contact, next: second.firstLink };
+  if (!second.element.isMetal) first.nonMetalLinkCount++;
+  if (!first.element.isMetal) second.nonMetalLinkCount++;
   return contact;
+}
+
+export function listLinks(node: BondNode): Link[] {
+  const links: Link[] = [];
+  for (let link = node.firstLink; link; link = link.next) links.push(link);
+  return links;
+}
+
+function removeLink(node: BondNode, contact: Contact): void {
+  let previous: Link | null = null;
+  for (let link = node.firstLink; link; previous = link, link = link.next) {
+    if (link.contact !== contact) continue;
+    if (previous) previous.next = link.next;
+    else node.firstLink = link.next;
+    if (!link.neighbor.element.isMetal) node.nonMetalLinkCount--;
+    return;
+  }
 }
 
 /** Removes every contact of `node` from the graph. */
 export function unlinkNode(node: BondNode): void {
-  for (const { neighbor, contact, isForward } of node.links) {
-    if (neighbor !== node) neighbor.links = neighbor.links.filter((link) => link.contact !== contact);
-    if (neighbor !== node || isForward) countContact(contact, -1);
+  while (node.firstLink) {
+    const { neighbor, contact } = node.firstLink;
+    removeLink(node, contact);
+    removeLink(neighbor, contact);
+    countContact(contact, -1);
   }
-  node.links = [];
 }
 
 /** Records each stored bond that involves an unlinked node, on the contact of its atoms or on a new one. */
@@ -82,6 +103,8 @@ export function linkStoredBonds(structure: Structure, nodes: readonly BondNode[]
 /** Returns `nodes` and their neighbors, each once. */
 export function addNeighbors(nodes: Iterable<BondNode>): BondNode[] {
   const result = new Set(nodes);
-  for (const node of [...result]) for (const link of node.links) result.add(link.neighbor);
+  for (const node of [...result]) {
+    for (let link = node.firstLink; link; link = link.next) result.add(link.neighbor);
+  }
   return [...result];
 }

@@ -1,4 +1,5 @@
 import type { ChemicalElement } from '../../tables/elements';
+import { BOND_FACTOR, CONTACT_FACTOR } from './rules';
 import type { Contact, ElementPair, PairSwitches } from './types';
 
 const ATOMIC_NUMBER_LIMIT = 128;
@@ -9,9 +10,12 @@ export function getPairKey(firstSymbol: string, secondSymbol: string): string {
 
 function createPair(first: ChemicalElement, second: ChemicalElement): ElementPair {
   const isInOrder = (first.electronegativity ?? 0) <= (second.electronegativity ?? 0);
+  const radiusSum = first.covalentRadius + second.covalentRadius;
   return {
     key: getPairKey(first.symbol, second.symbol),
     elements: isInOrder ? [first.symbol, second.symbol] : [second.symbol, first.symbol],
+    bondCutoff: BOND_FACTOR * radiusSum,
+    contactCutoff: CONTACT_FACTOR * radiusSum,
     bondCount: 0,
     derivedCount: 0,
     bridgedCount: 0,
@@ -21,15 +25,16 @@ function createPair(first: ChemicalElement, second: ChemicalElement): ElementPai
 }
 
 /** Adds `contact` to the counts of its pair, or with a `weight` of −1 takes it out. */
-export function countContact({ pair, isDerived, isBridged, storedOrder }: Contact, weight: 1 | -1): void {
+export function countContact({ pair, derivation, storedOrder }: Contact, weight: 1 | -1): void {
+  const isDerived = derivation !== 'none';
   if (storedOrder === null ? isDerived : storedOrder > 0) pair.bondCount += weight;
   if (isDerived) pair.derivedCount += weight;
-  if (isBridged) pair.bridgedCount += weight;
+  if (derivation === 'bridged') pair.bridgedCount += weight;
 }
 
-export function getEffectiveOrder({ pair, isDerived, storedOrder }: Contact): Contact['order'] {
+export function getEffectiveOrder({ pair, derivation, storedOrder }: Contact): Contact['order'] {
   if (storedOrder !== null) return pair.showsStoredBonds ? storedOrder : 0;
-  return isDerived && pair.isEnabled ? 1 : 0;
+  return derivation !== 'none' && pair.isEnabled ? 1 : 0;
 }
 
 /** The element pairs that are in contact, each with its switch. */
@@ -40,11 +45,12 @@ export class PairTable {
 
   getPair(first: ChemicalElement, second: ChemicalElement): ElementPair {
     const slot = first.number * ATOMIC_NUMBER_LIMIT + second.number;
-    if (this.pairNumbers[slot] === 0) {
-      this.pairNumbers[slot] = this.pairs.push(createPair(first, second));
-      this.pairNumbers[second.number * ATOMIC_NUMBER_LIMIT + first.number] = this.pairs.length;
-    }
-    return this.pairs[this.pairNumbers[slot] - 1];
+    const pairNumber = this.pairNumbers[slot];
+    if (pairNumber > 0) return this.pairs[pairNumber - 1];
+    const pair = createPair(first, second);
+    this.pairNumbers[slot] = this.pairs.push(pair);
+    this.pairNumbers[second.number * ATOMIC_NUMBER_LIMIT + first.number] = this.pairs.length;
+    return pair;
   }
 
   /** A pair without a switch is off if most of its derived bonds are bridged. Returns the pairs that changed. */

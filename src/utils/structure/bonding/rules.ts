@@ -4,7 +4,7 @@
  * and an atom that still has no bond does the same with any element.
  */
 import type { ChemicalElement } from '../../tables/elements';
-import type { BondNode, Link } from './types';
+import type { BondNode, Contact, Link } from './types';
 
 export const BOND_FACTOR = 1.15;
 export const CONTACT_FACTOR = 1.35;
@@ -14,26 +14,18 @@ export function isLigandElement({ symbol, group, isMetal }: ChemicalElement): bo
   return symbol === 'N' || (!isMetal && (group === 16 || group === 17));
 }
 
-/** False for a stored bond that is longer than any derived one could be. */
-function isWithinContactRange(node: BondNode, { neighbor, contact }: Link): boolean {
-  return contact.distance < CONTACT_FACTOR * (node.element.covalentRadius + neighbor.element.covalentRadius);
-}
-
 /** Depends on the contacts of `node` alone. */
 export function updateMetalCutoffs(node: BondNode): void {
   if (!node.element.isMetal) return;
   let nearestLigand = Infinity;
   let nearestHydrogen = Infinity;
-  const { links } = node;
-  for (let index = 0; index < links.length; index++) {
-    const link = links[index];
+  for (let link = node.nonMetalLinkCount > 0 ? node.firstLink : null; link; link = link.next) {
     const { neighbor } = link;
-    const { distance } = link.contact;
-    if (neighbor.isLigand) {
-      if (distance < nearestLigand && isWithinContactRange(node, link)) nearestLigand = distance;
-    } else if (neighbor.element.number === 1 && distance < nearestHydrogen && isWithinContactRange(node, link)) {
-      nearestHydrogen = distance;
-    }
+    if (!neighbor.isLigand && neighbor.element.number !== 1) continue;
+    const { distance, pair } = link.contact;
+    if (distance >= pair.contactCutoff) continue;
+    if (!neighbor.isLigand) nearestHydrogen = Math.min(distance, nearestHydrogen);
+    else if (distance < nearestLigand) nearestLigand = distance;
   }
   const hasLigand = nearestLigand < Infinity;
   node.ligandCutoff = hasLigand ? SHELL_FACTOR * nearestLigand : 0;
@@ -50,24 +42,19 @@ export function updateFallbackCutoff(node: BondNode): void {
   node.fallbackCutoff = 0;
   if (node.ligandCutoff > 0 || node.hydrogenCutoff > 0) return;
   let nearest = Infinity;
-  const { links } = node;
-  const radius = node.element.covalentRadius;
-  for (let index = 0; index < links.length; index++) {
-    const { neighbor, contact } = links[index];
-    const { distance } = contact;
-    const radiusSum = radius + neighbor.element.covalentRadius;
-    if (distance >= CONTACT_FACTOR * radiusSum) continue;
-    if (distance < BOND_FACTOR * radiusSum || isInMetalShell(neighbor, node, distance)) return;
+  for (let link = node.firstLink; link; link = link.next) {
+    const { distance, pair } = link.contact;
+    if (distance >= pair.contactCutoff) continue;
+    if (distance < pair.bondCutoff || (!node.element.isMetal && isInMetalShell(link.neighbor, node, distance))) return;
     if (distance < nearest) nearest = distance;
   }
   if (nearest < Infinity) node.fallbackCutoff = SHELL_FACTOR * nearest;
 }
 
 /** Depends on all cutoffs of both nodes. */
-export function isDistanceBond(first: BondNode, second: BondNode, distance: number): boolean {
-  const radiusSum = first.element.covalentRadius + second.element.covalentRadius;
-  if (distance < BOND_FACTOR * radiusSum) return true;
-  if (distance >= CONTACT_FACTOR * radiusSum) return false;
+export function isDistanceBond(first: BondNode, second: BondNode, { distance, pair }: Contact): boolean {
+  if (distance < pair.bondCutoff) return true;
+  if (distance >= pair.contactCutoff) return false;
   return (
     distance <= first.fallbackCutoff ||
     distance <= second.fallbackCutoff ||
@@ -88,23 +75,22 @@ export function isBondBridged(first: BondNode, second: BondNode, offset: number,
     firstElement.isMetal && secondElement.isMetal
       ? -1
       : Math.max(firstElement.electronegativity ?? 0, secondElement.electronegativity ?? 0);
-  const { links } = first;
-  for (let index = 0; index < links.length; index++) {
-    const link = links[index];
+  for (let link = first.firstLink; link; link = link.next) {
     const { element } = link.neighbor;
     if (element.isMetal || element === firstElement || element === secondElement) continue;
-    if (!link.contact.isDerived || link.contact.distance >= distance) continue;
-    if ((element.electronegativity ?? 0) <= minimumElectronegativity) continue;
+    if (!isShorterBond(link, distance) || (element.electronegativity ?? 0) <= minimumElectronegativity) continue;
     const bridge = findLink(link.neighbor, second, offset - link.offset);
-    if (bridge && bridge.contact.isDerived && bridge.contact.distance < distance) return true;
+    if (bridge && isShorterBond(bridge, distance)) return true;
   }
   return false;
 }
 
-export function findLink({ links }: BondNode, neighbor: BondNode, offset: number): Link | null {
-  for (let index = 0; index < links.length; index++) {
-    const link = links[index];
-    if (link.neighbor === neighbor && link.offset === offset) return link;
-  }
-  return null;
+function isShorterBond({ contact }: Link, distance: number): boolean {
+  return contact.distance < distance && contact.derivation !== 'none';
+}
+
+export function findLink(node: BondNode, neighbor: BondNode, offset: number): Link | null {
+  let link = node.firstLink;
+  while (link && (link.neighbor !== neighbor || link.offset !== offset)) link = link.next;
+  return link;
 }

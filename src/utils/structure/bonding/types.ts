@@ -10,6 +10,9 @@ export interface ElementPair {
   readonly key: string;
   /** The less electronegative element first. */
   readonly elements: readonly [string, string];
+  /** The distances below which the atoms are always bonded, and can be bonded, in Å. */
+  readonly bondCutoff: number;
+  readonly contactCutoff: number;
   /** Derived and stored bonds, whether or not the pair is on. */
   bondCount: number;
   derivedCount: number;
@@ -20,20 +23,24 @@ export interface ElementPair {
   showsStoredBonds: boolean;
 }
 
-/** Two atoms that are close enough to bond, or that a stored bond joins. */
+/** What the distance rule makes of a contact. A bridged bond counts toward switching its pair off. */
+export type Derivation = 'none' | 'direct' | 'bridged';
+
+/**
+ * Two atoms that are close enough to bond, or that a stored bond joins. This and `Link` keep to five properties, which
+ * Hermes stores in one allocation.
+ */
 export interface Contact {
   readonly distance: number;
   readonly pair: ElementPair;
-  /** Whether the distance rule bonds the atoms. */
-  isDerived: boolean;
-  isBridged: boolean;
+  derivation: Derivation;
   /** The order of the stored bond, 0 for a removed bond, or null if none is stored. */
   storedOrder: BondOrder | 0 | null;
   /** The effective bond order: 0 if there is no bond or its pair is off. */
   order: BondOrder | 0;
 }
 
-/** A contact as seen from one of its two atoms. */
+/** A contact as seen from one of its two atoms. The links of a node form a list, which Hermes extends faster than an array. */
 export interface Link {
   readonly neighbor: BondNode;
   /** The packed lattice translation of `neighbor`. */
@@ -41,6 +48,7 @@ export interface Link {
   /** True for exactly one of the two links of a contact. */
   readonly isForward: boolean;
   readonly contact: Contact;
+  next: Link | null;
 }
 
 export interface BondNode {
@@ -55,7 +63,9 @@ export interface BondNode {
   readonly z: number;
   /** Into the sites of the current structure. */
   index: number;
-  links: Link[];
+  firstLink: Link | null;
+  /** The links to non-metals, which alone can bridge a bond. */
+  nonMetalLinkCount: number;
   /** True until the contacts of this node have been found. */
   isUnlinked: boolean;
   /** For a metal, the distances within which it completes its shell with ligands or else with hydrogen. */

@@ -1,0 +1,39 @@
+import type { BondNode, Link } from '../../structure/bonding/types';
+import type { SiteLayout } from './site-layout';
+
+/** How prominent the bonds of a site are. A bond has the greater value of its two sites. */
+export const BOND_STYLES = {
+  full: 0,
+  /** Inside a polyhedron. */
+  slim: 1,
+  /** Around an atom with so many bonds that they would hide the rest, as in a metal. */
+  thin: 2,
+  /** Around a large cation between polyhedra, such as Sr in SrTiO₃. Manual bonds are still drawn. */
+  hidden: 3,
+} as const;
+
+const MAX_UNCROWDED_BOND_COUNT = 8;
+
+export function chooseBondStyles(sites: readonly SiteLayout[], centerFlags: Uint8Array): Uint8Array {
+  const styles = new Uint8Array(sites.length);
+  const hasPolyhedra = centerFlags.includes(1);
+  for (let index = 0; index < sites.length; index++) {
+    const site = sites[index];
+    if (site.bondCount > MAX_UNCROWDED_BOND_COUNT) {
+      const isHidden = hasPolyhedra && centerFlags[index] === 0 && site.anionCount > MAX_UNCROWDED_BOND_COUNT;
+      styles[index] = isHidden ? BOND_STYLES.hidden : BOND_STYLES.thin;
+    } else if (centerFlags[index] === 1) {
+      styles[index] = BOND_STYLES.slim;
+    }
+  }
+  return styles;
+}
+
+/** Returns the style of the bond along `link`, or −1 if none is drawn. */
+export function getBondStyle(node: BondNode, { neighbor, contact }: Link, styles: Uint8Array): number {
+  if (contact.order === 0) return -1;
+  const first = styles[node.index];
+  const second = styles[neighbor.index];
+  const style = first > second ? first : second;
+  return style === BOND_STYLES.hidden && contact.storedOrder === null ? -1 : style;
+}

@@ -1,0 +1,63 @@
+/** Applies the rules to the contacts of some nodes, in the order in which they depend on each other. */
+import { getEffectiveOrder } from './pair-table';
+import { isBondBridged, isDistanceBond } from './rules';
+import type { BondNode } from './types';
+
+/**
+ * The nodes whose contacts to classify. In a whole graph the forward links reach every contact. In a part of one, all
+ * links are followed, and both ends of each contact that changes are added to `changedNodes`.
+ */
+export interface Scope {
+  readonly nodes: readonly BondNode[];
+  readonly changedNodes: Set<BondNode> | null;
+}
+
+/** Decides which contacts are bonds. It needs the cutoffs of the nodes. */
+export function classifyDistances({ nodes, changedNodes }: Scope): void {
+  for (const node of nodes) {
+    for (let link = node.firstLink; link; link = link.next) {
+      if (!link.isForward && !changedNodes) continue;
+      const { neighbor, contact } = link;
+      const isDerived = isDistanceBond(node, neighbor, contact);
+      if (isDerived === (contact.derivation !== 'none')) continue;
+      const { pair } = contact;
+      const change = isDerived ? 1 : -1;
+      pair.derivedCount += change;
+      if (contact.storedOrder === null) pair.bondCount += change;
+      if (contact.derivation === 'bridged') pair.bridgedCount--;
+      contact.derivation = isDerived ? 'direct' : 'none';
+      changedNodes?.add(node).add(neighbor);
+    }
+  }
+}
+
+/** Decides which bonds are bridged. It needs the bonds of the nodes and of their neighbors. */
+export function classifyBridges({ nodes, changedNodes }: Scope): void {
+  for (const node of nodes) {
+    // In a new graph, only a bond from a metal with a non-metal neighbor has anything to change.
+    if (!changedNodes && (!node.element.isMetal || node.nonMetalLinkCount === 0)) continue;
+    for (let link = node.firstLink; link; link = link.next) {
+      const { neighbor, contact } = link;
+      if (!changedNodes && (neighbor.nonMetalLinkCount === 0 || (!link.isForward && neighbor.element.isMetal)))
+        continue;
+      if (contact.derivation === 'none') continue;
+      const isBridged = isBondBridged(node, neighbor, link.offset, contact.distance);
+      if (isBridged === (contact.derivation === 'bridged')) continue;
+      contact.derivation = isBridged ? 'bridged' : 'direct';
+      contact.pair.bridgedCount += isBridged ? 1 : -1;
+    }
+  }
+}
+
+/** Sets the effective orders. It needs the switches of the pairs. */
+export function assignOrders({ nodes, changedNodes }: Scope): void {
+  for (const node of nodes) {
+    for (let link = node.firstLink; link; link = link.next) {
+      if (!link.isForward && !changedNodes) continue;
+      const { contact } = link;
+      const order = getEffectiveOrder(contact);
+      if (changedNodes && order !== contact.order) changedNodes.add(node).add(link.neighbor);
+      contact.order = order;
+    }
+  }
+}
