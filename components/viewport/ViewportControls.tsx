@@ -50,7 +50,7 @@ export function ViewportControls({
   };
 
   return (
-    <Animated.View style={[styles.frame, frameStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.frame, frameStyle]}>
       <IconButton
         label="Fit to screen"
         icon={ICONS.fitView}
@@ -90,7 +90,7 @@ export function ViewportControls({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  frame: { position: 'absolute', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  frame: { position: 'absolute', justifyContent: 'space-between' },
   fitButton: { alignSelf: 'flex-end', marginRight: 6, backgroundColor: `${colors.background}C0` },
   bottomRow: {
     flexDirection: 'row',

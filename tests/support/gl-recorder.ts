@@ -1,0 +1,51 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+export interface GlCall {
+  name: string;
+  /** The numeric arguments, with null for any other. */
+  parameters: (number | null)[];
+}
+
+/** Records every WebGL call of the contexts that the page uses from now on. */
+export function startGlRecording(page: Page) {
+  return page.evaluate(() => {
+    globalThis.glCalls = [];
+    const { prototype } = WebGL2RenderingContext;
+    for (const [name, { value: method }] of Object.entries(Object.getOwnPropertyDescriptors(prototype))) {
+      if (typeof method !== 'function' || name === 'constructor') continue;
+      prototype[name] = function (...values) {
+        const parameters = values.map((value) => (typeof value === 'number' ? value : null));
+        globalThis.glCalls.push({ name, parameters });
+        return method.apply(this, values);
+      };
+    }
+  });
+}
+
+/** Returns the calls since the previous use of this function. */
+export function takeGlCalls(page: Page): Promise<GlCall[]> {
+  return page.evaluate(() => globalThis.glCalls.splice(0));
+}
+
+/** Splits `calls` at each clear, with which a frame begins. */
+export function splitIntoFrames(calls: GlCall[]): GlCall[][] {
+  const starts = calls.flatMap(({ name }, index) => (name === 'clear' ? [index] : []));
+  return starts.map((start, index) => calls.slice(start, starts[index + 1]));
+}
+
+export function countDrawCalls(calls: GlCall[]) {
+  return calls.filter(({ name }) => /^draw(Arrays|Elements)/.test(name)).length;
+}
+
+/** The WebGL methods that expo-gl implements on iOS and Android, read from its C++ source. */
+export function listNativeGlMethods(): Set<string> {
+  const sourceDirectory = join(dirname(require.resolve('expo-gl/package.json')), 'common');
+  const source = readdirSync(sourceDirectory)
+    .filter((fileName) => fileName.endsWith('.cpp'))
+    .map((fileName) => readFileSync(join(sourceDirectory, fileName), 'utf8'))
+    .join('\n');
+  return new Set([...source.matchAll(/^(?:SIMPLE_)?NATIVE_METHOD\(\s*(\w+)/gm)].map(([, name]) => name));
+}
