@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { ANDROID_INTENT_FILTERS, IOS_INFO_PLIST } from './open-with.config';
+
 const BUNDLE_IDENTIFIER = 'app.cellwright';
 const LIGHT_BACKGROUND = '#F5F7FA';
 const DARK_BACKGROUND = '#0D121C';
@@ -13,9 +15,15 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: BUNDLE_IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: BUNDLE_IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: IOS_INFO_PLIST,
+  },
   android: {
     package: BUNDLE_IDENTIFIER,
+    intentFilters: ANDROID_INTENT_FILTERS,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_BACKGROUND },
   },
   plugins: [

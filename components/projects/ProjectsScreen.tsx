@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { usePickFile } from '../../src/hooks/useImport';
 import { useProjectActions, useProjectList, useProjectState } from '../../src/hooks/useProject';
 import { IconButton } from '../common/Button';
 import { ErrorState } from '../common/EmptyState';
@@ -17,12 +18,13 @@ export function ProjectsScreen(): ReactElement {
   const summaries = useProjectList();
   const listError = useProjectState((state) => state.listError);
   const { refreshProjects } = useProjectActions();
+  const pickFile = usePickFile();
   const [panel, setPanel] = useState<'start' | 'crystal' | 'molecule' | null>(null);
   const closePanel = (): void => setPanel(null);
 
   function startProject(id: StartOptionId): void {
     setPanel(id === 'crystal' || id === 'molecule' ? id : null);
-    if (id === 'import') router.navigate('/import');
+    if (id === 'import') void pickFile();
     if (id === 'search') router.navigate('/search');
   }
 

@@ -8,6 +8,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { Touchable } from '../common/Touchable';
+import { ImportHost } from '../import/ImportHost';
 
 const TABS = [
   { name: 'index', label: 'Projects', icon: ICONS.projects },
@@ -59,11 +60,14 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 export function TabLayout(): ReactElement {
   const tabBarPosition = useIsWideLayout() ? 'left' : 'bottom';
   return (
-    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
-      {TABS.map(({ name, label }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: label }} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false, tabBarPosition }}>
+        {TABS.map(({ name, label }) => (
+          <Tabs.Screen key={name} name={name} options={{ title: label }} />
+        ))}
+      </Tabs>
+      <ImportHost />
+    </>
   );
 }
 

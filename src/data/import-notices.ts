@@ -1,9 +1,6 @@
 import type { ImportNotice } from '../utils/formats/types';
+import { formatCount } from '../utils/text/number-text';
 import type { ErrorTexts } from './error-text/types';
-
-function formatQuantity(count: string | number, noun: string): string {
-  return `${Number(count).toLocaleString('en-GB')} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 const NOTICE_TEXTS: ErrorTexts = {
   'ambiguous-origin': ({ symbol, choice }) =>
@@ -15,20 +12,20 @@ const NOTICE_TEXTS: ErrorTexts = {
   'symmetry-misfit': () =>
     'The cell does not have the shape that the file’s symmetry requires. Check both in the file.',
   'occupancies-scaled': ({ count }) =>
-    `The occupancies of ${formatQuantity(count, 'site')} added up to more than 1 and were scaled to 1.`,
+    `The occupancies of ${formatCount(Number(count), 'site')} added up to more than 1 and were scaled to 1.`,
   'atoms-skipped': ({ count }) =>
-    `Left out: ${formatQuantity(count, 'row')} of dummy atoms, or of atoms without coordinates or occupancy.`,
+    `Left out: ${formatCount(Number(count), 'row')} of dummy atoms, or of atoms without coordinates or occupancy.`,
   'alternate-locations': ({ count }) =>
-    `Atoms with several locations are in their first. Left out: ${formatQuantity(count, 'other location')}.`,
+    `Atoms with several locations are in their first. Left out: ${formatCount(Number(count), 'other location')}.`,
   'noncrystallographic-copies': () =>
     'The file describes further copies of its molecule by MTRIX records. They were not generated.',
   'partly-fixed-atoms': ({ count }) =>
-    `An atom is either fixed or free here. ${formatQuantity(count, 'atom')} fixed along only some axes will be free.`,
+    `An atom is either fixed or free here. ${formatCount(Number(count), 'atom')} fixed along only some axes will be free.`,
   'trailing-text': ({ line }) => `The text from line ${line} on is not an XYZ frame and was not read.`,
   'lammps-atom-types': () =>
     'LAMMPS atom types were read as atomic numbers. To get the elements, write the file with “dump_modify element”.',
   'drawing-embedded': ({ count }) =>
-    `The file is a 2D drawing, so a 3D structure was built from it${Number(count) > 0 ? `, adding ${formatQuantity(count, 'hydrogen')}` : ''}.`,
+    `The file is a 2D drawing, so a 3D structure was built from it${Number(count) > 0 ? `, adding ${formatCount(Number(count), 'hydrogen')}` : ''}.`,
   'drawing-kept-flat': () => 'The file is a 2D drawing. No 3D structure could be built from it, so it is still flat.',
   'cube-first-grid-only': () => 'The file continues after its first grid. Only the first grid was read.',
   'molden-no-orbitals': () => 'The file has no orbitals, so only its atoms were read.',

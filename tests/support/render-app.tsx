@@ -40,7 +40,7 @@ export async function renderApp({
     generateId: randomUUID,
     WebViewHost: () => <View />,
     compute: directComputeClient,
-    files: { shareFile: jest.fn(async () => undefined) },
+    files: { pickFile: jest.fn(async () => null), receiveFile: jest.fn(), shareFile: jest.fn(async () => undefined) },
     framebufferEncoder: { encodePng: jest.fn() },
     playHapticTick: jest.fn(),
     ...overrides,

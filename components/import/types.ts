@@ -1,0 +1,4 @@
+export interface ImportDialogProps {
+  readonly fileName: string;
+  readonly onClose: () => void;
+}

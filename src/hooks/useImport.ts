@@ -1,0 +1,104 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from '../../context/services';
+import { clearImportRequest, importRequestStore, requestImport, type ImportRequest } from '../data/import-request';
+import type { ProjectDraft, ProjectSource } from '../data/projects/types';
+import type { ImportedProject } from '../utils/formats/import-project';
+import type { FileParts, ImportNotice, ImportSelection } from '../utils/formats/types';
+import { useCreateProject } from './useCreateProject';
+
+export type ImportStep =
+  | { readonly name: 'reading'; readonly fraction: number | null }
+  | { readonly name: 'choosing'; readonly parts: FileParts }
+  | { readonly name: 'failed'; readonly error: unknown; readonly selection: ImportSelection }
+  | { readonly name: 'imported'; readonly notices: readonly ImportNotice[] };
+
+export interface FileImport {
+  readonly fileName: string;
+  readonly step: ImportStep;
+  /** The file's structures, once it is known to have several. */
+  readonly parts: FileParts | null;
+  readonly importSelection: (selection: ImportSelection) => void;
+  readonly showParts: (parts: FileParts) => void;
+}
+
+const STARTING_STEP: ImportStep = { name: 'reading', fraction: null };
+
+export function createImportDraft(project: ImportedProject, source: ProjectSource): ProjectDraft {
+  const { name, structure, dataset, chunks } = project;
+  return { name, source, structure, dataset: dataset && { ...dataset, chunks } };
+}
+
+export function useImportRequest(): ImportRequest | null {
+  return useStore(importRequestStore, (state) => state.request);
+}
+
+/** Returns a function that opens the document picker and requests the import of the chosen file. */
+export function usePickFile(): () => Promise<void> {
+  const { files } = useServices();
+  const isPickingRef = useRef(false);
+  return useCallback(async () => {
+    // The picker rejects a second call while it is open.
+    if (isPickingRef.current) return;
+    isPickingRef.current = true;
+    const file = await files
+      .pickFile()
+      .catch((error: unknown) => ({ name: '', readChunks: () => Promise.reject(error) }));
+    isPickingRef.current = false;
+    if (file) requestImport(file);
+  }, [files]);
+}
+
+/** Imports one requested file, from mounting on. Unmounting cancels it, and nothing is created. */
+export function useFileImport({ source }: ImportRequest): FileImport {
+  const { files, compute } = useServices();
+  const createProject = useCreateProject();
+  const [file] = useState(() => (typeof source === 'string' ? files.receiveFile(source) : source));
+  const [step, setStep] = useState(STARTING_STEP);
+  const [parts, setParts] = useState<FileParts | null>(null);
+  const chunksRef = useRef<Promise<string[]> | null>(null);
+  const controllerRef = useRef<AbortController | null>(null);
+
+  async function runImport(selection: ImportSelection): Promise<void> {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    try {
+      const chunks = await (chunksRef.current ??= file.readChunks());
+      const project = await compute.runJob(
+        'importFile',
+        { fileName: file.name, chunks, ...selection },
+        { signal, onProgress: ({ fraction }) => setStep({ name: 'reading', fraction }) },
+      );
+      if (signal.aborted) return;
+      if (project.parts && selection.partIndex === undefined) {
+        setParts(project.parts);
+        setStep({ name: 'choosing', parts: project.parts });
+        return;
+      }
+      createProject(createImportDraft(project, 'import'));
+      if (project.notices.length > 0) setStep({ name: 'imported', notices: project.notices });
+      else clearImportRequest();
+    } catch (error) {
+      if (!signal.aborted) setStep({ name: 'failed', error, selection });
+    }
+  }
+
+  const startImport = useEffectEvent(() => void runImport({}));
+  useEffect(() => {
+    startImport();
+    return () => controllerRef.current?.abort();
+  }, []);
+
+  return {
+    fileName: file.name,
+    step,
+    parts,
+    importSelection(selection) {
+      setStep(STARTING_STEP);
+      void runImport(selection);
+    },
+    showParts: (fileParts) => setStep({ name: 'choosing', parts: fileParts }),
+  };
+}
