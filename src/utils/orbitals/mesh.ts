@@ -26,6 +26,14 @@ export interface EncodedMesh {
   readonly indices: string;
 }
 
+/** Returns the x, y, z of at most `maxCount` vertices, spread evenly over the mesh. */
+export function sampleVertices({ positions }: IsosurfaceMesh, maxCount: number): Float32Array {
+  const stride = 3 * Math.ceil(positions.length / 3 / maxCount);
+  const samples: number[] = [];
+  for (let index = 0; index < positions.length; index += stride) samples.push(...positions.subarray(index, index + 3));
+  return new Float32Array(samples);
+}
+
 function getIndexArrayType(coordinateCount: number): Uint16ArrayConstructor | Uint32ArrayConstructor {
   return coordinateCount / 3 <= MAX_UINT16 ? Uint16Array : Uint32Array;
 }
