@@ -3,6 +3,7 @@ import type { BondNode } from '../structure/bonding/types';
 import type { Structure } from '../structure/types';
 import { ELEMENTS } from '../tables/elements';
 import { buildAtomLabels, buildLegend } from './annotations';
+import { summarizeBonding } from './bonding-summary';
 import { computeBounds } from './bounds';
 import { getElementRgb } from './colors';
 import type { DisplaySettings } from './display-settings';
@@ -79,11 +80,9 @@ function updateSiteState(
   return { context, instances: writeSiteInstances(context, previous.instances) };
 }
 
-function assembleScene(
-  { structure, display, colorScheme }: SceneInput,
-  { instances: { buffers } }: SiteState,
-  latticeGuides: Guides,
-): Scene {
+function assembleScene({ input, graph, siteState, latticeGuides }: BuilderState): Scene {
+  const { structure, display, colorScheme } = input;
+  const { buffers } = siteState.instances;
   const planes = listPlanePolygons(structure);
   const guides = addPlaneGuides(latticeGuides, planes, colorScheme);
   const atoms = buffers.atoms.getValues();
@@ -106,6 +105,7 @@ function assembleScene(
     bounds: computeBounds(pointSets, buffers.maximumRadius),
     latticeVectors: structure.lattice?.vectors ?? null,
     planes,
+    bonding: summarizeBonding(graph.listPairs(), siteState.context.layout),
   };
 }
 
@@ -136,7 +136,7 @@ export class SceneBuilder {
         : buildLatticeGuides(structure.lattice, display, colorScheme);
 
     this.state = { input, graph, siteState, latticeGuides };
-    return assembleScene(input, siteState, latticeGuides);
+    return assembleScene(this.state);
   }
 }
 

@@ -43,7 +43,7 @@ export const displaySettingsSchema = z.object({
   /** The element pairs that the user has switched, by pair key ("O-Ti"). Other pairs have their default. */
   bondPairs: z.record(z.string(), z.boolean()).default({}),
   /** Null is the Bravais–Friedel–Donnay–Harker form. */
-  forms: z.array(crystalFormSchema).max(MAX_FORM_COUNT).nullable().default(null),
+  forms: z.array(crystalFormSchema).min(1).max(MAX_FORM_COUNT).nullable().default(null),
   /** Null is the space group of the lattice, in its own cell. */
   formSymmetry: formSymmetrySchema.nullable().default(null),
 });

@@ -5,6 +5,7 @@
  */
 import type { Matrix3 } from '../geometry/matrix';
 import type { Vector3 } from '../geometry/vector';
+import type { BondingSummary } from './bonding-summary';
 
 export type ColorScheme = 'light' | 'dark';
 
@@ -99,6 +100,7 @@ export interface Scene {
   /** BOND_REFERENCE_LAYOUT, parallel to whichever of `bonds` and `bondLines` is not empty. */
   readonly bondReferences: Float64Array;
   readonly planes: readonly PlanePolygon[];
+  readonly bonding: BondingSummary;
 }
 
 /** A bond and all its periodic copies: `siteB`, translated by `imageOffset`, is bonded to `siteA`. */

@@ -19,13 +19,9 @@ import {
 import type { Crystal, Lattice } from '../../structure/types';
 import type { SymmetryOperation } from '../../symmetry/operation';
 import { getSetting, listOperations } from '../../symmetry/space-groups';
-import {
-  FORM_DISTANCE_RANGE_ANGSTROM,
-  MAX_FORM_COUNT,
-  type CrystalForm,
-  type DisplaySettings,
-} from '../display-settings';
+import { MAX_FORM_COUNT, type CrystalForm, type DisplaySettings } from '../display-settings';
 import { getCellCenter } from './cell-geometry';
+import { limitFormDistance } from './form-edits';
 
 export type FormSettings = Pick<DisplaySettings, 'forms' | 'formSymmetry'>;
 
@@ -55,6 +51,8 @@ interface FormBasis {
 const CANDIDATE_INDICES = [3, 2, 1, 0, -1, -2, -3];
 /** A sixfold screw axis leaves only every sixth order. */
 const MAX_ORDER = 6;
+/** A new form starts at this fraction of the distance at which it would only touch the region. */
+const CUTTING_FRACTION = 0.88;
 const SURFACE_TOLERANCE_ANGSTROM = 1e-3;
 
 function getFormBasis(lattice: Lattice, { formSymmetry }: FormSettings): FormBasis {
@@ -127,14 +125,13 @@ function predictForms(lattice: Lattice, basis: FormBasis): CrystalForm[] {
     face.vertices.flatMap((vertex) => multiplyVectorMatrix(vertex, toFractional)),
   );
   const scale = 0.5 / Math.max(...fractions.map(Math.abs));
-  const { minimum, maximum } = FORM_DISTANCE_RANGE_ANGSTROM;
   const boundingIndices = new Set(faces.map((face) => planes[face.halfSpaceIndex].formIndex));
   return candidates
     .filter((_, index) => boundingIndices.has(index))
     .slice(0, MAX_FORM_COUNT)
     .map(({ indices, distanceAngstrom }) => ({
       indices,
-      distanceAngstrom: Math.min(Math.max(Math.round(distanceAngstrom * scale * 1000) / 1000, minimum), maximum),
+      distanceAngstrom: limitFormDistance(distanceAngstrom * scale),
     }));
 }
 
@@ -158,6 +155,19 @@ export function buildFormRegion(lattice: Lattice, settings: FormSettings): FormR
     vertices: vertices.map((vertex) => addVectors(vertex, center)),
   }));
   return { forms, faces, isClosed };
+}
+
+/** Returns the form at a distance where it trims the present region, or null if the region has these faces already. */
+export function createCuttingForm(lattice: Lattice, settings: FormSettings, indices: Vector3): CrystalForm | null {
+  const basis = getFormBasis(lattice, settings);
+  const { forms, faces } = buildFormRegion(lattice, settings);
+  const normal = normalizeVector(multiplyVectorMatrix(indices, basis.reciprocalVectors));
+  if (listFormPlanes(forms, basis).some((plane) => computeDotProduct(plane.normal, normal) > 1 - 1e-9)) return null;
+  const center = getCellCenter(lattice.vectors);
+  const heights = faces
+    .flatMap((face) => face.vertices)
+    .map((vertex) => computeDotProduct(normal, subtractVectors(vertex, center)));
+  return { indices, distanceAngstrom: limitFormDistance(CUTTING_FRACTION * Math.max(...heights)) };
 }
 
 /** Returns the IDs of the sites that lie outside the region. A site on a face is inside. */
