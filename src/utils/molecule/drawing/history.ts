@@ -11,7 +11,7 @@ export interface DrawingHistory {
 
 export type HistoryAction =
   | { readonly type: 'edit'; readonly snapshot: DrawingSnapshot; readonly revision: number }
-  | { readonly type: 'undo' | 'redo' | 'clear' | 'reload' };
+  | { readonly type: 'undo' | 'redo' | 'clear' };
 
 const MAX_UNDO_COUNT = 200;
 const EMPTY_SNAPSHOT: DrawingSnapshot = {
@@ -39,7 +39,5 @@ export function reduceHistory(history: DrawingHistory, action: HistoryAction): D
       return { past: [...past, present], present: future[0], future: future.slice(1), revision };
     case 'clear':
       return { ...pushSnapshot(history, EMPTY_SNAPSHOT), revision };
-    case 'reload':
-      return { ...history, revision };
   }
 }

@@ -1,12 +1,11 @@
 import { CanonizerUtil, type Molecule } from 'openchemlib';
 
-import { computeMolarMass } from '../../structure/composition';
 import type { BondOrder } from '../../structure/types';
 import { depictMolecule } from '../depiction/depict-molecule';
 import { layOutPreview } from '../depiction/preview-layout';
 import { computeFormula, convertToMolecule } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
-import { countAtoms, formatMolecularFormula, type Formula } from './formula-text';
+import { countAtoms, type Formula } from './formula-text';
 import { getBondOrder, listBonds, type IsomerGraph } from './isomer-graph';
 import { MAX_ISOMER_HEAVY_ATOM_COUNT, searchIsomers } from './isomers';
 import { findKnownName, listKnownMatches } from './known-molecules';
@@ -18,10 +17,6 @@ export const MAX_ISOMER_COUNT = 80;
 function createCandidate(smiles: string, name: string | null, molecule = parseSmiles(smiles)): Candidate {
   layOutPreview(molecule);
   return { smiles, name, shape: null, depiction: depictMolecule(molecule) };
-}
-
-function describeFormula(formula: Formula): Pick<Interpretation, 'formula' | 'molarMass'> {
-  return { formula: formatMolecularFormula(formula), molarMass: computeMolarMass(formula.composition) };
 }
 
 /** Equal for stereoisomers and for the Kekulé structures of one molecule. */
@@ -69,7 +64,7 @@ export function hasTooManyAtomsToSearch({ composition }: Formula): boolean {
 /** Known molecules first, then the VSEPR species or the isomers. There may be no candidate. */
 export function interpretFormula(formula: Formula, knownMolecules: readonly KnownMolecule[]): Interpretation {
   const known = listKnownMatches(formula, knownMolecules).map(({ smiles, name }) => createCandidate(smiles, name));
-  const base = { notation: 'formula', ...describeFormula(formula), isomerCount: null } as const;
+  const base = { notation: 'formula', formula, isomerCount: null } as const;
   if (hasTooManyAtomsToSearch(formula)) return { ...base, candidates: known, isTruncated: true };
 
   const species = findVseprSpecies(formula);
@@ -92,7 +87,7 @@ export function interpretSmiles(
   const candidates = [createCandidate(smiles, title ?? findKnownName(molecule, knownMolecules), molecule)];
   return {
     notation: 'smiles',
-    ...describeFormula(computeFormula(molecule)),
+    formula: computeFormula(molecule),
     candidates,
     isomerCount: null,
     isTruncated: false,

@@ -1,4 +1,4 @@
-import { convertToSubscripts, formatFormula, type Composition } from '../../structure/composition';
+import { computeMolarMass, convertToSubscripts, formatFormula, type Composition } from '../../structure/composition';
 
 export interface Formula {
   readonly composition: Composition;
@@ -20,6 +20,10 @@ export function formatMolecularFormula({ composition, charge }: Formula): string
     (character) => SUPERSCRIPTS[BASELINE_CHARACTERS.indexOf(character)],
   );
   return convertToSubscripts(formatFormula(composition)) + superscript.join('');
+}
+
+export function formatMolarMass({ composition }: Formula): string {
+  return `${computeMolarMass(composition).toFixed(2)} g/mol`;
 }
 
 export function countAtoms(composition: Composition): number {

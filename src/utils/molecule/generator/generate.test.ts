@@ -2,6 +2,7 @@ import { formatHillFormula } from '../../structure/composition';
 import { computeFormula } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { MAX_ISOMER_COUNT } from './candidates';
+import { formatMolecularFormula } from './formula-text';
 import { generateMolecules } from './generate';
 
 const knownMolecules = [
@@ -15,7 +16,7 @@ const knownMolecules = [
 
 const generate = (text) => generateMolecules({ text, knownMolecules });
 const getKey = (smiles) => parseSmiles(smiles).getIDCode();
-const listReadings = (text) => generate(text).map(({ notation, formula }) => `${notation} ${formula}`);
+const listReadings = (text) => generate(text).map(({ notation, formula }) => `${notation} ${formatMolecularFormula(formula)}`);
 
 test.each([
   ['CO', ['smiles CH₄O', 'formula CO']],

@@ -1,4 +1,5 @@
 import type { Depiction } from '../depiction/depiction';
+import type { Formula } from './formula-text';
 
 /** A molecule that the generator offers by name when the text matches it. */
 export interface KnownMolecule {
@@ -25,9 +26,7 @@ export interface Candidate {
 /** One way to read the text, with the molecules that it stands for. */
 export interface Interpretation {
   readonly notation: 'smiles' | 'formula' | 'name';
-  /** With subscripts and the charge. */
-  readonly formula: string;
-  readonly molarMass: number;
+  readonly formula: Formula;
   readonly candidates: readonly Candidate[];
   /** How many constitutional isomers the candidates cover; null where none were searched for. */
   readonly isomerCount: number | null;

@@ -1,0 +1,44 @@
+import { memo, useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { readMolecule } from '../../src/utils/formats/mol/read-mol';
+import { formatMolecularFormula } from '../../src/utils/molecule/generator/formula-text';
+import type { LibraryMolecule } from '../../src/utils/molecule/library';
+import { buildThumbnail } from '../../src/utils/scene/thumbnail';
+import { computeComposition } from '../../src/utils/structure/composition';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { StructureThumbnail } from '../thumbnail/StructureThumbnail';
+
+interface LibraryTileProps {
+  readonly molecule: LibraryMolecule;
+  readonly width: number;
+  readonly onSelect: (molecule: LibraryMolecule) => void;
+}
+
+export const LibraryTile = memo(function LibraryTile({ molecule, width, onSelect }: LibraryTileProps): ReactElement {
+  const { thumbnail, formula } = useMemo(() => {
+    const structure = readMolecule(molecule.molfile);
+    const charge = structure.sites.reduce((sum, site) => sum + site.charge, 0);
+    return {
+      thumbnail: buildThumbnail(structure),
+      formula: formatMolecularFormula({ composition: computeComposition(structure.sites), charge }),
+    };
+  }, [molecule]);
+  return (
+    <Touchable label={`${molecule.name}, ${formula}`} onPress={() => onSelect(molecule)} style={[styles.tile, { width }]}>
+      <StructureThumbnail thumbnail={thumbnail} size={width} />
+      <AppText variant="caption" color="text" numberOfLines={2} style={styles.name}>
+        {molecule.name}
+      </AppText>
+      <AppText variant="caption" numberOfLines={1}>
+        {formula}
+      </AppText>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', paddingBottom: 4 },
+  name: { marginTop: 6, textAlign: 'center' },
+});
