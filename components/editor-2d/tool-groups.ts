@@ -20,7 +20,9 @@ const HASH_BOND_ICON = 'M4.6 18.6l.8.8M7.3 14.8l1.9 1.9M10 11l3 3M12.8 7.2l4 4M1
 function createPolygonIcon(size: number): string {
   const firstAngle = -Math.PI / 2 + (size % 4 === 0 ? Math.PI / size : 0);
   const center = { x: 12, y: size === 3 ? 14 : 12 };
-  const corners = Array.from({ length: size }, (_, index) => offsetPoint(center, firstAngle + (2 * Math.PI * index) / size, 9.5));
+  const corners = Array.from({ length: size }, (_, index) =>
+    offsetPoint(center, firstAngle + (2 * Math.PI * index) / size, 9.5),
+  );
   return `M${corners.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}z`;
 }
 

@@ -26,7 +26,12 @@ export function CandidateTile({ candidate, title, width, isProminent, onPress }:
   const { depiction, shape, name } = candidate;
   const prominentHeight = Math.min(Math.max(depiction.bounds.height * 0.8, 84), 220);
   return (
-    <Touchable label={`Build ${title}`} accessibilityHint={shape ?? undefined} onPress={onPress} style={[styles.tile, { width }]}>
+    <Touchable
+      label={`Build ${title}`}
+      accessibilityHint={shape ?? undefined}
+      onPress={onPress}
+      style={[styles.tile, { width }]}
+    >
       <DepictionView
         depiction={depiction}
         width={width - 2 * PADDING - 2}
@@ -49,7 +54,12 @@ export function CandidateTile({ candidate, title, width, isProminent, onPress }:
           </View>
         </View>
       ) : (
-        <AppText variant="caption" color={name === null ? 'secondaryText' : 'text'} numberOfLines={1} style={styles.caption}>
+        <AppText
+          variant="caption"
+          color={name === null ? 'secondaryText' : 'text'}
+          numberOfLines={1}
+          style={styles.caption}
+        >
           {title}
         </AppText>
       )}

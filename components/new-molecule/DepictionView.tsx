@@ -17,7 +17,12 @@ interface DepictionViewProps {
 const MIN_STROKE_WIDTH = 1.1;
 
 /** A centred structure diagram. It is decorative: the text beside it names the molecule. */
-export const DepictionView = memo(function DepictionView({ depiction, width, height, maxScale }: DepictionViewProps): ReactElement {
+export const DepictionView = memo(function DepictionView({
+  depiction,
+  width,
+  height,
+  maxScale,
+}: DepictionViewProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const { bounds, strokePath, fillPath, textRuns } = depiction;
   const scale = Math.min(maxScale, width / bounds.width, height / bounds.height);

@@ -76,7 +76,12 @@ export function GeneratorView({ text, onTextChange, onCreate }: GeneratorViewPro
     <TileList
       sections={interpretations.map((interpretation) => createSection(interpretation, interpretations.length > 1))}
       renderTile={(choice, width) => (
-        <CandidateTile key={choice.candidate.smiles} {...choice} width={width} onPress={() => void buildChoice(choice)} />
+        <CandidateTile
+          key={choice.candidate.smiles}
+          {...choice}
+          width={width}
+          onPress={() => void buildChoice(choice)}
+        />
       )}
       header={
         <>

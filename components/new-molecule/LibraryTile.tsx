@@ -26,7 +26,11 @@ export const LibraryTile = memo(function LibraryTile({ molecule, width, onSelect
     };
   }, [molecule]);
   return (
-    <Touchable label={`${molecule.name}, ${formula}`} onPress={() => onSelect(molecule)} style={[styles.tile, { width }]}>
+    <Touchable
+      label={`${molecule.name}, ${formula}`}
+      onPress={() => onSelect(molecule)}
+      style={[styles.tile, { width }]}
+    >
       <StructureThumbnail thumbnail={thumbnail} size={width} />
       <AppText variant="caption" color="text" numberOfLines={2} style={styles.name}>
         {molecule.name}

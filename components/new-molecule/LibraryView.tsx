@@ -34,7 +34,10 @@ function listSections(query: string, category: LibraryCategory | null): TileSect
   const molecules = loadMoleculeLibrary();
   if (query.trim() !== '') return [createSection('Matches', filterLibrary(molecules, query))];
   return (category ? [category] : LIBRARY_CATEGORIES).map((title) =>
-    createSection(title, molecules.filter((molecule) => molecule.category === title)),
+    createSection(
+      title,
+      molecules.filter((molecule) => molecule.category === title),
+    ),
   );
 }
 
@@ -51,7 +54,12 @@ export function LibraryView({ onSelect, onGenerate, onSearchOnline }: LibraryVie
       {query.trim() === '' && (
         <ChipRow>
           {[null, ...LIBRARY_CATEGORIES].map((choice) => (
-            <Chip key={choice} label={choice ?? 'All'} isSelected={choice === category} onPress={() => setCategory(choice)} />
+            <Chip
+              key={choice}
+              label={choice ?? 'All'}
+              isSelected={choice === category}
+              onPress={() => setCategory(choice)}
+            />
           ))}
         </ChipRow>
       )}
@@ -60,7 +68,9 @@ export function LibraryView({ onSelect, onGenerate, onSearchOnline }: LibraryVie
   return (
     <TileList
       sections={sections}
-      renderTile={(molecule, width) => <LibraryTile key={molecule.name} molecule={molecule} width={width} onSelect={onSelect} />}
+      renderTile={(molecule, width) => (
+        <LibraryTile key={molecule.name} molecule={molecule} width={width} onSelect={onSelect} />
+      )}
       header={header}
       isHeaderSticky={height >= STICKY_FILTER_WINDOW_HEIGHT}
       scrollResetKey={`${category} ${deferredQuery}`}

@@ -7,7 +7,8 @@ import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { Touchable } from '../common/Touchable';
 
-const GENERATOR_ICON = 'M4 6.5h16a1 1 0 0 1 1 1v9a1 1 0 0 1-1 1H4a1 1 0 0 1-1-1v-9a1 1 0 0 1 1-1zM7 10.5h.1M10.3 10.5h.1M13.6 10.5h.1M17 10.5h.1M8.5 14h7';
+const GENERATOR_ICON =
+  'M4 6.5h16a1 1 0 0 1 1 1v9a1 1 0 0 1-1 1H4a1 1 0 0 1-1-1v-9a1 1 0 0 1 1-1zM7 10.5h.1M10.3 10.5h.1M13.6 10.5h.1M17 10.5h.1M8.5 14h7';
 
 const SOURCES = [
   { id: 'library', label: 'Library', icon: ICONS.projects },

@@ -48,7 +48,14 @@ function splitIntoRows<Item>(section: TileSection<Item>, width: number): TileRow
 }
 
 /** Titled grids in one list, which draws only the rows near the screen. It extends through the panel's margins. */
-export function TileList<Item>({ sections, renderTile, header, isHeaderSticky, scrollResetKey, emptyContent }: TileListProps<Item>): ReactElement {
+export function TileList<Item>({
+  sections,
+  renderTile,
+  header,
+  isHeaderSticky,
+  scrollResetKey,
+  emptyContent,
+}: TileListProps<Item>): ReactElement {
   const styles = useStyles();
   const [listWidth, setListWidth] = useState(SIDE_PANEL_WIDTH);
   const listRef = useRef<FlatList<TileRow<Item>>>(null);

@@ -9,6 +9,7 @@ import { ICONS } from '../common/icons';
 import { LoadingState } from '../common/LoadingState';
 import { Panel } from '../common/Panel';
 import { Screen, ScreenHeader } from '../common/Screen';
+import { NewMoleculePanel } from '../new-molecule/NewMoleculePanel';
 import { NewCrystalPanel } from './NewCrystalPanel';
 import { ProjectList } from './ProjectList';
 import { StartOptions, type StartOptionId } from './StartOptions';
@@ -55,6 +56,7 @@ export function ProjectsScreen(): ReactElement {
         </Panel>
       )}
       {panel === 'crystal' && <NewCrystalPanel onClose={closePanel} />}
+      {panel === 'molecule' && <NewMoleculePanel onClose={closePanel} />}
     </Screen>
   );
 }

@@ -21,7 +21,9 @@ export function useCandidateBuild(): CandidateBuild {
   const [submitted, setSubmitted] = useState<Candidate | null>(null);
 
   async function buildCandidate(candidate: Candidate): Promise<Structure | null> {
-    const stored = loadMoleculeLibrary().find(({ name, smiles }) => name === candidate.name && smiles === candidate.smiles);
+    const stored = loadMoleculeLibrary().find(
+      ({ name, smiles }) => name === candidate.name && smiles === candidate.smiles,
+    );
     if (stored) return readMolecule(stored.molfile);
     setSubmitted(candidate);
     return startJob({ smiles: candidate.smiles });

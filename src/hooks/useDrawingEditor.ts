@@ -40,7 +40,10 @@ export function useDrawingEditor(tool: Tool, element: string): DrawingEditor {
   const [readyCount, setReadyCount] = useState(0);
   const webViewRef = useRef<WebViewHandle | null>(null);
   const attachWebView = useCallback((webView: WebViewHandle | null) => void (webViewRef.current = webView), []);
-  const sendMessage = useCallback((message: HostMessage) => webViewRef.current?.postMessage(JSON.stringify(message)), []);
+  const sendMessage = useCallback(
+    (message: HostMessage) => webViewRef.current?.postMessage(JSON.stringify(message)),
+    [],
+  );
 
   useEffect(() => {
     if (readyCount > 0) sendMessage({ type: 'configure', tool, element, theme: createCanvasTheme(theme) });

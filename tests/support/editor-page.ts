@@ -46,7 +46,10 @@ export async function tapCanvas(page: Page, x: number, y: number) {
 }
 
 export async function dragOnCanvas(page: Page, startX: number, startY: number, endX: number, endY: number) {
-  await touchCanvas(page, [[startX, startY], [endX, endY]]);
+  await touchCanvas(page, [
+    [startX, startY],
+    [endX, endY],
+  ]);
 }
 
 /** Draws ethane with one drag and converts it, which opens the Workspace. */

@@ -14,11 +14,17 @@ function listHillFormulas(query: string): string[] {
 
 /** Drops letter case, subscripts, spaces and punctuation, so that "1 3 butadiene" finds "1,3-Butadiene". */
 function foldName(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(/[\s,()'’-]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s,()'’-]/g, '');
 }
 
 /** Matches part of a name, the start of a Hill formula, or a whole formula in any order. Whole matches come first. */
-export function filterLibrary<Molecule extends KnownMolecule>(molecules: readonly Molecule[], query: string): Molecule[] {
+export function filterLibrary<Molecule extends KnownMolecule>(
+  molecules: readonly Molecule[],
+  query: string,
+): Molecule[] {
   const foldedQuery = foldName(query);
   const formulas = listHillFormulas(query);
   const ranks = [

@@ -16,7 +16,8 @@ const knownMolecules = [
 
 const generate = (text) => generateMolecules({ text, knownMolecules });
 const getKey = (smiles) => parseSmiles(smiles).getIDCode();
-const listReadings = (text) => generate(text).map(({ notation, formula }) => `${notation} ${formatMolecularFormula(formula)}`);
+const listReadings = (text) =>
+  generate(text).map(({ notation, formula }) => `${notation} ${formatMolecularFormula(formula)}`);
 
 test.each([
   ['CO', ['smiles CH₄O', 'formula CO']],
