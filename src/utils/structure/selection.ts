@@ -1,9 +1,9 @@
 /** What is selected. Highlights and counts use the site; measuring, bonding and planes use the image that was tapped. */
 import { areVectorsEqual, ZERO_VECTOR } from '../geometry/vector';
+import { getBondKey } from '../scene/references';
 import type { BondReference } from '../scene/types';
 import { listEffectiveBonds } from './bonding/bonds';
 import type { PairSwitches } from './bonding/types';
-import { getBondKey } from './edits/change-bonds';
 import { findIndexById } from './structure';
 import type { AtomReference, Structure } from './types';
 

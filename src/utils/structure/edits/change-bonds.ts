@@ -1,4 +1,5 @@
-import { computeDistance, scaleVector, subtractVectors, ZERO_VECTOR } from '../../geometry/vector';
+import { computeDistance, subtractVectors, ZERO_VECTOR } from '../../geometry/vector';
+import { getBondKey } from '../../scene/references';
 import type { BondReference } from '../../scene/types';
 import { getElement } from '../../tables/elements';
 import { CONTACT_FACTOR } from '../bonding/rules';
@@ -19,13 +20,6 @@ export function listBondAtoms({ siteA, siteB, imageOffset }: BondReference): [At
     { siteId: siteA, imageOffset: ZERO_VECTOR },
     { siteId: siteB, imageOffset },
   ];
-}
-
-/** Returns a key that is the same for both directions of a bond. */
-export function getBondKey({ siteA, siteB, imageOffset }: BondReference): string {
-  const forwardKey = `${siteA} ${siteB} ${imageOffset.join()}`;
-  const reverseKey = `${siteB} ${siteA} ${scaleVector(imageOffset, -1).join()}`;
-  return forwardKey < reverseKey ? forwardKey : reverseKey;
 }
 
 /** Returns the stored bond, if there is one, for each of `references`. */
