@@ -32,10 +32,12 @@ export function describeSetting(setting: SpaceGroupSetting): string {
 }
 
 function foldSymbol(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s_\-−]/g, '');
+  return text.normalize('NFKC').toLowerCase().replace(/[\s_]/g, '').replace(/−/g, '-');
+}
+
+/** A symbol also matches without its overbars, as in the older Fm3m. */
+function listNames({ number, hmShort, hmSetting }: SpaceGroupSetting): string[] {
+  return [String(number), hmShort, hmSetting, hmShort.replace(/-/g, '')].map(foldSymbol);
 }
 
 /** Without a query, the groups of `system`. With one, the groups of any system whose number or symbol starts with it. */
@@ -43,10 +45,11 @@ export function searchSpaceGroups(query: string, system: CrystalSystem): SpaceGr
   const text = foldSymbol(query);
   const groups = listStandardSettings();
   if (text === '') return groups.filter(({ crystalSystem }) => crystalSystem === system);
-  const listNames = ({ number, hmShort, hmSetting }: SpaceGroupSetting): string[] =>
-    [String(number), hmShort, hmSetting].map(foldSymbol);
   // A symbol such as Pbnm or P21/n names a setting other than the standard one.
-  const exactMatch = [...groups, ...SPACE_GROUP_SETTINGS].find((setting) => listNames(setting).includes(text));
+  const settings = [...groups, ...SPACE_GROUP_SETTINGS];
+  const exactMatch =
+    settings.find(({ hmShort }) => foldSymbol(hmShort) === text) ??
+    settings.find((setting) => listNames(setting).includes(text));
   const prefixMatches = groups.filter((setting) => listNames(setting).some((name) => name.startsWith(text)));
   return [...new Set(exactMatch ? [exactMatch, ...prefixMatches] : prefixMatches)];
 }

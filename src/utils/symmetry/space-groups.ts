@@ -55,7 +55,10 @@ export function listOperations(setting: SpaceGroupSetting): SymmetryOperation[] 
   );
 }
 
+let standardSettings: readonly SpaceGroupSetting[] | undefined;
+
 /** One setting for each of the 230 groups. */
-export function listStandardSettings(): SpaceGroupSetting[] {
-  return Array.from({ length: SPACE_GROUP_COUNT }, (_, index) => getStandardSetting(index + 1));
+export function listStandardSettings(): readonly SpaceGroupSetting[] {
+  standardSettings ??= Array.from({ length: SPACE_GROUP_COUNT }, (_, index) => getStandardSetting(index + 1));
+  return standardSettings;
 }
