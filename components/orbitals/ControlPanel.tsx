@@ -30,7 +30,8 @@ export function ControlPanel({ isBesideView, caption, children, ...tableProps }:
   const { height: windowHeight } = useWindowDimensions();
   const { top, right, bottom } = useSafeAreaInsets();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isExpandable = !isBesideView && tableProps.list.rows.length > COLLAPSED_ROW_COUNT;
+  const rowCount = tableProps.list.rows.length;
+  const isExpandable = !isBesideView && rowCount > COLLAPSED_ROW_COUNT;
   const bottomRowCount = isExpanded ? EXPANDED_ROW_COUNT : COLLAPSED_ROW_COUNT;
   // The panel's color runs under the system bars, for which the screen has left room.
   const bottomExtension = { marginBottom: -bottom, paddingBottom: bottom + 8 };
@@ -56,10 +57,12 @@ export function ControlPanel({ isBesideView, caption, children, ...tableProps }:
           />
         )}
       </View>
-      <FieldTable
-        {...tableProps}
-        visibleRowCount={isBesideView ? Math.ceil(windowHeight / TOUCH_TARGET) : bottomRowCount}
-      />
+      {rowCount > 1 && (
+        <FieldTable
+          {...tableProps}
+          visibleRowCount={isBesideView ? Math.ceil(windowHeight / TOUCH_TARGET) : bottomRowCount}
+        />
+      )}
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.controls}>
         {children}
       </ScrollView>
@@ -72,7 +75,7 @@ const useStyles = createStyles(({ colors }) => ({
   bottom: { maxHeight: '70%', borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   side: { width: SIDE_PANEL_WIDTH, maxWidth: '50%', borderLeftWidth: 1, borderColor: colors.outline },
   captionRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
-  caption: { flex: 1, paddingVertical: 4 },
+  caption: { flex: 1, marginVertical: 8 },
   expandButton: { marginRight: -10 },
   // The table gives way first; the controls scroll only once it is at its smallest.
   controls: { flexGrow: 0, flexShrink: 0.001 },

@@ -11,15 +11,16 @@ const BORDER_WIDTH = 1;
 
 interface TableRowProps {
   readonly row: FieldRow;
-  readonly hasBothSpins: boolean;
+  readonly list: FieldList;
   readonly height: number;
   readonly isSelected: boolean;
   readonly onPress: () => void;
 }
 
-function TableRow({ row, hasBothSpins, height, isSelected, onPress }: TableRowProps): ReactElement {
+function TableRow({ row, list, height, isSelected, onPress }: TableRowProps): ReactElement {
   const styles = useStyles();
   const { number, name, level } = row;
+  const { hasBothSpins, hasSymmetry } = list;
   const color = isSelected ? 'onPrimaryContainer' : 'text';
   const detailColor = isSelected ? 'onPrimaryContainer' : 'secondaryText';
   return (
@@ -35,7 +36,9 @@ function TableRow({ row, hasBothSpins, height, isSelected, onPress }: TableRowPr
       </AppText>
       <AppText variant="strong" color={color} numberOfLines={1} style={styles.name}>
         {level && hasBothSpins ? `${name} ${SPIN_SYMBOLS[level.spin]}` : name}
-        {level?.symmetry ? <AppText variant="secondary" color={detailColor}>{`  ${level.symmetry}`}</AppText> : null}
+        {level && hasSymmetry ? (
+          <AppText variant="secondary" color={detailColor}>{` · ${level.symmetry}`}</AppText>
+        ) : null}
       </AppText>
       {level && (
         <>
@@ -61,12 +64,13 @@ interface FieldTableProps {
 
 /** Memoized, so that the isovalue slider does not render it again. */
 export const FieldTable = memo(function FieldTable({
-  list: { rows, hasBothSpins, initialRowIndex },
+  list,
   selectedRowIndex,
   onSelect,
   visibleRowCount,
 }: FieldTableProps): ReactElement {
   const styles = useStyles();
+  const { rows, initialRowIndex } = list;
   const listRef = useRef<FlatList<FieldRow>>(null);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const rowHeight = Math.max(TOUCH_TARGET, Math.round(32 * fontScale));
@@ -97,7 +101,7 @@ export const FieldTable = memo(function FieldTable({
         renderItem={({ item, index }) => (
           <TableRow
             row={item}
-            hasBothSpins={hasBothSpins}
+            list={list}
             height={rowHeight}
             isSelected={index === selectedRowIndex}
             onPress={() => selectRow(index)}

@@ -1,5 +1,5 @@
 /** The viewer's wording of orbitals and their data. */
-import { countFields, type OrbitalMetadata } from '../../src/utils/orbitals/dataset';
+import type { OrbitalMetadata } from '../../src/utils/orbitals/dataset';
 import type { FieldRow } from '../../src/utils/orbitals/field-list';
 import { getTotalCharge } from '../../src/utils/orbitals/huckel-parameters';
 import type { Spin } from '../../src/utils/orbitals/wavefunction';
@@ -26,8 +26,10 @@ export function describeCharge(charge: number): string {
 }
 
 export function describeContents(metadata: OrbitalMetadata): string {
-  const hasOnlyOrbitals = metadata.source !== 'cube' || metadata.fields.every(({ isOrbital }) => isOrbital);
-  return formatCount(countFields(metadata), hasOnlyOrbitals ? 'orbital' : 'grid');
+  if (metadata.source !== 'cube') return formatCount(metadata.levels.length, 'orbital');
+  const { fields } = metadata;
+  if (fields.length === 1 && fields[0].orbitalNumber !== null) return `orbital ${fields[0].orbitalNumber}`;
+  return formatCount(fields.length, fields.every(({ isOrbital }) => isOrbital) ? 'orbital' : 'grid');
 }
 
 export function describeSource(metadata: OrbitalMetadata): string {

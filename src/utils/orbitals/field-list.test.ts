@@ -53,6 +53,16 @@ describe('the orbital list', () => {
     expect(getInitialFieldIndex(listLevels([0.02, 1.99, 1.96, 0.03].map((occupation) => [0, occupation])))).toBe(2);
   });
 
+  it.each([
+    [['1a', '2a'], false],
+    [['1.1', '2.1'], false],
+    [['1.1', '1.2'], true],
+    [['A1', 'B2'], true],
+  ])('shows the symmetry labels %j only if they differ in symmetry', (labels, hasSymmetry) => {
+    const levels = labels.map((symmetry) => ({ energyEv: 0, occupation: 2, spin: 'alpha', symmetry }));
+    expect(listFields({ source: 'molden', levels })).toMatchObject({ hasSymmetry });
+  });
+
   it('names no HOMO in a file without occupations', () => {
     expect(listLevels([[-1, 0]]).rows[0].name).toBe('Orbital');
   });

@@ -28,6 +28,8 @@ export interface FieldList {
   /** The HOMO, or else the first field. */
   readonly initialRowIndex: number;
   readonly hasBothSpins: boolean;
+  /** False if all orbitals have one symmetry, so that their labels say nothing. */
+  readonly hasSymmetry: boolean;
 }
 
 interface IndexedLevel {
@@ -73,6 +75,8 @@ function listOrbitals(levels: readonly OrbitalLevel[]): FieldList {
     rows,
     initialRowIndex: homoRowIndex >= 0 ? homoRowIndex : rows.length - 1,
     hasBothSpins: counts.alpha > 0 && counts.beta > 0,
+    // A label may start with a counter: "12a" or "12.1".
+    hasSymmetry: new Set(levels.map(({ symmetry }) => symmetry.replace(/^\d+/, ''))).size > 1,
   };
 }
 
@@ -85,7 +89,7 @@ function listCubeFields({ fields }: CubeMetadata): FieldList {
     isSigned,
     isovalues,
   }));
-  return { rows, initialRowIndex: 0, hasBothSpins: false };
+  return { rows, initialRowIndex: 0, hasBothSpins: false, hasSymmetry: false };
 }
 
 export function listFields(metadata: OrbitalMetadata): FieldList {
