@@ -1,0 +1,152 @@
+/** Draws an electron diffraction pattern as the detector records it. */
+import { scaleLinear } from 'd3-scale';
+
+import type { ScreenPoint } from '../../camera/camera';
+import {
+  traceCircle,
+  tracePolyline,
+  traceSegment,
+  type Figure,
+  type FigurePalette,
+  type FigureSize,
+  type PathShape,
+  type TextShape,
+} from '../../figure/figure';
+import { areBoxesOverlapping, getMarkerBox, layOutLabels } from '../../figure/label-layout';
+import { formatNumber } from '../../text/number-text';
+import type { DiffractionSpot } from '../electron-diffraction';
+import { formatCompactIndices, type IndexBasis } from '../miller-indices';
+
+export interface SpotView {
+  readonly spots: readonly DiffractionSpot[];
+  readonly indexBasis: IndexBasis;
+  /** g at the nearer edge of the figure, in 1/Å. */
+  readonly edgeG: number;
+  /** λ L, in Å·mm. */
+  readonly cameraConstant: number;
+  readonly caption: string;
+  /** Indices into `spots`; the latest is last. */
+  readonly selectedIndices: readonly number[];
+}
+
+interface DrawnSpot extends ScreenPoint {
+  readonly spotIndex: number;
+  readonly radius: number;
+}
+
+const MAX_DRAWN_SPOT_COUNT = 2500;
+const MAX_LABEL_COUNT = 36;
+const MIN_LABELLED_INTENSITY = 1;
+const MAX_SPOT_RADIUS = 6;
+const MIN_SPOT_RADIUS = 0.7;
+const TAP_RADIUS = 28;
+const LABEL_FONT_SIZE = 10;
+const MARGIN = 12;
+const CAPTION_HEIGHT = 28;
+const ANGSTROMS_PER_NANOMETER = 10;
+
+function getPointsPerG({ edgeG }: SpotView, { width, height }: FigureSize): number {
+  return Math.min(width, height) / 2 / edgeG;
+}
+
+/** Returns the strongest spots inside the figure. The radius grows as I^¼, so that weak spots stay visible. */
+function projectSpots(view: SpotView, size: FigureSize): DrawnSpot[] {
+  const scale = getPointsPerG(view, size);
+  const visibleSpots = view.spots
+    .map(({ x, y, intensity }, spotIndex) => ({
+      x: size.width / 2 + scale * x,
+      y: size.height / 2 - scale * y,
+      intensity,
+      spotIndex,
+    }))
+    .filter(({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height);
+  const meanSpacing = Math.sqrt((size.width * size.height) / visibleSpots.length);
+  const maxRadius = Math.min(MAX_SPOT_RADIUS, 0.3 * meanSpacing);
+  return visibleSpots
+    .sort((first, second) => Math.round(1e6 * (second.intensity - first.intensity)))
+    .slice(0, MAX_DRAWN_SPOT_COUNT)
+    .map(({ intensity, ...spot }) => ({
+      ...spot,
+      radius: Math.max(maxRadius * (intensity / 100) ** 0.25, MIN_SPOT_RADIUS),
+    }));
+}
+
+/** Returns the index of the spot under a finger, or null. */
+export function pickSpot(view: SpotView, size: FigureSize, point: ScreenPoint): number | null {
+  let nearestIndex: number | null = null;
+  let nearestDistance = TAP_RADIUS;
+  for (const { x, y, radius, spotIndex } of projectSpots(view, size)) {
+    const distance = Math.hypot(x - point.x, y - point.y) - radius;
+    if (distance < nearestDistance) [nearestIndex, nearestDistance] = [spotIndex, distance];
+  }
+  return nearestIndex;
+}
+
+function drawScaleBar(view: SpotView, size: FigureSize, palette: FigurePalette): { path: PathShape; text: TextShape } {
+  const [, lengthG] = scaleLinear([0, view.edgeG], [0, 1]).ticks(3);
+  const right = MARGIN + lengthG * getPointsPerG(view, size);
+  const y = size.height - CAPTION_HEIGHT / 2;
+  const inverseNanometers = formatNumber(lengthG * ANGSTROMS_PER_NANOMETER, 3);
+  return {
+    path: { d: traceSegment(MARGIN, y, right, y), stroke: palette.text, strokeWidth: 3 },
+    text: {
+      text: `${inverseNanometers} nm⁻¹ = ${formatNumber(lengthG * view.cameraConstant, 1)} mm`,
+      x: right + 8,
+      y,
+      color: palette.text,
+      fontSize: 11,
+      anchor: 'start',
+    },
+  };
+}
+
+function drawLabels(
+  view: SpotView,
+  spots: readonly DrawnSpot[],
+  size: FigureSize,
+  palette: FigurePalette,
+): TextShape[] {
+  const strongSpots = spots.filter(({ spotIndex }) => view.spots[spotIndex].intensity >= MIN_LABELLED_INTENSITY);
+  const obstacles = strongSpots.map((spot) => getMarkerBox(spot, spot.radius));
+  const requests = strongSpots.slice(0, MAX_LABEL_COUNT).map(({ x, y, radius, spotIndex }) => ({
+    text: formatCompactIndices(view.spots[spotIndex].indices[view.indexBasis]),
+    candidates: [{ x, y: y + radius + 0.9 * LABEL_FONT_SIZE }],
+  }));
+  return layOutLabels(
+    requests,
+    { color: palette.secondaryText, fontSize: LABEL_FONT_SIZE },
+    { x: 0, y: CAPTION_HEIGHT, width: size.width, height: size.height - 2 * CAPTION_HEIGHT },
+    (box) => obstacles.some((obstacle) => areBoxesOverlapping(box, obstacle)),
+  );
+}
+
+export function buildSpotFigure(view: SpotView, size: FigureSize, palette: FigurePalette): Figure {
+  const spots = projectSpots(view, size);
+  const beam = { x: size.width / 2, y: size.height / 2, radius: 1.2 * (spots[0]?.radius ?? MAX_SPOT_RADIUS) };
+  const traceSpots = (radiusFactor: number): string =>
+    [beam, ...spots].map((spot) => traceCircle(spot, radiusFactor * spot.radius)).join('');
+  const selectedSpots = spots.filter(({ spotIndex }) => view.selectedIndices.includes(spotIndex));
+  const scaleBar = drawScaleBar(view, size, palette);
+  const traceStrip = (top: number): string => `M0 ${top}h${size.width}v${CAPTION_HEIGHT}H0Z`;
+  return {
+    ...size,
+    background: palette.background,
+    paths: [
+      { d: selectedSpots.map((spot) => tracePolyline([beam, spot])).join(''), stroke: palette.selection, opacity: 0.7 },
+      { d: traceSpots(1.7), fill: palette.series[0], opacity: 0.18 },
+      { d: traceSpots(1), fill: palette.text },
+      {
+        d: selectedSpots.map((spot) => traceCircle(spot, spot.radius + 4)).join(''),
+        stroke: palette.selection,
+        strokeWidth: 2,
+      },
+      { d: traceStrip(0) + traceStrip(size.height - CAPTION_HEIGHT), fill: palette.background, opacity: 0.85 },
+      scaleBar.path,
+    ],
+    texts: [
+      ...drawLabels(view, spots, size, palette),
+      { text: view.caption, x: MARGIN, y: CAPTION_HEIGHT / 2 + 1, color: palette.text, fontSize: 11, anchor: 'start' },
+      scaleBar.text,
+    ],
+  };
+}

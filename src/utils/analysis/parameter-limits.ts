@@ -1,0 +1,43 @@
+/** The range of each numeric parameter, declared once for the fields and the jobs. */
+import { DomainError } from '../errors';
+
+export interface ParameterLimit {
+  readonly minimum: number;
+  readonly maximum: number;
+}
+
+export const PARAMETER_LIMITS = {
+  wavelengthAngstrom: { minimum: 0.05, maximum: 20 },
+  twoThetaMinDegrees: { minimum: 0, maximum: 174 },
+  twoThetaMaxDegrees: { minimum: 1, maximum: 175 },
+  fwhmDegrees: { minimum: 0.01, maximum: 5 },
+  bFactor: { minimum: 0, maximum: 100 },
+  rMaxAngstrom: { minimum: 1, maximum: 50 },
+  binWidthAngstrom: { minimum: 0.005, maximum: 1 },
+  zoneIndex: { minimum: -99, maximum: 99 },
+  cameraLengthMm: { minimum: 100, maximum: 10_000 },
+  voltageKilovolts: { minimum: 10, maximum: 3000 },
+  timeStepFemtoseconds: { minimum: 0.001, maximum: 1e9 },
+  measuredScale: { minimum: 0.001, maximum: 1000 },
+  zeroShiftDegrees: { minimum: -5, maximum: 5 },
+} as const satisfies Record<string, ParameterLimit>;
+
+export type ParameterName = keyof typeof PARAMETER_LIMITS;
+
+/** Throws `analysis-parameter-range`, whose `field` detail names the first parameter outside its limits. */
+export function validateParameters(values: Partial<Record<ParameterName, number>>): void {
+  for (const [field, value] of Object.entries(values)) {
+    const { minimum, maximum } = PARAMETER_LIMITS[field as ParameterName];
+    if (value >= minimum && value <= maximum) continue;
+    throw new DomainError('analysis-parameter-range', `${field} ${value} is outside ${minimum} to ${maximum}`, {
+      field,
+      minimum,
+      maximum,
+    });
+  }
+}
+
+/** Returns the parameter that a job refused, or null for any other error. */
+export function getRefusedField(error: unknown): string | null {
+  return error instanceof DomainError && 'field' in error.details ? String(error.details.field) : null;
+}
