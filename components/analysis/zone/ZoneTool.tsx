@@ -1,0 +1,67 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
+import { useCameraController } from '../../../src/hooks/useCameraController';
+import { useToolJob } from '../../../src/hooks/useToolJob';
+import { formatPath, formatPointLabel, getLatticeName } from '../../../src/utils/analysis/zone/zone-labels';
+import { isCrystal } from '../../../src/utils/structure/structure';
+import { AppText } from '../../common/AppText';
+import { FigureCard } from '../FigureCard';
+import { JobStatus } from '../JobStatus';
+import { ToolLayout } from '../ToolLayout';
+import { useSelection } from '../useSelection';
+import { buildZoneReport } from './zone-report';
+import { ZoneView } from './ZoneView';
+
+const COLUMNS = [{ title: 'Point', weight: 0.7 }, { title: 'k₁' }, { title: 'k₂' }, { title: 'k₃' }];
+
+function formatCoordinate(value: number): string {
+  return (Math.abs(value) < 5e-5 ? 0 : value).toFixed(4).replace('-', '−');
+}
+
+export function ZoneTool({ session }: { session: ToolSession<'bz'> }): ReactElement {
+  const { structure, project } = session.document;
+  const input = useMemo(() => (isCrystal(structure) ? { crystal: structure } : null), [structure]);
+  const job = useToolJob('computeBrillouinZone', input, session.savedResult?.result);
+  const zone = job.result;
+  const points = zone?.points ?? [];
+  const [selectedIndex, setSelectedIndex] = useSelection<number>(zone);
+  const controller = useCameraController();
+
+  const caption = zone && (
+    <View style={styles.caption}>
+      <AppText variant="strong" maxFontSizeMultiplier={1.3}>
+        {formatPath(zone.path)}
+      </AppText>
+      <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
+        {`${getLatticeName(zone)} · ${zone.faces.length} faces · ${zone.vertices.length} vertices`}
+      </AppText>
+    </View>
+  );
+  return (
+    <ToolLayout
+      session={session}
+      figureHeight={340}
+      figure={
+        <FigureCard footer={caption}>
+          {zone ? (
+            <ZoneView zone={zone} controller={controller} selectedIndex={selectedIndex} onSelect={setSelectedIndex} />
+          ) : (
+            <JobStatus job={job} />
+          )}
+        </FigureCard>
+      }
+      table={{
+        columns: COLUMNS,
+        rowCount: points.length,
+        getCells: (index) => [formatPointLabel(points[index].label), ...points[index].fractional.map(formatCoordinate)],
+        selectedIndex,
+        onSelect: setSelectedIndex,
+      }}
+      report={zone && buildZoneReport(zone, project.name, controller.getCamera)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ caption: { paddingHorizontal: 14, paddingBottom: 12, gap: 2 } });

@@ -1,0 +1,53 @@
+import { useCallback, useState } from 'react';
+
+import { getErrorText } from '../data/error-text';
+import { getRefusedField } from '../utils/analysis/parameter-limits';
+import type { InputOf, JobName, ResultOf } from '../utils/jobs/registry';
+import { useJobResult, type JobResult } from './useComputeJob';
+
+/** What the fields of a tool share. */
+export interface ParameterForm {
+  /** Records whether the text typed in a field is a usable value. It keeps its identity. */
+  readonly setFieldValidity: (fieldLabel: string, isValid: boolean) => void;
+  /** Returns why the job refused one of the parameters named `fields`, or null. */
+  readonly getRefusal: (...fields: string[]) => string | null;
+}
+
+export interface ToolJob<Name extends JobName> extends JobResult<Name> {
+  /** Null unless it belongs to the values that the fields show. */
+  readonly result: ResultOf<Name> | null;
+  /** Whether a field shows an error. */
+  readonly hasFieldError: boolean;
+  readonly form: ParameterForm;
+}
+
+/** Runs the job of an analysis tool whenever the memoized `input` changes, unless `savedResult` is shown. */
+export function useToolJob<Name extends JobName>(
+  name: Name,
+  input: InputOf<Name> | null,
+  savedResult: ResultOf<Name> | undefined,
+): ToolJob<Name> {
+  const job = useJobResult(name, savedResult ? null : input);
+  const [invalidLabels, setInvalidLabels] = useState<readonly string[]>([]);
+  const setFieldValidity = useCallback((fieldLabel: string, isValid: boolean) => {
+    setInvalidLabels((labels) => {
+      if (labels.includes(fieldLabel) !== isValid) return labels;
+      return isValid ? labels.filter((label) => label !== fieldLabel) : [...labels, fieldLabel];
+    });
+  }, []);
+
+  const { state } = job;
+  const error = state.status === 'failed' ? state.error : null;
+  const refusedField = getRefusedField(error);
+  const hasFieldError = invalidLabels.length > 0 || refusedField !== null;
+  const result = savedResult ?? (state.status === 'done' ? state.result : null);
+  return {
+    ...job,
+    result: hasFieldError ? null : result,
+    hasFieldError,
+    form: {
+      setFieldValidity,
+      getRefusal: (...fields) => (refusedField !== null && fields.includes(refusedField) ? getErrorText(error) : null),
+    },
+  };
+}
