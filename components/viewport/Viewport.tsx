@@ -81,14 +81,7 @@ export function Viewport(props: ViewportProps): ReactElement {
       ) : (
         <>
           <GestureDetector gesture={gesture}>
-            <View
-              accessible
-              role="img"
-              aria-label="3D view"
-              accessibilityHint="Drag to rotate, pinch to zoom and double-tap to fit"
-              collapsable={false}
-              style={StyleSheet.absoluteFill}
-            >
+            <View accessible role="img" aria-label="3D view" collapsable={false} style={StyleSheet.absoluteFill}>
               {isFocused && (
                 <GraphicsErrorBoundary onError={setGraphicsError}>
                   <SceneCanvas

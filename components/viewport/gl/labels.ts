@@ -37,22 +37,26 @@ function layOutText(text: string): Glyph[] {
 export function buildGlyphInstances(labels: readonly SceneLabel[], kind: number): Float32Array {
   const glyphsByText = new Map<string, Glyph[]>();
   let glyphCount = 0;
-  for (const { text } of labels) {
-    const glyphs = glyphsByText.get(text) ?? layOutText(text);
-    glyphsByText.set(text, glyphs);
+  const glyphLists = labels.map(({ text }) => {
+    let glyphs = glyphsByText.get(text);
+    if (!glyphs) glyphsByText.set(text, (glyphs = layOutText(text)));
     glyphCount += glyphs.length;
-  }
+    return glyphs;
+  });
 
-  const instances = new Float32Array(glyphCount * GLYPH_LAYOUT.stride);
-  let offset = 0;
-  for (const { text, position, radius } of labels) {
-    for (const { glyphIndex, offsetEm } of glyphsByText.get(text) ?? []) {
-      instances.set(position, offset + GLYPH_LAYOUT.anchor);
-      instances[offset + GLYPH_LAYOUT.radius] = radius;
-      instances[offset + GLYPH_LAYOUT.offsetEm] = offsetEm;
-      instances[offset + GLYPH_LAYOUT.glyphIndex] = glyphIndex;
-      instances[offset + GLYPH_LAYOUT.kind] = kind;
-      offset += GLYPH_LAYOUT.stride;
+  const { stride, anchor, radius, offsetEm, glyphIndex, kind: kindOffset } = GLYPH_LAYOUT;
+  const instances = new Float32Array(glyphCount * stride);
+  for (let labelIndex = 0, start = 0; labelIndex < labels.length; labelIndex++) {
+    const label = labels[labelIndex];
+    const glyphs = glyphLists[labelIndex];
+    for (let index = 0; index < glyphs.length; index++, start += stride) {
+      instances[start + anchor] = label.position[0];
+      instances[start + anchor + 1] = label.position[1];
+      instances[start + anchor + 2] = label.position[2];
+      instances[start + radius] = label.radius;
+      instances[start + offsetEm] = glyphs[index].offsetEm;
+      instances[start + glyphIndex] = glyphs[index].glyphIndex;
+      instances[start + kindOffset] = kind;
     }
   }
   return instances;

@@ -47,7 +47,7 @@ in vec2 vAtlasPosition;
 flat in vec4 vColor;
 flat in float vPixelsPerTexel;
 
-uniform sampler2D uFontAtlas;
+uniform highp sampler2D uFontAtlas;
 uniform vec3 uBackgroundColor;
 
 void main() {

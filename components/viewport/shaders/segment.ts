@@ -64,7 +64,7 @@ vec3 getColor(float fraction, float projectedLength) {
 /** Ray-cast cylinders with round ends, in the same two passes as the spheres. */
 export const CYLINDER_SHADER: ShaderSource = {
   vertexShader: createVertexShader(/* glsl */ `
-  // In Å. Together, the strands of a multiple bond are no wider than a fused stick.
+  // In angstroms. Together, the strands of a multiple bond are no wider than a fused stick.
   float strandRadius = order < 1.5 ? size : min(size, 0.3 * size + 0.033) * (order < 2.5 ? 1.0 : 0.72);
   vRadius = max(strandRadius * uPixelsPerAngstrom, 0.6);
   strandSpacing = (order < 2.5 ? 0.19 : 0.135) * uPixelsPerAngstrom;`),
