@@ -47,7 +47,7 @@ interface LinePoint {
 }
 
 const STEEPEST_DESCENT_STEP_COUNT = 5;
-const PRECONDITIONER_UPDATE_INTERVAL = 20;
+const PRECONDITIONER_UPDATE_INTERVAL = 8;
 const SUFFICIENT_DECREASE = 1e-4;
 const SLOPE_REDUCTION = 0.3;
 const MAX_TRIAL_COUNT = 20;
@@ -149,7 +149,8 @@ export function minimize(objective: Objective, coordinates: Float64Array, option
     const point = searchLine(evaluateAt, origin, stepLength, options.maxDisplacement / maxComponent);
     needsRestart = point.stepLength === 0;
     if (needsRestart && beta === 0) return { ...state, stopReason: 'stalled' };
-    stepLength = needsRestart ? 1 : point.stepLength;
+    // Accepted step lengths alternate between long and short, so their running mean is the better first guess.
+    stepLength = needsRestart ? 1 : Math.sqrt(stepLength * point.stepLength);
     energy = point.energy;
   }
 }

@@ -26,7 +26,7 @@ import { SkylineMatrix } from './skyline-matrix';
 import type { AngleTerm, BondedTerms, TorsionTerm, TypedSystem } from './types';
 
 /** μ, in kcal/mol/Å²: stands for the non-bonded contacts, and keeps rigid motions finite. */
-const DIAGONAL_STIFFNESS = 1;
+const DIAGONAL_STIFFNESS = 2;
 /** Beyond this mean squared row width the factorisation costs more than it saves. Networks, which are stiff in every direction, exceed it. */
 const MAX_MEAN_SQUARED_ROW_WIDTH = 150 ** 2;
 /** An angle with a smaller sine counts as linear. */
@@ -166,7 +166,8 @@ class BondedPreconditioner implements Preconditioner {
       const axisScale = -scale * computeDotProduct(axis, direction) * this.getInverseLength(axisEdge);
       this.addEdgeDerivative(axisEdge, normal, axisScale);
     }
-    this.commitCoordinate(0.5 * barrier * multiplicity * multiplicity);
+    // Twice the curvature of the term itself: the 1–4 repulsion adds about as much again.
+    this.commitCoordinate(barrier * multiplicity * multiplicity);
   }
 }
 

@@ -1,37 +1,59 @@
-/** Cahn–Ingold–Prelog labels of a molecule's stereocentres, read from its 3D coordinates. */
-import { Molecule } from 'openchemlib';
-
-import { findIndexById, getMainElement } from '../structure/structure';
+/** The R/S labels of a molecule's stereocentres, read from its 3D coordinates. */
+import { computeDeterminant } from '../geometry/matrix';
+import { normalizeVector, subtractVectors } from '../geometry/vector';
+import { listEffectiveBonds } from '../structure/bonding/bonds';
 import type { Structure } from '../structure/types';
-import { getElement } from '../tables/elements';
+import { createSubstituentComparator } from './topology/cip-priority';
+import { createMolecularGraph, listGraphAtoms, listNeighbors, type MolecularGraph } from './topology/graph';
+import { perceiveTopology, SP3, type Topology } from './topology/hybridization';
+import { countLigands, countOpenValences } from './topology/valence';
 
 export interface StereoLabel {
   readonly siteId: number;
   readonly label: 'R' | 'S';
 }
 
-export function findStereoLabels({ sites, bonds }: Structure): StereoLabel[] {
-  const molecule = new Molecule(sites.length, bonds.length);
-  sites.forEach((site, index) => {
-    const atom = molecule.addAtom(getElement(getMainElement(site)).number);
-    molecule.setAtomCharge(atom, site.charge);
-    molecule.setAtomX(atom, site.position[0]);
-    molecule.setAtomY(atom, site.position[1]);
-    molecule.setAtomZ(atom, site.position[2]);
-    // OpenChemLib reorders hydrogens, and the map number follows the atom.
-    molecule.setAtomMapNo(atom, index + 1);
-  });
-  for (const { siteA, siteB, order } of bonds) {
-    molecule.setBondOrder(molecule.addBond(findIndexById(sites, siteA), findIndexById(sites, siteB)), order);
-  }
-  molecule.ensureHelperArrays(Molecule.cHelperCIP);
+/** The determinant of three unit bond vectors is 0.77 at a tetrahedral atom and 0 at a flat one. */
+const MIN_DETERMINANT = 0.1;
 
-  const labels: StereoLabel[] = [];
-  for (let atom = 0; atom < molecule.getAtoms(); atom++) {
-    const parity = molecule.getAtomCIPParity(atom);
-    const siteId = sites[molecule.getAtomMapNo(atom) - 1].id;
-    if (parity === Molecule.cAtomCIPParityRorM) labels.push({ siteId, label: 'R' });
-    if (parity === Molecule.cAtomCIPParitySorP) labels.push({ siteId, label: 'S' });
-  }
-  return labels;
+/** The oxygen atoms of a phosphate or sulfonate trade their charge and protons, and do not make a stereocentre. */
+function hasEquivalentOxygens(graph: MolecularGraph, atom: number): boolean {
+  const isTerminalOxygen = (neighbor: number): boolean =>
+    graph.elements[neighbor].symbol === 'O' &&
+    listNeighbors(graph, neighbor).every((other) => other === atom || graph.elements[other].symbol === 'H');
+  return listNeighbors(graph, atom).filter(isTerminalOxygen).length > 1;
+}
+
+/** Amines invert at room temperature; phosphines and sulfoxides do not. One hydrogen may be missing from the structure. */
+function canBeStereocenter({ covalentGraph: graph, domainCounts }: Topology, atom: number): boolean {
+  const { isMetal, period } = graph.elements[atom];
+  if (isMetal || domainCounts[atom] !== SP3 || graph.edges[atom].length < 3) return false;
+  const hydrogenCount = listNeighbors(graph, atom).filter((neighbor) => graph.elements[neighbor].number === 1).length;
+  if (hydrogenCount + countOpenValences(graph, atom) > 1 || hasEquivalentOxygens(graph, atom)) return false;
+  return countLigands(graph, atom) === 4 || period > 2;
+}
+
+/** Centres whose substituents differ only in their own stereochemistry, such as the r and s centres, get no label. */
+export function findStereoLabels(structure: Structure): StereoLabel[] {
+  const { sites } = structure;
+  const topology = perceiveTopology(createMolecularGraph(listGraphAtoms(sites), listEffectiveBonds(structure)));
+  const graph = topology.covalentGraph;
+  const compareSubstituents = createSubstituentComparator(graph);
+
+  return sites.flatMap(({ id, position }, atom): StereoLabel[] => {
+    if (!canBeStereocenter(topology, atom)) return [];
+    let hasTie = false;
+    const rankedEdges = [...graph.edges[atom]].sort((first, second) => {
+      const difference = hasTie ? 0 : compareSubstituents(second, first);
+      hasTie ||= difference === 0;
+      return difference;
+    });
+    if (hasTie) return [];
+    const [first, second, third] = rankedEdges.map((edge) =>
+      normalizeVector(subtractVectors(sites[graph.targets[edge]].position, position)),
+    );
+    // Seen from the side opposite the lowest substituent, a clockwise sequence has a negative determinant.
+    const determinant = computeDeterminant([first, second, third]);
+    return Math.abs(determinant) > MIN_DETERMINANT ? [{ siteId: id, label: determinant < 0 ? 'R' : 'S' }] : [];
+  });
 }

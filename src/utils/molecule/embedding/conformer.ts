@@ -19,12 +19,12 @@ interface Conformer {
 }
 
 /** Small molecules compare more candidates: the count is this budget divided by the number of atoms. */
-const CANDIDATE_ATOM_BUDGET = 300;
+const CANDIDATE_ATOM_BUDGET = 140;
 const MIN_CANDIDATE_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 8;
 const MAX_ATTEMPT_COUNT = 30;
 /** In kcal/mol/Å: close enough to a minimum to rank the candidates. */
-const RANKING_GRADIENT_TOLERANCE = 0.3;
+const RANKING_GRADIENT_TOLERANCE = 0.5;
 /** A bond that is longer than its rest length by this factor passes through a ring or spans an impossible geometry. */
 const MAX_BOND_STRETCH = 1.2;
 /** Leaves room for the twist of trans-cyclooctene. */

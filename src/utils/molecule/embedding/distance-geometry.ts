@@ -1,38 +1,36 @@
 /** Generates rough conformers of one connected molecule. */
 import { minimize, type MinimizerOptions } from '../../force-field/minimizer';
 import type { TypedSystem } from '../../force-field/types';
+import { findChairRings, isNearerFlippedChair, listChairConstraints } from './chairs';
 import { computePathLengths, sampleCoordinates } from './initial-coordinates';
 import {
   accumulateChiralError,
-  accumulateContactError,
   accumulateFourthDimensionError,
   accumulateRestraintError,
+  createContactTerm,
   DIMENSION,
-  type ContactList,
 } from './restraint-energy';
 import { listDistanceRestraints } from './restraints';
 import type { MoleculeSpecification } from './types';
 
 /** The weight of the fourth coordinate rises in stages, which squeezes the molecule into three dimensions. */
-const FOURTH_DIMENSION_WEIGHTS = [0.002, 0.05, 1];
-const STAGE_OPTIONS: MinimizerOptions = { gradientTolerance: 0.01, maxStepCount: 150, maxDisplacement: 2 };
+const LOOSE_WEIGHT = 0.002;
+const MEDIUM_WEIGHT = 0.2;
+const TIGHT_WEIGHT = 1;
+const STAGE_OPTIONS: MinimizerOptions = { gradientTolerance: 0.02, maxStepCount: 150, maxDisplacement: 2 };
 /** The closest approach of two atoms as a share of their van der Waals distance, by the number of bonds between them. */
-const CONTACT_RATIOS: Readonly<Record<number, number>> = { 3: 0.62, 4: 0.68 };
-const DISTANT_CONTACT_RATIO = 0.8;
+const CONTACT_RATIOS = [0, 0, 0, 0.62, 0.68, 0.8];
 
-function listContacts({ types }: TypedSystem, pathLengths: Int32Array): ContactList {
-  const atoms: number[] = [];
-  const minSquaredDistances: number[] = [];
+function computeMinDistances({ types }: TypedSystem, pathLengths: Int32Array): Float64Array {
+  const minDistances = new Float64Array(pathLengths.length);
   for (let first = 0; first < types.length; first++) {
     for (let second = 0; second < first; second++) {
-      const pathLength = pathLengths[first * types.length + second];
-      if (pathLength < 3) continue;
-      const ratio = CONTACT_RATIOS[pathLength] ?? DISTANT_CONTACT_RATIO;
-      atoms.push(first, second);
-      minSquaredDistances.push(ratio * ratio * types[first].x1 * types[second].x1);
+      const pair = first * types.length + second;
+      const ratio = CONTACT_RATIOS[Math.min(pathLengths[pair], CONTACT_RATIOS.length - 1)];
+      minDistances[pair] = ratio * Math.sqrt(types[first].x1 * types[second].x1);
     }
   }
-  return { atoms: Int32Array.from(atoms), minSquaredDistances: Float64Array.from(minSquaredDistances) };
+  return minDistances;
 }
 
 /** Returns a function that gives the flat x, y, z positions of another random conformer on each call. */
@@ -44,20 +42,36 @@ export function createConformerSampler(
   const atomCount = system.types.length;
   const pathLengths = computePathLengths(system.topology.graph);
   const restraints = listDistanceRestraints(system, doubleBondConstraints);
-  const contacts = listContacts(system, pathLengths);
+  const accumulateContactError = createContactTerm(computeMinDistances(system, pathLengths), atomCount);
 
-  function refine(coordinates: Float64Array, fourthDimensionWeight: number): void {
+  const chairRings = findChairRings(system.topology);
+
+  /** Returns the remaining error. `flipFlags` selects the chair of each ring; if it is empty, the rings are free. */
+  function refine(coordinates: Float64Array, fourthDimensionWeight: number, flipFlags: readonly boolean[]): number {
+    const chairConstraints = flipFlags.flatMap((isFlipped, ring) => listChairConstraints(chairRings[ring], isFlipped));
+    const volumeConstraints = [...chiralConstraints, ...chairConstraints];
     const evaluate = (point: Float64Array, gradient: Float64Array): number =>
       accumulateRestraintError(restraints, point, gradient.fill(0)) +
-      accumulateContactError(contacts, point, gradient) +
-      accumulateChiralError(chiralConstraints, point, gradient) +
+      accumulateContactError(point, gradient) +
+      accumulateChiralError(volumeConstraints, point, gradient) +
       accumulateFourthDimensionError(fourthDimensionWeight, point, gradient);
-    minimize({ evaluate, freeCoordinateCount: coordinates.length, preconditioner: null }, coordinates, STAGE_OPTIONS);
+    const objective = { evaluate, freeCoordinateCount: coordinates.length, preconditioner: null };
+    return minimize(objective, coordinates, STAGE_OPTIONS).energy;
   }
 
   return () => {
-    const coordinates = sampleCoordinates(pathLengths, atomCount, getRandom);
-    for (const weight of FOURTH_DIMENSION_WEIGHTS) refine(coordinates, weight);
+    let coordinates = sampleCoordinates(pathLengths, atomCount, getRandom);
+    refine(coordinates, LOOSE_WEIGHT, []);
+    let flipFlags = chairRings.map((ring) => isNearerFlippedChair(ring, coordinates));
+    let error = refine(coordinates, MEDIUM_WEIGHT, flipFlags);
+    // Fused rings and equatorial substituents fit only one of a ring's two chairs.
+    chairRings.forEach((_, ring) => {
+      const trialFlags = flipFlags.map((isFlipped, other) => isFlipped !== (other === ring));
+      const trialCoordinates = coordinates.slice();
+      const trialError = refine(trialCoordinates, MEDIUM_WEIGHT, trialFlags);
+      if (trialError < error) [coordinates, flipFlags, error] = [trialCoordinates, trialFlags, trialError];
+    });
+    refine(coordinates, TIGHT_WEIGHT, flipFlags);
     return coordinates.filter((_, index) => index % DIMENSION < 3);
   };
 }

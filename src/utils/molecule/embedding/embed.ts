@@ -14,6 +14,8 @@ import { dockFragment, splitFragments, type PositionedAtom } from './fragments';
 import { readSpecification } from './specification';
 import type { MoleculeSpecification } from './types';
 
+const NITROGEN = 7;
+
 function computePositions(specification: MoleculeSpecification): Vector3[] {
   const fragments = splitFragments(specification);
   const positions = new Float64Array(3 * specification.atoms.length);
@@ -55,6 +57,11 @@ export function embedSmiles(smiles: string): Structure {
 export function embedMolfile(molfile: string): Structure {
   const molecule = Molecule.fromMolfile(molfile);
   if (molecule.getAllAtoms() === 0) throw new DomainError('embedding-failed', 'molfile has no readable atoms');
+  // OpenChemLib sees the configuration of an imine, C=N–H, only if its hydrogen is an isotope.
+  molecule.ensureHelperArrays(Molecule.cHelperNeighbours);
+  for (let atom = molecule.getAtoms(); atom < molecule.getAllAtoms(); atom++) {
+    if (molecule.getAtomicNo(molecule.getConnAtom(atom, 0)) === NITROGEN) molecule.setAtomMass(atom, 1);
+  }
   molecule.ensureHelperArrays(Molecule.cHelperParities);
   return embedMolecule(molecule);
 }

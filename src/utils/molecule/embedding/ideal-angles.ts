@@ -7,7 +7,7 @@ import {
   assignLigands,
   isCoordinationCenter,
   listCoordinationShapes,
-  type LigandPairCost,
+  type Shape,
 } from '../topology/coordination-shapes';
 import { getBondIndex, getSourceAtom } from '../topology/graph';
 import { SP2, SP3, type Topology } from '../topology/hybridization';
@@ -22,6 +22,8 @@ const RING_ANGLE_DEGREES: Readonly<Record<number, number>> = { 3: 60, 4: 89, 5: 
 /** The angle outside a ring at an sp³ atom, by the angle inside it. */
 const EXOCYCLIC_SP3_DEGREES: Readonly<Record<number, number>> = { 60: 117, 89: 114 };
 const MAX_CHELATE_RING_SIZE = 7;
+/** With this many chelate rings at one metal, as in a porphyrin, the ligand dictates the shape. */
+const MIN_RIGID_CHELATE_COUNT = 3;
 const CHELATE_COST = 100;
 /** Between a π ligand and another ligand, by the number of ligands at the metal. */
 const PI_LIGAND_DEGREES: Readonly<Record<number, number>> = { 2: 145, 3: 118 };
@@ -30,19 +32,23 @@ const PI_LIGAND_DEGREES: Readonly<Record<number, number>> = { 2: 145, 3: 118 };
  * The two ends of a chelate go cis. Otherwise the most electronegative ligands of a main-group atom go trans, which makes
  * them axial (Bent's rule), and like ligands of a metal go cis.
  */
-function createLigandPairCost({ graph }: Topology, atom: number): LigandPairCost {
+function chooseLigandDirections({ graph }: Topology, atom: number, shapes: readonly Shape[]): Shape {
   const edges = graph.edges[atom];
   const ligands = edges.map((edge) => graph.elements[graph.targets[edge]]);
   const chelateFlags = edges.map((first) =>
     edges.map((second) => first !== second && findAngleRingSize(graph, first, second, MAX_CHELATE_RING_SIZE) > 0),
   );
   const isMainGroup = isPBlockElement(graph.elements[atom]);
-  return (first, second, cosine) => {
-    if (chelateFlags[first][second]) return CHELATE_COST * cosine * cosine;
-    if (cosine > -0.99) return 0;
-    if (isMainGroup) return 8 - (ligands[first].electronegativity ?? 0) - (ligands[second].electronegativity ?? 0);
-    return Number(ligands[first] === ligands[second]);
-  };
+  const chelateCount = chelateFlags.flat().filter(Boolean).length / 2;
+  return assignLigands(
+    chelateCount >= MIN_RIGID_CHELATE_COUNT ? shapes : shapes.slice(0, 1),
+    (first, second, cosine) => {
+      if (chelateFlags[first][second]) return CHELATE_COST * cosine * cosine;
+      if (cosine > -0.99) return 0;
+      if (isMainGroup) return 8 - (ligands[first].electronegativity ?? 0) - (ligands[second].electronegativity ?? 0);
+      return Number(ligands[first] === ligands[second]);
+    },
+  );
 }
 
 function createCoordinationLookup(topology: Topology, atom: number): AngleLookup {
@@ -50,7 +56,7 @@ function createCoordinationLookup(topology: Topology, atom: number): AngleLookup
   const edges = graph.edges[atom];
   const shapes = listCoordinationShapes(topology, atom);
   if (shapes.length > 0) {
-    const directions = assignLigands(shapes.slice(0, 1), createLigandPairCost(topology, atom));
+    const directions = chooseLigandDirections(topology, atom, shapes);
     return (first, second) => computeAngleDegrees(directions[edges.indexOf(first)], directions[edges.indexOf(second)]);
   }
   // One obtuse target for every pair cannot be met, and the compromise spreads the ligands evenly.

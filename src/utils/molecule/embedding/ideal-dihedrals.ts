@@ -1,15 +1,9 @@
 /** The dihedral angles that distance geometry aims for: stated double bonds, flat π rings, chairs and extended chains. */
-import {
-  filterBonds,
-  getBondIndex,
-  getEdgeOrder,
-  getSourceAtom,
-  reverseEdge,
-  type MolecularGraph,
-} from '../topology/graph';
+import { filterBonds, getEdgeOrder, getSourceAtom, reverseEdge, type MolecularGraph } from '../topology/graph';
 import { isCoordinationCenter } from '../topology/coordination-shapes';
 import { SP2, SP3, type Topology } from '../topology/hybridization';
-import { findAngleRingSize, findRing } from '../topology/rings';
+import { findRing } from '../topology/rings';
+import { canFormChair } from './chairs';
 import type { DoubleBondConstraint } from './types';
 
 /** For the chain i–j–k–l, with the edges j→i, j→k and k→l. */
@@ -67,19 +61,6 @@ function findSmallestRing(graph: MolecularGraph, edge: number): number[] | null 
   let ring: number[] | null = null;
   for (let size = 3; !ring; size++) ring = findRing(graph, edge, size);
   return ring;
-}
-
-/** A six-membered ring without π bonds and without a shorter bridge can be a chair. */
-function canFormChair({ covalentGraph, domainCounts, bondOrders }: Topology, ring: readonly number[]): boolean {
-  return (
-    ring.length === 6 &&
-    ring.filter((edge) => domainCounts[covalentGraph.targets[edge]] === SP3).length >= 4 &&
-    ring.every(
-      (edge, index) =>
-        bondOrders[getBondIndex(edge)] === 1 &&
-        findAngleRingSize(covalentGraph, reverseEdge(edge), ring[(index + 1) % 6], 5) === 0,
-    )
-  );
 }
 
 /** The ring is gauche about the bond, and the largest substituent at each end prefers to be equatorial. */

@@ -5,8 +5,8 @@ import { DIMENSION } from './restraint-energy';
 
 /** How far one bond advances along a zigzag chain, in Å. */
 const PATH_STEP_ANGSTROM = 1.25;
-const DISTANCE_NOISE = 0.2;
-const COORDINATE_NOISE_ANGSTROM = 0.5;
+const DISTANCE_NOISE = 0.5;
+const COORDINATE_NOISE_ANGSTROM = 1;
 /** The iteration need not converge: what remains of its random start makes the attempts differ. */
 const POWER_ITERATION_COUNT = 6;
 

@@ -4,20 +4,16 @@
  * The extra dimension lets atoms pass one another, so that centres invert and rings unknot without a barrier.
  * Havel, Encyclopedia of Computational Chemistry (1998); Blaney and Dixon, Rev. Comput. Chem. 5, 299 (1994).
  */
+import type { EnergyAccumulator } from '../../force-field/types';
 import { AXES, computeCrossProduct, subtractVectors, type Vector3 } from '../../geometry/vector';
 import type { AtomQuadruple, ChiralConstraint, DistanceRestraint } from './types';
 
 export const DIMENSION = 4;
 
-/** The pairs that must keep a minimum distance. */
-export interface ContactList {
-  /** Two atoms a pair. */
-  readonly atoms: Int32Array;
-  readonly minSquaredDistances: Float64Array;
-}
-
 const CONTACT_WEIGHT = 0.2;
-const CHIRAL_WEIGHT = 0.05;
+/** The list of nearby contacts reaches this far beyond their minimum distances. */
+const SKIN_ANGSTROM = 2;
+const CHIRAL_WEIGHT = 0.1;
 
 function computeSquaredDistance(coordinates: Float64Array, first: number, second: number): number {
   const dx = coordinates[first] - coordinates[second];
@@ -58,23 +54,65 @@ export function accumulateRestraintError(
   return error;
 }
 
-export function accumulateContactError(
-  { atoms, minSquaredDistances }: ContactList,
-  coordinates: Float64Array,
-  gradient: Float64Array,
-): number {
-  let error = 0;
-  for (let pair = 0; pair < minSquaredDistances.length; pair++) {
-    const first = DIMENSION * atoms[2 * pair];
-    const second = DIMENSION * atoms[2 * pair + 1];
-    const squaredDistance = computeSquaredDistance(coordinates, first, second);
-    if (squaredDistance >= minSquaredDistances[pair]) continue;
-    const distance = Math.sqrt(squaredDistance);
-    const deviation = distance - Math.sqrt(minSquaredDistances[pair]);
-    error += CONTACT_WEIGHT * deviation * deviation;
-    addPairGradient(coordinates, gradient, first, second, (2 * CONTACT_WEIGHT * deviation) / distance);
+function hasLeftSkin(coordinates: Float64Array, listCoordinates: Float64Array): boolean {
+  for (let start = 0; start < coordinates.length; start += DIMENSION) {
+    let squaredDisplacement = 0;
+    for (let index = start; index < start + DIMENSION; index++) {
+      const displacement = coordinates[index] - listCoordinates[index];
+      squaredDisplacement += displacement * displacement;
+    }
+    if (squaredDisplacement > (SKIN_ANGSTROM * SKIN_ANGSTROM) / 4) return true;
   }
-  return error;
+  return false;
+}
+
+/** `minDistances` is a flat square matrix, of which the lower triangle is read; 0 lets two atoms come together. */
+export function createContactTerm(minDistances: Float64Array, atomCount: number): EnergyAccumulator {
+  const listCoordinates = new Float64Array(DIMENSION * atomCount).fill(Infinity);
+  const nearbyPairs = new Int32Array(atomCount * atomCount);
+  let pairEnd = 0;
+
+  function listNearbyPairs(coordinates: Float64Array): void {
+    listCoordinates.set(coordinates);
+    let end = 0;
+    for (let first = 0; first < atomCount; first++) {
+      for (let second = 0; second < first; second++) {
+        const minDistance = minDistances[first * atomCount + second];
+        const range = minDistance + SKIN_ANGSTROM;
+        if (
+          minDistance > 0 &&
+          computeSquaredDistance(coordinates, DIMENSION * first, DIMENSION * second) < range * range
+        ) {
+          nearbyPairs[end++] = first;
+          nearbyPairs[end++] = second;
+        }
+      }
+    }
+    pairEnd = end;
+  }
+
+  return (coordinates, gradient) => {
+    if (hasLeftSkin(coordinates, listCoordinates)) listNearbyPairs(coordinates);
+    let error = 0;
+    for (let index = 0; index < pairEnd; index += 2) {
+      const first = nearbyPairs[index];
+      const second = nearbyPairs[index + 1];
+      const minDistance = minDistances[first * atomCount + second];
+      const squaredDistance = computeSquaredDistance(coordinates, DIMENSION * first, DIMENSION * second);
+      if (squaredDistance >= minDistance * minDistance) continue;
+      const distance = Math.sqrt(squaredDistance);
+      const deviation = distance - minDistance;
+      error += CONTACT_WEIGHT * deviation * deviation;
+      addPairGradient(
+        coordinates,
+        gradient,
+        DIMENSION * first,
+        DIMENSION * second,
+        (2 * CONTACT_WEIGHT * deviation) / distance,
+      );
+    }
+    return error;
+  };
 }
 
 /** Returns the vectors from the first of four atoms to the others. Each atom has `stride` coordinates. */

@@ -13,11 +13,10 @@ import {
   type MolecularGraph,
 } from '../topology/graph';
 import { listMetalloceneBonds } from './metallocenes';
+import { assertEmbeddableSize } from './size-limit';
 import type { ChiralConstraint, DoubleBondConstraint, MoleculeSpecification } from './types';
 
-/** With hydrogens. Embedding time and memory grow with the square of the atom count. */
-const MAX_ATOM_COUNT = 500;
-const MIN_TETRAHEDRON_VOLUME = 4;
+const MIN_TETRAHEDRON_VOLUME = 5.5;
 /** For a sulfoxide or phosphine, whose centre stands in for the lone pair. */
 const MIN_PYRAMID_VOLUME = 1.5;
 
@@ -83,10 +82,7 @@ export function readSpecification(molecule: Molecule): MoleculeSpecification {
       atoms.push({ element: 'H', charge: 0 });
     }
   }
-  if (atoms.length > MAX_ATOM_COUNT) {
-    const message = `atom count ${atoms.length} exceeds the embedding limit of ${MAX_ATOM_COUNT}`;
-    throw new DomainError('molecule-too-large', message, { atomCount: atoms.length, limit: MAX_ATOM_COUNT });
-  }
+  assertEmbeddableSize(atoms.length);
 
   const graph = createMolecularGraph(atoms, bonds);
   return {

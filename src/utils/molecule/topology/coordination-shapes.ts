@@ -8,7 +8,7 @@ import { isPBlockElement } from './valence';
 export type Shape = readonly Vector3[];
 
 /** The cost of putting the ligands with two indices at an angle with the given cosine. */
-export type LigandPairCost = (first: number, second: number, cosine: number) => number;
+type LigandPairCost = (first: number, second: number, cosine: number) => number;
 
 function createPolygon(vertexCount: number, height = 0): Vector3[] {
   return Array.from({ length: vertexCount }, (_, index) => {

@@ -2,7 +2,7 @@
 import { findAromaticBonds } from './aromaticity';
 import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type MolecularGraph, type GraphBond } from './graph';
 import { findRing } from './rings';
-import { countLigands, countLonePairs, getStandardValence, isPBlockElement } from './valence';
+import { countLigands, countLonePairs, countOpenValences, getStandardValence, isPBlockElement } from './valence';
 
 /** Electron-domain counts. */
 export const SP = 2;
@@ -85,11 +85,20 @@ export function perceiveTopology(
   const isFrameworkBond = ({ indexA, indexB }: GraphBond): boolean =>
     frameworkMetalFlags[indexA] || frameworkMetalFlags[indexB];
   const hapticFlags = graph.bonds.map((bond, index) => !isFrameworkBond(bond) && isHapticBond(graph, bond, index));
-  const covalentGraph = filterBonds(graph, (bond, index) => !isFrameworkBond(bond) && !hapticFlags[index]);
-  const aromaticFlags = findAromaticBonds(covalentGraph);
-  const bondOrders = graph.bonds.map(({ order }, bond) =>
-    aromaticFlags[bond] && order < 3 ? AROMATIC_BOND_ORDER : order,
+  const sigmaGraph = filterBonds(graph, (bond, index) => !isFrameworkBond(bond) && !hapticFlags[index]);
+  // Files write the π electrons of a ring on a metal as open valences. They count as a delocalised lone pair.
+  const piDonorFlags = graph.edges.map(
+    (edges, atom) => edges.some((edge) => hapticFlags[getBondIndex(edge)]) && countOpenValences(sigmaGraph, atom) > 0,
   );
+  const covalentGraph = {
+    ...sigmaGraph,
+    charges: graph.charges.map((charge, atom) => charge - Number(piDonorFlags[atom])),
+  };
+  const aromaticFlags = findAromaticBonds(covalentGraph);
+  const bondOrders = graph.bonds.map(({ indexA, indexB, order }, bond) => {
+    const isDelocalized = aromaticFlags[bond] || (piDonorFlags[indexA] && piDonorFlags[indexB]);
+    return isDelocalized && order < 3 ? AROMATIC_BOND_ORDER : order;
+  });
   const conjugationFlags = findConjugatedAtoms(covalentGraph, bondOrders);
   const domainCounts = graph.edges.map((_, atom) => countDomains(covalentGraph, atom, conjugationFlags[atom]));
   return { graph, covalentGraph, frameworkMetalFlags, hapticFlags, bondOrders, domainCounts, conjugationFlags };

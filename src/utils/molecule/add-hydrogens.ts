@@ -1,0 +1,115 @@
+/** Fills the open valences of a molecule's non-metal atoms with hydrogen, at ideal lengths and angles. */
+import { getNaturalAngleDegrees } from '../force-field/angle-forms';
+import { createTypedSystem } from '../force-field/force-field';
+import {
+  addVectors,
+  computeCrossProduct,
+  computeDotProduct,
+  computeLength,
+  findPerpendicular,
+  normalizeVector,
+  RADIANS_PER_DEGREE,
+  scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
+  type Vector3,
+} from '../geometry/vector';
+import { listEffectiveBonds } from '../structure/bonding/bonds';
+import type { StructurePatch } from '../structure/patch';
+import { createBond, createSite, getNextId } from '../structure/structure';
+import type { Structure } from '../structure/types';
+import { createMolecularGraph, getEdgeOrder, listGraphAtoms } from './topology/graph';
+import { perceiveTopology, SP2 } from './topology/hybridization';
+import { countOpenValences } from './topology/valence';
+
+/** Vectors shorter than this, in units of a bond direction, define no direction. */
+const MIN_LENGTH = 1e-3;
+const FIRST_DIRECTION: Vector3 = [0, 0, 1];
+
+function normalizeOr(vector: Vector3, fallback: Vector3): Vector3 {
+  return computeLength(vector) > MIN_LENGTH ? normalizeVector(vector) : fallback;
+}
+
+/** Returns the unit vector at `radians` from the unit vector `axis`, toward the perpendicular unit vector `side`. */
+function tiltVector(axis: Vector3, side: Vector3, radians: number): Vector3 {
+  return addVectors(scaleVector(axis, Math.cos(radians)), scaleVector(side, Math.sin(radians)));
+}
+
+/**
+ * Returns the direction of the next bond, at `angleRadians` from the unit vectors `bonds`. A second bond is anti to
+ * `neighborBond`, a bond of the first neighbour, which staggers sp³ atoms and keeps double bonds flat.
+ */
+function findNextDirection(
+  bonds: readonly Vector3[],
+  neighborBond: Vector3,
+  angleRadians: number,
+  isPlanar: boolean,
+): Vector3 {
+  if (bonds.length === 0) return FIRST_DIRECTION;
+  const [first, second] = bonds;
+  if (bonds.length === 1) {
+    const antiSide = subtractVectors(scaleVector(first, computeDotProduct(first, neighborBond)), neighborBond);
+    return tiltVector(first, normalizeOr(antiSide, findPerpendicular(first)), angleRadians);
+  }
+  const normal = normalizeOr(computeCrossProduct(first, second), findPerpendicular(first));
+  const sum = bonds.reduce(addVectors);
+  const outward = normalizeOr(scaleVector(sum, -1), bonds.length === 2 ? computeCrossProduct(first, normal) : normal);
+  if (bonds.length > 2 || isPlanar) return outward;
+  const tiltCosine = Math.min(Math.max(Math.cos(angleRadians) / computeDotProduct(outward, first), 0), 0.7);
+  return tiltVector(outward, normal, Math.acos(tiltCosine || 0));
+}
+
+/** Returns a patch that adds nothing if no valence is open. */
+export function addHydrogens(molecule: Structure): StructurePatch {
+  const { sites } = molecule;
+  const atoms = listGraphAtoms(sites);
+  const bonds = listEffectiveBonds(molecule);
+  const { covalentGraph } = perceiveTopology(createMolecularGraph(atoms, bonds));
+  const parents = sites.flatMap((_, atom) => Array<number>(countOpenValences(covalentGraph, atom)).fill(atom));
+
+  const hydrogenBonds = parents.map((parent, index) => ({
+    indexA: parent,
+    indexB: sites.length + index,
+    imageOffset: ZERO_VECTOR,
+    order: 1,
+  }));
+  const allAtoms = [...atoms, ...parents.map(() => ({ element: 'H', charge: 0 }))];
+  const topology = perceiveTopology(createMolecularGraph(allAtoms, [...bonds, ...hydrogenBonds]));
+  const { types, restLengths } = createTypedSystem(topology);
+  const graph = topology.covalentGraph;
+
+  const positions = sites.map((site) => site.position);
+  const listPlacedEdges = (atom: number): number[] =>
+    graph.edges[atom].filter((edge) => graph.targets[edge] < positions.length);
+  const getDirection = (atom: number, edge: number): Vector3 =>
+    normalizeOr(subtractVectors(positions[graph.targets[edge]], positions[atom]), FIRST_DIRECTION);
+
+  /** Prefers a single bond, which puts the hydrogen of an acid cis to its carbonyl oxygen. */
+  function findNeighborBond(atom: number, edge: number): Vector3 {
+    const neighbor = graph.targets[edge];
+    const edges = listPlacedEdges(neighbor).filter((other) => graph.targets[other] !== atom);
+    const [reference] = edges.sort((first, second) => getEdgeOrder(graph, first) - getEdgeOrder(graph, second));
+    return reference === undefined ? ZERO_VECTOR : getDirection(neighbor, reference);
+  }
+
+  parents.forEach((atom, index) => {
+    const edges = listPlacedEdges(atom);
+    const direction = findNextDirection(
+      edges.map((edge) => getDirection(atom, edge)),
+      edges.length === 1 ? findNeighborBond(atom, edges[0]) : ZERO_VECTOR,
+      getNaturalAngleDegrees(topology, atom, types[atom]) * RADIANS_PER_DEGREE,
+      topology.domainCounts[atom] === SP2,
+    );
+    positions.push(addVectors(positions[atom], scaleVector(direction, restLengths[bonds.length + index])));
+  });
+
+  const [firstSiteId, firstBondId] = [getNextId(sites), getNextId(molecule.bonds)];
+  return {
+    sites: {
+      upserts: parents.map((_, index) => createSite(firstSiteId + index, 'H', positions[sites.length + index])),
+    },
+    bonds: {
+      upserts: parents.map((atom, index) => createBond(firstBondId + index, sites[atom].id, firstSiteId + index)),
+    },
+  };
+}
