@@ -1,20 +1,36 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCurrentProject, useProjectState } from '../../src/hooks/useProject';
 import { EmptyState } from '../common/EmptyState';
 import { ICONS } from '../common/icons';
+import { LoadingState } from '../common/LoadingState';
 import { Screen, ScreenHeader } from '../common/Screen';
+import { ProjectWorkspace } from './ProjectWorkspace';
 
 export function WorkspaceScreen(): ReactElement {
+  const document = useCurrentProject();
+  const isRestoring = useProjectState((state) => state.isRestoring);
+  if (document) {
+    return (
+      <Screen isTab>
+        <ProjectWorkspace key={document.project.id} document={document} />
+      </Screen>
+    );
+  }
   return (
     <Screen isTab>
       <ScreenHeader title="Workspace" />
-      <EmptyState
-        icon={ICONS.crystal}
-        title="No project is open"
-        message="Open or create a project first."
-        action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }}
-      />
+      {isRestoring ? (
+        <LoadingState label="Opening your last project" />
+      ) : (
+        <EmptyState
+          icon={ICONS.crystal}
+          title="No project is open"
+          message="Open a project, or start a crystal or molecule, to turn it in 3D and edit it atom by atom."
+          action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }}
+        />
+      )}
     </Screen>
   );
 }

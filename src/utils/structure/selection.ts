@@ -53,6 +53,11 @@ export function toggleBond(selection: Selection, bond: BondReference): Selection
   return { ...selection, bonds: toggleItem(selection.bonds, bond, (other) => getBondKey(other) === key) };
 }
 
+/** One plane is selected at a time. */
+export function togglePlane(selection: Selection, planeId: number): Selection {
+  return selection.planeIds.includes(planeId) ? EMPTY_SELECTION : { ...EMPTY_SELECTION, planeIds: [planeId] };
+}
+
 export function addAtomsToSelection(selection: Selection, atoms: readonly AtomReference[]): Selection {
   const siteIds = new Set(listSelectedSiteIds(selection));
   return { ...selection, atoms: [...selection.atoms, ...atoms.filter(({ siteId }) => !siteIds.has(siteId))] };

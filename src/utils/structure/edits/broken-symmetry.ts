@@ -1,4 +1,5 @@
 /** After an edit that breaks the space group, the lattice is labeled P1. Its crystal system stays. */
+import { areVectorsEqual } from '../../geometry/vector';
 import { DEFAULT_TOLERANCE_ANGSTROM } from '../../symmetry/operation-matcher';
 import { fitsSetting } from '../../symmetry/setting-fit';
 import { createTypedCell } from '../../symmetry/site-locator';
@@ -25,7 +26,7 @@ export function updateSymmetry(structure: Structure, patch: StructurePatch): Str
   const newSites: Site[] = [];
   for (const site of patch.sites?.upserts ?? []) {
     const oldSite: Site | undefined = sites[findIndexById(sites, site.id)];
-    if (oldSite?.position === site.position && oldSite.species === site.species) continue;
+    if (oldSite?.species === site.species && areVectorsEqual(oldSite.position, site.position)) continue;
     if (oldSite) oldSites.push(oldSite);
     newSites.push(site);
   }

@@ -2,6 +2,7 @@ import { DomainError } from '../../errors';
 import {
   buildCellVectors,
   computeCellParameters,
+  computeCellVolume,
   computeWrappedDistance,
   type CellParameters,
 } from '../../geometry/cell';
@@ -23,6 +24,13 @@ import type { StructurePatch } from '../patch';
 import { getMainElement, getNextId } from '../structure';
 import { MAX_BUILT_SITE_COUNT, type Crystal, type Lattice, type Site } from '../types';
 
+/**
+ * In Å³; diamond has 5.7. Typing "40" for a supercell passes through 4 Å, where every site would be bonded to
+ * thousands of others. A few sites in a small cell cost nothing.
+ */
+const MINIMUM_VOLUME_PER_SITE = 2;
+const MAX_UNCHECKED_SITE_COUNT = 16;
+
 /** Gives the cell new parameters. Its orientation, handedness and periodic axes stay, as do fractional coordinates. */
 function reshapeLattice(lattice: Lattice, cell: CellParameters): Lattice {
   const standardVectors = buildCellVectors(computeCellParameters(lattice.vectors));
@@ -31,7 +39,14 @@ function reshapeLattice(lattice: Lattice, cell: CellParameters): Lattice {
 }
 
 /** The space group and the crystal system stay while `cell` fits them. */
-export function changeCell({ lattice }: Crystal, cell: CellParameters): StructurePatch {
+export function changeCell({ lattice, sites }: Crystal, cell: CellParameters): StructurePatch {
+  const volume = computeCellVolume(buildCellVectors(cell));
+  const minimumVolume = Math.min(MINIMUM_VOLUME_PER_SITE * sites.length, computeCellVolume(lattice.vectors));
+  if (sites.length > MAX_UNCHECKED_SITE_COUNT && volume < minimumVolume) {
+    throw new DomainError('cell-too-small', `volume ${volume} Å³ is too small for ${sites.length} sites`, {
+      siteCount: sites.length,
+    });
+  }
   const fitsSetting = satisfiesConstraints(cell, getSettingConstraints(getSetting(lattice.hallNumber)));
   return {
     lattice: {

@@ -3,6 +3,7 @@ import type { StructurePatch } from '../patch';
 import { getMainElement, getPureSpecies, getSite } from '../structure';
 import type { AtomReference, Plane, Site, Species, Structure } from '../types';
 import { updateSymmetry } from './broken-symmetry';
+import { OCCUPANCY_RESOLUTION, sumOccupancies } from './species';
 import { convertFromCartesian } from './surroundings';
 
 export type SiteChanges = Partial<Omit<Site, 'id'>>;
@@ -26,8 +27,8 @@ export function updateSites(structure: Structure, siteIds: readonly number[], ch
 
 /** Keeps the total occupancy of the site. */
 function replaceSpecies(species: readonly Species[], element: string): readonly Species[] {
-  const occupancy = species.reduce((sum, entry) => sum + entry.occupancy, 0);
-  return occupancy > 0.999 ? getPureSpecies(element) : [{ element, occupancy }];
+  const occupancy = sumOccupancies(species);
+  return occupancy > 1 - OCCUPANCY_RESOLUTION ? getPureSpecies(element) : [{ element, occupancy }];
 }
 
 /** The label and charge described the old element, so they are cleared. */

@@ -24,6 +24,15 @@ export function countSupercellSites(siteCount: number, [nx, ny, nz]: Vector3): n
   return siteCount * nx * ny * nz;
 }
 
+/** Returns the error that `buildSupercell` throws for `siteCount` sites, if any. */
+export function findSizeError(siteCount: number): DomainError | null {
+  if (siteCount <= MAX_BUILT_SITE_COUNT) return null;
+  return new DomainError('supercell-too-large', `supercell has ${siteCount} sites, above ${MAX_BUILT_SITE_COUNT}`, {
+    siteCount,
+    maxSiteCount: MAX_BUILT_SITE_COUNT,
+  });
+}
+
 function isInteger(value: number): boolean {
   return Math.abs(value - Math.round(value)) < 1e-6;
 }
@@ -60,13 +69,8 @@ function repeatLattice(lattice: Lattice, repeats: Vector3): Lattice {
 /** Repeats the sites and stored bonds, cell by cell. Planes stay on the atoms that define them. */
 export function buildSupercell(crystal: Crystal, repeats: Vector3): Crystal {
   const [nx, ny, nz] = repeats;
-  const siteCount = countSupercellSites(crystal.sites.length, repeats);
-  if (siteCount > MAX_BUILT_SITE_COUNT) {
-    throw new DomainError('supercell-too-large', `supercell has ${siteCount} sites, above ${MAX_BUILT_SITE_COUNT}`, {
-      siteCount,
-      maxSiteCount: MAX_BUILT_SITE_COUNT,
-    });
-  }
+  const sizeError = findSizeError(countSupercellSites(crystal.sites.length, repeats));
+  if (sizeError) throw sizeError;
 
   /** Returns the copy, in the supercell, of an atom of the original cell. */
   function locateAtom(siteId: number, offset: Vector3): AtomReference {

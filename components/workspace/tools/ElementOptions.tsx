@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useWorkspaceActions, useWorkspaceState } from '../../../src/hooks/useWorkspace';
+import type { Structure } from '../../../src/utils/structure/types';
+import { Button, IconButton } from '../../common/Button';
+import { ElementPicker } from '../../common/ElementPicker';
+import { SegmentedControl } from '../../common/SegmentedControl';
+import { AddSiteDialog } from './AddSiteDialog';
+
+const PERIODIC_TABLE_ICON = 'M3 5h4v4h6V7h4V5h4v10H3zM7 9v6M13 9v6M17 7v8M7 19h12';
+
+export function ElementOptions({ structure }: { structure: Structure }): ReactElement {
+  const element = useWorkspaceState((state) => state.element);
+  const recentElements = useWorkspaceState((state) => state.recentElements);
+  const { setElement } = useWorkspaceActions();
+  const [dialog, setDialog] = useState<'element' | 'site' | null>(null);
+  const closeDialog = (): void => setDialog(null);
+  return (
+    <View style={styles.row}>
+      <SegmentedControl
+        label="Element to add"
+        options={recentElements.map((symbol) => ({ value: symbol, label: symbol }))}
+        value={element}
+        onChange={setElement}
+        style={styles.elements}
+      />
+      <IconButton
+        label="Periodic table"
+        icon={PERIODIC_TABLE_ICON}
+        variant="neutral"
+        onPress={() => setDialog('element')}
+      />
+      <Button label="Add site" variant="neutral" isCompact onPress={() => setDialog('site')} />
+      {dialog === 'element' && (
+        <ElementPicker
+          selectedSymbol={element}
+          recentSymbols={recentElements}
+          onSelect={setElement}
+          onClose={closeDialog}
+        />
+      )}
+      {dialog === 'site' && <AddSiteDialog structure={structure} onClose={closeDialog} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 6 }, elements: { flex: 1 } });

@@ -1,0 +1,46 @@
+/** Where features plug into the Workspace: its panels, and the chips above the structure. */
+import { router } from 'expo-router';
+import type { ComponentType } from 'react';
+
+import type { PanelName, Stores } from '../../context/workspace-store';
+import type { ProjectDocument } from '../../src/data/projects/types';
+import { ICONS } from '../common/icons';
+import { ExportPanel } from '../export/ExportPanel';
+import { ORBITAL_ICON } from '../orbitals/icons';
+import { DisplayOptionsPanel } from './DisplayOptions';
+import { LatticePanel } from './lattice/LatticePanel';
+import { SymmetryPanel } from './lattice/SymmetryPanel';
+import { SelectionEditor } from './selection/SelectionEditor';
+import type { WorkspacePanelProps } from './types';
+
+export const WORKSPACE_PANELS: Readonly<Record<PanelName, ComponentType<WorkspacePanelProps>>> = {
+  display: DisplayOptionsPanel,
+  export: ExportPanel,
+  lattice: LatticePanel,
+  symmetry: SymmetryPanel,
+  selection: SelectionEditor,
+};
+
+export interface WorkspaceAction {
+  readonly label: string;
+  readonly icon: string;
+  /** Always, by default. */
+  readonly isAvailable?: (document: ProjectDocument) => boolean;
+  /** The dock of a tablet already shows this panel. */
+  readonly isDocked?: boolean;
+  readonly run: (stores: Stores) => void;
+}
+
+function openPanel(name: PanelName): WorkspaceAction['run'] {
+  return ({ workspaceStore }) => workspaceStore.actions.setPanel(name);
+}
+
+const isCrystalProject = ({ structure }: ProjectDocument): boolean => structure.lattice !== null;
+const hasOrbitals = ({ structure, datasets }: ProjectDocument): boolean =>
+  structure.lattice === null || datasets.some(({ kind }) => kind !== 'trajectory');
+
+export const WORKSPACE_ACTIONS: readonly WorkspaceAction[] = [
+  { label: 'Display', icon: ICONS.display, isDocked: true, run: openPanel('display') },
+  { label: 'Lattice', icon: ICONS.lattice, isAvailable: isCrystalProject, isDocked: true, run: openPanel('lattice') },
+  { label: 'Orbitals', icon: ORBITAL_ICON, isAvailable: hasOrbitals, run: () => router.push('/orbitals') },
+];

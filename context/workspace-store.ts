@@ -1,0 +1,117 @@
+/** The selection, the active tool and the open panel. None of it is saved, and all of it follows the open project. */
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Scene } from '../src/utils/scene/types';
+import { EMPTY_SELECTION, pruneSelection, type Selection, type SelectionMode } from '../src/utils/structure/selection';
+import type { BondOrder } from '../src/utils/structure/types';
+import type { ProjectStore } from './project-store';
+import { createWorkspaceEditActions, type WorkspaceEditActions } from './workspace-edit-actions';
+
+export type ToolName = 'select' | 'box' | 'add' | 'bond' | 'drag' | 'delete';
+export type PanelName = 'display' | 'lattice' | 'symmetry' | 'selection' | 'export';
+
+export interface WorkspaceState {
+  readonly tool: ToolName;
+  /** What a tap selects or deletes. */
+  readonly selectionMode: SelectionMode;
+  readonly selection: Selection;
+  /** The element to add. */
+  readonly element: string;
+  /** Most recent first. */
+  readonly recentElements: readonly string[];
+  readonly bondOrder: BondOrder;
+  readonly panelName: PanelName | null;
+  /** The scene of the structure, never of a preview, once the viewport has built it. */
+  readonly scene: Scene | null;
+  /** The distance readout while atoms are dragged. */
+  readonly dragReadout: string | null;
+  /** The last undo or redo. Every one gives a new object with a higher `count`. */
+  readonly historyStep: { readonly count: number; readonly text: string | null };
+}
+
+export interface WorkspaceActions extends WorkspaceEditActions {
+  setTool(tool: ToolName): void;
+  setSelectionMode(mode: SelectionMode): void;
+  setSelection(selection: Selection): void;
+  setScene(scene: Scene): void;
+  setElement(element: string): void;
+  setBondOrder(order: BondOrder): void;
+  /** Null closes the panel. Opening one returns to Select, since a panel can cover the toolbar. */
+  setPanel(name: PanelName | null): void;
+}
+
+export interface WorkspaceStore extends StoreApi<WorkspaceState> {
+  readonly actions: WorkspaceActions;
+}
+
+export interface Stores {
+  readonly projectStore: ProjectStore;
+  readonly workspaceStore: WorkspaceStore;
+}
+
+/** As many as fit above the toolbar of a narrow phone. */
+const MAX_RECENT_ELEMENT_COUNT = 4;
+
+const OPENING_STATE = {
+  tool: 'select',
+  selectionMode: 'atom',
+  selection: EMPTY_SELECTION,
+  panelName: null,
+  scene: null,
+  dragReadout: null,
+  historyStep: { count: 0, text: null },
+} as const;
+
+function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore {
+  const store = createStore<WorkspaceState>(() => ({
+    ...OPENING_STATE,
+    element: 'C',
+    recentElements: ['C', 'H', 'O', 'N'],
+    bondOrder: 1,
+  }));
+
+  projectStore.subscribe(({ document }, previous) => {
+    if (!document || document.project.id !== previous.document?.project.id) {
+      if (document !== previous.document) store.setState(OPENING_STATE);
+    } else if (document.structure !== previous.document.structure) {
+      store.setState({ selection: pruneSelection(document.structure, store.getState().selection) });
+    }
+  });
+
+  const actions: WorkspaceActions = {
+    ...createWorkspaceEditActions(store, projectStore),
+    setTool: (tool) => store.setState({ tool }),
+    setSelection: (selection) => store.setState({ selection }),
+    setScene: (scene) => store.setState({ scene }),
+    setBondOrder: (bondOrder) => store.setState({ bondOrder }),
+    setPanel: (panelName) => store.setState(panelName === null ? { panelName } : { panelName, tool: 'select' }),
+
+    setSelectionMode(selectionMode) {
+      // Selected atoms carry over between atom and plane mode, where they define a plane.
+      const atoms = selectionMode === 'bond' ? [] : store.getState().selection.atoms;
+      if (selectionMode !== store.getState().selectionMode) {
+        store.setState({ selectionMode, selection: { ...EMPTY_SELECTION, atoms } });
+      }
+    },
+
+    setElement(element) {
+      const { recentElements } = store.getState();
+      // A listed element keeps its position, so that the choices do not move under the finger.
+      const nextElements = recentElements.includes(element) ? recentElements : [element, ...recentElements];
+      store.setState({ element, recentElements: nextElements.slice(0, MAX_RECENT_ELEMENT_COUNT) });
+    },
+  };
+  return { ...store, actions };
+}
+
+const storesByProjectStore = new WeakMap<ProjectStore, Stores>();
+
+/** Returns the one workspace store that follows `projectStore`, which every route and portal shares. */
+export function getStores(projectStore: ProjectStore): Stores {
+  const stores = storesByProjectStore.get(projectStore) ?? {
+    projectStore,
+    workspaceStore: createWorkspaceStore(projectStore),
+  };
+  storesByProjectStore.set(projectStore, stores);
+  return stores;
+}
