@@ -6,7 +6,7 @@ import { readVector } from '../../../src/utils/geometry/vector';
 import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, type Scene, type SceneLabel } from '../../../src/utils/scene/types';
 import { GLYPH_LAYOUT, LABEL_FONT_GRID } from './label-layout';
 
-interface Glyph {
+export interface Glyph {
   readonly glyphIndex: number;
   readonly offsetEm: number;
 }
@@ -33,9 +33,12 @@ function layOutText(text: string): Glyph[] {
   return glyphs.map(({ glyphIndex, offsetEm }) => ({ glyphIndex, offsetEm: offsetEm - widthEm / 2 }));
 }
 
-/** Returns GLYPH_LAYOUT instances; `kind` is a LABEL_KIND. */
-export function buildGlyphInstances(labels: readonly SceneLabel[], kind: number): Float32Array {
-  const glyphsByText = new Map<string, Glyph[]>();
+/** Returns GLYPH_LAYOUT instances. `kind` is a LABEL_KIND, and `glyphsByText` caches layouts between calls. */
+export function buildGlyphInstances(
+  labels: readonly SceneLabel[],
+  kind: number,
+  glyphsByText = new Map<string, Glyph[]>(),
+): Float32Array {
   let glyphCount = 0;
   const glyphLists = labels.map(({ text }) => {
     let glyphs = glyphsByText.get(text);

@@ -26,7 +26,7 @@ import {
   type InstanceLayout,
 } from './geometry';
 import { GLYPH_LAYOUT, LABEL_KIND } from './label-layout';
-import { buildGlyphInstances, createFontAtlas, listSiteLabels } from './labels';
+import { buildGlyphInstances, createFontAtlas, listSiteLabels, type Glyph } from './labels';
 import { Layer, type PassMesh } from './layer';
 import { SharedUniforms, type FrameView } from './uniforms';
 
@@ -63,6 +63,7 @@ export class SceneGraph {
   readonly uniforms = new SharedUniforms();
   private bounds: SceneBounds | null = null;
   private readonly glyphCache = new WeakMap<readonly SceneLabel[], Float32Array>();
+  private readonly glyphsByText = new Map<string, Glyph[]>();
   private readonly hiddenLinePass: PassMesh;
   private readonly frontLinePass: PassMesh;
   private readonly layers = {
@@ -146,7 +147,7 @@ export class SceneGraph {
   }
 
   private getGlyphs(labels: readonly SceneLabel[], kind: number): Float32Array {
-    const glyphs = this.glyphCache.get(labels) ?? buildGlyphInstances(labels, kind);
+    const glyphs = this.glyphCache.get(labels) ?? buildGlyphInstances(labels, kind, this.glyphsByText);
     this.glyphCache.set(labels, glyphs);
     return glyphs;
   }
