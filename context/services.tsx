@@ -4,17 +4,20 @@ import { Database } from '../src/data/database/database';
 import { ProjectStorage } from '../src/data/projects/project-storage';
 import type { Services } from '../src/data/services/services';
 import { createProjectStore, type ProjectStore } from './project-store';
+import { createWorkspaceStore, type WorkspaceStore } from './workspace-store';
 
 interface AppServices extends Services {
   readonly database: Database;
   readonly projectStore: ProjectStore;
+  readonly workspaceStore: WorkspaceStore;
 }
 
 const ServicesContext = createContext<AppServices | null>(null);
 
 function createAppServices(services: Services): AppServices {
   const database = new Database(services.connectDatabase);
-  return { ...services, database, projectStore: createProjectStore(new ProjectStorage(database), services.generateId) };
+  const projectStore = createProjectStore(new ProjectStorage(database), services.generateId);
+  return { ...services, database, projectStore, workspaceStore: createWorkspaceStore(projectStore) };
 }
 
 export function ServicesProvider({ services, children }: { services: Services; children: ReactNode }): ReactElement {

@@ -62,7 +62,7 @@ const OPENING_STATE = {
   historyStep: { count: 0, text: null },
 } as const;
 
-function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore {
+export function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore {
   const store = createStore<WorkspaceState>(() => ({
     ...OPENING_STATE,
     element: 'C',
@@ -102,16 +102,4 @@ function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore {
     },
   };
   return { ...store, actions };
-}
-
-const storesByProjectStore = new WeakMap<ProjectStore, Stores>();
-
-/** Returns the one workspace store that follows `projectStore`, which every route and portal shares. */
-export function getStores(projectStore: ProjectStore): Stores {
-  const stores = storesByProjectStore.get(projectStore) ?? {
-    projectStore,
-    workspaceStore: createWorkspaceStore(projectStore),
-  };
-  storesByProjectStore.set(projectStore, stores);
-  return stores;
 }

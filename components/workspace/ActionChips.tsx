@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../context/services';
 import type { ProjectDocument } from '../../src/data/projects/types';
-import { useStores } from '../../src/hooks/useWorkspace';
 import { Chip, ChipRow } from '../common/Chip';
 import { WORKSPACE_ACTIONS } from './workspace-actions';
 
 export function ActionChips({ document, hasDock }: { document: ProjectDocument; hasDock: boolean }): ReactElement {
-  const stores = useStores();
+  const stores = useServices();
   const actions = WORKSPACE_ACTIONS.filter(
     ({ isAvailable, isDocked }) => !(hasDock && isDocked) && (isAvailable?.(document) ?? true),
   );

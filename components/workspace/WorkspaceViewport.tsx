@@ -5,7 +5,7 @@ import { handleDragStart, handleTap } from '../../context/workspace-tools';
 import type { ProjectDocument } from '../../src/data/projects/types';
 import { useProjectState } from '../../src/hooks/useProject';
 import { useScene } from '../../src/hooks/useScene';
-import { useStores, useWorkspaceActions, useWorkspaceState } from '../../src/hooks/useWorkspace';
+import { useWorkspaceActions, useWorkspaceState } from '../../src/hooks/useWorkspace';
 import type { Camera, ScreenPoint } from '../../src/utils/camera/camera';
 import { DomainError } from '../../src/utils/errors';
 import { buildHighlight } from '../../src/utils/scene/highlight';
@@ -22,8 +22,7 @@ interface WorkspaceViewportProps {
 
 /** The only part of the Workspace that renders for each frame of a drag or an optimization. */
 export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportProps): ReactElement {
-  const { playHapticTick } = useServices();
-  const stores = useStores();
+  const services = useServices();
   const { setScene } = useWorkspaceActions();
   const preview = useProjectState((state) => state.preview);
   const selection = useWorkspaceState((state) => state.selection);
@@ -40,8 +39,8 @@ export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportPr
     // A preview can show sites that the structure does not have.
     if (preview) return false;
     try {
-      const isUsed = handleTap(stores, { scene, camera, point });
-      if (isUsed) playHapticTick();
+      const isUsed = handleTap(services, { scene, camera, point });
+      if (isUsed) services.playHapticTick();
       return isUsed;
     } catch (error) {
       if (!(error instanceof DomainError)) throw error;
@@ -57,7 +56,7 @@ export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportPr
       highlight={highlight}
       insets={insets}
       onTap={tapViewport}
-      onDragStart={(point, camera) => (preview ? null : handleDragStart(stores, { scene, camera, point }))}
+      onDragStart={(point, camera) => (preview ? null : handleDragStart(services, { scene, camera, point }))}
     />
   );
 }

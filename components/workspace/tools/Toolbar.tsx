@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { useServices } from '../../../context/services';
 import { createStyles, RADII } from '../../../context/theme';
 import type { ToolName } from '../../../context/workspace-store';
 import { activateTool } from '../../../context/workspace-tools';
-import { useStores, useWorkspaceState } from '../../../src/hooks/useWorkspace';
+import { useWorkspaceState } from '../../../src/hooks/useWorkspace';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
@@ -21,7 +22,7 @@ const TOOLS: readonly { name: ToolName; label: string; icon: string }[] = [
 
 export function Toolbar(): ReactElement {
   const styles = useStyles();
-  const stores = useStores();
+  const stores = useServices();
   const activeTool = useWorkspaceState((state) => state.tool);
   return (
     <Card role="toolbar" aria-label="Tools" style={styles.toolbar}>
