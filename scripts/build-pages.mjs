@@ -1,5 +1,5 @@
 // Bundles each WebView page into a self-contained HTML string that the app imports.
-import { existsSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 
 import { build } from 'esbuild';
 
@@ -38,4 +38,4 @@ async function writePage(directory, define) {
 
 const workerSource = await bundleScript('src/data/worker/page/worker-main.ts');
 await writePage('src/data/worker', { WORKER_SOURCE: JSON.stringify(workerSource) });
-if (existsSync('components/editor-2d/page/main.ts')) await writePage('components/editor-2d');
+await writePage('components/editor-2d');

@@ -21,7 +21,10 @@ export function createCopyName(name: string): string {
   return normalizeName(name, MAX_NAME_LENGTH - suffix.length) + suffix;
 }
 
-export function createProjectDocument(id: string, { name, source, structure, display }: ProjectDraft): ProjectDocument {
+export function createProjectDocument(
+  id: string,
+  { name, source, structure, display, thumbnail }: ProjectDraft,
+): ProjectDocument {
   const now = Date.now();
   return {
     project: {
@@ -36,8 +39,8 @@ export function createProjectDocument(id: string, { name, source, structure, dis
     structure,
     basis: structure.lattice && structure.sites.length <= MAX_BUILT_SITE_COUNT ? structure : null,
     datasets: [],
-    thumbnailJson: null,
-    isThumbnailStale: true,
+    thumbnailJson: thumbnail ? JSON.stringify(thumbnail) : null,
+    isThumbnailStale: !thumbnail,
   };
 }
 

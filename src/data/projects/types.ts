@@ -1,4 +1,5 @@
 import type { DisplaySettings } from '../../utils/scene/display-settings';
+import type { Thumbnail } from '../../utils/scene/thumbnail';
 import type { Dataset, DatasetKind } from '../../utils/structure/dataset';
 import type { Structure } from '../../utils/structure/types';
 
@@ -52,4 +53,6 @@ export interface ProjectDraft {
   readonly structure: Structure;
   readonly dataset?: Dataset | null;
   readonly display?: Partial<DisplaySettings>;
+  /** Built by the worker, for a structure so large that drawing it would hold up the list. */
+  readonly thumbnail?: Thumbnail;
 }

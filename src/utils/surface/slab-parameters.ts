@@ -1,0 +1,35 @@
+import type { Vector3 } from '../geometry/vector';
+
+export interface SlabParameters {
+  readonly indices: Vector3;
+  /** Whether `indices` refer to the project's cell instead of the conventional one. */
+  readonly usesGivenCell: boolean;
+  readonly layerCount: number;
+  readonly fixedLayerCount: number;
+  /** Null, or an ID that this surface does not have, gives the default. */
+  readonly terminationId: string | null;
+  /** Between the top atoms and the bottom atoms of the next periodic image. */
+  readonly vacuumAngstrom: number;
+  /** In primitive surface cells. */
+  readonly repeatA: number;
+  readonly repeatB: number;
+}
+
+export const SLAB_LIMITS = {
+  index: { minimum: -12, maximum: 12 },
+  layerCount: { minimum: 1, maximum: 50 },
+  // A narrower gap would bond the slab to its image.
+  vacuumAngstrom: { minimum: 6, maximum: 100 },
+  repeat: { minimum: 1, maximum: 30 },
+} as const;
+
+export const DEFAULT_SLAB_PARAMETERS: SlabParameters = {
+  indices: [1, 1, 1],
+  usesGivenCell: false,
+  layerCount: 4,
+  fixedLayerCount: 0,
+  terminationId: null,
+  vacuumAngstrom: 15,
+  repeatA: 3,
+  repeatB: 3,
+};
