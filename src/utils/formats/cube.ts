@@ -3,13 +3,14 @@
  * atom count is negative, and then the values. Lengths are in bohr, or in Å if a voxel count is negative.
  */
 import { computeDeterminant, mapRows, type Matrix3 } from '../geometry/matrix';
-import { AXES, computeLength, mapVector, readVector, scaleVector, type Vector3 } from '../geometry/vector';
+import { AXES, computeLength, mapVector, scaleVector, type Vector3 } from '../geometry/vector';
 import type { ProgressReporter } from '../jobs/types';
 import { encodeCube } from '../orbitals/dataset-encoding';
 import { countPoints, type GridGeometry } from '../orbitals/grid';
 import { ANGSTROMS_PER_BOHR } from '../orbitals/units';
-import { createMoleculeWithoutGhosts, type ListedAtom } from './ghost-atoms';
-import { assertSiteCount, createFileError, createValueError } from './text/file-error';
+import { createMolecule, createSite } from '../structure/structure';
+import type { Site } from '../structure/types';
+import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from './text/file-error';
 import { LineReader } from './text/line-reader';
 import { parseNumber } from './text/number';
 import type { FileContent, ReadOptions } from './types';
@@ -74,17 +75,21 @@ function readHeader(reader: LineReader): CubeHeader {
   };
 }
 
-function readAtom(reader: LineReader, angstromsPerUnit: number): ListedAtom {
-  reader.requireContentLine('an atom');
-  const atomicNumber = reader.readToken();
-  const element = parseNumber(atomicNumber) === 0 ? null : reader.parseElement(atomicNumber);
-  const numbers = reader.readVector('a coordinate');
-  // The nuclear charge comes before the position, but some programs omit it.
-  const [nuclearCharge, ...position] = reader.hasToken()
-    ? [...numbers, reader.readNumber('a coordinate')]
-    : [0, ...numbers];
-  reader.readTokens();
-  return { element, nuclearCharge, positionAngstrom: scaleVector(readVector(position, 0), angstromsPerUnit) };
+/** Ghost atoms, which have atomic number 0, are left out. */
+function readSites(reader: LineReader, { atomCount, angstromsPerUnit }: CubeHeader): Site[] {
+  assertSiteCount(atomCount);
+  const sites: Site[] = [];
+  for (let index = 0; index < atomCount; index++) {
+    reader.requireContentLine('an atom');
+    const atomicNumber = reader.readToken();
+    const element = parseNumber(atomicNumber) === 0 ? null : reader.parseElement(atomicNumber);
+    // The nuclear charge comes first, but some programs omit it.
+    const numbers = reader.readVector('a coordinate');
+    const position: Vector3 = reader.hasToken() ? [numbers[1], numbers[2], reader.readNumber('a coordinate')] : numbers;
+    if (element) sites.push(createSite(sites.length, element, scaleVector(position, angstromsPerUnit)));
+  }
+  if (sites.length === 0) throw createNoAtomsError(reader.formatName);
+  return sites;
 }
 
 function readOrbitalNumbers(reader: LineReader): number[] {
@@ -130,10 +135,9 @@ export function readCube(text: string, { reportProgress }: ReadOptions = {}): Fi
   const reader = new LineReader(text, 'Cube');
   const header = readHeader(reader);
   const { description, geometry } = header;
-  assertSiteCount(header.atomCount);
-  const atoms = Array.from({ length: header.atomCount }, () => readAtom(reader, header.angstromsPerUnit));
-  const molecule = createMoleculeWithoutGhosts(atoms, reader.formatName);
+  const molecule = createMolecule(readSites(reader, header), []);
   const orbitalNumbers = header.hasOrbitalHeader ? readOrbitalNumbers(reader) : [];
+  if (!header.hasOrbitalHeader) reader.readTokens();
   const fieldCount = orbitalNumbers.length || header.valuesPerPoint;
   const pointCount = countPoints(geometry.dimensions);
   const fieldValues = readFieldValues(reader, fieldCount, pointCount, reportProgress);

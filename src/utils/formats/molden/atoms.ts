@@ -1,6 +1,5 @@
-import { scaleVector } from '../../geometry/vector';
+import { scaleVector, type Vector3 } from '../../geometry/vector';
 import { ANGSTROMS_PER_BOHR } from '../../orbitals/units';
-import type { ListedAtom } from '../ghost-atoms';
 import { assertSiteCount, createFileError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 import { nextSectionLine } from './sections';
@@ -8,9 +7,14 @@ import { nextSectionLine } from './sections';
 /** "X", "X1", "X-H", "Bq", "Gh(O)", "GHOST-O", "XX" or "Q". */
 const GHOST_NAME_PATTERN = /^(x|xx|q|bq|gh|ghost)(?![a-z])/i;
 
-export interface MoldenAtom extends ListedAtom {
+export interface MoldenAtom {
   /** The number by which [GTO] refers to the atom. */
   readonly number: number;
+  /** Null for a dummy atom. */
+  readonly element: string | null;
+  /** Zero for a ghost atom, and below the atomic number with an effective core potential. */
+  readonly nuclearCharge: number;
+  readonly positionAngstrom: Vector3;
 }
 
 function getAngstromsPerUnit(reader: LineReader, unit: string): number {

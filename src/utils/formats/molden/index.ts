@@ -7,8 +7,9 @@ import { resolveConvention } from '../../orbitals/conventions';
 import { encodeWavefunction } from '../../orbitals/dataset-encoding';
 import { ANGSTROMS_PER_BOHR } from '../../orbitals/units';
 import type { MolecularOrbital, Wavefunction } from '../../orbitals/wavefunction';
-import { createMoleculeWithoutGhosts } from '../ghost-atoms';
-import { createTruncationError, createValueError } from '../text/file-error';
+import { createMolecule, createSite } from '../../structure/structure';
+import type { Site } from '../../structure/types';
+import { createNoAtomsError, createTruncationError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
 import type { FileContent, ReadOptions } from '../types';
 import { readAtoms, type MoldenAtom } from './atoms';
@@ -45,6 +46,18 @@ function readSections(reader: LineReader, { reportProgress }: ReadOptions): Mold
     sections.names.add(name);
   }
   return sections;
+}
+
+/** Ghost atoms carry basis functions but are not part of the molecule. */
+function createSites(atoms: readonly MoldenAtom[]): Site[] {
+  const listsCharges = atoms.some(({ nuclearCharge }) => nuclearCharge !== 0);
+  const sites: Site[] = [];
+  for (const { element, nuclearCharge, positionAngstrom } of atoms) {
+    const isGhost = element === null || (listsCharges && nuclearCharge === 0);
+    if (!isGhost) sites.push(createSite(sites.length, element, positionAngstrom));
+  }
+  if (sites.length === 0) throw createNoAtomsError(FORMAT_NAME);
+  return sites;
 }
 
 function createShells({ atoms, shells }: MoldenSections, sphericalMomenta: readonly number[]): Shell[] {
@@ -93,7 +106,7 @@ function createWavefunction(reader: LineReader, sections: MoldenSections): Wavef
 export function readMolden(text: string, options: ReadOptions = {}): FileContent {
   const reader = new LineReader(text, FORMAT_NAME);
   const sections = readSections(reader, options);
-  const structure = createMoleculeWithoutGhosts(sections.atoms, FORMAT_NAME);
+  const structure = createMolecule(createSites(sections.atoms), []);
   if (sections.names.has('sto')) return { structure, notices: [{ code: 'molden-slater-basis' }] };
   if (sections.orbitals.length === 0) {
     // A frequency or optimisation file may have a basis without orbitals; otherwise the orbitals were cut off.
