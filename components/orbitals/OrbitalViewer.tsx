@@ -1,21 +1,17 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useServices } from '../../context/services';
 import { SCREEN_MARGIN, WIDE_LAYOUT_WIDTH } from '../../context/theme';
 import type { DatasetHeader, ProjectDocument } from '../../src/data/projects/types';
 import { useLobes } from '../../src/hooks/useLobes';
 import { addMoleculeBonds } from '../../src/utils/formats/molecule-bonds';
-import { createFileName } from '../../src/utils/formats/write-structure-file';
 import type { OrbitalMetadata } from '../../src/utils/orbitals/dataset';
 import { listFields, matchesStructure } from '../../src/utils/orbitals/field-list';
-import { IconButton } from '../common/Button';
-import { ICONS } from '../common/icons';
 import { Notice } from '../common/Notice';
 import { DetailHeader, Screen } from '../common/Screen';
-import { showErrorToast } from '../common/toast';
 import type { ViewportHandle } from '../viewport/types';
 import { ControlPanel } from './ControlPanel';
+import { ExportPictureButton } from './ExportPictureButton';
 import { IsovalueControl } from './IsovalueControl';
 import { LobeSwitches, type LobeVisibility } from './LobeSwitches';
 import { describeContents, describeSource, getRowTitle } from './orbital-text';
@@ -31,14 +27,12 @@ interface OrbitalViewerProps {
 export function OrbitalViewer({ document, header, onRecalculate }: OrbitalViewerProps): ReactElement {
   const { project, structure } = document;
   const { metadata } = header;
-  const { files } = useServices();
-  const window = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const viewportRef = useRef<ViewportHandle>(null);
   const list = useMemo(() => listFields(metadata), [metadata]);
   const [rowIndex, setRowIndex] = useState(list.initialRowIndex);
-  const [chosenIsovalue, setChosenIsovalue] = useState(NaN);
+  const [chosenIsovalue, setChosenIsovalue] = useState<number | null>(null);
   const [visibility, setVisibility] = useState<LobeVisibility>({ positive: true, negative: true });
-  const [isExporting, setIsExporting] = useState(false);
 
   const isEdited = useMemo(() => !matchesStructure(metadata, structure), [metadata, structure]);
   const molecule = useMemo(() => {
@@ -48,34 +42,22 @@ export function OrbitalViewer({ document, header, onRecalculate }: OrbitalViewer
 
   const row = list.rows[rowIndex];
   const { isovalues: range, isSigned } = row;
-  const isovalue = chosenIsovalue >= range.min && chosenIsovalue <= range.max ? chosenIsovalue : range.initial;
+  const isChoiceInRange = chosenIsovalue !== null && chosenIsovalue >= range.min && chosenIsovalue <= range.max;
+  const isovalue = isChoiceInRange ? chosenIsovalue : range.initial;
   const lobeState = useLobes(header, row.fieldIndex, isovalue);
   const { lobes } = lobeState;
-  const isBesideView = window.width >= WIDE_LAYOUT_WIDTH || window.width > window.height;
-
-  async function exportPicture(): Promise<void> {
-    if (!viewportRef.current) return;
-    setIsExporting(true);
-    try {
-      const name = createFileName(`${project.name} ${getRowTitle(row, list.hasBothSpins)}`, 'png');
-      await files.shareFile({ name, mimeType: 'image/png', content: await viewportRef.current.capturePng() });
-    } catch (error) {
-      showErrorToast(error);
-    } finally {
-      setIsExporting(false);
-    }
-  }
+  const isBesideView = width >= WIDE_LAYOUT_WIDTH || width > height;
 
   return (
     <Screen>
       <View style={[styles.fill, isBesideView && styles.columns]}>
         <View style={styles.fill}>
           <DetailHeader title="Orbitals" subtitle={`${project.name} · ${describeContents(metadata)}`}>
-            <IconButton
-              label="Export picture"
-              icon={ICONS.export}
-              isDisabled={isExporting || lobes?.fieldIndex !== row.fieldIndex}
-              onPress={exportPicture}
+            <ExportPictureButton
+              name={`${project.name} ${getRowTitle(row, list.hasBothSpins)}`}
+              molecule={molecule}
+              viewportRef={viewportRef}
+              isDisabled={lobes?.fieldIndex !== row.fieldIndex}
             />
           </DetailHeader>
           {isEdited && (
