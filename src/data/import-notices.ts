@@ -15,6 +15,7 @@ const NOTICE_TEXTS: ErrorTexts = {
     `The occupancies of ${formatCount(Number(count), 'site')} added up to more than 1 and were scaled to 1.`,
   'atoms-skipped': ({ count }) =>
     `Left out: ${formatCount(Number(count), 'row')} of dummy atoms, or of atoms without coordinates or occupancy.`,
+  'elements-missing': ({ elements }) => `The file’s formula has ${elements}, but it lists no such atoms.`,
   'alternate-locations': ({ count }) =>
     `Atoms with several locations are in their first. Left out: ${formatCount(Number(count), 'other location')}.`,
   'noncrystallographic-copies': () =>

@@ -50,25 +50,35 @@ function countLeadingNumbers(line: string): number {
   return index < 0 ? line.split(/\s+/).length : index;
 }
 
+/** A scale factor and three lattice vectors, after a title that may be blank. */
+function isPoscar(lines: readonly string[]): boolean {
+  const numberCounts = lines.map(countLeadingNumbers);
+  return [1, lines.findIndex(Boolean) + 1].some((index) =>
+    /^[13],3,3,3$/.test(numberCounts.slice(index, index + 4).join()),
+  );
+}
+
+/** Two titles, an origin, three axes and an atom, each of which starts with an integer. */
+function isCube(lines: readonly string[]): boolean {
+  const headerLines = lines.slice(2, 7);
+  return (
+    /^[45],4,4,4,5$/.test(headerLines.map(countLeadingNumbers).join()) &&
+    headerLines.every((line) => /^-?\d+\s/.test(line))
+  );
+}
+
+/** A count, a comment and an atom. */
+function isXyz(lines: readonly string[]): boolean {
+  const [countLine = '', comment = '', atomLine = ''] = lines.slice(lines.findIndex(Boolean));
+  return /^\d+(\s+\D.*)?$/.test(countLine) && (isAtomLine(atomLine) || /properties=/i.test(comment));
+}
+
 /** Recognizes the formats that have a fixed layout at the top, whatever their titles say. */
 function detectByLayout(lines: readonly string[]): FileFormat | null {
-  const numberCounts = lines.map(countLeadingNumbers);
-  const contentLines = lines.filter(Boolean);
-  if (lines.some((line) => /^[\s\d]+V[23]000$/i.test(line))) return 'mol';
-  const isScaleLine = (index: number): boolean =>
-    [1, 3].includes(numberCounts[index]) && numberCounts.slice(index + 1, index + 4).join() === '3,3,3';
-  if (isScaleLine(1) || isScaleLine(lines.indexOf(contentLines[0]) + 1)) return 'poscar';
-  if ([2, 3, 4, 5].every((index) => numberCounts[index] >= 4 && /^-?\d+\s/.test(lines[index]))) {
-    // Atom lines with atomic numbers look the same, but follow a count.
-    const isCube = numberCounts[6] === 5 && [3, 4, 5].every((index) => numberCounts[index] === 4);
-    if (isCube) return 'cube';
-  }
-  const countIndex = lines.indexOf(contentLines[0]);
-  const hasCountLine = /^\d+(\s+\D.*)?$/.test(contentLines[0] ?? '');
-  if (hasCountLine && (isAtomLine(lines[countIndex + 2] ?? '') || /properties=/i.test(lines[countIndex + 1] ?? ''))) {
-    return 'xyz';
-  }
-  return null;
+  if (isPoscar(lines)) return 'poscar';
+  if (isCube(lines)) return 'cube';
+  if (isXyz(lines)) return 'xyz';
+  return lines.some((line) => /^\d+\s[\s\d]*\d\s*V[23]000$/i.test(line)) ? 'mol' : null;
 }
 
 /** Goes by the first line that only one format has. */

@@ -19,7 +19,7 @@ import { readXyz } from './xyz/read-xyz';
 
 export interface StructureFile extends FileContent {
   readonly format: FileFormat;
-  /** A project name of 1–80 characters. */
+  /** One line, never empty. */
   readonly name: string;
   readonly notices: readonly ImportNotice[];
 }
@@ -34,7 +34,6 @@ const READERS: Record<FileFormat, (text: string, options: ReadOptions) => FileCo
   molden: readMolden,
 };
 
-const MAX_NAME_LENGTH = 80;
 const BINARY_PROBE_LENGTH = 4096;
 /** Control characters other than tab, line breaks, form feed, escape and the end-of-file mark of DOS. */
 const CONTROL_CHARACTER_PATTERN = /[\x00-\x08\x0e-\x19]/;
@@ -45,20 +44,21 @@ function assertCoordinatesUsable(structure: Structure): void {
   throw new DomainError('file-coordinate-out-of-range', `coordinate ${value} exceeds ${MAX_LENGTH_ANGSTROM} Å`);
 }
 
-/** The user's own file name comes first, unless it says nothing (POSCAR) or the file holds several structures. */
+function formatStructureFormula({ lattice, sites }: Structure): string {
+  const composition = computeComposition(sites);
+  return formatFormula(lattice ? reduceComposition(composition) : composition);
+}
+
+/** The user's own file name comes first, unless it says little (POSCAR, a database number) or fits several parts. */
 function chooseName(fileName: string, { structure, title = '', parts }: FileContent, partIndex = 0): string {
-  const stem = fileName.replace(/\.[a-z]\w{0,6}$/i, '');
-  const composition = computeComposition(structure.sites);
-  const formula = formatFormula(structure.lattice ? reduceComposition(composition) : composition);
-  const candidates = /^(poscar|contcar|xdatcar)?$/i.test(stem) ? [fileName ? '' : title, formula] : [stem];
-  if (parts && parts.titles.length > 1) {
-    candidates.unshift(parts.kind === 'record' && title ? title : `${candidates.find(Boolean)} (${partIndex + 1})`);
-  }
-  const name = candidates.map(convertToSingleLine).find(Boolean) ?? formula;
-  return name
-    .slice(0, MAX_NAME_LENGTH)
-    .replace(/[\ud800-\udbff]$/, '')
-    .trim();
+  const stem = convertToSingleLine(fileName.replace(/\.[a-z]\w{0,6}$/i, ''));
+  const cleanTitle = convertToSingleLine(title);
+  const hasTellingTitle = /[a-z]/i.test(cleanTitle);
+  let name = stem || cleanTitle;
+  if (name === '' || /^(poscar|contcar|xdatcar)$/i.test(stem)) name = formatStructureFormula(structure);
+  else if (/^\d+$/.test(stem) && hasTellingTitle) name = `${cleanTitle} (${stem})`;
+  if (!parts || parts.titles.length < 2) return name;
+  return parts.kind === 'record' && hasTellingTitle ? cleanTitle : `${name} (${partIndex + 1})`;
 }
 
 export function readStructureText(text: string, fileName: string, options: ReadOptions = {}): StructureFile {

@@ -59,6 +59,19 @@ function createElementReader(reader: BlockReader, formulaElements: readonly stri
   };
 }
 
+/** An element of the formula without atoms is how a file that is cut off between two rows shows. */
+function listNotices(atoms: readonly FileAtom[], rowCount: number, formulaElements: readonly string[]): ImportNotice[] {
+  const notices: ImportNotice[] = [];
+  if (atoms.length < rowCount) notices.push({ code: 'atoms-skipped', details: { count: rowCount - atoms.length } });
+  const missingElements = formulaElements.filter(
+    (element) => element !== 'H' && !atoms.some((atom) => atom.element === element),
+  );
+  if (missingElements.length > 0) {
+    notices.push({ code: 'elements-missing', details: { elements: missingElements.join(', ') } });
+  }
+  return notices;
+}
+
 export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): AtomTable {
   const rowCount = reader.countRows(columns[0]);
   assertSiteCount(rowCount);
@@ -93,7 +106,6 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
   }
 
   const formulaUnitCount = Number(reader.findText('_cell_formula_units_z')) || undefined;
-  const skippedCount = rowCount - atoms.length;
   return {
     atoms,
     contents: {
@@ -101,6 +113,6 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
       formulaUnitCount,
       getMultiplicity: (index) => Number.parseInt(reader.getText(multiplicityColumn, rows[index]), 10),
     },
-    notices: skippedCount > 0 ? [{ code: 'atoms-skipped', details: { count: skippedCount } }] : [],
+    notices: listNotices(atoms, rowCount, Object.keys(formula)),
   };
 }

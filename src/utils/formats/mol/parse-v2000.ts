@@ -44,7 +44,9 @@ function readBond(reader: LineReader, atomCount: number): MolfileBond {
 /** The first "M  CHG" or "M  RAD" line replaces all charges and radicals of the atom block. */
 function readProperties(reader: LineReader, atoms: readonly MolfileAtom[]): void {
   let hasReplacedAtomBlock = false;
-  while (reader.nextLine() && !/^\s*(M\s+END|\$\$\$\$|>)/i.test(reader.getLine())) {
+  for (;;) {
+    reader.requireLine('"M  END"');
+    if (/^\s*(M\s+END|\$\$\$\$|>)/i.test(reader.getLine())) return;
     const name = `${reader.readToken()} ${reader.readToken()}`.toUpperCase();
     if (name !== 'M CHG' && name !== 'M RAD') continue;
     if (!hasReplacedAtomBlock) for (const atom of atoms) atom.charge = atom.radical = 0;

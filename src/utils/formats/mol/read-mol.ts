@@ -56,7 +56,7 @@ export function parseMolfile(text: string, recordIndex = 0): Molfile {
   if (atoms.length === 0) throw createNoAtomsError('MOL');
 
   // A planar molecule has a real geometry at z = 0, which only the header's dimension code tells from a drawing.
-  const isDeclared3d = header.slice(1).some((line) => /(\d|\s)3D/i.test(line));
+  const isDeclared3d = /3D/i.test(header[header.length - 2] ?? '');
   const hasZeroAxis = (axis: number): boolean => atoms.every(({ position }) => position[axis] === 0);
   const isFlat = hasZeroAxis(2) && (!isDeclared3d || (atoms.length > 1 && hasZeroAxis(0) && hasZeroAxis(1)));
   return { title: header.length >= HEADER_LINE_COUNT ? header[0].trim() : '', isFlat, atoms, bonds };

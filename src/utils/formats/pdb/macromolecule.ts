@@ -8,7 +8,6 @@ import type { Site } from '../../structure/types';
 import { CELL_PARAMETER_NAMES } from '../../symmetry/crystal-system';
 import { applyOperation, type SymmetryOperation } from '../../symmetry/operation';
 import { buildCrystal, type DeclaredSymmetry } from '../crystal/build-crystal';
-import { assertSiteCount } from '../text/file-error';
 import type { FileContent, ImportNotice } from '../types';
 
 export interface CartesianAtom {
@@ -83,7 +82,6 @@ function createAtomSites(atoms: readonly CartesianAtom[]): Site[] {
 
 /** Returns a crystal, or a molecule without bonds where `frame` is null. */
 export function buildMacromolecule(atoms: readonly CartesianAtom[], frame: CrystalFrame | null): FileContent {
-  assertSiteCount(atoms.length);
   if (!frame) return { structure: createMolecule(createAtomSites(atoms), []) };
   const fractionalization = chooseFractionalization(frame);
   const fileAtoms = atoms.map(({ element, label, position }) => ({

@@ -1,9 +1,10 @@
 import type { CellParameters } from '../../geometry/cell';
 import { readVector } from '../../geometry/vector';
+import { MAX_IMPORTED_SITE_COUNT } from '../../structure/types';
 import type { SymmetryOperation } from '../../symmetry/operation';
 import { findSettingsBySymbol } from '../crystal/hermann-mauguin';
 import { addMoleculeBonds, type ListedBonds } from '../molecule-bonds';
-import { createNoAtomsError, createValueError } from '../text/file-error';
+import { assertSiteCount, createNoAtomsError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
 import type { FileContent, ReadOptions } from '../types';
@@ -20,6 +21,7 @@ interface PdbRecords {
   spaceGroup: string;
   title: string;
   modelCount: number;
+  surplusCount: number;
   hasUnappliedCopies: boolean;
 }
 
@@ -57,6 +59,11 @@ function readSerials(reader: LineReader): string[] {
 }
 
 function readAtom(reader: LineReader, records: PdbRecords): void {
+  // Past the limit, atoms are only counted for the message.
+  if (records.atoms.length > MAX_IMPORTED_SITE_COUNT) {
+    records.surplusCount++;
+    return;
+  }
   const record = parseAtomRecord(reader);
   const label = record.name.trim();
   if (
@@ -81,6 +88,7 @@ function readRecords(text: string, { partIndex = 0, reportProgress }: ReadOption
     spaceGroup: '',
     title: '',
     modelCount: 0,
+    surplusCount: 0,
     hasUnappliedCopies: false,
   };
   let isInModel = false;
@@ -132,6 +140,7 @@ export function readPdb(text: string, options: ReadOptions = {}): FileContent {
   const records = readRecords(text, options);
   const { atoms, cell, spaceGroup } = records;
   if (atoms.length === 0) throw createNoAtomsError('PDB');
+  assertSiteCount(atoms.length + records.surplusCount);
   const isCrystal = cell !== null && !isPlaceholderCell(cell) && !options.isAsymmetricUnitOnly;
   const symmetry = { hermannMauguinSymbol: spaceGroup || 'P 1' };
   // CrystalMaker writes the orientation of its view into SCALE, but its atoms in the standard frame.

@@ -25,13 +25,14 @@ function isDigit(code: number): boolean {
   return code >= ZERO && code <= ZERO + 9;
 }
 
-/** Reads "E-05", "D+2" or, as Fortran writes three-digit exponents, "-105". Returns 0 if there is no exponent. */
+/** Reads "E-05", Fortran's "D+2" and three-digit "-105", or Mathematica's "*^-6". Returns 0 if there is none. */
 function scanExponent(cursor: TextCursor): number {
   const { text } = cursor;
   let position = cursor.position;
   const letter = text.charCodeAt(position) | LOWERCASE_BIT;
-  const hasLetter = letter === LOWERCASE_E || letter === LOWERCASE_D;
-  if (hasLetter) position++;
+  if (letter === LOWERCASE_E || letter === LOWERCASE_D) position++;
+  else if (text.startsWith('*^', position)) position += 2;
+  const hasLetter = position > cursor.position;
   const sign = text.charCodeAt(position);
   if (sign === MINUS || sign === PLUS) position++;
   const digitStart = position;

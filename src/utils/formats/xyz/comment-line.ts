@@ -17,7 +17,7 @@ export interface FrameHeader {
 const PLAIN_COLUMNS: readonly ColumnRole[] = ['element', 'position'];
 const MAX_PROPERTY_WIDTH = 10_000;
 const PAIR_PATTERN =
-  /(?:^|\s)"?(lattice|properties|pbc)"?\s*=\s*("[^"]*"|'[^']*'|\{[^}]*\}|\[\s*\[[^=]*?\]\s*\]|\[[^\]]*\]|\S+)/gi;
+  /(?:^|\s)"?(lattice|properties|pbc)"?\s*=\s*("[^"]*"|'[^']*'|\{[^}]*\}|\[\s*\[[^=]*?\]\s*\]|\[[^\]]*\]|(?:[-+.\d]\S*\s+){8}\S+|\S+)/gi;
 
 function splitArray(value: string): string[] {
   return value.split(/[\s,"'[\]{}]+/).filter(Boolean);
@@ -69,7 +69,7 @@ export function parseCommentLine(reader: LineReader): FrameHeader {
   for (const [, key, value] of reader.getLine().matchAll(PAIR_PATTERN)) {
     const name = key.toLowerCase();
     // A free comment can say "lattice = fcc" or "properties = none".
-    if (name === 'lattice' && /^["'[{].*\d/.test(value)) vectors = parseVectors(reader, value);
+    if (name === 'lattice' && /^(["'[{].*\d|\S+\s)/.test(value)) vectors = parseVectors(reader, value);
     else if (name === 'properties' && value.includes(':')) columns = parseColumns(reader, value);
     else if (name === 'pbc') periodicity = parsePeriodicity(value);
   }

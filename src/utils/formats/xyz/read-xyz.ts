@@ -108,7 +108,7 @@ function haveSameAtoms(first: Frame, second: Frame): boolean {
 }
 
 function getTitle({ comment }: Frame): string {
-  return comment.includes('=') ? '' : comment;
+  return /\S=/.test(comment) ? '' : comment;
 }
 
 export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOptions = {}): FileContent {

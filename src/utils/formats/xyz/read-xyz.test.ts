@@ -1,0 +1,75 @@
+import { listNoticeCodes, matchError, readText, SLAB_EXTXYZ, WATER_XYZ } from '../../../../tests/support/file-samples';
+import { decodeFrame, getChunkIndex } from '../trajectory';
+
+function readFrame({ metadata, chunks }, frameIndex) {
+  return decodeFrame(metadata, chunks[getChunkIndex(metadata, frameIndex)], frameIndex);
+}
+
+test('a plain file is a molecule with bonds', () => {
+  expect(readText(WATER_XYZ).structure).toMatchObject({ lattice: null, bonds: [{ order: 1 }, { order: 1 }] });
+});
+
+test('coordinates without a header read the same', () => {
+  expect(readText(WATER_XYZ.split('\n').slice(2).join('\n')).structure).toEqual(readText(WATER_XYZ).structure);
+});
+
+test('a comment that mentions a lattice gives no cell', () => {
+  expect(readText(WATER_XYZ.replace('water', 'lattice = 4.05 properties=none')).structure.lattice).toBeNull();
+});
+
+test('pbc sets the periodicity of each axis', () => {
+  expect(readText(SLAB_EXTXYZ).structure.lattice.periodicity).toEqual([true, true, false]);
+});
+
+test.each(['"4 0 0 0 5 0 0 0 6"', '[[4, 0, 0], [0, 5, 0], [0, 0, 6]]', '4 0 0 0 5 0 0 0 6'])(
+  'reads Lattice=%s',
+  (value) => {
+    const { structure } = readText(`1\nenergy=-1 Lattice=${value} step=3\nAl 1 2.5 4.5\n`);
+    expect(structure.sites[0].position).toEqual([0.25, 0.5, 0.75].map((number) => expect.closeTo(number, 12)));
+  },
+);
+
+test('Properties gives the columns in any order', () => {
+  const { structure } = readText('1\nProperties=forces:R:3:move_mask:L:1:pos:R:3:Z:I:1\n9 9 9 F 1 2 3 26\n');
+  expect(structure.sites).toMatchObject([{ species: [{ element: 'Fe' }], position: [1, 2, 3], isFixed: true }]);
+});
+
+test('a zero vector becomes a non-periodic axis of the extent plus 15 Å', () => {
+  const { lattice } = readText('2\nLattice="3 0 0 0 3 0 0 0 0"\nPt 0 0 0\nO 0 0 2\n').structure;
+  expect([lattice.vectors[2], lattice.periodicity]).toEqual([
+    [0, 0, 17],
+    [true, true, false],
+  ]);
+});
+
+test('each frame of a trajectory of several chunks decodes with its own cell', () => {
+  const createFrame = (index) =>
+    `1000\nLattice="${100 + index} 0 0 0 50 0 0 0 50"\n` +
+    Array.from({ length: 1000 }, (_, atom) => `Ar ${atom} ${index} -1\n`).join('');
+  const { dataset } = readText(Array.from({ length: 130 }, (_, index) => createFrame(index)).join(''));
+  const frames = [0, 61, 62, 129].map((index) => readFrame(dataset, index));
+  expect(dataset.chunks).toHaveLength(3);
+  expect(frames.map(({ cell, positions }) => [cell.vectors[0][0], ...positions.slice(-3)])).toEqual(
+    [0, 61, 62, 129].map((index) => [100 + index, 999, index, -1]),
+  );
+});
+
+test('frames with different atoms are parts to choose from, not a trajectory', () => {
+  const file = readText(`${WATER_XYZ}1\nneon\nNe 0 0 0\n`, '', { partIndex: 1 });
+  expect([file.dataset, file.parts.titles[1], file.structure.sites.length]).toEqual([undefined, 'neon', 1]);
+});
+
+test('text after the last frame gets a notice', () => {
+  expect(listNoticeCodes(`${WATER_XYZ}1595.1 3657.0 3755.9\nInChI=1S/H2O/h1H2\n`)).toEqual(['trailing-text']);
+});
+
+test('the atom types of a LAMMPS dump get a notice', () => {
+  expect(listNoticeCodes('1\nAtoms. Timestep: 0\n1 0.0 0.0 0.0\n')).toEqual(['lammps-atom-types']);
+});
+
+test.each([
+  ['more atoms than declared', `${WATER_XYZ}H 3.0 3.0 3.0\n`],
+  ['a last frame that is cut short', WATER_XYZ + WATER_XYZ.split('\n').slice(0, 4).join('\n')],
+])('%s is refused', (_, text) => {
+  expect(() => readText(text)).toThrow(matchError('file-atom-count-mismatch'));
+});
