@@ -1,0 +1,46 @@
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { chooseStartOption, expect, getControl, tapControl } from './app-page';
+
+export function waitForSurfaces(page: Page) {
+  return expect(getControl(page, 'Export picture')).toBeEnabled();
+}
+
+export async function openOrbitalFile(page: Page, fileName: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await chooseStartOption(page, 'Import file');
+  await (await chooser).setFiles(join(__dirname, '../fixtures/orbitals', fileName));
+  await tapControl(page, 'Orbitals');
+  await waitForSurfaces(page);
+}
+
+export async function openLibraryOrbitals(page: Page, moleculeName: string) {
+  await chooseStartOption(page, 'New molecule');
+  await getControl(page, 'Filter by name or formula').fill(moleculeName);
+  await tapControl(page, new RegExp(`^${moleculeName},`));
+  await tapControl(page, 'Orbitals');
+}
+
+/** Returns the fraction of a picture's pixels that are blue (positive) and orange (negative). */
+export function measureLobeAreas(page: Page, png: Buffer) {
+  return page.evaluate(async (base64) => {
+    const image = await createImageBitmap(await (await fetch(`data:image/png;base64,${base64}`)).blob());
+    const context = new OffscreenCanvas(image.width, image.height).getContext('2d');
+    context.drawImage(image, 0, 0);
+    const { data } = context.getImageData(0, 0, image.width, image.height);
+    const areas = { positive: 0, negative: 0 };
+    for (let index = 0; index < data.length; index += 4) {
+      const [red, green, blue] = data.subarray(index, index + 3);
+      if (blue - red > 60) areas.positive += 4 / data.length;
+      if (red - blue > 60 && green - blue > 25) areas.negative += 4 / data.length;
+    }
+    return areas;
+  }, png.toString('base64'));
+}
+
+export async function measureDrawnLobes(page: Page) {
+  const clip = await getControl(page, '3D view').boundingBox();
+  return measureLobeAreas(page, await page.screenshot({ clip }));
+}
