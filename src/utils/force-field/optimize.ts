@@ -24,14 +24,14 @@ export interface OptimizationScope {
   readonly freeAtomCount: number;
 }
 
-export interface OptimizationProgress extends JobProgress {
+export interface OptimizationSnapshot {
   readonly scope: OptimizationScope;
   readonly frame: OptimizationFrame;
-  /** The energy before each step so far, and after the last one. */
+  /** By step count, from 0 to that of `frame`. */
   readonly energies: readonly number[];
 }
 
-export interface OptimizationResult extends Omit<OptimizationProgress, 'fraction'> {
+export interface OptimizationResult extends OptimizationSnapshot {
   readonly stopReason: StopReason;
   /** Earlier frames of a small structure, which relaxes too fast to be seen live. */
   readonly replayFrames: readonly OptimizationFrame[];
@@ -50,6 +50,8 @@ const MAX_REPLAYED_ATOM_COUNT = 1_000;
 const FRAME_INTERVAL_RATIO = 0.25;
 const MAX_FRAME_INTERVAL = 50;
 const JITTER_ANGSTROM = 0.02;
+/** A minimum whose coordinates a file rounded to four decimals has a smaller RMS gradient, in kcal/mol/Å. */
+const ROUNDING_RMS_GRADIENT = 0.1;
 const OVERLAP_ANGSTROM = 0.1;
 
 function findOverlappingAtoms({ cell, fixedFlags }: TypedSystem, positions: Float64Array): Set<number> {
@@ -76,7 +78,7 @@ function estimateFraction(initial: MinimizerState, { rmsGradient, stepCount }: M
 
 export function optimizeGeometry(
   { structure, ...options }: OptimizationInput,
-  reportProgress: ProgressReporter<OptimizationProgress> = () => {},
+  reportProgress: ProgressReporter<OptimizationSnapshot & JobProgress> = () => {},
 ): OptimizationResult {
   if (structure.sites.length > MAX_SITE_COUNT) {
     const message = `site count ${structure.sites.length} exceeds the optimisation limit of ${MAX_SITE_COUNT}`;
@@ -116,9 +118,9 @@ export function optimizeGeometry(
   }
 
   // Coincident atoms, and a molecule that is exactly linear, flat or eclipsed, have no force that breaks their symmetry.
-  // A crystal keeps its symmetry.
   const freeAtoms = system.fixedFlags.flatMap((isFixed, atom) => (isFixed ? [] : [atom]));
-  addJitter(positions, structure.lattice ? overlappingAtoms : freeAtoms);
+  const keepsSymmetry = structure.lattice !== null || initialState.rmsGradient < ROUNDING_RMS_GRADIENT;
+  addJitter(positions, keepsSymmetry ? overlappingAtoms : freeAtoms);
   const finalState = minimize(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, onStep: recordStep });
   energies[finalState.stepCount] = finalState.energy;
   return { scope, frame: captureFrame(finalState), energies, stopReason: finalState.stopReason, replayFrames };
