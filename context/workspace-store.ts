@@ -8,7 +8,7 @@ import type { ProjectStore } from './project-store';
 import { createWorkspaceEditActions, type WorkspaceEditActions } from './workspace-edit-actions';
 
 export type ToolName = 'select' | 'box' | 'add' | 'bond' | 'drag' | 'delete';
-export type PanelName = 'display' | 'lattice' | 'symmetry' | 'selection' | 'export';
+export type PanelName = 'display' | 'lattice' | 'symmetry' | 'selection' | 'export' | 'optimize';
 
 export interface WorkspaceState {
   readonly tool: ToolName;
@@ -20,6 +20,7 @@ export interface WorkspaceState {
   /** Most recent first. */
   readonly recentElements: readonly string[];
   readonly bondOrder: BondOrder;
+  readonly showsStereoLabels: boolean;
   readonly panelName: PanelName | null;
   /** The scene of the structure, never of a preview, once the viewport has built it. */
   readonly scene: Scene | null;
@@ -36,6 +37,7 @@ export interface WorkspaceActions extends WorkspaceEditActions {
   setScene(scene: Scene): void;
   setElement(element: string): void;
   setBondOrder(order: BondOrder): void;
+  toggleStereoLabels(): void;
   /** Null closes the panel. Opening one returns to Select, since a panel can cover the toolbar. */
   setPanel(name: PanelName | null): void;
 }
@@ -68,6 +70,7 @@ export function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore
     element: 'C',
     recentElements: ['C', 'H', 'O', 'N'],
     bondOrder: 1,
+    showsStereoLabels: false,
   }));
 
   projectStore.subscribe(({ document }, previous) => {
@@ -84,6 +87,7 @@ export function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore
     setSelection: (selection) => store.setState({ selection }),
     setScene: (scene) => store.setState({ scene }),
     setBondOrder: (bondOrder) => store.setState({ bondOrder }),
+    toggleStereoLabels: () => store.setState({ showsStereoLabels: !store.getState().showsStereoLabels }),
     setPanel: (panelName) => store.setState(panelName === null ? { panelName } : { panelName, tool: 'select' }),
 
     setSelectionMode(selectionMode) {

@@ -2,18 +2,24 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../context/services';
 import type { ProjectDocument } from '../../src/data/projects/types';
+import { useWorkspaceState } from '../../src/hooks/useWorkspace';
 import { Chip, ChipRow } from '../common/Chip';
-import { WORKSPACE_ACTIONS } from './workspace-actions';
+import { WORKSPACE_ACTIONS, type WorkspaceAction } from './workspace-actions';
+
+function ActionChip({ action: { label, icon, isOn, run } }: { action: WorkspaceAction }): ReactElement {
+  const stores = useServices();
+  const isSelected = useWorkspaceState((state) => isOn?.(state));
+  return <Chip label={label} icon={icon} isSelected={isSelected} onPress={() => run(stores)} />;
+}
 
 export function ActionChips({ document, hasDock }: { document: ProjectDocument; hasDock: boolean }): ReactElement {
-  const stores = useServices();
   const actions = WORKSPACE_ACTIONS.filter(
     ({ isAvailable, isDocked }) => !(hasDock && isDocked) && (isAvailable?.(document) ?? true),
   );
   return (
     <ChipRow>
-      {actions.map(({ label, icon, run }) => (
-        <Chip key={label} label={label} icon={icon} onPress={() => run(stores)} />
+      {actions.map((action) => (
+        <ActionChip key={action.label} action={action} />
       ))}
     </ChipRow>
   );

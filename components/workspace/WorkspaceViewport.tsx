@@ -11,6 +11,7 @@ import { DomainError } from '../../src/utils/errors';
 import { buildHighlight } from '../../src/utils/scene/highlight';
 import { listSelectedSiteIds } from '../../src/utils/structure/selection';
 import { showErrorToast } from '../common/toast';
+import { useStereoBadges } from '../optimize/useStereoBadges';
 import type { ViewportHandle, ViewportInsets } from '../viewport/types';
 import { Viewport } from '../viewport/Viewport';
 
@@ -26,6 +27,8 @@ export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportPr
   const { setScene } = useWorkspaceActions();
   const preview = useProjectState((state) => state.preview);
   const selection = useWorkspaceState((state) => state.selection);
+  const showsStereoLabels = useWorkspaceState((state) => state.showsStereoLabels);
+  const stereoLabels = useStereoBadges(document.structure, showsStereoLabels);
   const scene = useScene(preview ?? document.structure, document.project.display);
   const highlight = useMemo(
     () => buildHighlight(scene, { ...selection, siteIds: listSelectedSiteIds(selection) }),
@@ -54,6 +57,7 @@ export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportPr
       ref={ref}
       scene={scene}
       highlight={highlight}
+      siteBadges={stereoLabels}
       insets={insets}
       onTap={tapViewport}
       onDragStart={(point, camera) => (preview ? null : handleDragStart(services, { scene, camera, point }))}

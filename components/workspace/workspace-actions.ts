@@ -2,10 +2,13 @@
 import { router } from 'expo-router';
 import type { ComponentType } from 'react';
 
-import type { PanelName, Stores } from '../../context/workspace-store';
+import type { PanelName, Stores, WorkspaceState } from '../../context/workspace-store';
 import type { ProjectDocument } from '../../src/data/projects/types';
 import { ICONS } from '../common/icons';
 import { ExportPanel } from '../export/ExportPanel';
+import { addMissingHydrogens } from '../optimize/add-hydrogens-action';
+import { ADD_HYDROGENS_ICON, STEREO_ICON } from '../optimize/icons';
+import { OptimizePanel } from '../optimize/OptimizePanel';
 import { ORBITAL_ICON } from '../orbitals/icons';
 import { DisplayOptionsPanel } from './DisplayOptions';
 import { LatticePanel } from './lattice/LatticePanel';
@@ -17,6 +20,7 @@ export const WORKSPACE_PANELS: Readonly<Record<PanelName, ComponentType<Workspac
   display: DisplayOptionsPanel,
   export: ExportPanel,
   lattice: LatticePanel,
+  optimize: OptimizePanel,
   symmetry: SymmetryPanel,
   selection: SelectionEditor,
 };
@@ -28,6 +32,8 @@ export interface WorkspaceAction {
   readonly isAvailable?: (document: ProjectDocument) => boolean;
   /** The dock of a tablet already shows this panel. */
   readonly isDocked?: boolean;
+  /** For a chip that is a switch. */
+  readonly isOn?: (state: WorkspaceState) => boolean;
   readonly run: (stores: Stores) => void;
 }
 
@@ -36,11 +42,26 @@ function openPanel(name: PanelName): WorkspaceAction['run'] {
 }
 
 const isCrystalProject = ({ structure }: ProjectDocument): boolean => structure.lattice !== null;
+const isMoleculeProject = (document: ProjectDocument): boolean => !isCrystalProject(document);
 const hasOrbitals = ({ structure, datasets }: ProjectDocument): boolean =>
   structure.lattice === null || datasets.some(({ kind }) => kind !== 'trajectory');
 
 export const WORKSPACE_ACTIONS: readonly WorkspaceAction[] = [
   { label: 'Display', icon: ICONS.display, isDocked: true, run: openPanel('display') },
   { label: 'Lattice', icon: ICONS.lattice, isAvailable: isCrystalProject, isDocked: true, run: openPanel('lattice') },
+  { label: 'Optimise', icon: ICONS.optimize, run: openPanel('optimize') },
+  {
+    label: 'Add hydrogens',
+    icon: ADD_HYDROGENS_ICON,
+    isAvailable: isMoleculeProject,
+    run: ({ projectStore }) => addMissingHydrogens(projectStore),
+  },
+  {
+    label: 'R/S labels',
+    icon: STEREO_ICON,
+    isAvailable: isMoleculeProject,
+    isOn: (state) => state.showsStereoLabels,
+    run: ({ workspaceStore }) => workspaceStore.actions.toggleStereoLabels(),
+  },
   { label: 'Orbitals', icon: ORBITAL_ICON, isAvailable: hasOrbitals, run: () => router.push('/orbitals') },
 ];
