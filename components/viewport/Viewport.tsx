@@ -55,8 +55,6 @@ export function Viewport(props: ViewportProps): ReactElement {
   });
 
   useImperativeHandle(ref, () => ({
-    fit: () => controller.fit(),
-    getCamera: controller.getCamera,
     async capturePng() {
       if (!canvasRef.current) throw new DomainError('view-unavailable', 'capturePng was called without a GL context');
       return canvasRef.current.capturePng(framebufferEncoder);

@@ -1,4 +1,3 @@
-import type { Camera } from '../../src/utils/camera/camera';
 import type { Scene, SceneHighlight } from '../../src/utils/scene/types';
 
 /** A smooth closed surface, drawn translucent. Its triangles are counterclockwise when seen from outside. */
@@ -28,8 +27,6 @@ export interface ViewportInsets {
 }
 
 export interface ViewportHandle {
-  fit(): void;
-  getCamera(): Camera;
   /** Returns the uncovered part of the view as a PNG file, at twice the screen's resolution. */
   capturePng(): Promise<Uint8Array>;
 }

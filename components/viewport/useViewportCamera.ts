@@ -17,8 +17,6 @@ const MIN_FRAME_SIZE = 48;
 export interface ViewportCameraOptions {
   /** A change returns to the opening view at once: pass the ID of what is shown. */
   readonly fitKey?: string | number;
-  /** Extra space in Å to keep around the atoms when fitting, for meshes that extend beyond them. */
-  readonly fitPadding?: number;
   /** Replaces the default: oblique for a crystal, nearly face-on for a molecule. */
   readonly openingRotation?: Matrix3;
 }
@@ -35,7 +33,7 @@ interface ViewportCamera {
 export function useViewportCamera(
   scene: Scene,
   { top, right, bottom, left }: Required<ViewportInsets>,
-  { fitKey, fitPadding = 0, openingRotation }: ViewportCameraOptions,
+  { fitKey, openingRotation }: ViewportCameraOptions,
 ): ViewportCamera {
   const controller = useCameraController();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
@@ -49,8 +47,8 @@ export function useViewportCamera(
   const resetCamera = useEffectEvent(() => controller.reset(getOpeningRotation()));
 
   useLayoutEffect(() => {
-    controller.setContent({ pointSets, padding: padding + fitPadding, minimumExtent: MINIMUM_EXTENT_ANGSTROM });
-  }, [controller, pointSets, padding, fitPadding]);
+    controller.setContent({ pointSets, padding, minimumExtent: MINIMUM_EXTENT_ANGSTROM });
+  }, [controller, pointSets, padding]);
 
   useLayoutEffect(() => {
     if (frameWidth && frameHeight) controller.setFrame({ x: left, y: top, width: frameWidth, height: frameHeight });

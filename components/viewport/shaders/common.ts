@@ -62,7 +62,7 @@ float getPixelNoise() {
 }
 
 vec3 applyFog(vec3 color, float z) {
-  return mix(color, uGlowColor, uFogStrength * smoothstep(-0.35, 0.85, -z / uSceneRadiusPixels));
+  return mix(color, uGlowColor, uFogStrength * smoothstep(-0.35, 0.7, -z / uSceneRadiusPixels));
 }
 
 float computeHighlight(vec3 normal) {
