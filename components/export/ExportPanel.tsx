@@ -3,28 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorText } from '../../src/data/error-text';
 import { describeExportLosses, getTargetFileName, listExportOptions } from '../../src/data/export-options';
-import type { ProjectDocument } from '../../src/data/projects/types';
 import { useExport } from '../../src/hooks/useExport';
-import { useCurrentProject } from '../../src/hooks/useProject';
 import { formatCount } from '../../src/utils/text/number-text';
 import { Button } from '../common/Button';
 import { FileCaption } from '../common/FileCaption';
 import { ICONS } from '../common/icons';
 import { Notice } from '../common/Notice';
 import { Panel } from '../common/Panel';
+import type { WorkspacePanelProps } from '../workspace/types';
 import { FormatCard } from './FormatCard';
 
-interface ExportPanelProps {
-  readonly capturePng: () => Promise<Uint8Array>;
-  readonly onClose: () => void;
-}
-
-export function ExportPanel(props: ExportPanelProps): ReactElement | null {
-  const document = useCurrentProject();
-  return document && <ExportForm {...props} document={document} />;
-}
-
-function ExportForm({ document, capturePng, onClose }: ExportPanelProps & { document: ProjectDocument }): ReactElement {
+export function ExportPanel({ document, capturePng, onClose }: WorkspacePanelProps): ReactElement {
   const { project, structure } = document;
   const options = useMemo(() => listExportOptions(structure), [structure]);
   const [{ target, label }, setOption] = useState(options[0]);

@@ -26,8 +26,8 @@ export interface FileImport {
 const STARTING_STEP: ImportStep = { name: 'reading', fraction: null };
 
 export function createImportDraft(project: ImportedProject, source: ProjectSource): ProjectDraft {
-  const { name, structure, dataset, chunks } = project;
-  return { name, source, structure, dataset: dataset && { ...dataset, chunks } };
+  const { name, structure, thumbnail, dataset, chunks } = project;
+  return { name, source, structure, thumbnail, dataset: dataset && { ...dataset, chunks } };
 }
 
 export function useImportRequest(): ImportRequest | null {
