@@ -20,20 +20,15 @@ import type { ViewportContent, ViewportHandle, ViewportInsets } from './types';
 import { useViewportCamera, type ViewportCameraOptions } from './useViewportCamera';
 import { ViewportControls } from './ViewportControls';
 
-/** In points: the fit button above the triad. */
-const MIN_HEIGHT_FOR_CONTROLS = 120;
-
 export interface ViewportProps extends ViewportContent, ViewportCameraOptions, ToolHandlers {
   readonly insets?: ViewportInsets;
-  /** Whether to show the fit button, the axis triad and the legend. */
-  readonly showsControls?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly ref?: Ref<ViewportHandle>;
 }
 
 /** The 3D view of a scene, with its camera gestures. It fills its parent. */
 export function Viewport(props: ViewportProps): ReactElement {
-  const { scene, highlight, meshes, siteBadges, onTap, onDragStart, showsControls = true, style, ref } = props;
+  const { scene, highlight, meshes, siteBadges, onTap, onDragStart, style, ref } = props;
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.insets ?? {};
   const insets = { top, right, bottom, left };
   const palette = VIEWPORT_PALETTES[useTheme().colorScheme];
@@ -44,7 +39,7 @@ export function Viewport(props: ViewportProps): ReactElement {
   const canvasRef = useRef<SceneCanvasHandle>(null);
   const boxRectangle = useSharedValue<ScreenRectangle | null>(null);
   const content = useMemo(() => ({ scene, highlight, meshes, siteBadges }), [scene, highlight, meshes, siteBadges]);
-  const { controller, frameHeight, getOpeningRotation, onLayout } = useViewportCamera(scene, insets, props);
+  const { controller, hasControls, getOpeningRotation, onLayout } = useViewportCamera(scene, insets, props);
 
   const gesture = useCameraGesture(controller, {
     onTap,
@@ -94,7 +89,7 @@ export function Viewport(props: ViewportProps): ReactElement {
             </View>
           </GestureDetector>
           <SelectionBox rectangle={boxRectangle} />
-          {showsControls && (frameHeight ?? Infinity) >= MIN_HEIGHT_FOR_CONTROLS && (
+          {hasControls && (
             <ViewportControls
               controller={controller}
               scene={scene}

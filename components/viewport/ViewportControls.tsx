@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyles } from '../../context/theme';
+import { createStyles, TOUCH_TARGET } from '../../context/theme';
+import type { ScreenRectangle } from '../../src/utils/camera/camera';
 import { TRANSITION_DURATION_MS, type CameraController } from '../../src/utils/camera/controller';
 import { createAxisRotation } from '../../src/utils/camera/orientation';
 import { IDENTITY_MATRIX, type Matrix3 } from '../../src/utils/geometry/matrix';
@@ -17,6 +18,17 @@ import { Legend } from './Legend';
 import type { ViewportInsets } from './types';
 
 const TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+const EDGE_MARGIN = 4;
+/** In points: the fit button above the triad. */
+export const MIN_HEIGHT_FOR_CONTROLS = TOUCH_TARGET + TRIAD_SIZE + EDGE_MARGIN;
+
+/** Returns where the fit button and the triad lie in `frame`, for the camera to keep atoms out from under them. */
+export function listControlRectangles({ x, y, width, height }: ScreenRectangle): ScreenRectangle[] {
+  return [
+    { x: x + width - TOUCH_TARGET - EDGE_MARGIN, y, width: TOUCH_TARGET, height: TOUCH_TARGET },
+    { x: x + EDGE_MARGIN, y: y + height - TRIAD_SIZE, width: TRIAD_SIZE, height: TRIAD_SIZE },
+  ];
+}
 
 interface ViewportControlsProps {
   readonly controller: CameraController;
@@ -91,16 +103,16 @@ export function ViewportControls({
 
 const useStyles = createStyles(({ colors }) => ({
   frame: { position: 'absolute', justifyContent: 'space-between' },
-  fitButton: { alignSelf: 'flex-end', marginRight: 6, backgroundColor: `${colors.background}C0` },
+  fitButton: { alignSelf: 'flex-end', marginRight: EDGE_MARGIN, backgroundColor: `${colors.background}C0` },
   bottomRow: {
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: 6,
-    paddingLeft: 4,
+    paddingLeft: EDGE_MARGIN,
     paddingRight: 8,
     pointerEvents: 'box-none',
   },
-  triadButton: { borderRadius: TRIAD_SIZE / 2 },
+  triadButton: { borderRadius: TRIAD_SIZE / 2, backgroundColor: `${colors.background}C0` },
   menu: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, paddingBottom: 6, pointerEvents: 'box-none' },
   legend: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', paddingBottom: 6, pointerEvents: 'box-none' },
 }));

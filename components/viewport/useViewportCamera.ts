@@ -8,6 +8,7 @@ import { createObliqueRotation } from '../../src/utils/camera/orientation';
 import type { Matrix3 } from '../../src/utils/geometry/matrix';
 import type { Scene } from '../../src/utils/scene/types';
 import type { ViewportInsets } from './types';
+import { listControlRectangles, MIN_HEIGHT_FOR_CONTROLS } from './ViewportControls';
 
 /** A lone atom or a diatomic molecule is shown at the scale of a small molecule. */
 const MINIMUM_EXTENT_ANGSTROM = 5;
@@ -19,12 +20,14 @@ export interface ViewportCameraOptions {
   readonly fitKey?: string | number;
   /** Replaces the default: oblique for a crystal, nearly face-on for a molecule. */
   readonly openingRotation?: Matrix3;
+  /** Whether to show the fit button, the axis triad and the legend. True by default. */
+  readonly showsControls?: boolean;
 }
 
 interface ViewportCamera {
   readonly controller: CameraController;
-  /** The height in points that the insets leave, or null before the first layout. */
-  readonly frameHeight: number | null;
+  /** False when the controls are switched off or have no room. */
+  readonly hasControls: boolean;
   readonly getOpeningRotation: () => Matrix3;
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
@@ -33,13 +36,14 @@ interface ViewportCamera {
 export function useViewportCamera(
   scene: Scene,
   { top, right, bottom, left }: Required<ViewportInsets>,
-  { fitKey, openingRotation }: ViewportCameraOptions,
+  { fitKey, openingRotation, showsControls = true }: ViewportCameraOptions,
 ): ViewportCamera {
   const controller = useCameraController();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
   const { pointSets, padding } = scene.bounds;
   const frameWidth = size && Math.max(size.width - left - right, MIN_FRAME_SIZE);
   const frameHeight = size && Math.max(size.height - top - bottom, MIN_FRAME_SIZE);
+  const hasControls = showsControls && (frameHeight ?? Infinity) >= MIN_HEIGHT_FOR_CONTROLS;
 
   const getOpeningRotation = (): Matrix3 =>
     openingRotation ??
@@ -51,8 +55,10 @@ export function useViewportCamera(
   }, [controller, pointSets, padding]);
 
   useLayoutEffect(() => {
-    if (frameWidth && frameHeight) controller.setFrame({ x: left, y: top, width: frameWidth, height: frameHeight });
-  }, [controller, left, top, frameWidth, frameHeight]);
+    if (!frameWidth || !frameHeight) return;
+    const frame = { x: left, y: top, width: frameWidth, height: frameHeight };
+    controller.setFrame(frame, hasControls ? listControlRectangles(frame) : []);
+  }, [controller, left, top, frameWidth, frameHeight, hasControls]);
 
   useLayoutEffect(() => resetCamera(), [fitKey]);
 
@@ -61,5 +67,5 @@ export function useViewportCamera(
     if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
   };
 
-  return { controller, frameHeight, getOpeningRotation, onLayout };
+  return { controller, hasControls, getOpeningRotation, onLayout };
 }

@@ -30,7 +30,7 @@ import { buildGlyphInstances, createFontAtlas, listSiteLabels, type Glyph } from
 import { Layer, type PassMesh } from './layer';
 import { SharedUniforms, type FrameView } from './uniforms';
 
-const HIDDEN_RING_OPACITY = 0.3;
+const HIDDEN_RING_OPACITY = 0.45;
 /** More rings than this would cover the picture if the hidden ones showed through. */
 const MAX_HIDDEN_RING_COUNT = 64;
 /** With more atoms, shadows cost the most and show the least. */

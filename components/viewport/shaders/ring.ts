@@ -10,6 +10,7 @@ in vec3 center;
 in float radius;
 
 uniform float uHiddenRingOpacity;
+uniform int uPolyhedronFaceCount;
 
 out vec2 vOffset;
 flat out vec2 vRadii;
@@ -21,9 +22,11 @@ void main() {
   vRadii = vec2(sphereRadius - 0.5, sphereRadius + width);
   vOffset = position.xy * (vRadii.y + 0.5);
 
-  // Level with the front of its sphere, a ring stays whole among touching neighbors.
+  // Level with the front of its sphere, a ring stays whole among touching neighbors. Among polyhedra it comes
+  // further forward, to clear the faces around a selected center.
+  float lift = 0.9 * sphereRadius + (uPolyhedronFaceCount > 0 ? 1.3 * uPixelsPerAngstrom : 0.0);
   bool isHiddenCopy = position.z > 0.5;
-  vec3 corner = toPixelSpace(center) + vec3(vOffset, isHiddenCopy ? 1e9 : 0.9 * sphereRadius);
+  vec3 corner = toPixelSpace(center) + vec3(vOffset, isHiddenCopy ? 1e9 : lift);
   vOpacity = isHiddenCopy ? uHiddenRingOpacity : 1.0;
   gl_Position = vOpacity > 0.0 ? toClipSpace(corner) : CULLED_POSITION;
 }`,

@@ -1,4 +1,5 @@
 import { createCameraFixture, createCubeContent, FRAME, projectContent } from '../../../tests/support/camera-fixture';
+import { IDENTITY_MATRIX } from '../geometry/matrix';
 import { computeAngleDegrees } from '../geometry/vector';
 
 const MIDPOINT = { x: 200, y: 400 };
@@ -29,6 +30,15 @@ test('content moves into the space that a panel leaves', () => {
   runFrames();
   const points = projectContent(controller.getCamera(), createCubeContent(4));
   expect(points.every((point) => isInside(frame, point))).toBe(true);
+});
+
+test('fitted content clears a control in a corner', () => {
+  const { controller, runFrames } = createCameraFixture();
+  const obstacle = { x: 0, y: 350, width: 50, height: 50 };
+  controller.setFrame({ x: 0, y: 0, width: 400, height: 400 }, [obstacle]);
+  controller.fit(IDENTITY_MATRIX);
+  runFrames();
+  expect(Math.min(...projectContent(controller.getCamera(), createCubeContent(4)).map(({ x }) => x))).toBeCloseTo(50);
 });
 
 test('the move into a new frame is gradual', () => {

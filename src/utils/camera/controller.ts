@@ -9,7 +9,7 @@ import {
   type ScreenPoint,
   type ScreenRectangle,
 } from './camera';
-import { fitCamera, getScaleLimits, type FitContent } from './fit';
+import { clearObstacles, fitCamera, getScaleLimits, type FitContent } from './fit';
 import { createObliqueRotation, interpolateRotations } from './orientation';
 
 /** Calls `callback` before the next frame is drawn, with the time in milliseconds. */
@@ -46,6 +46,7 @@ export class CameraController {
   private content = EMPTY_CONTENT;
   private fittedContent = EMPTY_CONTENT;
   private frame = UNMEASURED_FRAME;
+  private obstacles: readonly ScreenRectangle[] = [];
   /** Where the camera comes to rest; it differs from `camera` during a transition. */
   private goal = fitCamera(createObliqueRotation(), EMPTY_CONTENT, UNMEASURED_FRAME);
   private camera = this.goal;
@@ -71,14 +72,18 @@ export class CameraController {
     return () => this.listeners.delete(listener);
   };
 
-  /** Sets the part of the view that nothing covers. The picture moves there and keeps its share of the space. */
-  setFrame(frame: ScreenRectangle): void {
-    const previousFrame = this.frame;
+  /**
+   * Sets the part of the view that no panel covers, and the controls in its corners. The picture moves there and keeps
+   * its share of the space.
+   */
+  setFrame(frame: ScreenRectangle, obstacles: readonly ScreenRectangle[] = []): void {
+    const isFirstFrame = this.frame === UNMEASURED_FRAME;
+    const previousScale = this.computeFit(this.goal.rotation, this.fittedContent).scale;
     this.frame = frame;
-    if (previousFrame === UNMEASURED_FRAME) return this.reset(this.goal.rotation);
+    this.obstacles = obstacles;
+    if (isFirstFrame) return this.reset(this.goal.rotation);
 
-    const previousScale = fitCamera(this.goal.rotation, this.fittedContent, previousFrame).scale;
-    const ratio = fitCamera(this.goal.rotation, this.fittedContent, frame).scale / previousScale;
+    const ratio = this.computeFit(this.goal.rotation, this.fittedContent).scale / previousScale;
     this.fittedScale *= ratio;
     this.animateTo({ ...this.goal, center: getRectangleCenter(frame), scale: this.goal.scale * ratio });
   }
@@ -145,8 +150,12 @@ export class CameraController {
     );
   }
 
+  private computeFit(rotation: Matrix3, content: FitContent): Camera {
+    return clearObstacles(fitCamera(rotation, content, this.frame), content, this.obstacles);
+  }
+
   private adoptFit(rotation: Matrix3): Camera {
-    const camera = fitCamera(rotation, this.content, this.frame);
+    const camera = this.computeFit(rotation, this.content);
     this.fittedContent = this.content;
     this.fittedScale = camera.scale;
     this.isZoomedOrPanned = false;

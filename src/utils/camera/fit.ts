@@ -1,5 +1,5 @@
 import { multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
-import { mapVector, type Vector3 } from '../geometry/vector';
+import { computeDotProduct, mapVector, scaleVector, type Vector3 } from '../geometry/vector';
 import { getRectangleCenter, type Camera, type ScreenRectangle } from './camera';
 
 /** What a fitted camera must show. */
@@ -16,6 +16,8 @@ export interface FitContent {
 const FILL_FRACTION = 0.9;
 /** Keeps the scale finite for content without size. */
 const DEFAULT_MINIMUM_EXTENT = 1e-6;
+/** Clearing a control is not worth more than this loss of scale. */
+const MIN_CLEARANCE_RATIO = 0.8;
 const MIN_ZOOM = 0.25;
 const MAX_ZOOM = 4;
 
@@ -46,6 +48,37 @@ export function fitCamera(rotation: Matrix3, content: FitContent, frame: ScreenR
     center: getRectangleCenter(frame),
     scale: FILL_FRACTION * Math.min(frame.width / width, frame.height / height),
   };
+}
+
+/** Returns the greatest scale at which no point reaches `obstacle`, a rectangle in a corner of the frame. */
+function findClearScale(camera: Camera, { pointSets, padding }: FitContent, obstacle: ScreenRectangle): number {
+  const obstacleCenter = getRectangleCenter(obstacle);
+  const offsetX = obstacleCenter.x - camera.center.x;
+  const offsetY = obstacleCenter.y - camera.center.y;
+  const gapX = Math.abs(offsetX) - obstacle.width / 2;
+  const gapY = Math.abs(offsetY) - obstacle.height / 2;
+  const towardX = scaleVector(camera.rotation[0], Math.sign(offsetX));
+  const towardY = scaleVector(camera.rotation[1], -Math.sign(offsetY));
+  const originX = computeDotProduct(towardX, camera.target) - padding * Math.SQRT1_2;
+  const originY = computeDotProduct(towardY, camera.target) - padding * Math.SQRT1_2;
+  let scale = Infinity;
+  for (const points of pointSets) {
+    for (let index = 0, length = points.length; index < length; index += 3) {
+      const x = points[index];
+      const y = points[index + 1];
+      const z = points[index + 2];
+      const reachX = towardX[0] * x + towardX[1] * y + towardX[2] * z - originX;
+      const reachY = towardY[0] * x + towardY[1] * y + towardY[2] * z - originY;
+      if (reachX > 0 && reachY > 0) scale = Math.min(scale, Math.max(gapX / reachX, gapY / reachY));
+    }
+  }
+  return scale;
+}
+
+/** Zooms a fitted camera out until `content` clears `obstacles`, the controls in the corners of the frame. */
+export function clearObstacles(camera: Camera, content: FitContent, obstacles: readonly ScreenRectangle[]): Camera {
+  const scale = Math.min(camera.scale, ...obstacles.map((obstacle) => findClearScale(camera, content, obstacle)));
+  return { ...camera, scale: Math.max(scale, MIN_CLEARANCE_RATIO * camera.scale) };
 }
 
 /** Returns the least and greatest scale of a pinch. Any part of large content can be brought as close as small content. */
