@@ -8,7 +8,7 @@ import type { ProjectStore } from './project-store';
 import { createWorkspaceEditActions, type WorkspaceEditActions } from './workspace-edit-actions';
 
 export type ToolName = 'select' | 'box' | 'add' | 'bond' | 'drag' | 'delete';
-export type PanelName = 'display' | 'lattice' | 'symmetry' | 'selection' | 'export' | 'optimize';
+export type PanelName = 'plane' | 'surface' | 'display' | 'lattice' | 'symmetry' | 'selection' | 'export' | 'optimize';
 
 export interface WorkspaceState {
   readonly tool: ToolName;

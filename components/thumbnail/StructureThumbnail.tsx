@@ -1,8 +1,9 @@
 import { memo, useId, type ReactElement } from 'react';
-import Svg, { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Circle, Defs, G, Path, Rect } from 'react-native-svg';
 
-import { BLACK, formatColor, mixColors, parseColor, WHITE } from '../../src/utils/scene/colors';
+import { BLACK } from '../../src/utils/scene/colors';
 import { THUMBNAIL_EXTENT, type Thumbnail, type ThumbnailShape } from '../../src/utils/scene/thumbnail';
+import { shadeColor, SphereGradient } from './SphereGradient';
 
 interface StructureThumbnailProps {
   readonly thumbnail: Thumbnail;
@@ -15,21 +16,6 @@ interface StructureThumbnailProps {
 const TILE_COLOR = '#141B28';
 const TILE_RADIUS_POINTS = 12;
 const FACE_OPACITY = 0.66;
-
-function shadeColor(color: string, target: number, fraction: number): string {
-  return formatColor(mixColors(parseColor(color), target, fraction));
-}
-
-function renderGradient(color: string, id: string): ReactElement {
-  return (
-    <RadialGradient key={id} id={id} cx="38%" cy="34%" fx="34%" fy="28%" r="70%">
-      <Stop offset={0} stopColor={shadeColor(color, WHITE, 0.5)} />
-      <Stop offset={0.3} stopColor={shadeColor(color, WHITE, 0.08)} />
-      <Stop offset={0.68} stopColor={shadeColor(color, BLACK, 0.2)} />
-      <Stop offset={1} stopColor={shadeColor(color, BLACK, 0.62)} />
-    </RadialGradient>
-  );
-}
 
 function renderShape(shape: ThumbnailShape, key: number, getGradientId: (color: string) => string): ReactElement {
   switch (shape.kind) {
@@ -77,7 +63,11 @@ export const StructureThumbnail = memo(function StructureThumbnail({
       aria-hidden
       testID="structure-thumbnail"
     >
-      <Defs>{[...sphereColors].map((color) => renderGradient(color, getGradientId(color)))}</Defs>
+      <Defs>
+        {[...sphereColors].map((color) => (
+          <SphereGradient key={color} id={getGradientId(color)} color={color} />
+        ))}
+      </Defs>
       {hasTile && <Rect width={THUMBNAIL_EXTENT} height={THUMBNAIL_EXTENT} rx={tileRadius} fill={TILE_COLOR} />}
       <G fill="none" strokeLinecap="round">
         {shapes.map((shape, index) => renderShape(shape, index, getGradientId))}

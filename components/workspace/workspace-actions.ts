@@ -10,6 +10,8 @@ import { addMissingHydrogens } from '../optimize/add-hydrogens-action';
 import { ADD_HYDROGENS_ICON, STEREO_ICON } from '../optimize/icons';
 import { OptimizePanel } from '../optimize/OptimizePanel';
 import { ORBITAL_ICON } from '../orbitals/icons';
+import { CutSurfacePanel } from '../surface/CutSurfacePanel';
+import { PlanePanel } from '../surface/PlanePanel';
 import { DisplayOptionsPanel } from './DisplayOptions';
 import { LatticePanel } from './lattice/LatticePanel';
 import { SymmetryPanel } from './lattice/SymmetryPanel';
@@ -21,6 +23,8 @@ export const WORKSPACE_PANELS: Readonly<Record<PanelName, ComponentType<Workspac
   export: ExportPanel,
   lattice: LatticePanel,
   optimize: OptimizePanel,
+  plane: PlanePanel,
+  surface: CutSurfacePanel,
   symmetry: SymmetryPanel,
   selection: SelectionEditor,
 };
@@ -39,6 +43,12 @@ export interface WorkspaceAction {
 
 function openPanel(name: PanelName): WorkspaceAction['run'] {
   return ({ workspaceStore }) => workspaceStore.actions.setPanel(name);
+}
+
+/** In plane mode the images of a site count as separate atoms, as a plane in a small cell needs. */
+function openPlanePanel({ workspaceStore: { actions } }: Stores): void {
+  actions.setSelectionMode('plane');
+  actions.setPanel('plane');
 }
 
 const isCrystalProject = ({ structure }: ProjectDocument): boolean => structure.lattice !== null;
@@ -63,5 +73,6 @@ export const WORKSPACE_ACTIONS: readonly WorkspaceAction[] = [
     isOn: (state) => state.showsStereoLabels,
     run: ({ workspaceStore }) => workspaceStore.actions.toggleStereoLabels(),
   },
+  { label: 'Plane', icon: ICONS.plane, run: openPlanePanel },
   { label: 'Orbitals', icon: ORBITAL_ICON, isAvailable: hasOrbitals, run: () => router.push('/orbitals') },
 ];

@@ -34,6 +34,7 @@ function describeCell(crystal: Crystal): string {
 export function LatticeForm({ crystal, basis }: { crystal: Crystal; basis: Structure | null }): ReactElement {
   const historyCount = useWorkspaceState((state) => state.historyStep.count);
   const { commitEdit } = useProjectActions();
+  const { setPanel } = useWorkspaceActions();
   const [chosenSetting, setChosenSetting] = useState<SpaceGroupSetting | null>(null);
   const [isSupercellOpen, setIsSupercellOpen] = useState(false);
   const { lattice } = crystal;
@@ -61,6 +62,7 @@ export function LatticeForm({ crystal, basis }: { crystal: Crystal; basis: Struc
       <AppText variant="secondary">{describeCell(crystal)}</AppText>
       <FieldRow>
         <Button label="Supercell" variant="tonal" onPress={() => setIsSupercellOpen(true)} />
+        <Button label="Cut surface" variant="tonal" onPress={() => setPanel('surface')} />
       </FieldRow>
       {chosenSetting && (
         <SpaceGroupDialog crystal={crystal} setting={chosenSetting} onClose={() => setChosenSetting(null)} />

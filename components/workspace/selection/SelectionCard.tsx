@@ -15,6 +15,7 @@ import { Button, IconButton } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { ICONS } from '../../common/icons';
 import { OptionDialog } from '../../common/OptionDialog';
+import { usePlaneActions } from '../../surface/usePlaneActions';
 import { AddSiteDialog } from '../tools/AddSiteDialog';
 import { BOND_ORDER_OPTIONS, describeSelection, getToolHint } from './selection-text';
 
@@ -63,7 +64,9 @@ export function SelectionCard({ structure }: { structure: Structure }): ReactEle
   const { commitEdit } = useProjectActions();
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
   const text = useMemo(() => describeSelection(structure, selection), [structure, selection]);
-  const { atoms, bonds } = selection;
+  const { definePlaneFromSelection, openPlaneView } = usePlaneActions();
+  const { atoms, bonds, planeIds } = selection;
+  const definesPlane = useWorkspaceState((state) => state.selectionMode === 'plane') && atoms.length === 3;
 
   if (!text) {
     return (
@@ -87,7 +90,13 @@ export function SelectionCard({ structure }: { structure: Structure }): ReactEle
           {text.detail}
         </AppText>
       </View>
-      {atoms.length > 0 && <Button label="Edit" variant="plain" isCompact onPress={() => setPanel('selection')} />}
+      {definesPlane && <Button label="Define plane" variant="plain" isCompact onPress={definePlaneFromSelection} />}
+      {planeIds.length > 0 && atoms.length === 0 && (
+        <Button label="Plane view" variant="plain" isCompact onPress={() => openPlaneView(planeIds[0])} />
+      )}
+      {atoms.length > 0 && !definesPlane && (
+        <Button label="Edit" variant="plain" isCompact onPress={() => setPanel('selection')} />
+      )}
       {bonds.length > 0 && <Button label="Order" variant="plain" isCompact onPress={() => setIsChoosingOrder(true)} />}
       <IconButton
         label="Clear selection"

@@ -20,6 +20,11 @@ export interface ComputeClient {
   ): Promise<ResultOf<Name>>;
 }
 
+/** Whether the job failed for a reason other than its input, so that the same job may succeed on a retry. */
+export function isWorkerFailure(error: unknown): boolean {
+  return error instanceof DomainError && ['job-failed', 'worker-unavailable', 'worker-terminated'].includes(error.code);
+}
+
 export function createCancellationError(name: string): DomainError {
   return new DomainError('job-cancelled', `job ${name} was cancelled`);
 }

@@ -1,4 +1,5 @@
 import type { Vector3 } from '../geometry/vector';
+import type { SymmetryDataset } from '../symmetry/symmetry-dataset';
 
 export interface SlabParameters {
   readonly indices: Vector3;
@@ -18,6 +19,7 @@ export interface SlabParameters {
 export const SLAB_LIMITS = {
   index: { minimum: -12, maximum: 12 },
   layerCount: { minimum: 1, maximum: 50 },
+  fixedLayerCount: { minimum: 0, maximum: 50 },
   // A narrower gap would bond the slab to its image.
   vacuumAngstrom: { minimum: 6, maximum: 100 },
   repeat: { minimum: 1, maximum: 30 },
@@ -33,3 +35,11 @@ export const DEFAULT_SLAB_PARAMETERS: SlabParameters = {
   repeatA: 3,
   repeatB: 3,
 };
+
+/** Whether indices mean the same in the given cell and the conventional one, as they also do in an n×n×n supercell. */
+export function hasConventionalAxes({ conventionalMatrix }: SymmetryDataset): boolean {
+  const scale = conventionalMatrix[0][0];
+  return conventionalMatrix.every((row, rowIndex) =>
+    row.every((value, axis) => Math.abs(value - (axis === rowIndex ? scale : 0)) < 1e-6),
+  );
+}

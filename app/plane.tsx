@@ -1,0 +1,2 @@
+export { RouteErrorBoundary as ErrorBoundary } from '../components/common/RouteErrorBoundary';
+export { PlaneViewScreen as default } from '../components/surface/PlaneViewScreen';
