@@ -13,7 +13,7 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: [WASM_SETUP, '<rootDir>/tests/support/screen-setup.ts'],
-    transform: { [`node_modules/(${ES_MODULE_PACKAGES})/.+\\.js$`]: ESBUILD_TRANSFORMER, ...preset.transform },
+    transform: { [`node_modules/(${ES_MODULE_PACKAGES})/.+\\.m?js$`]: ESBUILD_TRANSFORMER, ...preset.transform },
     transformIgnorePatterns: [
       `node_modules/(?!${REACT_NATIVE_PACKAGES}|(${ES_MODULE_PACKAGES})/)`,
       '\\.generated\\.js$',
@@ -29,7 +29,7 @@ module.exports = {
       testEnvironment: 'node',
       setupFilesAfterEnv: [WASM_SETUP],
       testMatch: ['<rootDir>/{src,context,components,server,dev}/**/*.test.ts'],
-      transform: { '\\.(tsx?|js)$': ESBUILD_TRANSFORMER },
+      transform: { '\\.(tsx?|m?js)$': ESBUILD_TRANSFORMER },
       transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
     },
     createScreenProject('ios'),

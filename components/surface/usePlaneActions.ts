@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
+import { useServices } from '../../context/services';
 import { useProjectActions } from '../../src/hooks/useProject';
-import { useStores } from '../../src/hooks/useWorkspace';
 import { EMPTY_SELECTION, selectSites } from '../../src/utils/structure/selection';
 import { getNextId } from '../../src/utils/structure/structure';
 import type { Plane } from '../../src/utils/structure/types';
@@ -16,7 +16,7 @@ interface PlaneActions {
 }
 
 export function usePlaneActions(): PlaneActions {
-  const { workspaceStore } = useStores();
+  const { workspaceStore } = useServices();
   const { commitEdit } = useProjectActions();
   const { getStructure, setPanel, setSelection, setSelectionMode } = workspaceStore.actions;
   return {

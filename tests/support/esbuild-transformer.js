@@ -5,7 +5,7 @@ const { transformSync } = require('esbuild');
 
 module.exports = {
   process(source, path) {
-    const loader = extname(path).slice(1);
+    const loader = extname(path).slice(1).replace('mjs', 'js');
     const options = {
       loader,
       format: 'cjs',
