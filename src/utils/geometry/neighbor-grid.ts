@@ -32,15 +32,17 @@ interface AxisProjection {
 function projectOntoAxis(positions: Float64Array, reciprocal: Vector3): Float64Array {
   const [x, y, z] = reciprocal;
   const fractions = new Float64Array(positions.length / 3);
-  for (let index = 0; index < fractions.length; index++) {
-    fractions[index] = positions[3 * index] * x + positions[3 * index + 1] * y + positions[3 * index + 2] * z;
+  for (let index = 0, start = 0, count = fractions.length; index < count; index++, start += 3) {
+    fractions[index] = positions[start] * x + positions[start + 1] * y + positions[start + 2] * z;
   }
   return fractions;
 }
 
 function wrapAxis(fractions: Float64Array, axis: number, wrapOffsets: Int32Array): void {
-  for (let index = 0; index < fractions.length; index++) {
-    const offset = Math.floor(fractions[index]);
+  for (let index = 0, count = fractions.length; index < count; index++) {
+    const fraction = fractions[index];
+    if (fraction >= 0 && fraction < 1) continue;
+    const offset = Math.floor(fraction);
     wrapOffsets[3 * index + axis] = offset;
     fractions[index] -= offset;
   }
@@ -48,14 +50,15 @@ function wrapAxis(fractions: Float64Array, axis: number, wrapOffsets: Int32Array
 
 /** Rescales `fractions` to [0, 1] and returns their original extent. */
 function normalizeAxis(fractions: Float64Array): number {
+  const count = fractions.length;
   let minimum = Infinity;
   let maximum = -Infinity;
-  for (let index = 0; index < fractions.length; index++) {
+  for (let index = 0; index < count; index++) {
     if (fractions[index] < minimum) minimum = fractions[index];
     if (fractions[index] > maximum) maximum = fractions[index];
   }
   const extent = Math.max(maximum - minimum, 1e-9);
-  for (let index = 0; index < fractions.length; index++) fractions[index] = (fractions[index] - minimum) / extent;
+  for (let index = 0; index < count; index++) fractions[index] = (fractions[index] - minimum) / extent;
   return extent;
 }
 
@@ -101,7 +104,7 @@ export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, c
   // Counting sort by bin.
   const binStarts = new Int32Array(binCounts[0] * binCounts[1] * binCounts[2] + 1);
   for (let index = 0; index < pointCount; index++) binStarts[binIndices[index] + 1]++;
-  for (let bin = 1; bin < binStarts.length; bin++) binStarts[bin] += binStarts[bin - 1];
+  for (let bin = 1, count = binStarts.length; bin < count; bin++) binStarts[bin] += binStarts[bin - 1];
   const nextEntries = binStarts.slice();
   const pointIndices = new Int32Array(pointCount);
   const entryBins = new Int32Array(pointCount);

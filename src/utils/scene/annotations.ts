@@ -35,7 +35,7 @@ export function buildAtomLabels(
   const labels: SceneLabel[] = [];
   if (labelMode === 'none') return labels;
   const { stride, radius, sectorStart } = ATOM_LAYOUT;
-  for (let atomIndex = 0, start = 0; start < atoms.length; atomIndex++, start += stride) {
+  for (let atomIndex = 0, start = 0, length = atoms.length; start < length; atomIndex++, start += stride) {
     if (atoms[start + sectorStart] > 0) continue;
     labels.push({
       text: formatLabel(structure, atomReferences[ATOM_REFERENCE_LAYOUT.stride * atomIndex], labelMode),

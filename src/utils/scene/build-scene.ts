@@ -63,7 +63,7 @@ function buildSiteState({ structure: { lattice }, display, colorScheme }: SceneI
     isCrystal: lattice !== null,
     colors: getColorTable(colorScheme),
     getTranslation,
-    getOcclusion: buildOcclusionField(layout, getTranslation),
+    getOcclusion: display.mode === 'spaceFill' ? buildOcclusionField(layout, getTranslation) : null,
   };
   return { context, instances: writeSiteInstances(context, null) };
 }

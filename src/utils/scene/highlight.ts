@@ -24,7 +24,8 @@ function buildRings({ atoms, atomReferences }: Scene, siteIds: readonly number[]
   if (siteIds.length === 0) return rings.getValues();
   const selectedIds = new Set(siteIds);
   const { stride, radius, sectorStart } = ATOM_LAYOUT;
-  for (let start = 0, reference = 0; start < atoms.length; start += stride, reference += ATOM_REFERENCE_LAYOUT.stride) {
+  const { length } = atoms;
+  for (let start = 0, reference = 0; start < length; start += stride, reference += ATOM_REFERENCE_LAYOUT.stride) {
     if (!selectedIds.has(atomReferences[reference]) || atoms[start + sectorStart] > 0) continue;
     const index = rings.append(1);
     for (let axis = 0; axis < 3; axis++) rings.values[index + axis] = atoms[start + axis];

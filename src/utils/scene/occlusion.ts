@@ -7,9 +7,10 @@ import { measureBox } from './bounds';
 import type { SceneLayout } from './layout/scene-layout';
 import type { TranslationLookup } from './translations';
 
-/** Returns 0 for an exposed position and 1 for a buried one. */
+/** Returns the fraction by which an atom at a position is darkened. */
 export type OcclusionField = (x: number, y: number, z: number) => number;
 
+const BURIED_OCCLUSION = 0.6;
 const MIN_SPACING_ANGSTROM = 3;
 const MAX_CELLS_PER_AXIS = 32;
 /** Empty cells around the atoms, which the blur and the interpolation reach into. */
@@ -27,9 +28,9 @@ function listDrawnPositions({ sites, images }: SceneLayout, getTranslation: Tran
     const offsets = images[siteIndex];
     for (let index = 0; index < offsets.length; index++) {
       const translation = getTranslation(offsets[index]);
-      positions[end++] = node.x + translation.x;
-      positions[end++] = node.y + translation.y;
-      positions[end++] = node.z + translation.z;
+      positions[end++] = node.x + translation.dx;
+      positions[end++] = node.y + translation.dy;
+      positions[end++] = node.z + translation.dz;
     }
   }
   return positions;
@@ -55,7 +56,7 @@ export function buildOcclusionField(layout: SceneLayout, getTranslation: Transla
   const stepZ = countX * countY;
 
   const counts = new Float32Array(stepZ * countZ);
-  for (let index = 0; index < positions.length; index += 3) {
+  for (let index = 0, length = positions.length; index < length; index += 3) {
     const cellX = ((positions[index] - originX) / spacing + 0.5) | 0;
     const cellY = ((positions[index + 1] - originY) / spacing + 0.5) | 0;
     const cellZ = ((positions[index + 2] - originZ) / spacing + 0.5) | 0;
@@ -80,6 +81,6 @@ export function buildOcclusionField(layout: SceneLayout, getTranslation: Transla
       (1 - t) * ((1 - s) * density[far] + s * density[far + 1]) +
       t * ((1 - s) * density[far + stepY] + s * density[far + stepY + 1]);
     const relativeDensity = (nearValue + (w - (w | 0)) * (farValue - nearValue)) / bulkCount;
-    return relativeDensity > EXPOSED_DENSITY ? (relativeDensity - EXPOSED_DENSITY) / (1 - EXPOSED_DENSITY) : 0;
+    return (BURIED_OCCLUSION * Math.max(relativeDensity - EXPOSED_DENSITY, 0)) / (1 - EXPOSED_DENSITY);
   };
 }

@@ -43,7 +43,7 @@ function getSpaceFillingRadius({ node, anionCount }: SiteLayout, isCrystal: bool
     if (contact.order === 0) continue;
     if (neighbor.isLigand && isAnionOf(node, neighbor)) {
       radius = Math.min(radius, contact.distance - neighbor.element.vanDerWaalsRadius);
-    } else if (neighbor.element.isMetal) {
+    } else if (neighbor.isMetal) {
       const share = element.covalentRadius / (element.covalentRadius + neighbor.element.covalentRadius);
       radius = Math.min(radius, 2 * METALLIC_CONTACT_FRACTION * share * contact.distance);
     }

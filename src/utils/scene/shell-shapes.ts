@@ -10,28 +10,27 @@ export interface ShellShape extends Hull {
 }
 
 /** Shells whose ligands agree to this precision share one shape. */
-const PRECISION_ANGSTROM = 1e-4;
+const PRECISION_ANGSTROM = 1e-6;
+/** Wide enough to make a collision negligible, and narrow enough for sums to be exact. */
+const HASH_RANGE = 2 ** 46;
 
 export function createShellShapeLookup(getTranslation: TranslationLookup): (layout: SiteLayout) => ShellShape {
   const shapesByHash = new Map<number, ShellShape>();
   const points = new Float64Array(3 * MAX_LIGAND_COUNT);
-  const { imul } = Math;
-  const quantize = (value: number): number => (value / PRECISION_ANGSTROM + 1e6 + 0.5) | 0;
-  const mixBits = (hash: number, value: number): number => imul(hash ^ (hash >>> 15) ^ value, 0x85ebca6b);
+  const { round, sin, PI, SQRT2 } = Math;
 
   return (layout) => {
     const { node } = layout;
     const links = listLigandLinks(layout);
-    // The sum does not depend on the order of the ligands, and its 50 or so bits make a collision negligible.
+    // Each ligand is projected onto a generic direction and scrambled. The sum does not depend on their order.
     let hash = 0;
     for (let index = 0; index < links.length; index++) {
       const { neighbor, offset } = links[index];
       const translation = getTranslation(offset);
-      const x = (points[3 * index] = neighbor.x + translation.x - node.x);
-      const y = (points[3 * index + 1] = neighbor.y + translation.y - node.y);
-      const z = (points[3 * index + 2] = neighbor.z + translation.z - node.z);
-      const bits = mixBits(mixBits(mixBits(0, quantize(x)), quantize(y)), quantize(z));
-      hash += bits * 0x10000 + (mixBits(bits, 1) >>> 16);
+      const x = (points[3 * index] = neighbor.x + translation.dx - node.x);
+      const y = (points[3 * index + 1] = neighbor.y + translation.dy - node.y);
+      const z = (points[3 * index + 2] = neighbor.z + translation.dz - node.z);
+      hash += round(HASH_RANGE * sin(round((x + SQRT2 * y + PI * z) / PRECISION_ANGSTROM) + 0.5));
     }
     let shape = shapesByHash.get(hash);
     if (!shape) {

@@ -1,19 +1,10 @@
 import type { BondNode } from '../../structure/bonding/types';
 import type { Species } from '../../structure/types';
 import { getElementRgb, GUIDE_COLORS } from '../colors';
-import type { DisplayMode } from '../display-settings';
 import { BOND_STYLES, getBondStyle } from '../layout/bond-styles';
 import { hasOffset } from '../layout/drawn-images';
 import { getAtomRadius, JOINT_RADIUS_ANGSTROM } from '../radii';
 import type { SiteBuffers, SiteWriter, WriterContext } from './types';
-
-/** How much a buried atom is darkened. */
-const OCCLUSION_STRENGTHS: Readonly<Record<DisplayMode, number>> = {
-  ballStick: 0.22,
-  fusedStick: 0,
-  spaceFill: 0.6,
-  wireframe: 0,
-};
 
 /** A total occupancy above this leaves no vacancy sector. */
 const FULL_OCCUPANCY = 0.995;
@@ -22,7 +13,6 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
   const { mode, colorScheme, isCrystal, colors, getTranslation, getOcclusion } = context;
   const { sites, images, bondStyles } = context.layout;
   const { atoms, atomCenters, atomReferences } = buffers;
-  const occlusionStrength = OCCLUSION_STRENGTHS[mode];
 
   function writeSector(
     node: BondNode,
@@ -33,9 +23,9 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
     end: number,
   ): void {
     const translation = getTranslation(offset);
-    const x = node.x + translation.x;
-    const y = node.y + translation.y;
-    const z = node.z + translation.z;
+    const x = node.x + translation.dx;
+    const y = node.y + translation.dy;
+    const z = node.z + translation.dz;
     const index = atoms.append(1);
     const { values } = atoms;
     values[index] = x;
@@ -43,7 +33,7 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
     values[index + 2] = z;
     values[index + 3] = radius;
     values[index + 4] = color;
-    values[index + 5] = occlusionStrength > 0 ? occlusionStrength * getOcclusion(x, y, z) : 0;
+    values[index + 5] = getOcclusion ? getOcclusion(x, y, z) : 0;
     values[index + 6] = start;
     values[index + 7] = end;
     const centerIndex = atomCenters.append(1);
@@ -76,8 +66,10 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
 
   function hasDrawnBond(node: BondNode, offset: number): boolean {
     for (let link = node.firstLink; link; link = link.next) {
-      if (getBondStyle(node, link, bondStyles) < 0) continue;
-      if (hasOffset(images[link.neighbor.index], offset + link.offset)) return true;
+      const { neighbor, contact } = link;
+      if (contact.order === 0 || getBondStyle(bondStyles[node.index], bondStyles[neighbor.index], contact) < 0)
+        continue;
+      if (hasOffset(images[neighbor.index], offset + link.offset)) return true;
     }
     return false;
   }

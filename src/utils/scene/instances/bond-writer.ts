@@ -18,11 +18,15 @@ export function createBondWriter(context: WriterContext, { bonds, bondReferences
     const { x, y, z, element } = node;
     const offsets = images[siteIndex];
     const color = colors[element.number];
+    const siteStyle = bondStyles[siteIndex];
+    const siteId = node.site.id;
 
     for (let link = node.firstLink; link; link = link.next) {
-      const style = link.isForward ? getBondStyle(node, link, bondStyles) : -1;
-      if (style < 0) continue;
+      if (!link.isForward) continue;
       const { neighbor, contact } = link;
+      if (contact.order === 0) continue;
+      const style = getBondStyle(siteStyle, bondStyles[neighbor.index], contact);
+      if (style < 0) continue;
       const neighborOffsets = images[neighbor.index];
       const splitShift = splitFactor * (element.covalentRadius - neighbor.element.covalentRadius);
 
@@ -34,20 +38,20 @@ export function createBondWriter(context: WriterContext, { bonds, bondReferences
         const end = neighborOffset === 0 ? origin : getTranslation(neighborOffset);
         const index = bonds.append(1);
         const { values } = bonds;
-        values[index] = x + start.x;
-        values[index + 1] = y + start.y;
-        values[index + 2] = z + start.z;
+        values[index] = x + start.dx;
+        values[index + 1] = y + start.dy;
+        values[index + 2] = z + start.dz;
         values[index + 3] = color;
-        values[index + 4] = neighbor.x + end.x;
-        values[index + 5] = neighbor.y + end.y;
-        values[index + 6] = neighbor.z + end.z;
+        values[index + 4] = neighbor.x + end.dx;
+        values[index + 5] = neighbor.y + end.dy;
+        values[index + 6] = neighbor.z + end.dz;
         values[index + 7] = colors[neighbor.element.number];
         values[index + 8] = sizes[style];
         values[index + 9] = 0.5 + splitShift / (contact.distance || 1);
         values[index + 10] = contact.order;
         const referenceIndex = bondReferences.append(1);
         const references = bondReferences.values;
-        references[referenceIndex] = node.site.id;
+        references[referenceIndex] = siteId;
         references[referenceIndex + 1] = offset;
         references[referenceIndex + 2] = neighbor.site.id;
         references[referenceIndex + 3] = neighborOffset;

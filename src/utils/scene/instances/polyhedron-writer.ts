@@ -1,3 +1,4 @@
+import type { ChemicalElement } from '../../tables/elements';
 import { BLACK, mixColors, WHITE } from '../colors';
 import type { InstanceBuffer } from '../instance-buffer';
 import { createShellShapeLookup, type ShellShape } from '../shell-shapes';
@@ -5,6 +6,23 @@ import type { SiteBuffers, SiteWriter, WriterContext } from './types';
 
 const FACE_OPACITY = 0.42;
 const EDGE_WIDTH = 1.1;
+/** The shells of alkali metals are large and weakly bound. Fainter, they leave the framework of a salt visible. */
+const ALKALI_FACE_OPACITY = 0.12;
+const ALKALI_EDGE_WIDTH = 0.6;
+
+interface PolyhedronStyle {
+  readonly color: number;
+  readonly opacity: number;
+  readonly edgeColor: number;
+  readonly edgeWidth: number;
+}
+
+function createStyle({ number, group }: ChemicalElement, { colors, colorScheme }: WriterContext): PolyhedronStyle {
+  const color = colors[number];
+  if (group === 1) return { color, opacity: ALKALI_FACE_OPACITY, edgeColor: color, edgeWidth: ALKALI_EDGE_WIDTH };
+  const edgeColor = colorScheme === 'dark' ? mixColors(color, WHITE, 0.55) : mixColors(color, BLACK, 0.45);
+  return { color, opacity: FACE_OPACITY, edgeColor, edgeWidth: EDGE_WIDTH };
+}
 
 function writeFaces(
   faces: InstanceBuffer<Float32Array>,
@@ -12,7 +30,7 @@ function writeFaces(
   x: number,
   y: number,
   z: number,
-  color: number,
+  { color, opacity }: PolyhedronStyle,
 ): void {
   let index = faces.append(triangles.length / 3);
   const { values, stride } = faces;
@@ -27,7 +45,7 @@ function writeFaces(
     values[index + 4] = x + points[second];
     values[index + 5] = y + points[second + 1];
     values[index + 6] = z + points[second + 2];
-    values[index + 7] = FACE_OPACITY;
+    values[index + 7] = opacity;
     values[index + 8] = x + points[third];
     values[index + 9] = y + points[third + 1];
     values[index + 10] = z + points[third + 2];
@@ -40,7 +58,7 @@ function writeEdges(
   x: number,
   y: number,
   z: number,
-  color: number,
+  { edgeColor: color, edgeWidth }: PolyhedronStyle,
 ): void {
   let index = buffer.append(edges.length / 2);
   const { values, stride } = buffer;
@@ -55,33 +73,31 @@ function writeEdges(
     values[index + 5] = y + points[end + 1];
     values[index + 6] = z + points[end + 2];
     values[index + 7] = color;
-    values[index + 8] = EDGE_WIDTH;
+    values[index + 8] = edgeWidth;
     values[index + 9] = 0.5;
     values[index + 10] = 1;
   }
 }
 
 export function createPolyhedronWriter(context: WriterContext, { faces, edges }: SiteBuffers): SiteWriter {
-  const { colors, colorScheme, getTranslation } = context;
+  const { getTranslation } = context;
   const { sites, primaryImages, centerFlags } = context.layout;
   const getShellShape = createShellShapeLookup(getTranslation);
-  const edgeColors: number[] = [];
-  const computeEdgeColor = (color: number): number =>
-    colorScheme === 'dark' ? mixColors(color, WHITE, 0.55) : mixColors(color, BLACK, 0.45);
+  const styles = new Map<ChemicalElement, PolyhedronStyle>();
 
   return (siteIndex) => {
     if (centerFlags[siteIndex] === 0) return;
     const { node } = sites[siteIndex];
     const shape = getShellShape(sites[siteIndex]);
-    const color = colors[node.element.number];
-    edgeColors[node.element.number] ??= computeEdgeColor(color);
+    const style = styles.get(node.element) ?? createStyle(node.element, context);
+    styles.set(node.element, style);
     for (const offset of primaryImages[siteIndex]) {
       const translation = getTranslation(offset);
-      const x = node.x + translation.x;
-      const y = node.y + translation.y;
-      const z = node.z + translation.z;
-      writeFaces(faces, shape, x, y, z, color);
-      writeEdges(edges, shape, x, y, z, edgeColors[node.element.number]);
+      const x = node.x + translation.dx;
+      const y = node.y + translation.dy;
+      const z = node.z + translation.dz;
+      writeFaces(faces, shape, x, y, z, style);
+      writeEdges(edges, shape, x, y, z, style);
     }
   };
 }

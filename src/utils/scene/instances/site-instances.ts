@@ -3,6 +3,7 @@
  * a memory copy plus the sites around it, and takes the same code path as a rebuild.
  */
 import { createSegmentBuffer, createTriangleBuffer, InstanceBuffer } from '../instance-buffer';
+import type { SceneLayout } from '../layout/scene-layout';
 import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT } from '../types';
 import { createAtomWriter } from './atom-writer';
 import { createBondWriter } from './bond-writer';
@@ -20,21 +21,44 @@ export interface SiteInstances {
 /** Room for the instances that one edit adds. */
 const SPARE_CAPACITY = 256;
 
-function createBuffers(siteCount: number, previous: SiteBuffers | undefined): SiteBuffers {
-  const atomCapacity = (previous?.atoms.count ?? 1.25 * siteCount) + SPARE_CAPACITY;
-  const bondCapacity = (previous?.bonds.count ?? 2 * siteCount) + SPARE_CAPACITY;
+interface InstanceCounts {
+  readonly atoms: number;
+  readonly bonds: number;
+  readonly faces: number;
+  readonly edges: number;
+}
+
+/** Growing a buffer costs more than this estimate, which takes every polyhedron to have only triangular faces. */
+function estimateCounts({ sites, images, primaryImages, centerFlags }: SceneLayout): InstanceCounts {
+  let [atoms, bondEnds, corners] = [0, 0, 0];
+  for (let index = 0; index < sites.length; index++) {
+    const imageCount = primaryImages[index].length;
+    atoms += images[index].length;
+    bondEnds += imageCount * sites[index].bondCount;
+    if (centerFlags[index] === 1) corners += imageCount * (sites[index].bondCount - 2);
+  }
+  return { atoms, bonds: Math.ceil(0.55 * bondEnds), faces: 2 * corners, edges: 3 * corners };
+}
+
+function createBuffers(layout: SceneLayout, previous: SiteBuffers | undefined): SiteBuffers {
+  const counts = previous
+    ? {
+        atoms: previous.atoms.count,
+        bonds: previous.bonds.count,
+        faces: previous.faces.count,
+        edges: previous.edges.count,
+      }
+    : estimateCounts(layout);
+  const atomCapacity = counts.atoms + SPARE_CAPACITY;
+  const bondCapacity = counts.bonds + SPARE_CAPACITY;
   return {
-    atoms: new InstanceBuffer<Float32Array>(Float32Array, ATOM_LAYOUT.stride, Math.ceil(atomCapacity)),
-    atomCenters: new InstanceBuffer<Float32Array>(Float32Array, 3, Math.ceil(atomCapacity)),
-    atomReferences: new InstanceBuffer<Float64Array>(
-      Float64Array,
-      ATOM_REFERENCE_LAYOUT.stride,
-      Math.ceil(atomCapacity),
-    ),
+    atoms: new InstanceBuffer<Float32Array>(Float32Array, ATOM_LAYOUT.stride, atomCapacity),
+    atomCenters: new InstanceBuffer<Float32Array>(Float32Array, 3, atomCapacity),
+    atomReferences: new InstanceBuffer<Float64Array>(Float64Array, ATOM_REFERENCE_LAYOUT.stride, atomCapacity),
     bonds: createSegmentBuffer(bondCapacity),
     bondReferences: new InstanceBuffer<Float64Array>(Float64Array, BOND_REFERENCE_LAYOUT.stride, bondCapacity),
-    faces: createTriangleBuffer((previous?.faces.count ?? 0) + SPARE_CAPACITY),
-    edges: createSegmentBuffer((previous?.edges.count ?? 0) + SPARE_CAPACITY),
+    faces: createTriangleBuffer(counts.faces + SPARE_CAPACITY),
+    edges: createSegmentBuffer(counts.edges + SPARE_CAPACITY),
     maximumRadius: previous?.maximumRadius ?? 0,
   };
 }
@@ -71,7 +95,7 @@ function copySites(
 export function writeSiteInstances(context: WriterContext, previous: SiteInstances | null): SiteInstances {
   const { reusedIndices } = context.layout;
   const siteCount = reusedIndices.length;
-  const buffers = createBuffers(siteCount, previous?.buffers);
+  const buffers = createBuffers(context.layout, previous?.buffers);
   const createStarts = (): Int32Array => new Int32Array(siteCount + 1);
   const starts = { atoms: createStarts(), bonds: createStarts(), faces: createStarts(), edges: createStarts() };
   const instances = { buffers, starts };

@@ -26,7 +26,8 @@ export interface WriterContext {
   /** 0xRRGGBB by atomic number. */
   readonly colors: readonly number[];
   readonly getTranslation: TranslationLookup;
-  readonly getOcclusion: OcclusionField;
+  /** Only space-filling spheres enclose each other. */
+  readonly getOcclusion: OcclusionField | null;
 }
 
 /** Appends the instances that belong to one site. */

@@ -1,4 +1,4 @@
-import type { BondNode, Link } from '../../structure/bonding/types';
+import type { Contact } from '../../structure/bonding/types';
 import type { SiteLayout } from './site-layout';
 
 /** How prominent the bonds of a site are. A bond has the greater value of its two sites. */
@@ -29,11 +29,8 @@ export function chooseBondStyles(sites: readonly SiteLayout[], centerFlags: Uint
   return styles;
 }
 
-/** Returns the style of the bond along `link`, or −1 if none is drawn. */
-export function getBondStyle(node: BondNode, { neighbor, contact }: Link, styles: Uint8Array): number {
-  if (contact.order === 0) return -1;
-  const first = styles[node.index];
-  const second = styles[neighbor.index];
-  const style = first > second ? first : second;
+/** Returns the style of a bond between sites of two styles, or −1 if it is not drawn. */
+export function getBondStyle(firstStyle: number, secondStyle: number, contact: Contact): number {
+  const style = firstStyle > secondStyle ? firstStyle : secondStyle;
   return style === BOND_STYLES.hidden && contact.storedOrder === null ? -1 : style;
 }

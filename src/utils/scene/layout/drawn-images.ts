@@ -26,14 +26,14 @@ function findSingleTranslation(fragment: Fragment, layouts: readonly SiteLayout[
 
 /**
  * Returns the translation of every copy of a fragment that has an atom in the cell. A terminal atom of a ligand group
- * does not count: one oxygen atom would otherwise bring in a whole phosphate.
+ * does not count: one oxygen atom would otherwise bring in a whole phosphate. Hydrogen does, as it has no other bond.
  */
 function listTouchingTranslations(fragment: Fragment, layouts: readonly SiteLayout[]): number[] {
   const translations = new Set<number>();
   const skipsTerminalAtoms = fragment.isLigandGroup && fragment.siteIndices.length > 2;
   fragment.siteIndices.forEach((siteIndex, member) => {
-    const { cellOffsets, covalentBondCount } = layouts[siteIndex];
-    if (skipsTerminalAtoms && covalentBondCount === 1) return;
+    const { node, cellOffsets, covalentBondCount } = layouts[siteIndex];
+    if (skipsTerminalAtoms && covalentBondCount === 1 && node.element.number !== 1) return;
     for (const offset of cellOffsets) translations.add(offset - fragment.offsets[member]);
   });
   return [...translations];
@@ -46,7 +46,8 @@ export function hasOffset(offsets: readonly number[], offset: number): boolean {
 }
 
 function addImage(images: ImageLists, siteIndex: number, offset: number): void {
-  if (!hasOffset(images[siteIndex], offset)) images[siteIndex] = images[siteIndex].concat(offset);
+  const offsets = images[siteIndex];
+  if (!hasOffset(offsets, offset)) images[siteIndex] = offsets === ORIGINAL_ONLY ? [0, offset] : offsets.concat(offset);
 }
 
 /** Returns each site with its boundary images, and with the copies that make every molecule whole. */
@@ -85,8 +86,9 @@ export function addLigandImages(
     const centerOffsets = primaryImages[siteIndex];
     if (!hasMovedSites && centerOffsets === ORIGINAL_ONLY && !layouts[siteIndex].touchesBoundary) continue;
     for (const { neighbor, offset } of listLigandLinks(layouts[siteIndex])) {
-      for (const centerOffset of centerOffsets) {
-        if (hasMovedSites || centerOffset + offset !== 0) addImage(images, neighbor.index, centerOffset + offset);
+      for (let index = 0; index < centerOffsets.length; index++) {
+        const ligandOffset = centerOffsets[index] + offset;
+        if (ligandOffset !== 0 || hasMovedSites) addImage(images, neighbor.index, ligandOffset);
       }
     }
   }

@@ -34,7 +34,7 @@ function collectFragment({ layouts, states, offsets, skipsMetals }: SearchState,
     const siteIndex = stack.pop() as number;
     for (let link = layouts[siteIndex].node.firstLink; link && isFinite; link = link.next) {
       const { neighbor, offset, contact } = link;
-      if (contact.order === 0 || (skipsMetals && neighbor.element.isMetal)) continue;
+      if (contact.order === 0 || (skipsMetals && neighbor.isMetal)) continue;
       const { index } = neighbor;
       if (states[index] !== UNVISITED) {
         isFinite = states[index] === IN_SEARCH && offsets[index] === offsets[siteIndex] + offset;
@@ -53,7 +53,7 @@ function collectFragment({ layouts, states, offsets, skipsMetals }: SearchState,
 function isBondedToNetwork({ layouts, states, skipsMetals }: SearchState, siteIndex: number): boolean {
   for (let link = layouts[siteIndex].node.firstLink; link; link = link.next) {
     const { neighbor, contact } = link;
-    if (states[neighbor.index] === INFINITE && contact.order > 0 && !(skipsMetals && neighbor.element.isMetal)) {
+    if (states[neighbor.index] === INFINITE && contact.order > 0 && !(skipsMetals && neighbor.isMetal)) {
       return true;
     }
   }

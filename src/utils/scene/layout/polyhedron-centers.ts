@@ -28,12 +28,15 @@ export function createCenterRule(layouts: readonly SiteLayout[], chosenElements:
   return layouts.some(preferredRule) ? preferredRule : createDefaultRule(FALLBACK_MAX_LIGAND_COUNT);
 }
 
-export function listLigandLinks({ node, anionCount, bondCount }: SiteLayout): Link[] {
+export function listLigandLinks(layout: SiteLayout): readonly Link[] {
+  if (layout.ligandLinks) return layout.ligandLinks;
+  const { node, anionCount, bondCount } = layout;
   const takesAllBonds = anionCount === bondCount || anionCount < MIN_CHOSEN_LIGAND_COUNT;
   const links = new Array<Link>(takesAllBonds ? bondCount : anionCount);
   let count = 0;
-  for (let link = node.firstLink; link; link = link.next) {
+  for (let link = node.firstLink; link && count < links.length; link = link.next) {
     if (link.contact.order > 0 && (takesAllBonds || isAnionOf(node, link.neighbor))) links[count++] = link;
   }
+  layout.ligandLinks = links;
   return links;
 }

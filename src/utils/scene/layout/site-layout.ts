@@ -1,6 +1,6 @@
 /** What the scene needs to know about one site and its bonds. It is kept until an edit changes them. */
 import { packOffset } from '../../structure/bonding/packed-offset';
-import type { BondNode } from '../../structure/bonding/types';
+import type { BondNode, Link } from '../../structure/bonding/types';
 import type { Lattice } from '../../structure/types';
 
 export interface SiteLayout {
@@ -13,6 +13,8 @@ export interface SiteLayout {
   readonly cellOffsets: readonly number[];
   /** Whether the site has a boundary copy or a bond across the cell boundary. */
   readonly touchesBoundary: boolean;
+  /** Filled on first use by `listLigandLinks`. */
+  ligandLinks: readonly Link[] | null;
 }
 
 /** A site this close to 0 or 1 along an axis has an image at the opposite face. */
@@ -36,17 +38,18 @@ function listCellOffsets({ site: { position } }: BondNode, { periodicity }: Latt
 }
 
 /** A more electronegative non-metal. Carbon counts only around a metal, and hydrogen only in a hydride. */
-export function isAnionOf(center: BondNode, { element }: BondNode): boolean {
-  if (element.isMetal) return false;
-  if (element.number === 1) return center.hydrogenCutoff > 0;
-  if (center.element.isMetal) return true;
-  return element.number !== 6 && (element.electronegativity ?? 0) > (center.element.electronegativity ?? 0);
+export function isAnionOf(center: BondNode, neighbor: BondNode): boolean {
+  if (neighbor.isMetal) return false;
+  const { number, electronegativity } = neighbor.element;
+  if (number === 1) return center.hydrogenCutoff > 0;
+  return center.isMetal || (number !== 6 && (electronegativity ?? 0) > (center.element.electronegativity ?? 0));
 }
 
 /** `imageLattice` is null for a molecule and while images are off. */
 export function createSiteLayout(node: BondNode, imageLattice: Lattice | null): SiteLayout {
   const cellOffsets = imageLattice ? listCellOffsets(node, imageLattice) : ORIGINAL_ONLY;
   let touchesBoundary = cellOffsets.length > 1;
+  const { isMetal } = node;
   const hasNonMetalLinks = node.nonMetalLinkCount > 0;
   let bondCount = 0;
   let anionCount = 0;
@@ -55,10 +58,10 @@ export function createSiteLayout(node: BondNode, imageLattice: Lattice | null): 
     if (link.contact.order === 0) continue;
     bondCount++;
     if (link.offset !== 0) touchesBoundary = true;
-    if (!hasNonMetalLinks || link.neighbor.element.isMetal) continue;
+    if (!hasNonMetalLinks || link.neighbor.isMetal) continue;
     nonMetalCount++;
-    if (isAnionOf(node, link.neighbor)) anionCount++;
+    if ((isMetal && link.neighbor.isLigand) || isAnionOf(node, link.neighbor)) anionCount++;
   }
-  const covalentBondCount = node.element.isMetal ? 0 : nonMetalCount;
-  return { node, bondCount, anionCount, covalentBondCount, cellOffsets, touchesBoundary };
+  const covalentBondCount = isMetal ? 0 : nonMetalCount;
+  return { node, bondCount, anionCount, covalentBondCount, cellOffsets, touchesBoundary, ligandLinks: null };
 }

@@ -4,7 +4,7 @@ import type { Lattice, Structure } from '../types';
 import { assignOrders, classifyBridges, classifyDistances } from './classification';
 import { linkContacts, selectNearbyNodes } from './contact-search';
 import { addNeighbors, createNode, linkStoredBonds, unlinkNode } from './links';
-import { PairTable } from './pair-table';
+import { isUniformPair, PairTable } from './pair-table';
 import { updateFallbackCutoff, updateMetalCutoffs } from './rules';
 import { findChangedSiteIds } from './structure-diff';
 import type { BondNode, ElementPair, PairSwitches } from './types';
@@ -86,7 +86,7 @@ export class BondGraph {
       classifyBridges(scope);
     }
     this.pairTable.applySwitches(switches);
-    assignOrders(scope);
+    if (this.structure.bonds.length > 0 || !this.pairTable.pairs.every(isUniformPair)) assignOrders(scope);
   }
 
   /** Returns null if the edit made atoms overlap, which needs a rebuild. */
@@ -124,7 +124,7 @@ export class BondGraph {
       classifyDistances({ nodes: affectedNodes, changedNodes });
       classifyBridges({ nodes: [...changedNodes], changedNodes });
     }
-    const isSwitched = this.pairTable.applySwitches(switches).length > 0;
+    const isSwitched = this.pairTable.applySwitches(switches);
     assignOrders({ nodes: isSwitched ? this.nodes : affectedNodes, changedNodes });
     return changedNodes;
   }

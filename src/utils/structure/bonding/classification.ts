@@ -15,8 +15,9 @@ export interface Scope {
 /** Decides which contacts are bonds. It needs the cutoffs of the nodes. */
 export function classifyDistances({ nodes, changedNodes }: Scope): void {
   for (const node of nodes) {
+    // In a new graph the search has settled the short contacts, and a long one is a bond only by a cutoff of its atoms.
+    if (!changedNodes && node.fallbackCutoff === 0 && !node.hasLongShellContact) continue;
     for (let link = node.firstLink; link; link = link.next) {
-      if (!link.isForward && !changedNodes) continue;
       const { neighbor, contact } = link;
       const isDerived = isDistanceBond(node, neighbor, contact);
       if (isDerived === (contact.derivation !== 'none')) continue;
@@ -26,6 +27,7 @@ export function classifyDistances({ nodes, changedNodes }: Scope): void {
       if (contact.storedOrder === null) pair.bondCount += change;
       if (contact.derivation === 'bridged') pair.bridgedCount--;
       contact.derivation = isDerived ? 'direct' : 'none';
+      contact.order = getEffectiveOrder(contact);
       changedNodes?.add(node).add(neighbor);
     }
   }
@@ -35,21 +37,24 @@ export function classifyDistances({ nodes, changedNodes }: Scope): void {
 export function classifyBridges({ nodes, changedNodes }: Scope): void {
   for (const node of nodes) {
     // In a new graph, only a bond from a metal with a non-metal neighbor has anything to change.
-    if (!changedNodes && (!node.element.isMetal || node.nonMetalLinkCount === 0)) continue;
+    if (!changedNodes && (!node.isMetal || node.nonMetalLinkCount === 0)) continue;
     for (let link = node.firstLink; link; link = link.next) {
       const { neighbor, contact } = link;
-      if (!changedNodes && (neighbor.nonMetalLinkCount === 0 || (!link.isForward && neighbor.element.isMetal)))
-        continue;
+      if (!changedNodes && (neighbor.nonMetalLinkCount === 0 || (!link.isForward && neighbor.isMetal))) continue;
       if (contact.derivation === 'none') continue;
-      const isBridged = isBondBridged(node, neighbor, link.offset, contact.distance);
+      const isBridged =
+        node.nonMetalLinkCount <= neighbor.nonMetalLinkCount
+          ? isBondBridged(node, neighbor, link.offset, contact.distance)
+          : isBondBridged(neighbor, node, -link.offset, contact.distance);
       if (isBridged === (contact.derivation === 'bridged')) continue;
       contact.derivation = isBridged ? 'bridged' : 'direct';
       contact.pair.bridgedCount += isBridged ? 1 : -1;
+      if (!changedNodes) contact.order = 0;
     }
   }
 }
 
-/** Sets the effective orders. It needs the switches of the pairs. */
+/** Sets the effective orders. In a new graph each direct bond has order 1 and each bridged one 0 already. */
 export function assignOrders({ nodes, changedNodes }: Scope): void {
   for (const node of nodes) {
     for (let link = node.firstLink; link; link = link.next) {

@@ -74,7 +74,22 @@ function searchContacts(
     if (distance < SPLIT_SITE_FACTOR * (firstRadius + secondRadius)) {
       if (distance < COINCIDENT_DISTANCE_ANGSTROM || isSplitSite(first, second)) return;
     }
-    if (first.isUnlinked || second.isUnlinked) linkNodes(pairTable, first, second, packOffset(a, b, c), distance);
+    if (!first.isUnlinked && !second.isUnlinked) return;
+    const contact = linkNodes(
+      pairTable,
+      first,
+      second,
+      a === 0 && b === 0 && c === 0 ? 0 : packOffset(a, b, c),
+      distance,
+    );
+    const { pair } = contact;
+    if (distance < pair.bondCutoff) {
+      // Most bonds are settled here, while the contact is at hand.
+      contact.derivation = 'direct';
+      contact.order = 1;
+      pair.derivedCount++;
+      pair.bondCount++;
+    }
   });
 }
 
@@ -89,8 +104,9 @@ export function linkContacts(nodes: readonly BondNode[], cell: PeriodicCell | nu
   const mixedRange = { cutoffAngstrom: CONTACT_FACTOR * (largeRadius + smallRadius), radiusLimit: smallRadius };
   const largeRange = { cutoffAngstrom: CONTACT_FACTOR * 2 * largeRadius, radiusLimit: Infinity };
   try {
-    searchContacts(nodes, cell, mixedRange, pairTable);
+    // In this order the links to small atoms, which the rules look for, come first in each list.
     searchContacts(largeNodes, cell, largeRange, pairTable);
+    searchContacts(nodes, cell, mixedRange, pairTable);
     return true;
   } catch (error) {
     if (error instanceof ContactLimitError) return false;

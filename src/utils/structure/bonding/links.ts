@@ -1,9 +1,8 @@
 /** Creates and removes the nodes and links of the bond graph. */
 import { IDENTITY_MATRIX } from '../../geometry/matrix';
-import { computeDistance } from '../../geometry/vector';
 import { getElement } from '../../tables/elements';
-import { findIndexById, getAtomPosition } from '../structure';
-import type { Site, Structure } from '../types';
+import { convertToCartesian, findIndexById } from '../structure';
+import type { Bond, Site, Structure } from '../types';
 import { packVector } from './packed-offset';
 import { countContact, type PairTable } from './pair-table';
 import { findLink, isLigandElement } from './rules';
@@ -21,6 +20,7 @@ export function createNode({ lattice }: Structure, site: Site, index: number): B
   return {
     site,
     element,
+    isMetal: element.isMetal,
     isLigand: isLigandElement(element),
     x: u * a[0] + v * b[0] + w * c[0],
     y: u * a[1] + v * b[1] + w * c[1],
@@ -31,6 +31,7 @@ export function createNode({ lattice }: Structure, site: Site, index: number): B
     isUnlinked: true,
     ligandCutoff: 0,
     hydrogenCutoff: 0,
+    hasLongShellContact: false,
     fallbackCutoff: 0,
   };
 }
@@ -48,8 +49,8 @@ export function linkNodes(
   const isForward = first === second ? offset > 0 : first.index < second.index;
   first.firstLink = { neighbor: second, offset, isForward, contact, next: first.firstLink };
   second.firstLink = { neighbor: first, offset: 0 - offset, isForward: !isForward, contact, next: second.firstLink };
-  if (!second.element.isMetal) first.nonMetalLinkCount++;
-  if (!first.element.isMetal) second.nonMetalLinkCount++;
+  if (!second.isMetal) first.nonMetalLinkCount++;
+  if (!first.isMetal) second.nonMetalLinkCount++;
   return contact;
 }
 
@@ -65,7 +66,7 @@ function removeLink(node: BondNode, contact: Contact): void {
     if (link.contact !== contact) continue;
     if (previous) previous.next = link.next;
     else node.firstLink = link.next;
-    if (!link.neighbor.element.isMetal) node.nonMetalLinkCount--;
+    if (!link.neighbor.isMetal) node.nonMetalLinkCount--;
     return;
   }
 }
@@ -80,6 +81,11 @@ export function unlinkNode(node: BondNode): void {
   }
 }
 
+function measureBond(structure: Structure, first: BondNode, second: BondNode, { imageOffset }: Bond): number {
+  const shift = convertToCartesian(structure, imageOffset);
+  return Math.hypot(second.x + shift[0] - first.x, second.y + shift[1] - first.y, second.z + shift[2] - first.z);
+}
+
 /** Records each stored bond that involves an unlinked node, on the contact of its atoms or on a new one. */
 export function linkStoredBonds(structure: Structure, nodes: readonly BondNode[], pairTable: PairTable): void {
   const { sites, bonds } = structure;
@@ -91,8 +97,7 @@ export function linkStoredBonds(structure: Structure, nodes: readonly BondNode[]
     const offset = packVector(bond.imageOffset);
     let contact = findLink(first, second, offset)?.contact;
     if (!contact) {
-      const end = getAtomPosition(structure, { siteId: bond.siteB, imageOffset: bond.imageOffset });
-      contact = linkNodes(pairTable, first, second, offset, computeDistance([first.x, first.y, first.z], end));
+      contact = linkNodes(pairTable, first, second, offset, measureBond(structure, first, second, bond));
     }
     countContact(contact, -1);
     contact.storedOrder = bond.isRemoved ? 0 : bond.order;

@@ -37,6 +37,11 @@ export function getEffectiveOrder({ pair, derivation, storedOrder }: Contact): C
   return derivation !== 'none' && pair.isEnabled ? 1 : 0;
 }
 
+/** Whether a pair is on with only direct bonds, or off with only bridged ones. */
+export function isUniformPair({ isEnabled, derivedCount, bridgedCount }: ElementPair): boolean {
+  return bridgedCount === (isEnabled ? 0 : derivedCount);
+}
+
 /** The element pairs that are in contact, each with its switch. */
 export class PairTable {
   readonly pairs: ElementPair[] = [];
@@ -53,16 +58,16 @@ export class PairTable {
     return pair;
   }
 
-  /** A pair without a switch is off if most of its derived bonds are bridged. Returns the pairs that changed. */
-  applySwitches(switches: PairSwitches): ElementPair[] {
-    const changedPairs: ElementPair[] = [];
+  /** A pair without a switch is off if most of its derived bonds are bridged. Returns whether any pair changed. */
+  applySwitches(switches: PairSwitches): boolean {
+    let isChanged = false;
     for (const pair of this.pairs) {
       const isEnabled = switches[pair.key] ?? 2 * pair.bridgedCount <= pair.derivedCount;
       const showsStoredBonds = switches[pair.key] ?? true;
-      if (isEnabled !== pair.isEnabled || showsStoredBonds !== pair.showsStoredBonds) changedPairs.push(pair);
+      if (isEnabled !== pair.isEnabled || showsStoredBonds !== pair.showsStoredBonds) isChanged = true;
       pair.isEnabled = isEnabled;
       pair.showsStoredBonds = showsStoredBonds;
     }
-    return changedPairs;
+    return isChanged;
   }
 }

@@ -16,14 +16,18 @@ export function isLigandElement({ symbol, group, isMetal }: ChemicalElement): bo
 
 /** Depends on the contacts of `node` alone. */
 export function updateMetalCutoffs(node: BondNode): void {
-  if (!node.element.isMetal) return;
+  if (!node.isMetal) return;
+  node.hasLongShellContact = false;
   let nearestLigand = Infinity;
   let nearestHydrogen = Infinity;
-  for (let link = node.nonMetalLinkCount > 0 ? node.firstLink : null; link; link = link.next) {
+  for (let link = node.firstLink, count = node.nonMetalLinkCount; link && count > 0; link = link.next) {
     const { neighbor } = link;
+    if (neighbor.isMetal) continue;
+    count--;
     if (!neighbor.isLigand && neighbor.element.number !== 1) continue;
     const { distance, pair } = link.contact;
     if (distance >= pair.contactCutoff) continue;
+    if (distance >= pair.bondCutoff) node.hasLongShellContact = true;
     if (!neighbor.isLigand) nearestHydrogen = Math.min(distance, nearestHydrogen);
     else if (distance < nearestLigand) nearestLigand = distance;
   }
@@ -45,7 +49,7 @@ export function updateFallbackCutoff(node: BondNode): void {
   for (let link = node.firstLink; link; link = link.next) {
     const { distance, pair } = link.contact;
     if (distance >= pair.contactCutoff) continue;
-    if (distance < pair.bondCutoff || (!node.element.isMetal && isInMetalShell(link.neighbor, node, distance))) return;
+    if (distance < pair.bondCutoff || (!node.isMetal && isInMetalShell(link.neighbor, node, distance))) return;
     if (distance < nearest) nearest = distance;
   }
   if (nearest < Infinity) node.fallbackCutoff = SHELL_FACTOR * nearest;
@@ -68,17 +72,15 @@ export function isDistanceBond(first: BondNode, second: BondNode, { distance, pa
  * non-metal of a third element, which is the most electronegative of the three unless both atoms are metals.
  */
 export function isBondBridged(first: BondNode, second: BondNode, offset: number, distance: number): boolean {
-  const firstElement = first.element;
-  const secondElement = second.element;
-  if (!firstElement.isMetal && !secondElement.isMetal) return false;
+  if (!first.isMetal && !second.isMetal) return false;
   const minimumElectronegativity =
-    firstElement.isMetal && secondElement.isMetal
+    first.isMetal && second.isMetal
       ? -1
-      : Math.max(firstElement.electronegativity ?? 0, secondElement.electronegativity ?? 0);
+      : Math.max(first.element.electronegativity ?? 0, second.element.electronegativity ?? 0);
   for (let link = first.firstLink; link; link = link.next) {
-    const { element } = link.neighbor;
-    if (element.isMetal || element === firstElement || element === secondElement) continue;
-    if (!isShorterBond(link, distance) || (element.electronegativity ?? 0) <= minimumElectronegativity) continue;
+    if (link.neighbor.isMetal || !isShorterBond(link, distance)) continue;
+    // This also rules out the elements of the bond itself.
+    if ((link.neighbor.element.electronegativity ?? 0) <= minimumElectronegativity) continue;
     const bridge = findLink(link.neighbor, second, offset - link.offset);
     if (bridge && isShorterBond(bridge, distance)) return true;
   }

@@ -55,6 +55,7 @@ export interface BondNode {
   readonly site: Site;
   /** The main element of the site. */
   readonly element: ChemicalElement;
+  readonly isMetal: boolean;
   /** N, a chalcogen or a halogen. */
   readonly isLigand: boolean;
   /** Cartesian Å. */
@@ -71,6 +72,8 @@ export interface BondNode {
   /** For a metal, the distances within which it completes its shell with ligands or else with hydrogen. */
   ligandCutoff: number;
   hydrogenCutoff: number;
+  /** Whether a contact with one of them is long enough for these cutoffs to matter. */
+  hasLongShellContact: boolean;
   /** For an atom with no other bond, the distance within which it bonds to any element. */
   fallbackCutoff: number;
 }
