@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+
+import { DRY_ICE, FLUORITE, TRIPHYLITE } from '../../../tests/support/bonding-structures';
+import { ALUMINUM, PEROVSKITE, QUARTZ, WATER } from '../../../tests/support/crystals';
+import { createPatch, editSequences } from '../../../tests/support/edit-sequences';
+import { readAtoms, readBonds, readEdges, readFaces } from '../../../tests/support/scene-instances';
+import { moveAtoms } from '../structure/edits/change-sites';
+import { buildSupercell } from '../structure/edits/supercell';
+import { applyPatch } from '../structure/patch';
+import { buildScene, SceneBuilder } from './build-scene';
+import { DEFAULT_DISPLAY_SETTINGS, DISPLAY_MODES } from './display-settings';
+import { getBondKey, readBondReference } from './references';
+
+const structures = fc.constantFrom(
+  ...[ALUMINUM, PEROVSKITE, DRY_ICE].map((crystal) => buildSupercell(crystal, [3, 2, 2])),
+  ...[ALUMINUM, PEROVSKITE, QUARTZ, TRIPHYLITE, FLUORITE, DRY_ICE, WATER],
+);
+
+const displays = fc
+  .record({ mode: fc.constantFrom(...DISPLAY_MODES), showImages: fc.boolean(), showPolyhedra: fc.boolean() })
+  .map((changes) => ({ ...DEFAULT_DISPLAY_SETTINGS, ...changes }));
+
+/** The offset keeps the exact coordinates of symmetric structures away from the rounding boundary. */
+const formatValues = (...values) =>
+  values
+    .flat()
+    .map((value) => Math.round(100 * value + 0.123) + 0)
+    .join();
+
+/** Leaves out the order of instances and the occlusion, which an update may keep. */
+function describeScene(scene) {
+  return {
+    atoms: readAtoms(scene)
+      .map((atom) => formatValues(atom.siteId, atom.imageOffset, atom.center, atom.radius, atom.color))
+      .sort(),
+    bonds: readBonds(scene)
+      .map(
+        (bond, index) =>
+          getBondKey(readBondReference(scene, index)) +
+          formatValues(bond.start, bond.end, bond.size, bond.order, bond.endColor),
+      )
+      .sort(),
+    corners: [
+      ...new Set(
+        readEdges(scene).flatMap((edge) => [edge.start, edge.end].map((point) => formatValues(point, edge.startColor))),
+      ),
+    ].sort(),
+    hasFaces: readFaces(scene).length > 0,
+    bonding: scene.bonding,
+  };
+}
+
+test('after any edits and their undoing, the updated scene equals a rebuilt one', () => {
+  const property = fc.property(structures, displays, editSequences, (initialStructure, display, edits) => {
+    const builder = new SceneBuilder();
+    const inverses = [];
+    let structure = initialStructure;
+    const applyAndCompare = (patch) => {
+      const result = applyPatch(structure, patch);
+      structure = result.structure;
+      expect(describeScene(builder.update(structure, display, 'dark'))).toEqual(
+        describeScene(buildScene(structure, display, 'dark')),
+      );
+      return result.inverse;
+    };
+    applyAndCompare({});
+    for (const edit of edits.filter(([name]) => name !== 'changeSpaceGroup')) {
+      const patch = createPatch(structure, edit);
+      if (patch) inverses.unshift(applyAndCompare(patch));
+    }
+    inverses.forEach(applyAndCompare);
+  });
+  fc.assert(property, { seed: 4, numRuns: 50 });
+});
+
+test('switching a pair updates the scene as a rebuild would', () => {
+  const builder = new SceneBuilder();
+  const display = { ...DEFAULT_DISPLAY_SETTINGS, bondPairs: { 'O-Ti': false, 'Sr-Ti': true } };
+  builder.update(PEROVSKITE, DEFAULT_DISPLAY_SETTINGS, 'dark');
+  expect(describeScene(builder.update(PEROVSKITE, display, 'dark'))).toEqual(
+    describeScene(buildScene(PEROVSKITE, display, 'dark')),
+  );
+});
+
+test('an edit leaves the buffers of the previous scene unchanged', () => {
+  const builder = new SceneBuilder();
+  const scene = builder.update(PEROVSKITE, DEFAULT_DISPLAY_SETTINGS, 'dark');
+  const expected = describeScene(scene);
+  const patch = moveAtoms(PEROVSKITE, [{ siteId: 2, imageOffset: [0, 0, 0] }], [1, 1, 1]);
+  builder.update(applyPatch(PEROVSKITE, patch).structure, DEFAULT_DISPLAY_SETTINGS, 'dark');
+  expect(describeScene(scene)).toEqual(expected);
+});
+
+test('switching the grid keeps the identity of the atom and bond buffers', () => {
+  const builder = new SceneBuilder();
+  const scene = builder.update(PEROVSKITE, DEFAULT_DISPLAY_SETTINGS, 'dark');
+  const nextScene = builder.update(PEROVSKITE, { ...DEFAULT_DISPLAY_SETTINGS, showGrid: true }, 'dark');
+  expect(nextScene.atoms).toBe(scene.atoms);
+  expect(nextScene.bonds).toBe(scene.bonds);
+});
