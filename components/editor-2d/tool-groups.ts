@@ -63,7 +63,7 @@ export const SINGLE_BOND_OPTION: ToolOption = {
   ...createBondOption('Single', ICONS.singleBond, 1),
   getHint: (element) =>
     element === 'C'
-      ? 'Tap or drag from an atom to add a bond.'
+      ? 'Tap a carbon, or drag from any atom, to add a bond.'
       : `Tap an atom to make it ${element}, or drag from it to add ${element}.`,
 };
 

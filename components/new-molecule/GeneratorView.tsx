@@ -87,7 +87,7 @@ export function GeneratorView({ text, onTextChange, onCreate }: GeneratorViewPro
         <>
           <TextField
             label="Formula or SMILES"
-            placeholder="C4H10O or CCO"
+            placeholder="Such as C4H10O or CCO"
             value={text}
             onChange={onTextChange}
             onSubmitEditing={retry}

@@ -28,7 +28,7 @@ export function useGenerator(text: string): { outcome: GeneratorOutcome | null; 
     const { signal } = controller;
     const timer = setTimeout(async () => {
       const input = { text, knownMolecules: listKnownMolecules() };
-      const result = await compute.runJob('generateMolecules', input, { signal, worker: 'persistent' }).then(
+      const result = await compute.runJob('generateMolecules', input, { signal }).then(
         (interpretations) => ({ interpretations, error: null }),
         (error: unknown) => ({ interpretations: [], error }),
       );

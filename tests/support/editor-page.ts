@@ -20,11 +20,11 @@ export async function openEditor(page: Page) {
 }
 
 /** Puts down one finger for each path, moves them together from start to end, and lifts them. */
-export async function touchCanvas(page: Page, ...paths: (readonly [start: CanvasPoint, end?: CanvasPoint])[]) {
+export async function touchCanvas(page: Page, ...paths: { start: CanvasPoint; end?: CanvasPoint }[]) {
   const box = await page.getByTestId('editor-canvas').boundingBox();
   const session = await page.context().newCDPSession(page);
   const listTouchPoints = (fraction: number) =>
-    paths.map(([start, end = start], id) => ({
+    paths.map(({ start, end = start }, id) => ({
       id,
       x: box.x + box.width / 2 + start[0] + fraction * (end[0] - start[0]),
       y: box.y + box.height / 2 + start[1] + fraction * (end[1] - start[1]),
@@ -33,7 +33,7 @@ export async function touchCanvas(page: Page, ...paths: (readonly [start: Canvas
     const touchPoints = listTouchPoints(0).slice(0, fingerCount);
     await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
   }
-  for (let step = 1; step <= MOVE_STEP_COUNT && paths.some(([, end]) => end); step++) {
+  for (let step = 1; step <= MOVE_STEP_COUNT && paths.some(({ end }) => end); step++) {
     const touchPoints = listTouchPoints(step / MOVE_STEP_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
@@ -42,14 +42,11 @@ export async function touchCanvas(page: Page, ...paths: (readonly [start: Canvas
 }
 
 export async function tapCanvas(page: Page, x: number, y: number) {
-  await touchCanvas(page, [[x, y]]);
+  await touchCanvas(page, { start: [x, y] });
 }
 
 export async function dragOnCanvas(page: Page, startX: number, startY: number, endX: number, endY: number) {
-  await touchCanvas(page, [
-    [startX, startY],
-    [endX, endY],
-  ]);
+  await touchCanvas(page, { start: [startX, startY], end: [endX, endY] });
 }
 
 /** Draws ethane with one drag and converts it, which opens the Workspace. */

@@ -42,6 +42,8 @@ container.addEventListener('wheel', (event) => {
   const point = getScreenPoint(event);
   controller.moveView(point, point, Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL));
 });
+// The browser's own gestures would show a text magnifier, or start a fling that swallows the next tap.
+container.addEventListener('touchstart', (event) => event.preventDefault(), { passive: false });
 container.addEventListener('contextmenu', (event) => event.preventDefault());
 window.addEventListener('resize', () => controller.render());
 

@@ -8,9 +8,10 @@ const ORIGIN: Point = { x: 0, y: 0 };
 /** Turning by 60° keeps the vertical bonds of rings vertical. */
 const ALTERNATIVE_ROTATIONS = [Math.PI / 3, -Math.PI / 3];
 
-/** The ligands of an achiral AXₙ species at equal angles, or null for any other molecule. */
+/** Two atoms side by side, or the ligands of an achiral AXₙ species at equal angles. Null for any other molecule. */
 function spreadLigands(drawing: Drawing): Point[] | null {
   const { atoms, bonds } = drawing;
+  if (atoms.length === 2 && bonds.length === 1) return [ORIGIN, { x: BOND_LENGTH, y: 0 }];
   const centerIndex = atoms.findIndex((_, index) => listNeighbors(drawing, index).length === atoms.length - 1);
   if (centerIndex < 0 || bonds.length < 4 || bonds.length >= atoms.length) return null;
   if (bonds.some(({ stereo }) => stereo !== 'none')) return null;
