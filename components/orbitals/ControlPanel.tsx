@@ -44,7 +44,11 @@ export function ControlPanel({ isBesideView, caption, children, ...tableProps }:
   return (
     <View style={[styles.panel, bottomExtension, isBesideView ? [styles.side, sideExtension] : styles.bottom]}>
       <View style={styles.captionRow}>
-        <AppText variant="secondary" numberOfLines={2} style={styles.caption}>
+        <AppText
+          variant="secondary"
+          numberOfLines={isBesideView && rowCount === 1 ? undefined : 2}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
         {isExpandable && (
@@ -77,6 +81,5 @@ const useStyles = createStyles(({ colors }) => ({
   captionRow: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   caption: { flex: 1, marginVertical: 8 },
   expandButton: { marginRight: -10 },
-  // The table gives way first; the controls scroll only once it is at its smallest.
-  controls: { flexGrow: 0, flexShrink: 0.001 },
+  controls: { flexGrow: 0, flexShrink: 1 },
 }));

@@ -1,23 +1,29 @@
-import { memo, useRef, type ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { memo, useRef, type ComponentProps, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
 
 import { createStyles, RADII, TOUCH_TARGET } from '../../context/theme';
 import type { FieldList, FieldRow } from '../../src/utils/orbitals/field-list';
-import { AppText, MAX_FONT_SCALE } from '../common/AppText';
+import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
 import { describeRow, formatEnergy, formatOccupation, SPIN_SYMBOLS } from './orbital-text';
 
 const BORDER_WIDTH = 1;
+const ROW_HEIGHT = TOUCH_TARGET;
+/** The four columns fit a small phone up to this size. */
+const MAX_FONT_SCALE = 1.3;
+
+function CellText(props: ComponentProps<typeof AppText>): ReactElement {
+  return <AppText maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
 
 interface TableRowProps {
   readonly row: FieldRow;
   readonly list: FieldList;
-  readonly height: number;
   readonly isSelected: boolean;
   readonly onPress: () => void;
 }
 
-function TableRow({ row, list, height, isSelected, onPress }: TableRowProps): ReactElement {
+function TableRow({ row, list, isSelected, onPress }: TableRowProps): ReactElement {
   const styles = useStyles();
   const { number, name, level } = row;
   const { hasBothSpins, hasSymmetry } = list;
@@ -29,25 +35,25 @@ function TableRow({ row, list, height, isSelected, onPress }: TableRowProps): Re
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.row, { height }, isSelected && styles.selectedRow]}
+      style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <AppText variant="secondary" color={detailColor} style={styles.number}>
+      <CellText variant="secondary" color={detailColor} style={styles.number}>
         {number}
-      </AppText>
-      <AppText variant="strong" color={color} numberOfLines={1} style={styles.name}>
+      </CellText>
+      <CellText variant="strong" color={color} numberOfLines={1} style={styles.name}>
         {level && hasBothSpins ? `${name} ${SPIN_SYMBOLS[level.spin]}` : name}
         {level && hasSymmetry ? (
-          <AppText variant="secondary" color={detailColor}>{` · ${level.symmetry}`}</AppText>
+          <CellText variant="secondary" color={detailColor}>{` · ${level.symmetry}`}</CellText>
         ) : null}
-      </AppText>
+      </CellText>
       {level && (
         <>
-          <AppText variant="table" color={color}>
+          <CellText variant="table" color={color}>
             {formatEnergy(level.energyEv)}
-          </AppText>
-          <AppText variant="secondary" color={detailColor} style={styles.occupation}>
+          </CellText>
+          <CellText variant="secondary" color={detailColor} style={styles.occupation}>
             occ. {formatOccupation(level.occupation)}
-          </AppText>
+          </CellText>
         </>
       )}
     </Touchable>
@@ -72,9 +78,7 @@ export const FieldTable = memo(function FieldTable({
   const styles = useStyles();
   const { rows, initialRowIndex } = list;
   const listRef = useRef<FlatList<FieldRow>>(null);
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const rowHeight = Math.max(TOUCH_TARGET, Math.round(32 * fontScale));
-  const getHeight = (rowCount: number): number => Math.min(rowCount, rows.length) * rowHeight + 2 * BORDER_WIDTH;
+  const getHeight = (rowCount: number): number => Math.min(rowCount, rows.length) * ROW_HEIGHT + 2 * BORDER_WIDTH;
 
   function centerRow(index: number, animated: boolean): void {
     listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated });
@@ -95,17 +99,13 @@ export const FieldTable = memo(function FieldTable({
         data={rows}
         extraData={selectedRowIndex}
         keyExtractor={({ fieldIndex }) => String(fieldIndex)}
-        getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
-        initialScrollIndex={Math.max(initialRowIndex - Math.floor(visibleRowCount / 2), 0)}
+        getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
+        initialScrollIndex={Math.max(initialRowIndex - 1, 0)}
+        // Either can come last, and centering needs both sizes.
         onLayout={() => centerRow(selectedRowIndex, false)}
+        onContentSizeChange={() => centerRow(selectedRowIndex, false)}
         renderItem={({ item, index }) => (
-          <TableRow
-            row={item}
-            list={list}
-            height={rowHeight}
-            isSelected={index === selectedRowIndex}
-            onPress={() => selectRow(index)}
-          />
+          <TableRow row={item} list={list} isSelected={index === selectedRowIndex} onPress={() => selectRow(index)} />
         )}
       />
     </View>
@@ -114,14 +114,15 @@ export const FieldTable = memo(function FieldTable({
 
 const useStyles = createStyles(({ colors }) => ({
   table: {
-    flexShrink: 1,
+    // Far above the controls' factor, so that they scroll only once the table is at its smallest.
+    flexShrink: 1000,
     borderRadius: RADII.button,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.outline,
     backgroundColor: colors.background,
     overflow: 'hidden',
   },
-  row: { paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: { height: ROW_HEIGHT, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center', gap: 10 },
   selectedRow: { backgroundColor: colors.primaryContainer },
   number: { minWidth: 18, textAlign: 'right', fontVariant: ['tabular-nums'] },
   name: { flex: 1 },

@@ -62,7 +62,7 @@ export function OrbitalViewer({ document, header, onRecalculate }: OrbitalViewer
           </DetailHeader>
           {isEdited && (
             <Notice
-              message="The atoms have been edited. This is the geometry that the orbitals belong to."
+              message="Atoms were edited. Showing the earlier geometry."
               action={metadata.source === 'huckel' ? { label: 'Recalculate', onPress: onRecalculate } : undefined}
               style={styles.notice}
             />

@@ -88,7 +88,7 @@ describe('a Molden file', () => {
 
   test('edited atoms leave the orbitals on their own geometry, with a notice', async () => {
     await openViewer({ ...moldenDraft, structure: createMoleculeFromRows([['Ne', 5, 5, 5]]) });
-    expect(await screen.findByText(/atoms have been edited/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Atoms were edited/)).toBeOnTheScreen();
     expect((await readViewport()).scene.legend.map(({ element }) => element).sort()).toEqual(['H', 'O']);
     expect(screen.queryByLabelText('Recalculate')).toBeNull();
   });
@@ -176,7 +176,7 @@ describe('calculating orbitals', () => {
     });
     await pressControl('Recalculate');
     expect(await screen.findByText('Water · 2 orbitals')).toBeOnTheScreen();
-    expect(screen.queryByText(/atoms have been edited/)).toBeNull();
+    expect(screen.queryByText(/Atoms were edited/)).toBeNull();
   });
 
   test('names an element without parameters', async () => {

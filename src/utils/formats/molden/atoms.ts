@@ -1,5 +1,7 @@
 import { scaleVector, type Vector3 } from '../../geometry/vector';
 import { ANGSTROMS_PER_BOHR } from '../../orbitals/units';
+import { ELEMENTS } from '../../tables/elements';
+import { parseElementSymbol } from '../text/element-symbol';
 import { assertSiteCount, createFileError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 import { nextSectionLine } from './sections';
@@ -23,7 +25,15 @@ function getAngstromsPerUnit(reader: LineReader, unit: string): number {
   throw createFileError(reader, 'molden-unknown-unit', `[Atoms] must state AU or Angs, found "${unit.trim()}"`);
 }
 
-/** The name decides the element, since the third column holds only the valence charge with a core potential. */
+/** The name decides, since the third column holds only the valence charge with a core potential. */
+function parseAtomElement(reader: LineReader, name: string, nuclearCharge: number): string | null {
+  if (nuclearCharge === 0 && GHOST_NAME_PATTERN.test(name)) return null;
+  // A free label such as "HA" or "Oeq" only starts with its element.
+  const symbol = ELEMENTS[nuclearCharge - 1]?.symbol;
+  const isFreeLabel = symbol && !parseElementSymbol(name) && name.toLowerCase().startsWith(symbol.toLowerCase());
+  return isFreeLabel ? symbol : reader.parseElement(name);
+}
+
 export function readAtoms(reader: LineReader, unit: string): MoldenAtom[] {
   const angstromsPerUnit = getAngstromsPerUnit(reader, unit);
   const atoms: MoldenAtom[] = [];
@@ -31,7 +41,7 @@ export function readAtoms(reader: LineReader, unit: string): MoldenAtom[] {
     const name = reader.readToken();
     const number = reader.readInteger('an atom number');
     const nuclearCharge = reader.readNumber('an atomic number');
-    const element = nuclearCharge === 0 && GHOST_NAME_PATTERN.test(name) ? null : reader.parseElement(name);
+    const element = parseAtomElement(reader, name, nuclearCharge);
     const positionAngstrom = scaleVector(reader.readVector('a coordinate'), angstromsPerUnit);
     atoms.push({ number, element, nuclearCharge, positionAngstrom });
     assertSiteCount(atoms.length);

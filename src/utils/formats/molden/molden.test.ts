@@ -131,6 +131,8 @@ describe('file variants', () => {
     ['[5D] for 5D and 7F', (text) => text.replace('[7f]\n', '')],
     ['flags after the orbitals', (text) => `${text.replace('[5d]\n', '')}[5D]\n`],
     ['no Sym= lines', (text) => text.replace(/ Sym=.*\n/g, '')],
+    ['the end line of Q-Chem', (text) => `${text}======= END OF MOLDEN-FORMATTED INPUT FILE =======\n`],
+    ['free atom labels', (text) => text.replace(/^H /gm, 'HA ')],
     ['a trailing section', (text) => `${text}[SCFCONV]\nscf-first 1 THROUGH 2\n-1.1 -1.2\n`],
     [
       'D exponents',

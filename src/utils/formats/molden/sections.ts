@@ -12,9 +12,14 @@ function parseSectionHeader(reader: LineReader): SectionHeader | null {
   return match && { name: match[1].trim(), argument: match[2] };
 }
 
-/** Moves to the next line of a section. Returns false at the next section's header or at the end of the text. */
+/**
+ * Moves to the next line of a section. Returns false at the next header, at the "=== END" line that Q-Chem
+ * prints, or at the end of the text.
+ */
 export function nextSectionLine(reader: LineReader): boolean {
-  return reader.nextContentLine() && reader.text[reader.position] !== '[';
+  if (!reader.nextContentLine()) return false;
+  const character = reader.text[reader.position];
+  return character !== '[' && character !== '=';
 }
 
 /** Moves to the next header, which may be the current line, and past it. Returns null at the end of the text. */
