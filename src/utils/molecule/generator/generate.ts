@@ -1,14 +1,15 @@
 import { DomainError } from '../../errors';
 import { getElement } from '../../tables/elements';
 import { computeFormula } from '../drawing/chemistry';
+import { assertEmbeddableSize } from '../embedding/size-limit';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { hasTooManyAtomsToSearch, interpretFormula, interpretSmiles } from './candidates';
 import { countAtoms, formatMolecularFormula } from './formula-text';
 import { MAX_ISOMER_HEAVY_ATOM_COUNT } from './isomers';
+import { listKnownIons } from './known-molecules';
 import { parseFormula, type FormulaReading } from './parse-formula';
 import type { GeneratorInput, Interpretation, KnownMolecule } from './types';
 
-const MAX_ATOM_COUNT = 500;
 const MAX_FORMULA_LENGTH = 200;
 const MAX_NAME_MATCH_COUNT = 4;
 
@@ -32,13 +33,7 @@ function readSmiles(text: string, knownMolecules: readonly KnownMolecule[]): Int
       token: ' ',
     });
   }
-  const atomCount = countAtoms(computeFormula(molecule).composition);
-  if (atomCount > MAX_ATOM_COUNT) {
-    throw new DomainError('molecule-too-large', `atom count ${atomCount} exceeds ${MAX_ATOM_COUNT}`, {
-      atomCount,
-      limit: MAX_ATOM_COUNT,
-    });
-  }
+  assertEmbeddableSize(countAtoms(computeFormula(molecule).composition));
   // ChemAxon's extensions, "|...|", are no title.
   const title = words.filter((word) => !word.startsWith('|')).join(' ');
   return interpretSmiles(smiles, molecule, title || null, knownMolecules);
@@ -84,6 +79,7 @@ function readNotations({ text, knownMolecules }: GeneratorInput): Interpretation
 
   const readings = formulas.filter((reading) => isMeantAsFormula(text, reading, isValidSmiles));
   const interpretations = readings
+    .flatMap((reading) => [...listKnownIons(reading, knownMolecules), reading])
     .map((reading) => interpretFormula(reading, knownMolecules))
     .filter(({ candidates }) => candidates.length > 0);
   if (isValidSmiles) return [smiles, ...interpretations];
@@ -116,6 +112,8 @@ function interpretName({ text, knownMolecules }: GeneratorInput): Interpretation
 export function generateMolecules(input: GeneratorInput): Interpretation[] {
   const interpretations = captureDomainError(() => readNotations(input));
   if (!(interpretations instanceof DomainError)) return interpretations;
-  if (isName(input.text)) return interpretName(input);
+  const foldedText = input.text.trim().toLowerCase();
+  if (isName(input.text) || input.knownMolecules.some(({ name }) => name.toLowerCase() === foldedText))
+    return interpretName(input);
   throw interpretations;
 }

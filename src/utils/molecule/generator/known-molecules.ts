@@ -23,3 +23,12 @@ export function findKnownName(molecule: Molecule, knownMolecules: readonly Known
   const key = computeIdentityKey(molecule);
   return matches.find(({ smiles }) => computeIdentityKey(parseSmiles(smiles)) === key)?.name ?? null;
 }
+
+/** The ions that a formula typed without its charge, such as SO4, can stand for. None if it is a known neutral molecule. */
+export function listKnownIons({ composition, charge }: Formula, knownMolecules: readonly KnownMolecule[]): Formula[] {
+  const hillFormula = formatHillFormula(composition);
+  const ions = knownMolecules
+    .filter(({ formula }) => formula === hillFormula)
+    .map(({ smiles }) => computeFormula(parseSmiles(smiles)));
+  return charge === 0 && ions.every((ion) => ion.charge !== 0) ? ions : [];
+}

@@ -21,6 +21,8 @@ test.each([
   ['CN(=O)=O', 'CH3NO2'],
   ['F[Xe](F)(F)F', 'F4Xe'],
   ['[Fe+2].[cH-]1cccc1.[cH-]1cccc1', 'C10H10Fe'],
+  ['c1cc2cc3ccc(cc4ccc(cc5ccc(cc1n2)[nH]5)n4)[nH]3', 'C20H14N4'],
+  ['c1ccc2c(c1)c1nc2nc2[nH]c(nc3nc(nc4[nH]c(n1)c1ccccc41)c1ccccc31)c1ccccc21', 'C32H18N8'],
   ['[CH3]', 'CH3'],
   ['[Al]', 'Al'],
   ['O=[N]=O', 'NO2'],

@@ -1,10 +1,11 @@
 import { Molecule, SmilesParser } from 'openchemlib';
 
 import { DomainError, getErrorMessage } from '../../errors';
+import { kekulizeAromaticAtoms } from './kekulize';
 import { createSmilesError } from './smiles-error';
 import { scanSmiles, type SmilesAtom } from './smiles-syntax';
 
-export const MAX_SMILES_LENGTH = 2_000;
+const MAX_SMILES_LENGTH = 2_000;
 
 /** Replaces, one for one, the characters that word processors and phone keyboards put in place of "-" and "#". */
 function normalizePunctuation(text: string): string {
@@ -44,8 +45,7 @@ function hasExcessValence(molecule: Molecule, atomIndex: number, { element, hydr
 }
 
 function validateAtom(molecule: Molecule, atomIndex: number, atom: SmilesAtom): void {
-  const isUnpaired = atom.hydrogenCount === null && molecule.getAtomRadical(atomIndex) !== 0;
-  if (atom.isAromatic && (isUnpaired || !molecule.isRingAtom(atomIndex))) {
+  if (atom.isAromatic && !molecule.isRingAtom(atomIndex)) {
     throw createSmilesError('invalid-aromatic-atom', atom.index, atom.token);
   }
   if (hasExcessValence(molecule, atomIndex, atom)) throw createSmilesError('excess-valence', atom.index, atom.token);
@@ -66,6 +66,11 @@ export function parseSmiles(text: string): Molecule {
   const atoms = scanSmiles(indentation + smiles, indentation.length);
   const molecule = buildMolecule(smiles, atoms);
   molecule.ensureHelperArrays(Molecule.cHelperRings);
+  const hasUnpairedAtom = atoms.some(
+    ({ isAromatic, hydrogenCount }, index) =>
+      isAromatic && hydrogenCount === null && molecule.getAtomRadical(index) !== 0,
+  );
+  if (hasUnpairedAtom) kekulizeAromaticAtoms(molecule, atoms);
   atoms.forEach((atom, atomIndex) => {
     validateAtom(molecule, atomIndex, atom);
     if (atom.hydrogenCount === 0) setImplicitHydrogenCount(molecule, atomIndex, 0);
