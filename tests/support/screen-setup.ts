@@ -14,3 +14,5 @@ configure({ asyncUtilTimeout: 10_000 });
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+// The same holds for the bottom sheet, whose compiled worklets also capture the whole react-native module.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
