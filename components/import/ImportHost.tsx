@@ -1,14 +1,26 @@
 import type { ReactElement } from 'react';
 
 import { clearImportRequest, type ImportRequest } from '../../src/data/import-request';
+import { useCreateProject } from '../../src/hooks/useCreateProject';
 import { useFileImport, useImportRequest } from '../../src/hooks/useImport';
+import { isTrajectory } from '../../src/utils/formats/trajectory';
+import { formatCount } from '../../src/utils/text/number-text';
+import { showToast } from '../common/toast';
 import { ImportErrorDialog } from './ImportErrorDialog';
 import { ImportNoticeDialog } from './ImportNoticeDialog';
 import { ImportProgressDialog } from './ImportProgressDialog';
 import { PartDialog } from './PartDialog';
 
 function ImportFlow({ request }: { request: ImportRequest }): ReactElement {
-  const { fileName, step, parts, importSelection, showParts } = useFileImport(request);
+  const createProject = useCreateProject();
+  const { fileName, step, parts, importSelection, showParts } = useFileImport(request, (draft) => {
+    createProject(draft);
+    if (draft.dataset && isTrajectory(draft.dataset)) {
+      showToast(
+        `This is the first of ${formatCount(draft.dataset.metadata.frameCount, 'frame')}. Play them in Analysis.`,
+      );
+    }
+  });
   const dialogProps = { fileName, onClose: clearImportRequest };
   switch (step.name) {
     case 'reading':

@@ -6,6 +6,7 @@ import { formatCount } from '../../src/utils/text/number-text';
 import { AppText } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
 import { FileCaption } from '../common/FileCaption';
+import { ICONS } from '../common/icons';
 import { ListRow } from '../common/ListRow';
 import { SearchField } from '../common/SearchField';
 import type { ImportDialogProps } from './types';
@@ -45,7 +46,12 @@ export function PartDialog({ fileName, parts, onSelect, onClose }: PartDialogPro
           </AppText>
         }
         renderItem={({ item: { title, index, ordinal } }) => (
-          <ListRow label={title || ordinal} description={title && ordinal} onPress={() => onSelect(index)} />
+          <ListRow
+            label={title || ordinal}
+            description={title && ordinal}
+            icon={parts.kind === 'block' ? ICONS.crystal : ICONS.molecule}
+            onPress={() => onSelect(index)}
+          />
         )}
       />
     </Dialog>
@@ -53,6 +59,6 @@ export function PartDialog({ fileName, parts, onSelect, onClose }: PartDialogPro
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -8 },
+  list: { flexGrow: 0, maxHeight: 365, marginHorizontal: -8 },
   emptyText: { padding: 12 },
 });

@@ -1,6 +1,6 @@
 import { splitBase64, type FileService, type SourceFile } from '../../src/data/services/files';
 import { encodeBase64 } from '../../src/utils/encoding/base64';
-import { assertFileSize } from '../../src/utils/formats/file-size';
+import { assertFileSize } from '../../src/utils/formats/file-limits';
 
 function createSourceFile(file: File): SourceFile {
   return {

@@ -4,9 +4,11 @@ import { useStore } from 'zustand';
 import { useServices } from '../../context/services';
 import { clearImportRequest, importRequestStore, requestImport, type ImportRequest } from '../data/import-request';
 import type { ProjectDraft, ProjectSource } from '../data/projects/types';
+import type { SourceFile } from '../data/services/files';
+import { decodeBase64 } from '../utils/encoding/base64';
+import { assertPlainText, BINARY_PROBE_LENGTH } from '../utils/formats/file-limits';
 import type { ImportedProject } from '../utils/formats/import-project';
 import type { FileParts, ImportNotice, ImportSelection } from '../utils/formats/types';
-import { useCreateProject } from './useCreateProject';
 
 export type ImportStep =
   | { readonly name: 'reading'; readonly fraction: number | null }
@@ -30,6 +32,13 @@ export function createImportDraft(project: ImportedProject, source: ProjectSourc
   return { name, source, structure, thumbnail, dataset: dataset && { ...dataset, chunks } };
 }
 
+/** Refuses a photo or an archive at once, without sending it to the worker. */
+async function readTextChunks(file: SourceFile): Promise<string[]> {
+  const chunks = await file.readChunks();
+  assertPlainText(new Uint8Array(decodeBase64(chunks[0]?.slice(0, (4 * BINARY_PROBE_LENGTH) / 3) ?? '')));
+  return chunks;
+}
+
 export function useImportRequest(): ImportRequest | null {
   return useStore(importRequestStore, (state) => state.request);
 }
@@ -51,9 +60,8 @@ export function usePickFile(): () => Promise<void> {
 }
 
 /** Imports one requested file, from mounting on. Unmounting cancels it, and nothing is created. */
-export function useFileImport({ source }: ImportRequest): FileImport {
+export function useFileImport({ source }: ImportRequest, onCreate: (draft: ProjectDraft) => void): FileImport {
   const { files, compute } = useServices();
-  const createProject = useCreateProject();
   const [file] = useState(() => (typeof source === 'string' ? files.receiveFile(source) : source));
   const [step, setStep] = useState(STARTING_STEP);
   const [parts, setParts] = useState<FileParts | null>(null);
@@ -65,7 +73,7 @@ export function useFileImport({ source }: ImportRequest): FileImport {
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
     try {
-      const chunks = await (chunksRef.current ??= file.readChunks());
+      const chunks = await (chunksRef.current ??= readTextChunks(file));
       const project = await compute.runJob(
         'importFile',
         { fileName: file.name, chunks, ...selection },
@@ -77,7 +85,7 @@ export function useFileImport({ source }: ImportRequest): FileImport {
         setStep({ name: 'choosing', parts: project.parts });
         return;
       }
-      createProject(createImportDraft(project, 'import'));
+      onCreate(createImportDraft(project, 'import'));
       if (project.notices.length > 0) setStep({ name: 'imported', notices: project.notices });
       else clearImportRequest();
     } catch (error) {

@@ -69,6 +69,11 @@ describe('import', () => {
     expect(await screen.findByText(/2D drawing.*adding 1 hydrogen\./)).toBeOnTheScreen();
   });
 
+  test('a trajectory says that its other frames were kept', async () => {
+    await startImport('path.xyz', WATER_XYZ.repeat(3));
+    expect(await screen.findByText(/first of 3 frames/)).toBeOnTheScreen();
+  });
+
   test('Cancel stops the job and creates nothing', async () => {
     const compute = { runJob: jest.fn(() => new Promise(() => undefined)) };
     await startImport('halite.cif', ROCK_SALT_CIF, { compute });

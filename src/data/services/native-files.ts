@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { DomainError, getErrorMessage } from '../../utils/errors';
-import { assertFileSize } from '../../utils/formats/file-size';
+import { assertFileSize } from '../../utils/formats/file-limits';
 import { splitBase64, type FileService } from './files';
 import { getFileNameFromUrl, isInboxUrl } from './file-url';
 

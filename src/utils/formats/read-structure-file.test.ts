@@ -13,7 +13,7 @@ import {
 import { getErrorText } from '../../data/error-text';
 import { getNoticeText } from '../../data/import-notices';
 import { DomainError } from '../errors';
-import { MAX_FILE_SIZE_BYTES } from './file-size';
+import { MAX_FILE_SIZE_BYTES } from './file-limits';
 import { readStructureFile } from './read-structure-file';
 
 const FILES = Object.entries({

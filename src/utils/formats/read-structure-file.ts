@@ -7,7 +7,7 @@ import { readCif } from './cif/read-cif';
 import { MAX_LENGTH_ANGSTROM } from './crystal/file-cell';
 import { readCube } from './cube';
 import { detectFormat } from './detect-format';
-import { assertFileSize } from './file-size';
+import { assertFileSize, assertPlainText } from './file-limits';
 import { readMol } from './mol/read-mol';
 import { readMolden } from './molden';
 import { addMoleculeBonds } from './molecule-bonds';
@@ -34,10 +34,6 @@ const READERS: Record<FileFormat, (text: string, options: ReadOptions) => FileCo
   molden: readMolden,
 };
 
-const BINARY_PROBE_LENGTH = 4096;
-/** Control characters other than tab, line breaks, form feed, escape and the end-of-file mark of DOS. */
-const CONTROL_CHARACTER_PATTERN = /[\x00-\x08\x0e-\x19]/;
-
 function assertCoordinatesUsable(structure: Structure): void {
   const value = computeCartesianPositions(structure).find((item) => !(Math.abs(item) <= MAX_LENGTH_ANGSTROM));
   if (value === undefined) return;
@@ -63,9 +59,6 @@ function chooseName(fileName: string, { structure, title = '', parts }: FileCont
 
 export function readStructureText(text: string, fileName: string, options: ReadOptions = {}): StructureFile {
   if (!/\S/.test(text)) throw new DomainError('file-empty', 'file is empty');
-  if (CONTROL_CHARACTER_PATTERN.test(text.slice(0, BINARY_PROBE_LENGTH))) {
-    throw new DomainError('file-binary', 'file is binary, compressed or UTF-16; expected UTF-8 or ASCII text');
-  }
   const format = detectFormat(text, fileName);
   if (!format) throw new DomainError('file-unknown-format', `format of "${fileName}" is not recognized`);
   const content = READERS[format](text, options);
@@ -83,5 +76,6 @@ export function readStructureText(text: string, fileName: string, options: ReadO
 
 export function readStructureFile(bytes: Uint8Array, fileName: string, options: ReadOptions = {}): StructureFile {
   assertFileSize(bytes.length);
+  assertPlainText(bytes);
   return readStructureText(new TextDecoder().decode(bytes), fileName, options);
 }

@@ -16,6 +16,8 @@ export interface AtomRecord {
   readonly suffix: string;
 }
 
+/** A record has 80 columns; a respaced one can be longer. */
+const MAX_RECORD_LENGTH = 200;
 const DECIMAL_POINT_COLUMNS = [34, 42, 50];
 const DECIMAL = String.raw`([-+]?\d*\.\d+(?:[ED][-+]?\d+)?)`;
 const COORDINATES_PATTERN = new RegExp(`${DECIMAL}\\s*${DECIMAL}\\s*${DECIMAL}`, 'i');
@@ -62,7 +64,7 @@ function parseFreeRecord(reader: LineReader, line: string): AtomRecord {
 }
 
 export function parseAtomRecord(reader: LineReader): AtomRecord {
-  const line = reader.getLine();
+  const line = reader.getLine().slice(0, MAX_RECORD_LENGTH);
   if (!DECIMAL_POINT_COLUMNS.every((column) => line[column] === '.')) return parseFreeRecord(reader, line);
   const parseCoordinate = (column: number): number =>
     reader.parseNumber(reader.getColumns(column, column + 8), 'a coordinate');

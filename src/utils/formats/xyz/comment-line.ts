@@ -14,10 +14,23 @@ export interface FrameHeader {
   readonly columns: readonly ColumnRole[];
 }
 
-const PLAIN_COLUMNS: readonly ColumnRole[] = ['element', 'position'];
+export const PLAIN_HEADER: FrameHeader = {
+  vectors: null,
+  periodicity: FULL_PERIODICITY,
+  columns: ['element', 'position'],
+};
 const MAX_PROPERTY_WIDTH = 10_000;
-const PAIR_PATTERN =
-  /(?:^|\s)"?(lattice|properties|pbc)"?\s*=\s*("[^"]*"|'[^']*'|\{[^}]*\}|\[\s*\[[^=]*?\]\s*\]|\[[^\]]*\]|(?:[-+.\d]\S*\s+){8}\S+|\S+)/gi;
+/** The lengths are bounded, so that unclosed brackets cannot make the search quadratic. */
+const VALUE_PATTERNS = [
+  /"[^"]*"|'[^']*'/,
+  /[[{][^=]{0,500}[\]}]/,
+  /(?:[-+.\d]\S{0,40}\s{1,40}){8}\S+/, // nine numbers without quotes
+  /\S+/,
+];
+const PAIR_PATTERN = new RegExp(
+  `(?:^|\\s)"?(lattice|properties|pbc)"?\\s*=\\s*(${VALUE_PATTERNS.map(({ source }) => source).join('|')})`,
+  'gi',
+);
 
 function splitArray(value: string): string[] {
   return value.split(/[\s,"'[\]{}]+/).filter(Boolean);
@@ -63,10 +76,10 @@ function parseColumns(reader: LineReader, value: string): ColumnRole[] {
 
 /** Parses the reader's current line. A plain comment gives no cell and the plain columns. */
 export function parseCommentLine(reader: LineReader): FrameHeader {
-  let vectors: Matrix3 | null = null;
-  let periodicity = FULL_PERIODICITY;
-  let columns = PLAIN_COLUMNS;
-  for (const [, key, value] of reader.getLine().matchAll(PAIR_PATTERN)) {
+  const line = reader.getLine();
+  if (!line.includes('=')) return PLAIN_HEADER;
+  let { vectors, periodicity, columns } = PLAIN_HEADER;
+  for (const [, key, value] of line.matchAll(PAIR_PATTERN)) {
     const name = key.toLowerCase();
     // A free comment can say "lattice = fcc" or "properties = none".
     if (name === 'lattice' && /^(["'[{].*\d|\S+\s)/.test(value)) vectors = parseVectors(reader, value);

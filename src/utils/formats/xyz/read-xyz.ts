@@ -1,5 +1,4 @@
 /** XYZ and extended XYZ, with any number of frames. */
-import { FULL_PERIODICITY } from '../../geometry/cell';
 import { buildStructure, completeCell, listConstraintNotices, type AtomList } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
 import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
@@ -7,7 +6,7 @@ import { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
 import { TrajectoryEncoder } from '../trajectory';
 import type { FileContent, ImportNotice, ReadOptions } from '../types';
-import { isTrueFlag, parseCommentLine, type FrameHeader } from './comment-line';
+import { isTrueFlag, parseCommentLine, PLAIN_HEADER, type FrameHeader } from './comment-line';
 
 interface Frame extends AtomList {
   readonly comment: string;
@@ -16,11 +15,6 @@ interface Frame extends AtomList {
 /** "H 0 0 0" and a line break. */
 const MIN_ATOM_LINE_LENGTH = 8;
 const COUNT_LINE_PATTERN = /^\s*\d+(\s+[^\s\d+.-].*)?\s*$/;
-const HEADERLESS_FRAME: FrameHeader = {
-  vectors: null,
-  periodicity: FULL_PERIODICITY,
-  columns: ['element', 'position'],
-};
 
 export function isAtomLine(line: string): boolean {
   const [symbol, ...values] = line.trim().split(/\s+/, 4);
@@ -72,7 +66,8 @@ function readFrame(reader: LineReader): Frame {
   assertSiteCount(atomCount);
   reader.requireLine('a comment line');
   const comment = reader.getLine().trim();
-  return { ...readAtoms(reader, atomCount, parseCommentLine(reader)), comment };
+  const { elements, positions, cell, fixedAxisCounts } = readAtoms(reader, atomCount, parseCommentLine(reader));
+  return { elements, positions, cell, fixedAxisCounts, comment };
 }
 
 /** Coordinates copied from a paper have no count and no comment. */
@@ -81,7 +76,7 @@ function readHeaderlessAtoms(text: string): AtomList {
   let atomCount = 0;
   while (lineCounter.nextContentLine()) atomCount++;
   assertSiteCount(atomCount);
-  return readAtoms(new LineReader(text, 'XYZ'), atomCount, HEADERLESS_FRAME);
+  return readAtoms(new LineReader(text, 'XYZ'), atomCount, PLAIN_HEADER);
 }
 
 /** Moves to the next count line. Returns false at the end of the frames, with a notice if other text follows. */
@@ -92,7 +87,7 @@ function findNextFrame(reader: LineReader, atomCount: number, notices: ImportNot
     if (COUNT_LINE_PATTERN.test(line) && firstOtherLine === 0) return true;
     // ORCA separates frames with ">".
     if (line.trim() === '>') continue;
-    if (/^\s*(\S*[a-z]\S*|\d+)\s/i.test(line) && isAtomLine(line)) throw createCountError(reader, atomCount);
+    if (isAtomLine(line)) throw createCountError(reader, atomCount);
     firstOtherLine ||= reader.lineNumber;
   }
   if (firstOtherLine > 0) notices.push({ code: 'trailing-text', details: { line: firstOtherLine } });
