@@ -38,8 +38,8 @@ export function Chip({
       aria-selected={isSelected}
       style={[styles.target, style]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon path={icon} size={17} color={color} />}
+      <View style={[styles.chip, icon !== undefined && styles.chipWithIcon, isSelected && styles.selected]}>
+        {icon && <Icon path={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
@@ -77,8 +77,9 @@ const useStyles = createStyles(({ colors }) => ({
     gap: 6,
     backgroundColor: colors.surfaceVariant,
   },
+  chipWithIcon: { paddingLeft: 9, paddingRight: 10, gap: 4 },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
-  rowContent: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
+  rowContent: { paddingHorizontal: SCREEN_MARGIN, gap: 6 },
 }));

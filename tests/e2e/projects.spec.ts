@@ -7,6 +7,9 @@ import {
   tapControl,
   test,
 } from '../support/app-page';
+import { listAtomPoints } from '../support/atom-points';
+import { readViewport } from '../support/viewport-page';
+import { expectStatus } from '../support/workspace-page';
 
 test('acceptance check 1: a fresh install shows four ways to start and no projects', async ({ page }) => {
   for (const label of ['New crystal', 'New molecule', 'Import file', 'Search online'])
@@ -18,7 +21,8 @@ test('acceptance check 2: the FCC preset shows its boundary copies and counts 4 
   await chooseStartOption(page, 'New crystal');
   await getControl(page, 'a (Å)').fill('4.05');
   await tapControl(page, 'Create crystal');
-  await expect(page.getByText(/Al₄ · 4 sites/)).toBeVisible();
+  await expectStatus(page, 'Al₄ · 4 sites');
+  expect(listAtomPoints(await readViewport(page))).toHaveLength(14);
 });
 
 test('a change that could not be saved survives a restart after Retry', async ({ page }) => {
@@ -29,5 +33,20 @@ test('a change that could not be saved survives a restart after Retry', async ({
   await tapControl(page, 'Retry');
   await expect(getControl(page, 'Retry')).toBeHidden();
   await page.reload();
-  await expect(page.getByText(/Al₄ · 4 sites/)).toBeVisible();
+  await expectStatus(page, 'Al₄ · 4 sites');
+});
+
+test('swiping a row reveals its actions', async ({ page }) => {
+  await createPresetProject(page);
+  await tapControl(page, 'Projects');
+  const { x, y, width, height } = await getControl(page, /^Aluminium,/).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizeScrollGesture', {
+    x: x + width - 30,
+    y: y + height / 2,
+    xDistance: -240,
+    gestureSourceType: 'touch',
+  });
+  await tapControl(page, 'Duplicate');
+  await expect(getControl(page, /^Aluminium copy,/)).toBeVisible();
 });

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
+import { listAtomPoints } from '../support/atom-points';
 import { pressControl, renderApp, typeIntoField } from '../support/render-app';
+import { readViewport } from '../support/viewport-screen';
 
 async function openNewCrystal() {
   const app = await renderApp();
@@ -13,7 +15,8 @@ test('acceptance check 2: the FCC preset with a = 4.05 has 4 sites', async () =>
   await pressControl('FCC');
   await typeIntoField('a (Å)', '4.05');
   await pressControl('Create crystal');
-  expect(await screen.findByText(/Al₄ · 4 sites/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Al₄ · 4 sites')).toBeOnTheScreen();
+  expect(listAtomPoints(await readViewport())).toHaveLength(14);
 });
 
 test('a locked length follows a, typed with a decimal comma', async () => {

@@ -10,6 +10,9 @@ import { captureScreen } from './capture';
 
 test('new crystal', async ({ page }) => {
   await captureScreen(page, 'projects-empty');
+  await tapControl(page, 'About Cellwright');
+  await captureScreen(page, 'about');
+  await tapControl(page, 'Back');
   await chooseStartOption(page, 'New crystal');
   await captureScreen(page, 'new-crystal');
   await tapControl(page, /^Element:/);

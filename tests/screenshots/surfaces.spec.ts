@@ -1,10 +1,10 @@
 import { createPresetProject, getControl, tapControl, test } from '../support/app-page';
-import { createPlatinum, fillCutSurface, tapSiteMarker } from '../support/surface-page';
+import { createPlatinum, fillCutSurface, openPlanePanel, tapSiteMarker } from '../support/surface-page';
 import { captureScreen } from './capture';
 
 test('CO on Pt(111)', async ({ page }) => {
   await createPlatinum(page);
-  await tapControl(page, 'Plane');
+  await openPlanePanel(page);
   await captureScreen(page, 'surface-no-plane');
   await tapControl(page, 'Cut surface');
   await getControl(page, 'Fixed layers').fill('2');

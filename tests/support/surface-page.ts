@@ -10,9 +10,13 @@ export async function createPlatinum(page: Page) {
   await tapControl(page, 'Create crystal');
 }
 
+export function openPlanePanel(page: Page) {
+  return page.getByRole('button', { name: 'Plane', exact: true }).tap();
+}
+
 /** Opens Cut surface from the Workspace and types `fields`, by label. */
 export async function fillCutSurface(page: Page, fields: Record<string, number> = {}) {
-  await tapControl(page, 'Plane');
+  await openPlanePanel(page);
   await tapControl(page, 'Cut surface');
   for (const [label, value] of Object.entries(fields)) await getControl(page, label).fill(String(value));
 }
