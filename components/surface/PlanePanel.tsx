@@ -27,7 +27,7 @@ function usePlaneDescription({ project, structure }: ProjectDocument, plane: Pla
   );
   const equation = computePlaneEquation(structure, plane);
   if (!equation) return 'Its three atoms now lie on one line. Move one, or delete the plane.';
-  const sideText = 'The arrow in the view points to the + side.';
+  const sideText = 'The arrow marks the + side.';
   if (!structure.lattice || state.status === 'running') return sideText;
   const { vectors } = structure.lattice;
   const isConventional = state.status === 'done';
@@ -89,7 +89,7 @@ export function PlanePanel({ document, onClose, onCoverChange }: WorkspacePanelP
       {plane ? (
         <PlaneControls document={document} plane={plane} />
       ) : (
-        <AppText color="secondaryText">{`Tap three atoms to define a plane${lattice ? ', or cut a surface to get a slab with its top plane ready' : ''}. Selected: ${atoms.length} of 3.`}</AppText>
+        <AppText color="secondaryText">{`Tap three atoms to define a plane${lattice ? ', or cut a surface to get a slab with its top plane ready' : ''}. ${atoms.length}\u00a0of\u00a03 selected.`}</AppText>
       )}
       <FieldRow>
         <Button

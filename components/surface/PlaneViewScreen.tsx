@@ -78,7 +78,7 @@ function PlaneView({
       commitEdit(`Add ${formula}`, patch);
       playHapticTick();
       const distanceText = nearestAtom
-        ? ` Nearest ${getMainElement(nearestAtom.site)}: ${nearestAtom.distance.toFixed(2)} Å.`
+        ? ` Nearest ${getMainElement(nearestAtom.site)}: ${nearestAtom.distance.toFixed(2)}\u00a0Å.`
         : '';
       setMessages([
         ...messages,

@@ -157,3 +157,13 @@ test('CO on an fcc hollow stands upright with three bonds to the metal', () => {
   expect(listEffectiveBonds(structure).filter(({ indexB }) => indexB === 36)).toHaveLength(3);
   expect(computeAngleDegrees(subtractVectors(oxygen, carbon), [0, 0, 1])).toBeCloseTo(0);
 });
+
+test('water in a trough of rutile leaves the sites of the surface as they are', () => {
+  const isTroughOxygen = ({ kind, atoms, position }) => kind === 'top' && atoms[0].element === 'O' && position[2] < -1;
+  const structure = adsorb(rutile110, isTroughOxygen, MOLECULAR_ADSORBATES[2]);
+  expect(countSites(mapTopPlane(structure))).toEqual(countSites(mapTopPlane(rutile110)));
+});
+
+test('rutile(110), which is not close-packed, has no fcc or hcp hollow', () => {
+  expect(Object.keys(countSites(mapTopPlane(rutile110)))).toEqual(['top', 'bridge', 'hollow']);
+});

@@ -111,7 +111,7 @@ function describeSites(
         ({ role, position }) => role === 'buried' && secondLayerHeight - position[2] < LEVEL_TOLERANCE_ANGSTROM,
       ),
   );
-  const isClosePacked = isHcp.includes(true);
+  const isClosePacked = isHcp.includes(true) && sites.every((site) => site.kind !== 'hollow' || isCloseTriangle(site));
   return sites.map((site, index) => {
     const packedKind = isHcp[index] ? 'hcp' : 'fcc';
     return {
@@ -129,7 +129,16 @@ export function mapSurface(
   side: PlaneSide = findVacuumSide(structure, plane),
 ): SurfaceMap {
   const { frame, atoms: projectedAtoms } = projectOntoPlane(structure, plane, side);
-  const roles = assignAtomRoles(projectedAtoms, frame.cell, listDefiningElements(structure, plane));
+  // A crystal stores only the bonds that were added to it, such as those within an adsorbed molecule.
+  const addedBonds = structure.lattice ? structure.bonds.filter(({ isRemoved }) => !isRemoved) : [];
+  const hasStoredBond = new Set(addedBonds.flatMap(({ siteA, siteB }) => [siteA, siteB]));
+  const isDefinedOnStoredBond = plane.atoms.some(({ siteId }) => hasStoredBond.has(siteId));
+  const roles = assignAtomRoles(
+    projectedAtoms,
+    frame.cell,
+    listDefiningElements(structure, plane),
+    isDefinedOnStoredBond ? new Set() : hasStoredBond,
+  );
   const atoms = projectedAtoms.map((atom, index) => ({ ...atom, role: roles[index] }));
   const sites = listSites(
     atoms.filter(({ role }) => role === 'exposed'),

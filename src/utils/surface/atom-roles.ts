@@ -23,6 +23,7 @@ export function assignAtomRoles(
   atoms: readonly SurfaceAtom[],
   cell: PeriodicCell,
   definingElements: readonly string[],
+  moleculeSiteIds: ReadonlySet<number>,
 ): AtomRole[] {
   const radii = atoms.map(({ element }) => getElement(element).covalentRadius);
   const neighbors = listLateralNeighbors(
@@ -38,8 +39,9 @@ export function assignAtomRoles(
     atoms.filter(({ position }) => position[2] <= LEVEL_TOLERANCE_ANGSTROM).map(({ element }) => element),
   );
 
-  const isSubstrate = atoms.map(({ element, position: [, , height] }, index) => {
+  const isSubstrate = atoms.map(({ siteId, element, position: [, , height] }, index) => {
     if (height > MAX_PROTRUSION_ANGSTROM) return false;
+    if (height > -MAX_PROTRUSION_ANGSTROM && moleculeSiteIds.has(siteId)) return false;
     if (height > LEVEL_TOLERANCE_ANGSTROM)
       return lowerElements.has(element) && bonds[index].filter(isBelow).length >= 2;
     // An atom can be adsorbed in a trough, below the plane.
