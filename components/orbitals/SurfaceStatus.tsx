@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../context/theme';
 import { getErrorText } from '../../src/data/error-text';
 import type { Lobes, LobeState } from '../../src/hooks/useLobes';
 import { formatIsovalue } from '../../src/utils/orbitals/isovalue';
-import { LoadingState } from '../common/LoadingState';
 import { Notice } from '../common/Notice';
+import { ORBITAL_ICON } from './icons';
+
+/** Most orbitals are drawn sooner, and a notice for them would only flash. */
+const NOTICE_DELAY_MS = 300;
 
 function findHint({ isovalue, statistics: { min, max, boundaryMagnitude } }: Lobes): string | null {
   const peak = Math.max(max, -min);
@@ -17,6 +20,15 @@ function findHint({ isovalue, statistics: { min, max, boundaryMagnitude } }: Lob
   return boundaryMagnitude > isovalue ? 'The surface reaches the edge of the grid and is closed off there.' : null;
 }
 
+function DrawingNotice(): ReactElement | null {
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDue(true), NOTICE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isDue ? <Notice icon={ORBITAL_ICON} message="Drawing the surface…" style={styles.notice} /> : null;
+}
+
 /** Floats over the view, so that its appearance never moves the slider under the finger. */
 export function SurfaceStatus({ state, fieldIndex }: { state: LobeState; fieldIndex: number }): ReactElement | null {
   const { lobes, error, retryLobes } = state;
@@ -24,13 +36,7 @@ export function SurfaceStatus({ state, fieldIndex }: { state: LobeState; fieldIn
     const action = { label: 'Retry', onPress: retryLobes };
     return <Notice tone="error" message={getErrorText(error)} action={action} style={styles.notice} />;
   }
-  if (lobes?.fieldIndex !== fieldIndex) {
-    return (
-      <View pointerEvents="none" style={StyleSheet.absoluteFill}>
-        <LoadingState label="Drawing the surface…" />
-      </View>
-    );
-  }
+  if (lobes?.fieldIndex !== fieldIndex) return <DrawingNotice />;
   const hint = findHint(lobes);
   return hint ? <Notice message={hint} style={styles.notice} /> : null;
 }

@@ -9,6 +9,7 @@ import { readViewport } from '../support/viewport-screen';
 
 const POSITIVE_COLOR = '#3D8BFF';
 const DENSITY_TEXT = '\n\n1 -1 -1 -1\n2 2 0 0\n2 0 2 0\n2 0 0 2\n2 2 0 0 0\n9 8 7 6 5 4 3 2';
+const DIFFUSE_TEXT = '[Atoms] AU\nH 1 1 0 0 0\n[GTO]\n1 0\ns 1 1.0\n0.2 1.0\n[MO]\nOccup= 1\n1 1.0\n';
 
 function createFileDraft(fileName, text = readOrbitalFixture(fileName)) {
   const { structure, dataset } = readStructureText(text, fileName);
@@ -79,6 +80,14 @@ describe('a Molden file', () => {
     expect(screen.getByText('±0.0375')).toBeOnTheScreen();
   });
 
+  test('an isovalue above the largest value is explained', async () => {
+    await openViewer(createFileDraft('diffuse.molden', DIFFUSE_TEXT));
+    await pressControl(/^Type an isovalue/);
+    await typeIntoField('Exact value', '0.4');
+    await pressControl('Apply');
+    expect(await screen.findByText(/^No surface at this isovalue/)).toBeOnTheScreen();
+  });
+
   test('a switch hides its lobe', async () => {
     await openViewer(moldenDraft);
     await waitForMeshes();
@@ -141,6 +150,15 @@ describe('the worker', () => {
     await stepSlider('increment');
     await waitForMeshes(initialMeshes);
     expect(chunkCounts).toEqual([0, 2]);
+  });
+
+  test('is reported as busy while a surface takes long', async () => {
+    await openViewer(
+      moldenDraft,
+      interceptLobeJobs(() => new Promise(() => undefined)),
+    );
+    expect(await screen.findByText('Drawing the surface…')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Export picture')).toBeDisabled();
   });
 
   test('can be retried after a failure', async () => {

@@ -1,17 +1,15 @@
-import { join } from 'node:path';
-
 import type { Page } from '@playwright/test';
 
 import { chooseStartOption, expect, getControl, tapControl } from './app-page';
+import { importFile } from './file-page';
+import { readOrbitalFixture } from './orbital-fixtures';
 
 export function waitForSurfaces(page: Page) {
   return expect(getControl(page, 'Export picture')).toBeEnabled();
 }
 
 export async function openOrbitalFile(page: Page, fileName: string) {
-  const chooser = page.waitForEvent('filechooser');
-  await chooseStartOption(page, 'Import file');
-  await (await chooser).setFiles(join(__dirname, '../fixtures/orbitals', fileName));
+  await importFile(page, fileName, readOrbitalFixture(fileName));
   await tapControl(page, 'Orbitals');
   await waitForSurfaces(page);
 }
