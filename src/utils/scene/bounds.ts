@@ -1,4 +1,6 @@
-import { computeDistance, mapVector, type Vector3 } from '../geometry/vector';
+import { computeReciprocalVectors } from '../geometry/cell';
+import { multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
+import { computeDistance, computeDotProduct, computeLength, mapVector, type Vector3 } from '../geometry/vector';
 import type { SceneBounds } from './types';
 
 export interface Box {
@@ -6,29 +8,72 @@ export interface Box {
   readonly maximum: Vector3;
 }
 
-/** Returns the box around flat x, y, z arrays, or the origin if they are all empty. */
-export function measureBox(pointSets: readonly Float32Array[]): Box {
+const UNIT_BOX: Box = { minimum: [0, 0, 0], maximum: [1, 1, 1] };
+
+/** Along an axis with more vacuum than this, the view fits the atoms and a margin instead of the whole cell. */
+const MAX_FITTED_VACUUM_ANGSTROM = 10;
+const VACUUM_MARGIN_ANGSTROM = 3;
+
+/** Returns the box around a flat x, y, z array, or the origin if it is empty. */
+export function measureBox(points: Float32Array): Box {
   let [minX, minY, minZ] = [Infinity, Infinity, Infinity];
   let [maxX, maxY, maxZ] = [-Infinity, -Infinity, -Infinity];
-  for (const points of pointSets) {
-    for (let index = 0, length = points.length; index < length; index += 3) {
-      const x = points[index];
-      const y = points[index + 1];
-      const z = points[index + 2];
-      if (x < minX) minX = x;
-      if (x > maxX) maxX = x;
-      if (y < minY) minY = y;
-      if (y > maxY) maxY = y;
-      if (z < minZ) minZ = z;
-      if (z > maxZ) maxZ = z;
-    }
+  for (let index = 0, length = points.length; index < length; index += 3) {
+    const x = points[index];
+    const y = points[index + 1];
+    const z = points[index + 2];
+    if (x < minX) minX = x;
+    if (x > maxX) maxX = x;
+    if (y < minY) minY = y;
+    if (y > maxY) maxY = y;
+    if (z < minZ) minZ = z;
+    if (z > maxZ) maxZ = z;
   }
   if (minX > maxX) return { minimum: [0, 0, 0], maximum: [0, 0, 0] };
   return { minimum: [minX, minY, minZ], maximum: [maxX, maxY, maxZ] };
 }
 
-export function computeBounds(pointSets: readonly Float32Array[], padding: number): SceneBounds {
-  const { minimum, maximum } = measureBox(pointSets);
+function listCorners({ minimum, maximum }: Box): Vector3[] {
+  return Array.from({ length: 8 }, (_, bits) =>
+    mapVector(minimum, (value, axis) => ((bits >> axis) & 1 ? maximum[axis] : value)),
+  );
+}
+
+function listCellCorners(vectors: Matrix3, fractionalBox: Box): Vector3[] {
+  return listCorners(fractionalBox).map((corner) => multiplyVectorMatrix(corner, vectors));
+}
+
+/** Returns the fractional box of the cell without the vacuum of a slab, or of a molecule in a large cell. */
+function trimVacuum(vectors: Matrix3, atomBox: Box): Box {
+  const corners = listCorners(atomBox);
+  const [a, b, c] = computeReciprocalVectors(vectors).map((reciprocal) => {
+    const fractions = corners.map((corner) => computeDotProduct(corner, reciprocal));
+    const [low, high] = [Math.min(...fractions), Math.max(...fractions)];
+    const fractionPerAngstrom = computeLength(reciprocal);
+    if (1 - (high - low) < MAX_FITTED_VACUUM_ANGSTROM * fractionPerAngstrom) return [0, 1];
+    const margin = VACUUM_MARGIN_ANGSTROM * fractionPerAngstrom;
+    return [Math.max(low - margin, 0), Math.min(high + margin, 1)];
+  });
+  return { minimum: [a[0], b[0], c[0]], maximum: [a[1], b[1], c[1]] };
+}
+
+export function computeBounds(
+  atomCenters: Float32Array,
+  padding: number,
+  vectors: Matrix3 | null,
+  guideCorners: readonly Vector3[],
+): SceneBounds {
+  const atomBox = measureBox(atomCenters);
+  const cellCorners = vectors ? listCellCorners(vectors, UNIT_BOX) : [];
+  const fittedCorners =
+    vectors && atomCenters.length > 0 ? listCellCorners(vectors, trimVacuum(vectors, atomBox)) : cellCorners;
+  const outerPoints = [atomBox.minimum, atomBox.maximum, ...cellCorners, ...guideCorners];
+  const { minimum, maximum } = measureBox(new Float32Array(outerPoints.flat()));
   const center = mapVector(minimum, (value, axis) => (value + maximum[axis]) / 2);
-  return { pointSets, padding, center, radius: computeDistance(center, maximum) + padding };
+  return {
+    pointSets: [atomCenters, new Float32Array([...fittedCorners, ...guideCorners].flat())],
+    padding,
+    center,
+    radius: computeDistance(center, maximum) + padding,
+  };
 }

@@ -1,5 +1,14 @@
 import { createCubicCrystal, DRY_ICE, FLUORITE, SPINEL, TRIPHYLITE } from '../../../tests/support/bonding-structures';
-import { ALUMINUM, PEROVSKITE, QUARTZ, ROCK_SALT, SILICON, WATER } from '../../../tests/support/crystals';
+import {
+  ALUMINUM,
+  createCell,
+  expandCrystal,
+  PEROVSKITE,
+  QUARTZ,
+  ROCK_SALT,
+  SILICON,
+  WATER,
+} from '../../../tests/support/crystals';
 import {
   createScene,
   listCenterElements,
@@ -11,7 +20,8 @@ import {
 } from '../../../tests/support/scene-instances';
 import { computeCrossProduct, computeDistance, computeDotProduct } from '../geometry/vector';
 import { buildSupercell } from '../structure/edits/supercell';
-import { createBond, createMolecule, getAtomPosition } from '../structure/structure';
+import { createBond, createMolecule, createSite, getAtomPosition } from '../structure/structure';
+import { getStandardSetting } from '../symmetry/space-groups';
 import { DISPLAY_MODES } from './display-settings';
 
 const isAt = (position) => (atom) => computeDistance(atom.center, position) < 1e-4;
@@ -153,6 +163,14 @@ describe('display modes', () => {
     expect(readAtoms(createScene(ROCK_SALT, { mode: 'spaceFill' }))[0].radius).toBeCloseTo(1.02, 1);
   });
 
+  test('an adsorbate leaves the atoms of a metal their size', () => {
+    const copper = expandCrystal(getStandardSetting(225), createCell(3.615), [['Cu', [0, 0, 0]]]);
+    const supercell = buildSupercell(copper, [2, 2, 2]);
+    const sites = [...supercell.sites, createSite(32, 'O', [0.25, 0.25, 0.25])];
+    const radii = readAtoms(createScene({ ...supercell, sites }, { mode: 'spaceFill' })).map((atom) => atom.radius);
+    expect(Math.min(...radii)).toBeGreaterThan(1.25);
+  });
+
   test('a buried atom is darker than one on a face, and that than one at a corner', () => {
     const atoms = readAtoms(createScene(buildSupercell(ALUMINUM, [6, 6, 6]), { mode: 'spaceFill' }));
     const [buried, face, corner] = [
@@ -214,6 +232,12 @@ describe('guides', () => {
   test('a plane whose atoms are collinear is not drawn', () => {
     const atoms = [0, 1, 2].map((offset) => ({ siteId: 0, imageOffset: [offset, 0, 0] }));
     expect(createScene({ ...ALUMINUM, planes: [{ id: 0, atoms }] }).planes).toEqual([]);
+  });
+
+  test('the view of a slab leaves out its vacuum, and the clipping sphere does not', () => {
+    const { bounds } = createScene(createCubicCrystal(40, [['Ar', [0.5, 0.5, 0.5]]]));
+    expect(Math.max(...bounds.pointSets[1])).toBeCloseTo(23);
+    expect(bounds.radius).toBeGreaterThan(20 * Math.sqrt(3));
   });
 
   test('the bounds of a blank lattice enclose its cell', () => {

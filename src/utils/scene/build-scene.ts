@@ -1,11 +1,10 @@
 import { BondGraph } from '../structure/bonding/bond-graph';
 import type { BondNode } from '../structure/bonding/types';
 import type { Structure } from '../structure/types';
-import { ELEMENTS } from '../tables/elements';
 import { buildAtomLabels, buildLegend } from './annotations';
 import { summarizeBonding } from './bonding-summary';
 import { computeBounds } from './bounds';
-import { getElementRgb } from './colors';
+import { listElementColors } from './colors';
 import type { DisplaySettings } from './display-settings';
 import { addPlaneGuides, buildLatticeGuides, type Guides } from './guides/guides';
 import { listPlanePolygons } from './guides/plane-polygons';
@@ -38,17 +37,6 @@ const NO_INSTANCES = new Float32Array(0);
 const SITE_SETTINGS = ['mode', 'showImages', 'showPolyhedra', 'polyhedronCenters'] as const;
 const GUIDE_SETTINGS = ['showGrid', 'showRegions', 'forms', 'formSymmetry'] as const;
 
-const colorTables = new Map<ColorScheme, number[]>();
-
-function getColorTable(colorScheme: ColorScheme): number[] {
-  const table = colorTables.get(colorScheme) ?? [
-    0,
-    ...ELEMENTS.map(({ symbol }) => getElementRgb(symbol, colorScheme)),
-  ];
-  colorTables.set(colorScheme, table);
-  return table;
-}
-
 function haveEqualSettings(first: SceneInput, second: SceneInput, keys: readonly (keyof DisplaySettings)[]): boolean {
   return first.colorScheme === second.colorScheme && keys.every((key) => first.display[key] === second.display[key]);
 }
@@ -61,7 +49,7 @@ function buildSiteState({ structure: { lattice }, display, colorScheme }: SceneI
     mode: display.mode,
     colorScheme,
     isCrystal: lattice !== null,
-    colors: getColorTable(colorScheme),
+    colors: listElementColors(colorScheme, display.mode === 'wireframe'),
     getTranslation,
     getOcclusion: display.mode === 'spaceFill' ? buildOcclusionField(layout, getTranslation) : null,
   };
@@ -88,7 +76,7 @@ function assembleScene({ input, graph, siteState, latticeGuides }: BuilderState)
   const atoms = buffers.atoms.getValues();
   const atomReferences = buffers.atomReferences.getValues();
   const isWireframe = display.mode === 'wireframe';
-  const pointSets = [buffers.atomCenters.getValues(), new Float32Array(guides.corners.flat())];
+  const latticeVectors = structure.lattice?.vectors ?? null;
   return {
     atoms,
     atomReferences,
@@ -102,8 +90,8 @@ function assembleScene({ input, graph, siteState, latticeGuides }: BuilderState)
     atomLabels: buildAtomLabels(structure, { atoms, atomReferences }, display.labels),
     guideLabels: guides.labels,
     legend: buildLegend(structure.sites, colorScheme),
-    bounds: computeBounds(pointSets, buffers.maximumRadius),
-    latticeVectors: structure.lattice?.vectors ?? null,
+    bounds: computeBounds(buffers.atomCenters.getValues(), buffers.maximumRadius, latticeVectors, guides.corners),
+    latticeVectors,
     planes,
     bonding: summarizeBonding(graph.listPairs(), siteState.context.layout),
   };

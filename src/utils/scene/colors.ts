@@ -1,5 +1,5 @@
 /** The colors of the scene: Jmol's element colors, softened, and kept distinct from both backgrounds. */
-import { getElement } from '../tables/elements';
+import { ELEMENTS, getElement } from '../tables/elements';
 import type { ColorScheme } from './types';
 
 export const WHITE = 0xffffff;
@@ -45,6 +45,7 @@ const SCHEME_COLORS: Readonly<Record<ColorScheme, Readonly<Record<string, number
 };
 
 const DESATURATION = 0.2;
+const MAX_LIGHT_LINE_LUMA = 160;
 const LUMA_RANGES: Readonly<Record<ColorScheme, readonly [number, number]>> = { light: [70, 185], dark: [105, 210] };
 
 /** Returns the color that lies `fraction` of the way from `color` to `target`. */
@@ -90,6 +91,13 @@ export function getElementRgb(symbol: string, colorScheme: ColorScheme): number 
     colorCaches[colorScheme].set(symbol, color);
   }
   return color;
+}
+
+/** Returns 0xRRGGBB by atomic number. A line has no dark rim to set a pale color off from the light background. */
+export function listElementColors(colorScheme: ColorScheme, isForLines: boolean): number[] {
+  const colors = [BLACK, ...ELEMENTS.map(({ symbol }) => getElementRgb(symbol, colorScheme))];
+  if (!isForLines || colorScheme === 'dark') return colors;
+  return colors.map((color) => mixColors(color, BLACK, Math.max(1 - MAX_LIGHT_LINE_LUMA / computeLuma(color), 0)));
 }
 
 /** Returns "#RRGGBB", as the viewport draws the element. */

@@ -47,7 +47,7 @@ function blurAxis(values: Float32Array, step: number): Float32Array {
 
 export function buildOcclusionField(layout: SceneLayout, getTranslation: TranslationLookup): OcclusionField {
   const positions = listDrawnPositions(layout, getTranslation);
-  const { minimum, maximum } = measureBox([positions]);
+  const { minimum, maximum } = measureBox(positions);
   const size = subtractVectors(maximum, minimum);
   const spacing = Math.max(MIN_SPACING_ANGSTROM, Math.max(...size) / MAX_CELLS_PER_AXIS);
   const [originX, originY, originZ] = minimum.map((value) => value - MARGIN_CELL_COUNT * spacing);

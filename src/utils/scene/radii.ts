@@ -34,14 +34,16 @@ function getBallRadius(covalentRadius: number): number {
  * Van der Waals spheres suit molecules, but those of metals would swallow every anion. A cation gets the room that its
  * anions leave, which is near its ionic radius, and an atom of a metal touches its nearest neighbors.
  */
-function getSpaceFillingRadius({ node, anionCount }: SiteLayout, isCrystal: boolean): number {
+function getSpaceFillingRadius({ node, anionCount, bondCount }: SiteLayout, isCrystal: boolean): number {
   const { element } = node;
   const isMineralCation = isCrystal && anionCount >= MIN_COVALENT_CATION_ANION_COUNT && element.number !== 6;
   if (!element.isMetal && !isMineralCation) return element.vanDerWaalsRadius;
+  // An adsorbate does not make a cation of an atom in a metal surface.
+  const isCation = 2 * anionCount >= bondCount;
   let radius = Infinity;
   for (const { neighbor, contact } of listLinks(node)) {
     if (contact.order === 0) continue;
-    if (neighbor.isLigand && isAnionOf(node, neighbor)) {
+    if (isCation && neighbor.isLigand && isAnionOf(node, neighbor)) {
       radius = Math.min(radius, contact.distance - neighbor.element.vanDerWaalsRadius);
     } else if (neighbor.isMetal) {
       const share = element.covalentRadius / (element.covalentRadius + neighbor.element.covalentRadius);

@@ -28,7 +28,7 @@ export interface Guides {
   readonly lines: InstanceBuffer<Float32Array>;
   readonly faces: InstanceBuffer<Float32Array>;
   readonly labels: SceneLabel[];
-  /** The points that the camera must include. */
+  /** The points besides the cell that the camera must include. */
   readonly corners: Vector3[];
 }
 
@@ -69,7 +69,6 @@ export function buildLatticeGuides(
   const colors = GUIDE_COLORS[colorScheme];
   for (const [start, end] of listCellEdges(lattice.vectors)) {
     appendSegment(guides.lines, start, end, colors.cell, CELL_LINE_WIDTH);
-    guides.corners.push(start, end);
   }
   if (display.showGrid) {
     for (const [start, end] of listGridLines(lattice))

@@ -1,0 +1,32 @@
+import { createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
+import { createRockSaltText, openDisplay } from '../support/display-page';
+import { importFile } from '../support/file-page';
+import { readViewport } from '../support/viewport-page';
+import { expectStatus } from '../support/workspace-page';
+
+test('display choices reach the view and survive a reload', async ({ page }) => {
+  await createPresetProject(page, 'Perovskite', 'Ionic');
+  expect((await readViewport(page)).scene.polyhedronFaces.length).toBeGreaterThan(0);
+  await openDisplay(page);
+  await tapControl(page, 'Polyhedra');
+  await tapControl(page, 'Wireframe');
+  // The list is read after every pending write.
+  await tapControl(page, 'Close Display');
+  await page.getByRole('tab', { name: 'Projects' }).tap();
+  await expect(page.getByTestId('structure-thumbnail').first()).toBeVisible();
+  await page.goto('/workspace');
+  await openDisplay(page);
+  await expect(getControl(page, 'Wireframe')).toBeChecked();
+  const { scene } = await readViewport(page);
+  expect([scene.polyhedronFaces.length, scene.bonds.length]).toEqual([0, 0]);
+});
+
+test('a crystal form carves a particle from an imported supercell', async ({ page }) => {
+  await importFile(page, 'salt.extxyz', createRockSaltText(3));
+  await openDisplay(page);
+  await tapControl(page, 'Crystal-form regions');
+  await tapControl(page, 'Remove {111}');
+  await getControl(page, 'Distance of {100} (Å)').fill('3');
+  await tapControl(page, 'Select atoms outside');
+  await expectStatus(page, /216 sites · 189 selected/);
+});
