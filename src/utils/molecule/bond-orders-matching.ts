@@ -148,8 +148,13 @@ export function assignPiBonds(piPriorities: readonly (readonly number[])[], bond
   matching.matchVertices(PI_PRIORITY.carbon, false);
   matching.matchVertices(PI_PRIORITY.required, false);
 
-  return bonds.map(
-    ({ first, second }) =>
-      verticesByAtom[first].filter((vertex) => verticesByAtom[second].includes(matching.partners[vertex])).length,
-  );
+  // In a small periodic cell several bonds join the same two atoms, and only the first takes their π bonds.
+  const assignedVertices = new Set<number>();
+  return bonds.map(({ first, second }) => {
+    const vertices = verticesByAtom[first].filter(
+      (vertex) => !assignedVertices.has(vertex) && verticesByAtom[second].includes(matching.partners[vertex]),
+    );
+    for (const vertex of vertices) assignedVertices.add(vertex).add(matching.partners[vertex]);
+    return vertices.length;
+  });
 }

@@ -60,6 +60,19 @@ test.each([
   ['indole', 'c1ccc2[nH]ccc2c1'],
 ])('%s needs no hydrogens', (_, smiles) => comparePerception(smiles, false));
 
+test('the two-atom cell of graphene has one double bond', () => {
+  const vectors = [
+    [0, 1.42, 0],
+    [1.23, -0.71, 0],
+    [-1.23, -0.71, 0],
+  ];
+  const { orders } = perceiveBondOrders(
+    ['C', 'C'],
+    vectors.map((vector) => ({ first: 0, second: 1, vector })),
+  );
+  expect(orders.sort()).toEqual([1, 1, 2]);
+});
+
 test('the matching is as large as an exhaustive search finds, also with odd rings', () => {
   const findMaximum = ([bond, ...others]) =>
     bond
