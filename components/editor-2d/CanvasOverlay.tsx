@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles, RADII, SCREEN_MARGIN } from '../../context/theme';
+import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import type { MoleculeSummary } from '../../src/utils/molecule/drawing/chemistry';
 import { formatCount } from '../../src/utils/text/number-text';
 import { AppText } from '../common/AppText';
@@ -13,6 +14,8 @@ interface CanvasOverlayProps {
   /** Null while the canvas is empty. */
   readonly summary: MoleculeSummary | null;
   readonly hint: string;
+  /** Why the drawing could not be built. It takes the place of the summary's notice. */
+  readonly errorText: string | null;
   readonly onTidy: () => void;
   readonly onFit: () => void;
   readonly onClear: () => void;
@@ -26,9 +29,16 @@ export function describeValenceErrors(count: number): string {
   return `${formatCount(count, 'atom has', 'atoms have')} too many bonds.`;
 }
 
-function SummaryNotice({ summary }: { summary: MoleculeSummary }): ReactElement | null {
+function StatusNotice({
+  summary,
+  errorText,
+}: {
+  summary: MoleculeSummary;
+  errorText: string | null;
+}): ReactElement | null {
   const styles = useStyles();
   const { valenceErrorCount, undefinedCenterCount } = summary;
+  if (errorText !== null) return <Notice tone="error" message={errorText} style={styles.notice} />;
   if (valenceErrorCount > 0) {
     const message = `${describeValenceErrors(valenceErrorCount)} Remove a bond or add a charge.`;
     return <Notice tone="error" message={message} style={styles.notice} />;
@@ -39,8 +49,17 @@ function SummaryNotice({ summary }: { summary: MoleculeSummary }): ReactElement 
 }
 
 /** The hints, notices and buttons over the canvas. Only the buttons take touches. */
-export function CanvasOverlay({ summary, hint, onTidy, onFit, onClear, children }: CanvasOverlayProps): ReactElement {
+export function CanvasOverlay({
+  summary,
+  hint,
+  errorText,
+  onTidy,
+  onFit,
+  onClear,
+  children,
+}: CanvasOverlayProps): ReactElement {
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   return (
     <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {summary ? (
@@ -62,8 +81,8 @@ export function CanvasOverlay({ summary, hint, onTidy, onFit, onClear, children 
           </AppText>
         </View>
       )}
-      <View pointerEvents="box-none" style={styles.bottom}>
-        {summary && <SummaryNotice summary={summary} />}
+      <View pointerEvents="box-none" style={[styles.bottom, isWide && styles.wideBottom]}>
+        {summary && <StatusNotice summary={summary} errorText={errorText} />}
         {children}
       </View>
     </View>
@@ -71,7 +90,7 @@ export function CanvasOverlay({ summary, hint, onTidy, onFit, onClear, children 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  overlay: { paddingHorizontal: 10, paddingTop: 8 },
+  overlay: { paddingHorizontal: 10, paddingTop: 8, paddingBottom: 4 },
   top: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   hint: { flex: 1, paddingLeft: SCREEN_MARGIN - 10 },
   actions: {
@@ -84,5 +103,6 @@ const useStyles = createStyles(({ colors }) => ({
   welcome: { alignItems: 'center', justifyContent: 'center', gap: 4 },
   welcomeText: { textAlign: 'center' },
   bottom: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 8 },
-  notice: { width: '100%', maxWidth: 440, pointerEvents: 'none' },
+  wideBottom: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
+  notice: { width: '100%', maxWidth: 440, flexShrink: 1, pointerEvents: 'none' },
 }));

@@ -3,16 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createStyles } from '../../context/theme';
-import { useDrawingEditor } from '../../src/hooks/useDrawingEditor';
+import { getErrorText } from '../../src/data/error-text';
 import { useDrawingBuild } from '../../src/hooks/useDrawingBuild';
+import { useDrawingEditor } from '../../src/hooks/useDrawingEditor';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { formatMolarMass, formatMolecularFormula } from '../../src/utils/molecule/generator/formula-text';
-import { getErrorText } from '../../src/data/error-text';
 import { Button, IconButton } from '../common/Button';
 import { ConfirmDialog } from '../common/Dialog';
 import { ICONS } from '../common/icons';
 import { LoadingState } from '../common/LoadingState';
-import { Notice } from '../common/Notice';
 import { DetailHeader, navigateBack, Screen } from '../common/Screen';
 import { CanvasOverlay, describeValenceErrors } from './CanvasOverlay';
 import { EditorCanvas } from './EditorCanvas';
@@ -70,11 +69,11 @@ export function EditorScreen(): ReactElement {
         <CanvasOverlay
           summary={isEmpty ? null : summary}
           hint={option.getHint(element)}
+          errorText={error === null ? null : getErrorText(error)}
           onTidy={() => runCommand('tidy')}
           onFit={() => runCommand('fit')}
           onClear={() => runCommand('clear')}
         >
-          {error !== null && <Notice tone="error" message={getErrorText(error)} style={styles.error} />}
           <ToolOptionBar selectedOption={option} onSelect={setOption} />
         </CanvasOverlay>
         {isBuilding && (
@@ -120,6 +119,5 @@ const useStyles = createStyles(({ colors }) => ({
   bars: { paddingHorizontal: 10, paddingVertical: 8, gap: 8 },
   wideBars: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12 },
   wideBar: { flex: 1, maxWidth: 420 },
-  error: { width: '100%', maxWidth: 440, pointerEvents: 'none' },
   progress: { backgroundColor: `${colors.background}E0` },
 }));

@@ -1,6 +1,7 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
+import { createStyles, RADII } from '../../context/theme';
 import { readMolecule } from '../../src/utils/formats/mol/read-mol';
 import { formatMolecularFormula } from '../../src/utils/molecule/generator/formula-text';
 import type { LibraryMolecule } from '../../src/utils/molecule/library';
@@ -17,6 +18,7 @@ interface LibraryTileProps {
 }
 
 export const LibraryTile = memo(function LibraryTile({ molecule, width, onSelect }: LibraryTileProps): ReactElement {
+  const styles = useStyles();
   const { thumbnail, formula } = useMemo(() => {
     const structure = readMolecule(molecule.molfile);
     const charge = structure.sites.reduce((sum, site) => sum + site.charge, 0);
@@ -31,7 +33,9 @@ export const LibraryTile = memo(function LibraryTile({ molecule, width, onSelect
       onPress={() => onSelect(molecule)}
       style={[styles.tile, { width }]}
     >
-      <StructureThumbnail thumbnail={thumbnail} size={width} />
+      <View style={styles.frame}>
+        <StructureThumbnail thumbnail={thumbnail} size={width - 2} />
+      </View>
       <AppText variant="caption" color="text" numberOfLines={2} style={styles.name}>
         {molecule.name}
       </AppText>
@@ -42,7 +46,8 @@ export const LibraryTile = memo(function LibraryTile({ molecule, width, onSelect
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  frame: { borderRadius: RADII.field + 1, borderWidth: 1, borderColor: colors.outline },
   tile: { alignItems: 'center', paddingBottom: 4 },
   name: { marginTop: 6, textAlign: 'center' },
-});
+}));

@@ -13,8 +13,10 @@ export interface GeneratorOutcome {
 }
 
 const DEBOUNCE_MS = 180;
+/** From the last keystroke. After this the previous outcome gives way to the loading state. */
+const STALE_OUTCOME_TIMEOUT_MS = 400;
 
-/** The latest outcome, which stays while the next one is computed so that the preview does not blink. */
+/** The latest outcome, which stays briefly while the next one is computed, so that the preview does not blink. */
 export function useGenerator(text: string): { outcome: GeneratorOutcome | null; retry: () => void } {
   const { compute } = useServices();
   const [outcome, setOutcome] = useState<GeneratorOutcome | null>(null);
@@ -26,16 +28,19 @@ export function useGenerator(text: string): { outcome: GeneratorOutcome | null; 
     if (isBlank) return undefined;
     const controller = new AbortController();
     const { signal } = controller;
-    const timer = setTimeout(async () => {
+    const staleTimer = setTimeout(() => setOutcome(null), STALE_OUTCOME_TIMEOUT_MS);
+    const debounceTimer = setTimeout(async () => {
       const input = { text, knownMolecules: listKnownMolecules() };
       const result = await compute.runJob('generateMolecules', input, { signal }).then(
         (interpretations) => ({ interpretations, error: null }),
         (error: unknown) => ({ interpretations: [], error }),
       );
+      clearTimeout(staleTimer);
       if (!signal.aborted) setOutcome({ text, ...result });
     }, DEBOUNCE_MS);
     return () => {
-      clearTimeout(timer);
+      clearTimeout(debounceTimer);
+      clearTimeout(staleTimer);
       controller.abort();
     };
   }, [compute, text, isBlank, retryCount]);

@@ -80,7 +80,7 @@ export function layOutLabel(atom: LabeledAtom, bondAngles: readonly number[]): T
   }
 
   const superscript = formatCharge(atom.charge) + (atom.isRadical ? '•' : '');
-  const isCornerBonded = bondAngles.some((angle) => Math.cos(angle + Math.PI / 4) > 0.9);
+  const isCornerBonded = bondAngles.some((angle) => Math.cos(angle + Math.PI / 4) > 0.7);
   const isTopFree = bondAngles.every((angle) => Math.sin(angle) > -0.9) && (hydrogenCount === 0 || side !== 'above');
   if (isCornerBonded && isTopFree) {
     addRun(
