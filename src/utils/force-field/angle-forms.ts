@@ -22,6 +22,9 @@ const SMALL_RING_DEGREES: Readonly<Record<number, readonly [number, number]>> = 
 /** 1 + cos θ */
 export const LINEAR_FORM: AngleForm = { restCosine: -1, coefficients: [1, 1, 0, 0, 0], maxCosine: 1 };
 
+/** cos θ / 2. Summed over a surface atom's neighbours, it is least along the surface normal. */
+export const OUTWARD_FORM: AngleForm = { restCosine: -1, coefficients: [0, 0.5, 0, 0, 0], maxCosine: 1 };
+
 /** weight (1 + cos θ)⁴ / 4, which spreads any number of ligands evenly around their centre. */
 export function createRepulsionForm(weight: number): AngleForm {
   return { restCosine: 0, coefficients: [weight / 4, weight, 1.5 * weight, weight, weight / 4], maxCosine: 1 };

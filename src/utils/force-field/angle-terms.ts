@@ -1,13 +1,14 @@
 /** Chooses the form of every bond angle: by UFF type, by coordination shape, or by the rule for adsorbates. */
 import { computeDotProduct } from '../geometry/vector';
 import { assignLigands, isCoordinationCenter, listCoordinationShapes } from '../molecule/topology/coordination-shapes';
-import { filterBonds, findComponents, getBondIndex, getSourceAtom } from '../molecule/topology/graph';
+import { filterBonds, findComponents, getBondIndex, getSourceAtom, listNeighbors } from '../molecule/topology/graph';
 import { SP2, type Topology } from '../molecule/topology/hybridization';
 import {
   createGeneralForm,
   createRepulsionForm,
   createValenceFormSelector,
   LINEAR_FORM,
+  OUTWARD_FORM,
   type AngleForm,
 } from './angle-forms';
 import { computeAngleStiffness } from './atom-types';
@@ -75,6 +76,23 @@ function createAdsorbateSelector(topology: Topology, atom: number, selectValence
   };
 }
 
+/**
+ * A metal of a held framework has no valence geometry, whose angles would push an adsorbate off its site. It only turns
+ * a top or bridge bond away from its other neighbours, toward the vacuum; otherwise the adsorbate would topple.
+ */
+function createSurfaceMetalSelector({ topology, fixedFlags }: TypedSystem): FormSelector {
+  const { graph, frameworkMetalFlags } = topology;
+  const canTopple = (atom: number): boolean =>
+    !fixedFlags[atom] &&
+    listNeighbors(graph, atom).filter((neighbor) => frameworkMetalFlags[neighbor]).length < HOLLOW_SITE_BOND_COUNT;
+  return (first, second) => {
+    const [firstAtom, secondAtom] = [graph.targets[first], graph.targets[second]];
+    const isOutward =
+      (canTopple(firstAtom) && fixedFlags[secondAtom]) || (canTopple(secondAtom) && fixedFlags[firstAtom]);
+    return isOutward ? OUTWARD_FORM : null;
+  };
+}
+
 function createAngleTerm(system: TypedSystem, firstEdge: number, secondEdge: number, form: AngleForm): AngleTerm {
   const { types, restLengths, topology } = system;
   const { targets } = topology.graph;
@@ -97,6 +115,8 @@ export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): Angl
     fixedFlags[graph.targets[edge]] && fixedFlags[getSourceAtom(graph, edge)];
 
   function createSelector(atom: number): FormSelector {
+    const touchesHeldAtom = fixedFlags[atom] || graph.edges[atom].some((edge) => fixedFlags[graph.targets[edge]]);
+    if (frameworkMetalFlags[atom] && touchesHeldAtom) return createSurfaceMetalSelector(system);
     if (isCoordinationCenter(topology, atom)) return createCoordinationSelector(topology, atom, vectors, groupIds);
     const selectValenceForm = createValenceFormSelector(topology, atom, types[atom]);
     const hasOnlyCovalentBonds = covalentGraph.edges[atom].length === graph.edges[atom].length;
@@ -106,9 +126,6 @@ export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): Angl
   const terms: AngleTerm[] = [];
   graph.edges.forEach((edges, atom) => {
     if (edges.length < 2 || edges.every(isEdgeFixed)) return;
-    // A metal in or on a held framework has no valence geometry: its angles would push an adsorbate off its site.
-    if (frameworkMetalFlags[atom] && (fixedFlags[atom] || edges.some((edge) => fixedFlags[graph.targets[edge]])))
-      return;
     const selectForm = createSelector(atom);
     for (let first = 0; first < edges.length; first++) {
       for (let second = first + 1; second < edges.length; second++) {

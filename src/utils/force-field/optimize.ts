@@ -1,7 +1,6 @@
 /** Geometry optimisation of a molecule, or of a crystal in its fixed cell. */
 import { encodeBase64 } from '../encoding/base64';
 import { DomainError } from '../errors';
-import { findNeighbors } from '../geometry/neighbors';
 import { AXES } from '../geometry/vector';
 import type { JobProgress, ProgressReporter } from '../jobs/types';
 import { createRandomGenerator } from '../random';
@@ -10,8 +9,8 @@ import { createForceField } from './force-field';
 import type { FrameworkKind } from './framework';
 import { minimize, type MinimizerOptions, type MinimizerState, type StopReason } from './minimizer';
 import { GRADIENT_TOLERANCE, MAX_STEP_COUNT, type OptimizationFrame } from './optimization-frame';
+import { findOverlaps } from './overlaps';
 import { buildStructureSystem, type SystemOptions } from './structure-system';
-import type { TypedSystem } from './types';
 
 export interface OptimizationInput extends SystemOptions {
   readonly structure: Structure;
@@ -52,19 +51,10 @@ const MAX_FRAME_INTERVAL = 50;
 const JITTER_ANGSTROM = 0.02;
 /** A minimum whose coordinates a file rounded to four decimals has a smaller RMS gradient, in kcal/mol/Å. */
 const ROUNDING_RMS_GRADIENT = 0.1;
-const OVERLAP_ANGSTROM = 0.1;
 
-function findOverlappingAtoms({ cell, fixedFlags }: TypedSystem, positions: Float64Array): Set<number> {
-  const atoms = new Set<number>();
-  findNeighbors(positions, cell, OVERLAP_ANGSTROM, (first, second) => {
-    for (const atom of [first, second]) if (!fixedFlags[atom]) atoms.add(atom);
-  });
-  return atoms;
-}
-
-function addJitter(positions: Float64Array, atoms: Iterable<number>): void {
+function addJitter(positions: Float64Array, atoms: readonly number[]): void {
   const getRandom = createRandomGenerator(1);
-  for (const atom of atoms) {
+  for (const atom of new Set(atoms)) {
     for (const axis of AXES) positions[3 * atom + axis] += JITTER_ANGSTROM * (2 * getRandom() - 1);
   }
 }
@@ -98,8 +88,10 @@ export function optimizeGeometry(
 
   const initialState = minimize(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, maxStepCount: 0 });
   const energies = [initialState.energy];
-  const overlappingAtoms = findOverlappingAtoms(system, positions);
-  if (initialState.stopReason === 'converged' && overlappingAtoms.size === 0) {
+  const overlappingAtoms = findOverlaps(positions, structure.lattice)
+    .flatMap(({ indexA, indexB }) => [indexA, indexB])
+    .filter((atom) => !system.fixedFlags[atom]);
+  if (initialState.stopReason === 'converged' && overlappingAtoms.length === 0) {
     return { scope, frame: captureFrame(initialState), energies, stopReason: 'converged', replayFrames: [] };
   }
 

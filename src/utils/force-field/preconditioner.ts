@@ -49,23 +49,23 @@ function orderRows({ topology, fixedFlags }: TypedSystem): Int32Array {
 function findFirstColumns(graph: MolecularGraph, terms: BondedTerms, atomRows: Int32Array): Int32Array {
   const rowCount = 3 * atomRows.filter((row) => row !== FIXED_ROW).length;
   const firstColumns = new Int32Array(rowCount).map((_, row) => row - (row % 3));
-  function coupleEdges(firstEdge: number, secondEdge: number): void {
-    const ends = [firstEdge, reverseEdge(firstEdge), secondEdge, reverseEdge(secondEdge)];
+  function coupleEdges(...edges: number[]): void {
+    const ends = edges.concat(edges.map(reverseEdge));
     const rows = ends.map((edge) => atomRows[graph.targets[edge]]).filter((row) => row !== FIXED_ROW);
     const firstColumn = Math.min(...rows);
     for (const row of rows) if (firstColumn < firstColumns[row]) firstColumns.fill(firstColumn, row, row + 3);
   }
-  for (const { bond } of terms.bonds) coupleEdges(2 * bond, 2 * bond);
+  for (const { bond } of terms.bonds) coupleEdges(2 * bond);
   for (const { firstEdge, secondEdge } of terms.angles) coupleEdges(firstEdge, secondEdge);
-  for (const { firstEdge, lastEdge } of terms.torsions) coupleEdges(firstEdge, lastEdge);
+  for (const { firstEdge, axisEdge, lastEdge } of terms.torsions) coupleEdges(firstEdge, axisEdge, lastEdge);
   return firstColumns;
 }
 
 class BondedPreconditioner implements Preconditioner {
   private readonly orderedVector: Float64Array;
-  // The sparse gradient ∇q of one internal coordinate, which spans at most four atoms.
-  private readonly rows = new Int32Array(12);
-  private readonly components = new Float64Array(12);
+  // The sparse gradient ∇q of one internal coordinate, which spans at most five atoms.
+  private readonly rows = new Int32Array(15);
+  private readonly components = new Float64Array(15);
   private componentCount = 0;
 
   constructor(

@@ -11,6 +11,7 @@ import { BondVectors } from './bond-vectors';
 import { perceiveCrystalBonding } from './crystal-bond-orders';
 import { createTypedSystem } from './force-field';
 import { findFramework, type FrameworkKind } from './framework';
+import { listOverlapBonds } from './overlaps';
 import type { TypedSystem } from './types';
 
 export interface SystemOptions {
@@ -40,8 +41,12 @@ export function buildStructureSystem(structure: Structure, options: SystemOption
   const adsorptionBonds = findAdsorptionBonds(drawnGraph, metalFlags, positions, lattice).filter(
     ({ indexA, indexB }) => bondPairs[getPairKey(elements[indexA].symbol, elements[indexB].symbol)] !== false,
   );
+  const overlapBonds = lattice ? listOverlapBonds(drawnGraph, positions, lattice) : [];
   const atoms = elements.map(({ symbol }, atom) => ({ element: symbol, charge: charges[atom] }));
-  const topology = perceiveTopology(createMolecularGraph(atoms, [...bonds, ...adsorptionBonds]), metalFlags);
+  const topology = perceiveTopology(
+    createMolecularGraph(atoms, [...bonds, ...adsorptionBonds, ...overlapBonds]),
+    metalFlags,
+  );
   const fixedFlags = sites.map((site, atom) => site.isFixed || (memberFlags[atom] && !releasesFramework));
   return {
     system: createTypedSystem(topology, lattice, fixedFlags),

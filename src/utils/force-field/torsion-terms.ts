@@ -1,8 +1,8 @@
 /** The torsion and inversion terms of UFF, which apply to sp² and sp³ atoms. */
 import { RADIANS_PER_DEGREE } from '../geometry/vector';
 import { isCoordinationCenter } from '../molecule/topology/coordination-shapes';
-import { getBondIndex, getSourceAtom, listNeighbors, reverseEdge } from '../molecule/topology/graph';
-import { SP2, SP3 } from '../molecule/topology/hybridization';
+import { getBondIndex, getEdgeOrder, getSourceAtom, listNeighbors, reverseEdge } from '../molecule/topology/graph';
+import { SP, SP2, SP3 } from '../molecule/topology/hybridization';
 import type { InversionTerm, TorsionTerm, TypedSystem } from './types';
 
 type TorsionForm = Pick<TorsionTerm, 'barrier' | 'multiplicity' | 'phaseSign'>;
@@ -10,6 +10,8 @@ type TorsionForm = Pick<TorsionTerm, 'barrier' | 'multiplicity' | 'phaseSign'>;
 /** ω₀ of the hydrides, in degrees. */
 const PNICTOGEN_INVERSION_DEGREES: Readonly<Record<string, number>> = { P: 84.4339, As: 86.9735, Sb: 87.7047, Bi: 90 };
 const PNICTOGEN_INVERSION_BARRIER = 22;
+/** As for the double bond of ethylene. */
+const CUMULENE_BARRIER = 39;
 const CARBONYL_INVERSION_CONSTANT = 50;
 const PLANAR_INVERSION_CONSTANT = 6;
 
@@ -59,6 +61,32 @@ function buildBondTorsions(system: TypedSystem, axisEdge: number): TorsionTerm[]
   });
 }
 
+/**
+ * UFF has no torsion through an sp atom, so the two ends of an allene would turn freely. This term twists them by 90°
+ * after an odd number of sp atoms, and keeps them in one plane after an even number. `axisEdge` starts at an sp² atom.
+ */
+function buildCumuleneTorsions({ topology }: TypedSystem, axisEdge: number): TorsionTerm[] {
+  const { covalentGraph: graph, domainCounts } = topology;
+  const listOtherEdges = (edge: number): number[] =>
+    graph.edges[graph.targets[edge]].filter((next) => next !== reverseEdge(edge));
+  const isCumulated = (atom: number): boolean =>
+    domainCounts[atom] === SP && graph.edges[atom].filter((edge) => getEdgeOrder(graph, edge) === 2).length === 2;
+  let endEdge = axisEdge;
+  let phaseSign = 1;
+  while (isCumulated(graph.targets[endEdge])) {
+    [endEdge] = listOtherEdges(endEdge);
+    phaseSign = -phaseSign;
+  }
+  // Each chain is reached from both of its ends.
+  if (endEdge === axisEdge || axisEdge > reverseEdge(endEdge) || domainCounts[graph.targets[endEdge]] !== SP2)
+    return [];
+  const [firstEdges, lastEdges] = [listOtherEdges(reverseEdge(axisEdge)), listOtherEdges(endEdge)];
+  const barrier = CUMULENE_BARRIER / (firstEdges.length * lastEdges.length);
+  return firstEdges.flatMap((firstEdge) =>
+    lastEdges.map((lastEdge): TorsionTerm => ({ firstEdge, axisEdge, lastEdge, barrier, multiplicity: 2, phaseSign })),
+  );
+}
+
 export function buildTorsionTerms(system: TypedSystem): TorsionTerm[] {
   const { topology, fixedFlags } = system;
   const { covalentGraph: graph, domainCounts } = topology;
@@ -73,8 +101,10 @@ export function buildTorsionTerms(system: TypedSystem): TorsionTerm[] {
   graph.edges.forEach((edges, atom) => {
     if (!isAxisAtom(atom)) return;
     for (const edge of edges) {
-      if (edge > reverseEdge(edge) || !isAxisAtom(graph.targets[edge])) continue;
-      for (const term of buildBondTorsions(system, edge)) {
+      const target = graph.targets[edge];
+      const isCumulene = domainCounts[atom] === SP2 && domainCounts[target] === SP;
+      if (!isCumulene && (edge > reverseEdge(edge) || !isAxisAtom(target))) continue;
+      for (const term of isCumulene ? buildCumuleneTorsions(system, edge) : buildBondTorsions(system, edge)) {
         if (!isEdgeFixed(term.firstEdge) || !isEdgeFixed(term.lastEdge)) terms.push(term);
       }
     }

@@ -19,7 +19,7 @@ import type { StructurePatch } from '../structure/patch';
 import { createBond, createSite, getNextId } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { createMolecularGraph, getEdgeOrder, listGraphAtoms } from './topology/graph';
-import { perceiveTopology, SP2 } from './topology/hybridization';
+import { perceiveTopology, SP, SP2 } from './topology/hybridization';
 import { countOpenValences } from './topology/valence';
 
 /** Vectors shorter than this, in units of a bond direction, define no direction. */
@@ -89,7 +89,11 @@ export function addHydrogens(molecule: Structure): StructurePatch {
     const neighbor = graph.targets[edge];
     const edges = listPlacedEdges(neighbor).filter((other) => graph.targets[other] !== atom);
     const [reference] = edges.sort((first, second) => getEdgeOrder(graph, first) - getEdgeOrder(graph, second));
-    return reference === undefined ? ZERO_VECTOR : getDirection(neighbor, reference);
+    if (reference === undefined) return ZERO_VECTOR;
+    const direction = getDirection(neighbor, reference);
+    // Each sp atom of an allene turns the plane of the substituents by 90°.
+    const isLinear = topology.domainCounts[neighbor] === SP && edges.length === 1;
+    return isLinear ? computeCrossProduct(direction, findNeighborBond(neighbor, reference)) : direction;
   }
 
   parents.forEach((atom, index) => {

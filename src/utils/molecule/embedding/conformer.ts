@@ -28,7 +28,7 @@ const RANKING_GRADIENT_TOLERANCE = 0.5;
 /** A bond that is longer than its rest length by this factor passes through a ring or spans an impossible geometry. */
 const MAX_BOND_STRETCH = 1.2;
 /** Leaves room for the twist of trans-cyclooctene. */
-const MAX_DOUBLE_BOND_TWIST_DEGREES = 60;
+const MAX_DOUBLE_BOND_TWIST_DEGREES = 70;
 
 /** Whether every stereocentre and double bond at `positions` has the stated configuration. */
 export function hasStereochemistry(specification: MoleculeSpecification, positions: Float64Array): boolean {

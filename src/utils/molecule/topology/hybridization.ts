@@ -88,7 +88,10 @@ export function perceiveTopology(
   const sigmaGraph = filterBonds(graph, (bond, index) => !isFrameworkBond(bond) && !hapticFlags[index]);
   // Files write the π electrons of a ring on a metal as open valences. They count as a delocalised lone pair.
   const piDonorFlags = graph.edges.map(
-    (edges, atom) => edges.some((edge) => hapticFlags[getBondIndex(edge)]) && countOpenValences(sigmaGraph, atom) > 0,
+    (edges, atom) =>
+      edges.some((edge) => hapticFlags[getBondIndex(edge)]) &&
+      sigmaGraph.edges[atom].length === 3 &&
+      countOpenValences(sigmaGraph, atom) > 0,
   );
   const covalentGraph = {
     ...sigmaGraph,

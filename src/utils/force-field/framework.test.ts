@@ -1,0 +1,112 @@
+import {
+  ALUMINUM,
+  createCell,
+  expandCrystal,
+  PEROVSKITE,
+  ROCK_SALT,
+  RUTILE,
+  SILICON,
+} from '../../../tests/support/crystals';
+import {
+  appendAtoms,
+  createFcc111Slab,
+  createSlab,
+  displaceRandomly,
+  findMaxShift,
+  getPosition,
+  measureAngle,
+  measureDistance,
+  relax,
+} from '../../../tests/support/force-field-fixtures';
+import { computeAngleDegrees, subtractVectors } from '../geometry/vector';
+import { getStandardSetting } from '../symmetry/space-groups';
+
+const { slab: PLATINUM, fccHollow } = createFcc111Slab('Pt', 3.924);
+const CALCITE = expandCrystal(getStandardSetting(167), createCell(4.99, 4.99, 17.062, 90, 90, 120), [
+  ['Ca', [0, 0, 0]],
+  ['C', [0, 0, 0.25]],
+  ['O', [0.2568, 0, 0.25]],
+]);
+const GALLIUM_ARSENIDE = expandCrystal(getStandardSetting(216), createCell(5.653), [
+  ['Ga', [0, 0, 0]],
+  ['As', [0.25, 0.25, 0.25]],
+]);
+
+/** Adds CO, slightly tilted, with its carbon at `height` Å above the point (x, y) of the surface. */
+const addCarbonMonoxide = ([x, y], height) =>
+  appendAtoms(PLATINUM, [
+    ['C', [x + 0.05, y, height]],
+    ['O', [x + 0.25, y + 0.1, height + 1.13]],
+  ]);
+
+test.each([
+  ['Al(111)', createFcc111Slab('Al', 4.05).slab, 'metallic'],
+  ['Al(100)', createSlab(ALUMINUM, [2, 2, 2]), 'metallic'],
+  ['NaCl(100)', createSlab(ROCK_SALT, [2, 2, 2]), 'ionic'],
+  ['SrTiO3(100)', createSlab(PEROVSKITE, [2, 2, 3]), 'ionic'],
+  ['rutile (001)', createSlab(RUTILE, [2, 2, 3]), 'ionic'],
+  ['calcite', CALCITE, 'ionic'],
+])('%s, displaced by 0.02 Å, keeps its structure', (_, crystal, frameworkKind) => {
+  const displaced = displaceRandomly(crystal, 0.02);
+  const { structure, scope } = relax(displaced);
+  expect([scope.frameworkKind, findMaxShift(structure, displaced)]).toEqual([frameworkKind, 0]);
+});
+
+test.each([
+  ['silicon', SILICON],
+  ['gallium arsenide', GALLIUM_ARSENIDE],
+])('%s is a covalent network and is not held', (_, crystal) => {
+  expect(relax(crystal).scope).toMatchObject({ frameworkKind: null, freeAtomCount: 8 });
+});
+
+test('a released framework moves', () => {
+  const slab = createSlab(ROCK_SALT, [1, 1, 2]);
+  expect(findMaxShift(relax(slab, { releasesFramework: true }).structure, slab)).toBeGreaterThan(0.05);
+});
+
+describe.each([
+  ['an fcc hollow, 2 Å up', fccHollow, 2, 0.8],
+  ['an fcc hollow, 1.3 Å up', fccHollow, 1.3, 0.8],
+  ['a bridge', [fccHollow[0], 0], 1.6, 1.2],
+  ['a top site', [0, 0], 2, 1.8],
+])('CO on %s of Pt(111)', (_, site, height, minHeight) => {
+  const { structure } = relax(addCarbonMonoxide(site, height));
+  const [carbon, oxygen] = [27, 28].map((index) => getPosition(structure, index));
+
+  test('stands upright', () => {
+    expect(computeAngleDegrees(subtractVectors(oxygen, carbon), [0, 0, 1])).toBeLessThan(5);
+  });
+
+  test('stays bound above its site', () => {
+    expect(Math.hypot(carbon[0] - site[0], carbon[1] - site[1])).toBeLessThan(0.1);
+    expect(carbon[2]).toBeGreaterThan(minHeight);
+    expect(measureDistance(structure, 0, 27)).toBeLessThan(2.2);
+  });
+});
+
+test.each(['O', 'H', 'Pt'])('an added %s atom settles in the hollow of Pt(111)', (element) => {
+  const { structure, scope } = relax(
+    appendAtoms(PLATINUM, [[element, [fccHollow[0] + 0.05, fccHollow[1], element === 'H' ? 1 : 2]]]),
+  );
+  expect(scope.freeAtomCount).toBe(1);
+  expect(measureDistance(structure, 27, 0)).toBeCloseTo(measureDistance(structure, 27, 1), 2);
+  expect(getPosition(structure, 27)[2]).toBeGreaterThan(0.3);
+});
+
+test('water on a titanium atom of SrTiO3 relaxes while the lattice oxygen stays', () => {
+  const slab = createSlab(PEROVSKITE, [2, 2, 2]);
+  const [x, y, z] = [1.9525, 1.9525, 5.8575];
+  const water = [
+    ['O', [x, y, z + 2.1]],
+    ['H', [x + 0.9, y, z + 2.5]],
+    ['H', [x - 0.9, y + 0.1, z + 2.5]],
+  ];
+  const { structure, scope } = relax(appendAtoms(slab, water));
+  expect(scope.freeAtomCount).toBe(3);
+  expect(Math.abs(measureAngle(structure, 41, 40, 42) - 104.5)).toBeLessThan(3);
+});
+
+test('an element pair that is switched off does not bind an adsorbate', () => {
+  const { structure } = relax(addCarbonMonoxide(fccHollow, 2), { bondPairs: { 'C-Pt': false, 'O-Pt': false } });
+  expect(measureDistance(structure, 0, 27)).toBeGreaterThan(2.8);
+});

@@ -1,0 +1,26 @@
+/** Atoms at the same point exert no force on each other, because no direction separates them. */
+import type { PeriodicCell } from '../geometry/cell';
+import { findNeighbors } from '../geometry/neighbors';
+import { encodeImageOffset, type GraphBond, type MolecularGraph } from '../molecule/topology/graph';
+
+const OVERLAP_ANGSTROM = 0.5;
+
+/** Returns each overlapping pair in the form of a single bond. */
+export function findOverlaps(positions: Float64Array, cell: PeriodicCell | null): GraphBond[] {
+  const overlaps: GraphBond[] = [];
+  findNeighbors(positions, cell, OVERLAP_ANGSTROM, (indexA, indexB, _squaredDistance, a, b, c) => {
+    overlaps.push({ indexA, indexB, imageOffset: [a, b, c], order: 1 });
+  });
+  return overlaps;
+}
+
+/**
+ * In a crystal, overlapping atoms derive bonds to the same neighbours but none to each other. That would exempt them
+ * from the van der Waals term and hold them together, so they get the bond that they have when slightly apart.
+ */
+export function listOverlapBonds(graph: MolecularGraph, positions: Float64Array, cell: PeriodicCell): GraphBond[] {
+  return findOverlaps(positions, cell).filter(({ indexA, indexB, imageOffset }) => {
+    const code = encodeImageOffset(...imageOffset);
+    return !graph.edges[indexA].some((edge) => graph.targets[edge] === indexB && graph.imageCodes[edge] === code);
+  });
+}
