@@ -5,7 +5,7 @@ import { ATOM_LAYOUT } from '../../src/utils/scene/types';
 import { expect, getControl, tapControl, test } from '../support/app-page';
 import { drawEthane } from '../support/editor-page';
 import { importFile } from '../support/file-page';
-import { createSiliconText, runOptimization } from '../support/optimize-page';
+import { createWaterCubeText, runOptimization } from '../support/optimize-page';
 import { dragAtom, readViewport } from '../support/viewport-page';
 
 /** The positions of the drawn atoms, in the order of the sites. */
@@ -43,7 +43,7 @@ test('acceptance check 11: drawn ethane optimises to a C–C bond of 1.50–1.56
 });
 
 test('Cancel stops a long run in the worker and keeps its last state as one undo step', async ({ page }) => {
-  await importFile(page, 'silicon.xyz', createSiliconText(6));
+  await importFile(page, 'water.xyz', createWaterCubeText());
   await tapControl(page, 'Optimise');
   await expect(getControl(page, /^Step: [1-9]/)).toBeVisible();
   await tapControl(page, 'Cancel');

@@ -1,6 +1,6 @@
 import { createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
 import { importFile } from '../support/file-page';
-import { createSiliconText, openLibraryMolecule, runOptimization } from '../support/optimize-page';
+import { createWaterCubeText, openLibraryMolecule, runOptimization } from '../support/optimize-page';
 import { captureScreen } from './capture';
 
 const BARE_BUTANOL = '5\nButan-2-ol\nC 0 0 0\nC 1.5 0.2 0\nO 1.9 1 1.15\nC 2.3 -1.15 0\nC 3.8 -0.9 -0.3\n';
@@ -43,7 +43,7 @@ test('a long run and a failed one', async ({ page }) => {
   await runOptimization(page, 'Could not optimise');
   await captureScreen(page, 'optimize-failed');
   await tapControl(page, 'Done');
-  await importFile(page, 'Silicon.xyz', createSiliconText(6));
+  await importFile(page, 'Water.xyz', createWaterCubeText());
   await tapControl(page, 'Optimise');
   await expect(getControl(page, /^Step: [1-9]/)).toBeVisible();
   await captureScreen(page, 'optimize-running');

@@ -14,16 +14,11 @@ export async function openLibraryMolecule(page: Page, name: string) {
   await expect(page).toHaveURL(/workspace/);
 }
 
-/** A free-standing cube of diamond silicon, whose bare surfaces take hundreds of steps to relax. */
-export function createSiliconText(repeatCount: number) {
-  const basis = ['000', '022', '202', '220', '111', '133', '313', '331'];
-  const lines = Array.from({ length: 8 * repeatCount ** 3 }, (_, index) => {
-    const cell = Math.floor(index / 8);
-    const position = [0, 1, 2].map((axis) => {
-      const cellIndex = Math.floor(cell / repeatCount ** axis) % repeatCount;
-      return (5.6 * (cellIndex + Number(basis[index % 8][axis]) / 4)).toFixed(4);
-    });
-    return `Si ${position.join(' ')}\n`;
+/** A cube of 512 water molecules, whose soft contacts take many hundreds of steps to relax. */
+export function createWaterCubeText() {
+  const lines = Array.from({ length: 512 }, (_, index) => {
+    const [x, y, z] = [index % 8, Math.floor(index / 8) % 8, Math.floor(index / 64)].map((value) => 2.9 * value);
+    return `O ${x} ${y} ${z}\nH ${x + 0.76} ${y + 0.59} ${z}\nH ${x - 0.76} ${y + 0.59} ${z}\n`;
   });
-  return `${lines.length}\nSilicon\n${lines.join('')}`;
+  return `1536\nWater\n${lines.join('')}`;
 }
