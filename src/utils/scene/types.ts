@@ -1,7 +1,8 @@
 /**
  * What the viewport draws: interleaved instance buffers, ready for the GPU. Positions are Cartesian Å. A color is one
  * sRGB number, 0xRRGGBB, which a 32-bit float holds exactly. Every array has exactly the length of its instances, is
- * never modified, and keeps its identity between scenes while its inputs are unchanged.
+ * never modified, and keeps its identity between scenes while its inputs are unchanged. The GPU reads an array as RGBA
+ * texels, so its stride is a multiple of 4 and each vector starts a texel.
  */
 import type { Matrix3 } from '../geometry/matrix';
 import type { Vector3 } from '../geometry/vector';
@@ -20,7 +21,7 @@ export const ATOM_LAYOUT = { stride: 8, center: 0, radius: 3, color: 4, occlusio
  * fraction `split` of the length. An `order` of 2 or 3 is drawn as that many parallel, thinner strands.
  */
 export const SEGMENT_LAYOUT = {
-  stride: 11,
+  stride: 12,
   start: 0,
   startColor: 3,
   end: 4,
@@ -31,7 +32,7 @@ export const SEGMENT_LAYOUT = {
 };
 
 /** Translucent flat-shaded triangles, counterclockwise when seen from outside and visible from both sides. */
-export const TRIANGLE_LAYOUT = { stride: 11, first: 0, color: 3, second: 4, opacity: 7, third: 8 };
+export const TRIANGLE_LAYOUT = { stride: 12, first: 0, color: 3, second: 4, opacity: 7, third: 8 };
 
 /** Selection rings: the center and radius of the sphere that each surrounds. */
 export const RING_LAYOUT = { stride: 4, center: 0, radius: 3 };
