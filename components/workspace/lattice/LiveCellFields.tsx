@@ -15,6 +15,7 @@ import { CellFields } from '../../lattice/CellFields';
 export function LiveCellFields({ lattice }: { lattice: Lattice }): ReactElement {
   const { commitTypedEdit, endTypedEdit } = useWorkspaceActions();
   const [typedCell, setTypedCell] = useState<CellParameters | null>(null);
+  const [isRejected, setIsRejected] = useState(false);
   const [errorText, setErrorText] = useState<string | null>(null);
   useEffect(() => endTypedEdit, [endTypedEdit]);
 
@@ -22,7 +23,9 @@ export function LiveCellFields({ lattice }: { lattice: Lattice }): ReactElement 
   const constraints = getCellConstraints(cell, lattice.system, getSetting(lattice.hallNumber));
   // A field must keep what is typed in it when the structure returns to its earlier cell.
   const shownCell = { ...cell };
-  for (const name of CELL_PARAMETER_NAMES) if (typedCell && !(name in constraints)) shownCell[name] = typedCell[name];
+  for (const name of CELL_PARAMETER_NAMES) {
+    if (isRejected && typedCell && !(name in constraints)) shownCell[name] = typedCell[name];
+  }
 
   function typeCell(nextCell: CellParameters | null): void {
     if (nextCell) setTypedCell(nextCell);
@@ -30,8 +33,10 @@ export function LiveCellFields({ lattice }: { lattice: Lattice }): ReactElement 
       commitTypedEdit('Change lattice', (structure) =>
         nextCell && isCrystal(structure) ? changeCell(structure, nextCell) : {},
       );
+      setIsRejected(nextCell === null);
       setErrorText(null);
     } catch (error) {
+      setIsRejected(true);
       setErrorText(getErrorText(error));
     }
   }

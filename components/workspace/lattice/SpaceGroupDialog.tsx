@@ -27,10 +27,9 @@ interface SpaceGroupDialogProps {
 
 function describeSiteChange(crystal: Crystal, patch: StructurePatch): string {
   const siteCount = applyPatch(crystal, patch).structure.sites.length;
-  const addedCount = siteCount - crystal.sites.length;
-  return addedCount === 0
+  return siteCount === crystal.sites.length
     ? `The cell keeps its ${formatCount(siteCount, 'site')}.`
-    : `Its operations add ${formatCount(addedCount, 'site')}, which makes ${formatCount(siteCount, 'site')}.`;
+    : `The cell goes from ${crystal.sites.length} to ${formatCount(siteCount, 'site')}.`;
 }
 
 /** Previews what the operations of another group do to the sites, in each of its settings, before applying them. */

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWorkspaceState } from '../../../src/hooks/useWorkspace';
 import {
+  getMaxOccupancy,
   OCCUPANCY_RESOLUTION,
   removeSpecies,
   setOccupancy,
   substituteSpecies,
-  sumOccupancies,
 } from '../../../src/utils/structure/edits/species';
 import type { Species } from '../../../src/utils/structure/types';
-import { formatNumber } from '../../../src/utils/text/number-text';
 import { IconButton } from '../../common/Button';
 import { ElementField } from '../../common/ElementPicker';
 import { FieldRow } from '../../common/FieldRow';
@@ -18,7 +17,6 @@ import { ICONS } from '../../common/icons';
 import { NumberField } from '../../common/NumberField';
 
 interface SpeciesFieldsProps {
-  /** At least two. */
   readonly species: readonly Species[];
   readonly onChange: (species: readonly Species[]) => void;
   /** Called for each valid keystroke in an occupancy, until `onBlur`. */
@@ -34,7 +32,7 @@ export function SpeciesFields({ species, onChange, onType, onBlur }: SpeciesFiel
     .map(({ element, occupancy }) => (
       <View key={element} style={styles.row}>
         <View style={styles.fields}>
-          <FieldRow>
+          <FieldRow weights={[5, 4]}>
             <ElementField
               symbol={element}
               recentSymbols={recentElements}
@@ -44,7 +42,7 @@ export function SpeciesFields({ species, onChange, onType, onBlur }: SpeciesFiel
               label={`${element} occupancy`}
               value={occupancy}
               minimum={OCCUPANCY_RESOLUTION}
-              maximum={Number(formatNumber(1 - sumOccupancies(removeSpecies(species, element)), 5))}
+              maximum={getMaxOccupancy(species, element)}
               onChange={(value) => onType(setOccupancy(species, element, value))}
               onBlur={onBlur}
             />

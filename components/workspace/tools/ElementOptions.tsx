@@ -8,7 +8,7 @@ import { ElementPicker } from '../../common/ElementPicker';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { AddSiteDialog } from './AddSiteDialog';
 
-const PERIODIC_TABLE_ICON = 'M3 5h4v4h6V7h4V5h4v10H3zM7 9v6M13 9v6M17 7v8M7 19h12';
+const PERIODIC_TABLE_ICON = 'M3 5h5v5h8V5h5v14H3zM3 14.5h18M8 10v9M16 10v9';
 
 export function ElementOptions({ structure }: { structure: Structure }): ReactElement {
   const element = useWorkspaceState((state) => state.element);

@@ -4,6 +4,7 @@ import { getStandardSetting, listSettings } from '../../symmetry/space-groups';
 import { applyPatch } from '../patch';
 import { createCrystal, createLattice } from '../structure';
 import { changeCell, changeSpaceGroup, changeSystem } from './change-lattice';
+import { buildSupercell } from './supercell';
 
 function countSites(crystal, setting) {
   return applyPatch(crystal, changeSpaceGroup(crystal, setting.hallNumber)).structure.sites.length;
@@ -29,6 +30,10 @@ describe('changeCell', () => {
   it('keeps a non-periodic axis', () => {
     const slab = { ...ALUMINUM, lattice: { ...ALUMINUM.lattice, periodicity: [true, true, false] } };
     expect(changeCell(slab, createCell(5)).lattice.periodicity).toEqual([true, true, false]);
+  });
+
+  it('refuses a cell far too small for its sites, as the first digit of "40" is', () => {
+    expect(() => changeCell(buildSupercell(ALUMINUM, [5, 5, 5]), createCell(4))).toThrow('too small');
   });
 
   it('refuses a degenerate cell', () => {

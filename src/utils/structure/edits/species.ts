@@ -1,7 +1,7 @@
 /** Changes to the elements that share one site. Each result is in order of decreasing occupancy. */
 import type { Species } from '../types';
 
-/** The least occupancy that can be typed, and the rounding that a sum may exceed 1 by. */
+/** The least occupancy that can be typed. A smaller vacancy counts as rounding. */
 export const OCCUPANCY_RESOLUTION = 0.001;
 
 export function sumOccupancies(species: readonly Species[]): number {
@@ -19,6 +19,11 @@ export function areSpeciesEqual(first: readonly Species[], second: readonly Spec
 
 export function removeSpecies(species: readonly Species[], element: string): Species[] {
   return species.filter((entry) => entry.element !== element);
+}
+
+/** What the other elements leave, rounded to the decimals that a field shows. */
+export function getMaxOccupancy(species: readonly Species[], element: string): number {
+  return Number((1 - sumOccupancies(removeSpecies(species, element))).toFixed(5));
 }
 
 /** Adds `element` if the site does not have it. */
