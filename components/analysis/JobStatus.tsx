@@ -66,12 +66,11 @@ export function FailureMessage({
 /** What a tool shows while it has no result. */
 export function JobStatus({ job }: { job: JobStatusSource }): ReactElement {
   const { state, retryJob } = job;
-  if (job.hasFieldError)
-    return (
-      <CardMessage title="Check the marked field" message="The result appears as soon as its value can be used." />
-    );
-  if (state.status === 'failed')
-    return <FailureMessage title="Could not calculate" error={state.error} onRetry={retryJob} />;
+  if (job.hasFieldError) {
+    const message =
+      state.status === 'failed' ? getErrorText(state.error) : 'The result returns once its value is usable.';
+    return <CardMessage title="Check the marked field" message={message} />;
+  }
   if (state.status === 'cancelled') {
     return (
       <CardMessage

@@ -106,6 +106,7 @@ export function ResultTable({ table, header }: ResultTableProps): ReactElement {
     initialNumToRender: 12,
     windowSize: 5,
     keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'on-drag',
   } as const;
   if (isInline) {
     const listHeader = (
@@ -120,6 +121,7 @@ export function ResultTable({ table, header }: ResultTableProps): ReactElement {
         {...listProps}
         ListHeaderComponent={listHeader}
         removeClippedSubviews={false}
+        automaticallyAdjustKeyboardInsets
         showsVerticalScrollIndicator={false}
       />
     );

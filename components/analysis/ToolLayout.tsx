@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, SIDE_PANEL_WIDTH } from '../../context/theme';
 import { isResultOutdated } from '../../src/data/analysis/saved-result';
@@ -26,8 +27,10 @@ interface ToolLayoutProps<Tool extends AnalysisTool> {
   readonly report: ResultReport<Tool> | null;
 }
 
-/** What the title, chips, fields, a few table rows, the actions and the system's bars take beside the figure. */
-const RESERVED_HEIGHT = 500;
+/** What the title, chips, one row of fields, three table rows, the actions and the tab bar take beside the figure. */
+const RESERVED_HEIGHT = 470;
+/** A trajectory also has its choice of view and its cell. */
+const TRAJECTORY_FIELDS_HEIGHT = 118;
 const MIN_WIDE_HEIGHT = 600;
 /** A narrower window, such as an upright tablet, stacks the figure on the table. */
 const MIN_TWO_COLUMN_ASPECT_RATIO = 1.1;
@@ -63,9 +66,12 @@ export function ToolLayout<Tool extends AnalysisTool>(props: ToolLayoutProps<Too
   const isWide = useIsWideLayout();
   const hasTwoColumns = useHasTwoColumns();
   const figureHeight = isWide ? STACKED_FIGURE_SHARE * height : props.figureHeight + 60 * Math.max(fontScale - 1, 0);
+  const insets = useSafeAreaInsets();
+  const safeHeight = height - insets.top - insets.bottom;
+  const reservedHeight = RESERVED_HEIGHT + (session.tool === 'traj' ? TRAJECTORY_FIELDS_HEIGHT : 0);
   const isShort = hasTwoColumns
-    ? height / fontScale < MIN_WIDE_HEIGHT
-    : (height - figureHeight) / fontScale < RESERVED_HEIGHT;
+    ? safeHeight < MIN_WIDE_HEIGHT * fontScale
+    : safeHeight - figureHeight < reservedHeight * fontScale;
   const header = (
     <View style={styles.header}>
       <SessionNotices session={session} />
@@ -87,15 +93,22 @@ export function ToolLayout<Tool extends AnalysisTool>(props: ToolLayoutProps<Too
   );
 }
 
-/** For a view with no table and nothing to save: the figure takes all the space that the fields leave. */
-export function FullFigureLayout({ fields, children }: { fields: ReactNode; children: ReactNode }): ReactElement {
+interface FullFigureLayoutProps {
+  readonly fields: ReactElement;
+  /** Shown only in the two-column layout. */
+  readonly table: TableSpec;
+  readonly children: ReactNode;
+}
+
+/** For a view with nothing to save: the figure takes all the space that the fields leave. */
+export function FullFigureLayout({ fields, table, children }: FullFigureLayoutProps): ReactElement {
   const hasTwoColumns = useHasTwoColumns();
   return (
     <View style={styles.layout}>
       {hasTwoColumns && <View style={styles.column}>{children}</View>}
       <View style={hasTwoColumns ? styles.sideColumn : styles.column}>
         {fields}
-        {!hasTwoColumns && children}
+        {hasTwoColumns ? <ResultTable table={table} /> : children}
       </View>
     </View>
   );

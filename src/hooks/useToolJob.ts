@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { getErrorText } from '../data/error-text';
-import { getRefusedField } from '../utils/analysis/parameter-limits';
+import { getFieldErrorText } from '../data/error-text/analysis-errors';
+import { isParameterRefusal, type ParameterName } from '../utils/analysis/parameter-limits';
 import type { InputOf, JobName, ResultOf } from '../utils/jobs/registry';
 import { useJobResult, type JobResult } from './useComputeJob';
 
@@ -9,8 +9,8 @@ import { useJobResult, type JobResult } from './useComputeJob';
 export interface ParameterForm {
   /** Records whether the text typed in a field is a usable value. It keeps its identity. */
   readonly setFieldValidity: (fieldLabel: string, isValid: boolean) => void;
-  /** Returns why the job refused one of the parameters named `fields`, or null. */
-  readonly getRefusal: (...fields: string[]) => string | null;
+  /** Returns why the job refused the parameter, or null. */
+  readonly getRefusal: (field: ParameterName) => string | null;
 }
 
 export interface ToolJob<Name extends JobName> extends JobResult<Name> {
@@ -37,9 +37,8 @@ export function useToolJob<Name extends JobName>(
   }, []);
 
   const { state } = job;
-  const error = state.status === 'failed' ? state.error : null;
-  const refusedField = getRefusedField(error);
-  const hasFieldError = invalidLabels.length > 0 || refusedField !== null;
+  const refusal = state.status === 'failed' && isParameterRefusal(state.error) ? state.error : null;
+  const hasFieldError = invalidLabels.length > 0 || refusal !== null;
   const result = savedResult ?? (state.status === 'done' ? state.result : null);
   return {
     ...job,
@@ -47,7 +46,7 @@ export function useToolJob<Name extends JobName>(
     hasFieldError,
     form: {
       setFieldValidity,
-      getRefusal: (...fields) => (refusedField !== null && fields.includes(refusedField) ? getErrorText(error) : null),
+      getRefusal: (field) => (refusal?.details.field === field ? getFieldErrorText(refusal) : null),
     },
   };
 }

@@ -81,7 +81,7 @@ export function ElectronTool({ session }: { session: ToolSession<'ed'> }): React
   }
 
   const fields = (
-    <FieldRow weights={[9, 8, 8]}>
+    <FieldRow weights={[10, 11, 10]}>
       <PickerField
         label="Zone axis"
         valueText={axisText}

@@ -62,8 +62,11 @@ export function RdfView(props: RdfViewProps): ReactElement {
       spec: buildRdfPlot(pairCurve, { rMaxAngstrom, binWidthAngstrom }, title, showsCoordination),
     };
   }, [histogram, pairLabel, frameText, rMaxAngstrom, binWidthAngstrom, showsCoordination]);
-  const selectedIndex = curve && selectedR !== null ? findNearestIndex(curve.r, selectedR) : null;
-  const plot = usePlot(spec, selectedIndex === null ? undefined : curve?.r[selectedIndex]);
+  // The table leaves out the empty bins between the shells of a crystal.
+  const rowBins = useMemo(() => curve?.g.flatMap((g, bin) => (g > 0 ? bin : [])) ?? [], [curve]);
+  const selectedBin = curve && selectedR !== null ? findNearestIndex(curve.r, selectedR) : null;
+  const selectedRow = rowBins.indexOf(selectedBin ?? -1);
+  const plot = usePlot(spec, selectedBin === null ? undefined : curve?.r[selectedBin]);
 
   const getCells = (bin: number): string[] =>
     curve ? [curve.r[bin].toFixed(3), curve.g[bin].toFixed(3), curve.coordination[bin].toFixed(2)] : [];
@@ -71,8 +74,8 @@ export function RdfView(props: RdfViewProps): ReactElement {
     const [r, g, coordination] = getCells(bin);
     return `r ${r} Å · g ${g} · n ${coordination}`;
   }
-  function selectRow(bin: number): void {
-    const r = (bin + 0.5) * binWidthAngstrom;
+  function selectRow(rowIndex: number): void {
+    const r = (rowBins[rowIndex] + 0.5) * binWidthAngstrom;
     setSelectedR(r);
     plot.updateRange((range, limits) => revealValue(range, r, limits));
   }
@@ -128,7 +131,7 @@ export function RdfView(props: RdfViewProps): ReactElement {
         figure={
           <FigureCard
             toolbar={toolbar}
-            readout={selectedIndex === null ? null : describeBin(selectedIndex)}
+            readout={selectedBin === null ? null : describeBin(selectedBin)}
             hint={curve && 'Drag to read values, or pinch to zoom'}
             footer={props.footer}
           >
@@ -143,7 +146,13 @@ export function RdfView(props: RdfViewProps): ReactElement {
             )}
           </FigureCard>
         }
-        table={{ columns: COLUMNS, rowCount: curve?.r.length ?? 0, getCells, selectedIndex, onSelect: selectRow }}
+        table={{
+          columns: COLUMNS,
+          rowCount: rowBins.length,
+          getCells: (rowIndex) => getCells(rowBins[rowIndex]),
+          selectedIndex: selectedRow < 0 ? null : selectedRow,
+          onSelect: selectRow,
+        }}
         report={
           histogram && canSave
             ? {

@@ -2,8 +2,17 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { useScene } from '../../../src/hooks/useScene';
 import { useFrameChunk } from '../../../src/hooks/useTrajectoryChunks';
-import { buildFrameStructure, readFrame, type TrajectorySource } from '../../../src/utils/analysis/trajectory-frames';
+import { buildFrameStructure, readFrame } from '../../../src/utils/analysis/trajectory-frames';
+import { computeCellParameters, computeCellVolume } from '../../../src/utils/geometry/cell';
 import type { DisplaySettings } from '../../../src/utils/scene/display-settings';
+import {
+  computeComposition,
+  computeDensity,
+  convertToSubscripts,
+  formatFormula,
+} from '../../../src/utils/structure/composition';
+import { isCrystal } from '../../../src/utils/structure/structure';
+import type { Structure } from '../../../src/utils/structure/types';
 import { LoadingState } from '../../common/LoadingState';
 import { Viewport } from '../../viewport/Viewport';
 import { FigureCard } from '../FigureCard';
@@ -13,18 +22,31 @@ import { FramePlayer } from './FramePlayer';
 import type { TrajectoryViewProps } from './types';
 
 interface FrameViewportProps {
-  readonly source: TrajectorySource;
-  readonly chunk: string;
-  readonly frameIndex: number;
+  readonly structure: Structure;
   readonly display: DisplaySettings;
+  readonly fitKey: string;
 }
 
-function FrameViewport({ source, chunk, frameIndex, display }: FrameViewportProps): ReactElement {
-  const structure = useMemo(
-    () => buildFrameStructure(source.metadata, readFrame(source, chunk, frameIndex)),
-    [source, chunk, frameIndex],
-  );
-  return <Viewport scene={useScene(structure, display)} fitKey={JSON.stringify(source.assignedCell)} />;
+const FACT_COLUMNS = [{ title: 'This frame' }, { title: 'Value', weight: 1.4 }];
+
+function FrameViewport({ structure, display, fitKey }: FrameViewportProps): ReactElement {
+  return <Viewport scene={useScene(structure, display)} fitKey={fitKey} />;
+}
+
+function listFacts(structure: Structure): string[][] {
+  const facts = [
+    ['Formula', convertToSubscripts(formatFormula(computeComposition(structure.sites)))],
+    ['Atoms', String(structure.sites.length)],
+  ];
+  if (!isCrystal(structure)) return facts;
+  const { a, b, c, alpha, beta, gamma } = computeCellParameters(structure.lattice.vectors);
+  return [
+    ...facts,
+    ['a, b, c (Å)', [a, b, c].map((length) => length.toFixed(2)).join(', ')],
+    ['α, β, γ (°)', [alpha, beta, gamma].map((angle) => angle.toFixed(1)).join(', ')],
+    ['Volume (Å³)', computeCellVolume(structure.lattice.vectors).toFixed(1)],
+    ['Density (g/cm³)', computeDensity(structure).toFixed(3)],
+  ];
 }
 
 export function FramesView({ session, header, source, leadingFields }: TrajectoryViewProps): ReactElement {
@@ -33,6 +55,12 @@ export function FramesView({ session, header, source, leadingFields }: Trajector
   const query = useFrameChunk(header, frameIndex);
   // The slider follows the finger at once, and the view skips the frames that it has no time to build.
   const shownFrame = useDeferredValue(query.frame);
+  const structure = useMemo(
+    () =>
+      shownFrame && buildFrameStructure(source.metadata, readFrame(source, shownFrame.chunk, shownFrame.frameIndex)),
+    [source, shownFrame],
+  );
+  const facts = useMemo(() => (structure ? listFacts(structure) : []), [structure]);
   // Images would flash in and out as atoms pass the faces of the cell.
   const display = useMemo(
     () => ({ ...session.document.project.display, showImages: false }),
@@ -42,8 +70,8 @@ export function FramesView({ session, header, source, leadingFields }: Trajector
   function renderFrame(): ReactElement {
     if (query.error)
       return <FailureMessage title="Could not load this frame" error={query.error} onRetry={query.retry} />;
-    return shownFrame ? (
-      <FrameViewport source={source} display={display} {...shownFrame} />
+    return structure ? (
+      <FrameViewport structure={structure} display={display} fitKey={JSON.stringify(source.assignedCell)} />
     ) : (
       <LoadingState label="Loading the frame…" />
     );
@@ -60,7 +88,10 @@ export function FramesView({ session, header, source, leadingFields }: Trajector
     />
   );
   return (
-    <FullFigureLayout fields={leadingFields}>
+    <FullFigureLayout
+      fields={leadingFields}
+      table={{ columns: FACT_COLUMNS, rowCount: facts.length, getCells: (index) => facts[index] }}
+    >
       <FigureCard footer={player}>{renderFrame()}</FigureCard>
     </FullFigureLayout>
   );

@@ -35,7 +35,7 @@ export function ZoneTool({ session }: { session: ToolSession<'bz'> }): ReactElem
         {formatPath(zone.path)}
       </AppText>
       <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
-        {`${getLatticeName(zone)} · ${zone.faces.length} faces · ${zone.vertices.length} vertices`}
+        {`${getLatticeName(zone)} · ${zone.faces.length}\u00a0faces · ${zone.vertices.length}\u00a0vertices`}
       </AppText>
     </View>
   );

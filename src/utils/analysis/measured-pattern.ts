@@ -65,11 +65,19 @@ function splitLine(line: Line, delimiter: string): Row {
   return { ...line, fields, isNumeric: startsWithNumber && numberCount >= 2 };
 }
 
+/** A row that splits into nothing but plain numbers counts twice. */
+function scoreRow({ isNumeric, fields }: Row): number {
+  if (!isNumeric) return 0;
+  return fields.every((field) => field === '' || !Number.isNaN(parseNumber(field))) ? 2 : 1;
+}
+
 /** Returns the delimiter that turns the most lines into numbers. */
 function chooseDelimiter(lines: readonly Line[]): string {
   const step = Math.ceil(lines.length / DELIMITER_SAMPLE_SIZE);
   const sample = lines.filter((_, index) => index % step === 0);
-  const scores = DELIMITERS.map((delimiter) => sample.filter((line) => splitLine(line, delimiter).isNumeric).length);
+  const scores = DELIMITERS.map((delimiter) =>
+    sample.reduce((sum, line) => sum + scoreRow(splitLine(line, delimiter)), 0),
+  );
   return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 

@@ -37,7 +37,7 @@ export function validateParameters(values: Partial<Record<ParameterName, number>
   }
 }
 
-/** Returns the parameter that a job refused, or null for any other error. */
-export function getRefusedField(error: unknown): string | null {
-  return error instanceof DomainError && 'field' in error.details ? String(error.details.field) : null;
+/** Whether a job refused one parameter, which `details.field` names. */
+export function isParameterRefusal(error: unknown): error is DomainError {
+  return error instanceof DomainError && 'field' in error.details;
 }

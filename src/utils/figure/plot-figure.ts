@@ -13,10 +13,10 @@ import {
 import { layOutLabels } from './label-layout';
 import {
   EDGE_PADDING,
-  HEADER_ROW_HEIGHT,
   layOutPlot,
   LEGEND_KEY_WIDTH,
   PLOT_FONT_SIZE,
+  TITLE_Y,
   type PlotLayout,
   type PlotSpec,
   type Scale,
@@ -47,7 +47,7 @@ function getSeriesStroke(spec: PlotSpec, seriesIndex: number, palette: FigurePal
   const { colorIndex = seriesIndex, style } = spec.series[seriesIndex];
   return {
     stroke: palette.series[colorIndex % palette.series.length],
-    strokeWidth: 1.5,
+    strokeWidth: style === 'dashed' ? 1.8 : 1.5,
     strokeDasharray: style === 'dashed' ? '5 4' : undefined,
   };
 }
@@ -66,11 +66,16 @@ function drawSeries(spec: PlotSpec, { points, yScale }: PlotLayout, palette: Fig
     .reverse();
 }
 
-function drawMarks({ band, cursor }: PlotSpec, { area, xScale }: PlotLayout, palette: FigurePalette): PathShape[] {
+function drawMarks(
+  { band, cursor }: PlotSpec,
+  { area, xScale, yScale }: PlotLayout,
+  palette: FigurePalette,
+): PathShape[] {
+  const [bottom, top] = yScale.range();
   const shadeInterval = (start: number, end: number, fill: string, opacity: number): PathShape[] => {
     const left = Math.max(start, area.x);
     const right = Math.min(end, area.x + area.width);
-    return left < right ? [{ d: traceRectangle(left, area.y, right, area.y + area.height), fill, opacity }] : [];
+    return left < right ? [{ d: traceRectangle(left, top, right, bottom), fill, opacity }] : [];
   };
   const cursorX = xScale(cursor ?? NaN);
   return [
@@ -130,8 +135,8 @@ export function buildPlotFigure(spec: PlotSpec, visibleRange: Range, size: Figur
       })),
     ].filter(({ d }) => d !== ''),
     texts: [
-      createText(spec.yLabel, EDGE_PADDING, HEADER_ROW_HEIGHT / 2, 'start'),
-      createText(spec.secondaryLabel ?? '', size.width - EDGE_PADDING, HEADER_ROW_HEIGHT / 2, 'end'),
+      createText(spec.yLabel, EDGE_PADDING, TITLE_Y, 'start'),
+      createText(spec.secondaryLabel ?? '', size.width - EDGE_PADDING, TITLE_Y, 'end'),
       createText(spec.xLabel, (left + right) / 2, bottom + 30, 'middle'),
       ...xTicks.map(({ text, position }) => createText(text, position, bottom + 13, 'middle')),
       ...yTicks.map(({ text, position }) => createText(text, left - 7, position, 'end')),

@@ -47,13 +47,16 @@ export interface PlotLayout {
 }
 
 export const PLOT_FONT_SIZE = 11;
-export const HEADER_ROW_HEIGHT = 18;
+/** The vertical center of the y axes' titles, which stand above the plot. */
+export const TITLE_Y = 13;
 export const EDGE_PADDING = 12;
 export const LEGEND_KEY_WIDTH = 18;
+const HEADER_ROW_HEIGHT = 17;
 const TICK_LABEL_WIDTH = 40;
 const BOTTOM_MARGIN = 42;
 const ANNOTATION_HEADROOM = 16;
 const POINTS_PER_Y_TICK = 56;
+const MAX_Y_TICK_COUNT = 6;
 const MAX_LEGEND_LABEL_LENGTH = 28;
 
 /** The horizontal extent of the data area, which depends on no data, so that zooming leaves it in position. */
@@ -64,7 +67,7 @@ export function getHorizontalExtent(spec: PlotSpec, width: number): Range {
 function layOutLegend(series: readonly PlotSeries[], width: number): LegendEntry[] {
   const entries: LegendEntry[] = [];
   let x = EDGE_PADDING;
-  let y = 1.5 * HEADER_ROW_HEIGHT;
+  let y = TITLE_Y + HEADER_ROW_HEIGHT;
   series.forEach(({ label: fullLabel }, seriesIndex) => {
     if (fullLabel === undefined) return;
     const label =
@@ -94,7 +97,7 @@ export function layOutPlot(spec: PlotSpec, visibleRange: Range, { width, height 
   const { series, includesZero = true } = spec;
   const legend = layOutLegend(series, width);
   const [left, right] = getHorizontalExtent(spec, width);
-  const top = (legend.at(-1)?.y ?? HEADER_ROW_HEIGHT / 2) + HEADER_ROW_HEIGHT;
+  const top = (legend.at(-1)?.y ?? TITLE_Y) + HEADER_ROW_HEIGHT;
   const bottom = height - BOTTOM_MARGIN;
   const dataPoints = series.map((item) => decimateSeries(item, visibleRange, Math.ceil(right - left)));
 
@@ -111,7 +114,7 @@ export function layOutPlot(spec: PlotSpec, visibleRange: Range, { width, height 
     xScale,
     yScale,
     secondaryScale,
-    yTickCount: Math.max(Math.round((bottom - top) / POINTS_PER_Y_TICK), 2),
+    yTickCount: Math.min(Math.max(Math.round((bottom - top) / POINTS_PER_Y_TICK), 2), MAX_Y_TICK_COUNT),
     points: dataPoints.map((points, index) => {
       const scale = series[index].isSecondary ? secondaryScale : yScale;
       return points.map(({ x, y }) => ({ x: xScale(x), y: scale(y) }));

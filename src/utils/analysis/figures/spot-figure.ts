@@ -15,7 +15,7 @@ import {
 import { areBoxesOverlapping, getMarkerBox, layOutLabels } from '../../figure/label-layout';
 import { formatNumber } from '../../text/number-text';
 import type { DiffractionSpot } from '../electron-diffraction';
-import { formatCompactIndices, type IndexBasis } from '../miller-indices';
+import { formatIndices, type IndexBasis } from '../miller-indices';
 
 export interface SpotView {
   readonly spots: readonly DiffractionSpot[];
@@ -37,10 +37,13 @@ interface DrawnSpot extends ScreenPoint {
 const MAX_DRAWN_SPOT_COUNT = 2500;
 const MAX_LABEL_COUNT = 36;
 const MIN_LABELLED_INTENSITY = 1;
-const MAX_SPOT_RADIUS = 6;
+/** Of the figure's shorter side. */
+const MAX_SPOT_RADIUS_FRACTION = 0.017;
 const MIN_SPOT_RADIUS = 0.7;
 const TAP_RADIUS = 28;
 const LABEL_FONT_SIZE = 10;
+/** From the edge of a spot to the center of its label, which clears the selection ring. */
+const LABEL_OFFSET = 11;
 const MARGIN = 12;
 const CAPTION_HEIGHT = 28;
 const ANGSTROMS_PER_NANOMETER = 10;
@@ -59,9 +62,9 @@ function projectSpots(view: SpotView, size: FigureSize): DrawnSpot[] {
       intensity,
       spotIndex,
     }))
-    .filter(({ x, y }) => x > 0 && x < size.width && y > 0 && y < size.height);
+    .filter(({ x, y }) => x > 0 && x < size.width && y > CAPTION_HEIGHT && y < size.height - CAPTION_HEIGHT);
   const meanSpacing = Math.sqrt((size.width * size.height) / visibleSpots.length);
-  const maxRadius = Math.min(MAX_SPOT_RADIUS, 0.3 * meanSpacing);
+  const maxRadius = Math.min(MAX_SPOT_RADIUS_FRACTION * Math.min(size.width, size.height), 0.3 * meanSpacing);
   return visibleSpots
     .sort((first, second) => Math.round(1e6 * (second.intensity - first.intensity)))
     .slice(0, MAX_DRAWN_SPOT_COUNT)
@@ -109,8 +112,8 @@ function drawLabels(
   const strongSpots = spots.filter(({ spotIndex }) => view.spots[spotIndex].intensity >= MIN_LABELLED_INTENSITY);
   const obstacles = strongSpots.map((spot) => getMarkerBox(spot, spot.radius));
   const requests = strongSpots.slice(0, MAX_LABEL_COUNT).map(({ x, y, radius, spotIndex }) => ({
-    text: formatCompactIndices(view.spots[spotIndex].indices[view.indexBasis]),
-    candidates: [{ x, y: y + radius + 0.9 * LABEL_FONT_SIZE }],
+    text: formatIndices(view.spots[spotIndex].indices[view.indexBasis]),
+    candidates: [{ x, y: y + radius + LABEL_OFFSET }],
   }));
   return layOutLabels(
     requests,
@@ -122,12 +125,11 @@ function drawLabels(
 
 export function buildSpotFigure(view: SpotView, size: FigureSize, palette: FigurePalette): Figure {
   const spots = projectSpots(view, size);
-  const beam = { x: size.width / 2, y: size.height / 2, radius: 1.2 * (spots[0]?.radius ?? MAX_SPOT_RADIUS) };
+  const beam = { x: size.width / 2, y: size.height / 2, radius: 1.2 * (spots[0]?.radius ?? MIN_SPOT_RADIUS) };
   const traceSpots = (radiusFactor: number): string =>
     [beam, ...spots].map((spot) => traceCircle(spot, radiusFactor * spot.radius)).join('');
   const selectedSpots = spots.filter(({ spotIndex }) => view.selectedIndices.includes(spotIndex));
   const scaleBar = drawScaleBar(view, size, palette);
-  const traceStrip = (top: number): string => `M0 ${top}h${size.width}v${CAPTION_HEIGHT}H0Z`;
   return {
     ...size,
     background: palette.background,
@@ -136,11 +138,10 @@ export function buildSpotFigure(view: SpotView, size: FigureSize, palette: Figur
       { d: traceSpots(1.7), fill: palette.series[0], opacity: 0.18 },
       { d: traceSpots(1), fill: palette.text },
       {
-        d: selectedSpots.map((spot) => traceCircle(spot, spot.radius + 4)).join(''),
+        d: selectedSpots.map((spot) => traceCircle(spot, spot.radius + 3.5)).join(''),
         stroke: palette.selection,
         strokeWidth: 2,
       },
-      { d: traceStrip(0) + traceStrip(size.height - CAPTION_HEIGHT), fill: palette.background, opacity: 0.85 },
       scaleBar.path,
     ],
     texts: [
