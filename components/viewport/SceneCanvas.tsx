@@ -1,4 +1,13 @@
-import { memo, useCallback, useEffect, useImperativeHandle, useMemo, type ReactElement, type Ref } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import type { FramebufferEncoder } from '../../src/data/services/framebuffer-encoder';
 import type { CameraController } from '../../src/utils/camera/controller';
@@ -28,6 +37,7 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
   const getRootState = useThree((state) => state.get);
   const invalidate = useThree((state) => state.invalidate);
   const size = useThree((state) => state.size);
+  const [initialSize] = useState(size);
   const graph = useMemo(() => new SceneGraph(), []);
 
   const getScreenView = useCallback((): FrameView => {
@@ -69,11 +79,14 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
   useEffect(() => controller.subscribe(() => invalidate()), [controller, invalidate]);
 
   useEffect(() => {
-    invalidate(RESIZE_FRAME_COUNT);
+    if (size !== initialSize) invalidate(RESIZE_FRAME_COUNT);
+  }, [size, initialSize, invalidate]);
+
+  useEffect(() => {
     // iOS drops the frames that are drawn while the app is in the background.
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && invalidate());
     return () => subscription.remove();
-  }, [size, invalidate]);
+  }, [invalidate]);
 
   useImperativeHandle(handleRef, () => ({
     capturePng(encoder) {

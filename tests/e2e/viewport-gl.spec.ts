@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
-
 import { createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
 import { findAtomPoint } from '../support/atom-points';
+import { exportFile } from '../support/file-page';
 import {
   countDrawCalls,
   listNativeGlMethods,
@@ -13,13 +12,6 @@ import { dragFinger, readViewport, tapAtom } from '../support/viewport-page';
 import { closePanel, expectStatus, openLattice } from '../support/workspace-page';
 
 const STRONTIUM_SITE_ID = 0;
-
-async function exportPng(page) {
-  await tapControl(page, 'Export');
-  await tapControl(page, /^PNG/);
-  const [download] = await Promise.all([page.waitForEvent('download'), tapControl(page, /^Share PNG/)]);
-  return readFile(await download.path());
-}
 
 /** Returns the GL calls of the last frame of a rotation. */
 async function recordRotationFrame(page) {
@@ -39,7 +31,7 @@ test('every GL call is one that expo-gl implements on phones', async ({ page }) 
     await tapControl(page, label);
   }
   await closePanel(page, 'Display');
-  await exportPng(page);
+  await exportFile(page, 'PNG');
 
   const calls = await takeGlCalls(page);
   const nativeMethods = listNativeGlMethods();
@@ -77,7 +69,7 @@ test('the PNG has twice the resolution of the screen, with each atom where the v
   await createPresetProject(page, 'Perovskite', 'Ionic');
   const state = await readViewport(page);
   const { x, y } = findAtomPoint(state, STRONTIUM_SITE_ID);
-  const png = await exportPng(page);
+  const { content: png } = await exportFile(page, 'PNG');
 
   const { width, color } = await page.evaluate(
     async ([base64, column, row]) => {

@@ -1,32 +1,31 @@
-import {
-  BufferAttribute,
-  BufferGeometry,
-  InstancedBufferGeometry,
-  InstancedInterleavedBuffer,
-  InterleavedBufferAttribute,
-  Sphere,
-} from 'three';
+import { BufferAttribute, BufferGeometry, InstancedBufferGeometry, Sphere } from 'three';
+
+import { BATCH_SIZE } from '../shaders/instance';
 import type { SurfaceMesh } from '../types';
 
-/** The stride of an interleaved buffer and the offset of each field, in floats. The fields are the attribute names. */
-export type InstanceLayout = { readonly stride: number } & Readonly<Record<string, number>>;
-
-/** The vertices that every instance shares. */
-export interface BaseShape {
-  readonly positions: readonly number[];
+/** A flat figure that a vertex shader places. */
+export interface Shape {
+  readonly corners: readonly (readonly [x: number, y: number])[];
   readonly indices: readonly number[];
 }
 
-export const TRIANGLE_SHAPE: BaseShape = { positions: [1, 0, 0, 0, 1, 0, 0, 0, 1], indices: [0, 1, 2] };
-
-/** Returns `quadCount` squares from −1 to 1, each with its index as z. */
-export function createQuadShape(quadCount = 1): BaseShape {
-  const quadIndices = Array.from({ length: quadCount }, (_, index) => index);
-  return {
-    positions: quadIndices.flatMap((z) => [-1, -1, z, 1, -1, z, 1, 1, z, -1, 1, z]),
-    indices: quadIndices.flatMap((quadIndex) => [0, 1, 2, 0, 2, 3].map((corner) => 4 * quadIndex + corner)),
-  };
-}
+export const QUAD: Shape = {
+  corners: [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+  ],
+  indices: [0, 1, 2, 0, 2, 3],
+};
+export const TRIANGLE: Shape = {
+  corners: [
+    [0, 0],
+    [1, 0],
+    [0, 1],
+  ],
+  indices: [0, 1, 2],
+};
 
 function initializeGeometry<T extends BufferGeometry>(geometry: T, positions: Float32Array, indices: Uint32Array): T {
   geometry.setAttribute('position', new BufferAttribute(positions, 3));
@@ -36,35 +35,43 @@ function initializeGeometry<T extends BufferGeometry>(geometry: T, positions: Fl
   return geometry;
 }
 
-export function createShapeGeometry({ positions, indices }: BaseShape): BufferGeometry {
-  return initializeGeometry(new BufferGeometry(), new Float32Array(positions), new Uint32Array(indices));
+export function createShapeGeometry({ corners, indices }: Shape): BufferGeometry {
+  const positions = new Float32Array(corners.flatMap((corner) => [...corner, 0]));
+  return initializeGeometry(new BufferGeometry(), positions, new Uint32Array(indices));
 }
 
-function concatenateArrays(arrays: readonly Float32Array[]): Float32Array {
-  if (arrays.length === 1) return arrays[0];
-  const result = new Float32Array(arrays.reduce((length, array) => length + array.length, 0));
+/** Returns `copyCount` copies of a shape for each instance of a batch, ordered by copy. `position.z` is the copy. */
+export function createBatchGeometry({ corners, indices }: Shape, copyCount: number): InstancedBufferGeometry {
+  const shapeCount = copyCount * BATCH_SIZE;
+  const positions = new Float32Array(3 * shapeCount * corners.length);
+  const indicesInBatch = new Float32Array(shapeCount * corners.length);
+  const allIndices = new Uint32Array(shapeCount * indices.length);
+  for (let shapeIndex = 0; shapeIndex < shapeCount; shapeIndex++) {
+    const firstVertex = shapeIndex * corners.length;
+    corners.forEach((corner, index) => {
+      positions[3 * (firstVertex + index)] = corner[0];
+      positions[3 * (firstVertex + index) + 1] = corner[1];
+      positions[3 * (firstVertex + index) + 2] = Math.floor(shapeIndex / BATCH_SIZE);
+      indicesInBatch[firstVertex + index] = shapeIndex % BATCH_SIZE;
+    });
+    indices.forEach((corner, index) => (allIndices[shapeIndex * indices.length + index] = firstVertex + corner));
+  }
+  const geometry = initializeGeometry(new InstancedBufferGeometry(), positions, allIndices);
+  return geometry.setAttribute('indexInBatch', new BufferAttribute(indicesInBatch, 1));
+}
+
+/** A greater `length` than that of the arrays pads the result with zeros. */
+export function concatenateArrays(
+  arrays: readonly Float32Array[],
+  length = arrays.reduce((sum, array) => sum + array.length, 0),
+): Float32Array {
+  const result = new Float32Array(length);
   let offset = 0;
   for (const array of arrays) {
     result.set(array, offset);
     offset += array.length;
   }
   return result;
-}
-
-export function createInstancedGeometry(
-  shape: BaseShape,
-  layout: InstanceLayout,
-  instanceArrays: readonly Float32Array[],
-): BufferGeometry {
-  const { stride, ...offsets } = layout;
-  const geometry = new InstancedBufferGeometry();
-  const buffer = new InstancedInterleavedBuffer(concatenateArrays(instanceArrays), stride);
-  for (const [name, offset] of Object.entries(offsets)) {
-    const nextOffset = Math.min(stride, ...Object.values(offsets).filter((other) => other > offset));
-    geometry.setAttribute(name, new InterleavedBufferAttribute(buffer, nextOffset - offset, offset));
-  }
-  geometry.instanceCount = buffer.count;
-  return initializeGeometry(geometry, new Float32Array(shape.positions), new Uint32Array(shape.indices));
 }
 
 /** Merges `meshes`, so that their number does not change the number of draw calls. */

@@ -2,6 +2,9 @@ import { createPerovskite } from '../../../benchmarks/scene-structures';
 import { buildScene } from '../../../src/utils/scene/build-scene';
 import { DEFAULT_DISPLAY_SETTINGS, DISPLAY_MODES } from '../../../src/utils/scene/display-settings';
 import { buildHighlight } from '../../../src/utils/scene/highlight';
+import { ATOM_LAYOUT, RING_LAYOUT, SEGMENT_LAYOUT, TRIANGLE_LAYOUT } from '../../../src/utils/scene/types';
+import { FLOATS_PER_TEXEL, INSTANCE_TEXTURE_WIDTH } from '../shaders/instance';
+import { GLYPH_LAYOUT } from './label-layout';
 import { SceneGraph } from './scene-graph';
 
 const MAX_DRAW_CALL_COUNT = 12;
@@ -17,6 +20,10 @@ function createContent(display = {}, repeatCount = 1, siteIds = [0]) {
   const structure = createPerovskite([repeatCount, repeatCount, repeatCount]);
   const scene = buildScene(structure, { ...DEFAULT_DISPLAY_SETTINGS, ...display }, 'dark');
   return { scene, highlight: buildHighlight(scene, { siteIds, bonds: [], planeIds: [] }) };
+}
+
+function getInstanceTexture(pass) {
+  return pass.material.uniforms.uInstances?.value;
 }
 
 function listPasses(content, graph = new SceneGraph()) {
@@ -43,18 +50,27 @@ test('1,080 sites take as many draw calls as 5', () => {
 test('selecting an atom uploads only its rings', () => {
   const graph = new SceneGraph();
   const { scene, highlight } = createContent();
-  const geometries = new Set(listPasses({ scene }, graph).map((pass) => pass.geometry));
-  const newPasses = listPasses({ scene, highlight }, graph).filter((pass) => !geometries.has(pass.geometry));
-  expect(newPasses.map((pass) => pass.geometry.attributes.center.array)).toEqual([highlight.rings]);
+  const textures = new Set(listPasses({ scene }, graph).map(getInstanceTexture));
+  const newTextures = listPasses({ scene, highlight }, graph)
+    .map(getInstanceTexture)
+    .filter((texture) => !textures.has(texture));
+  expect(newTextures.map(({ image }) => image.data.slice(0, highlight.rings.length))).toEqual([highlight.rings]);
 });
 
-test('a replaced geometry is released', () => {
+test('replaced instances are released', () => {
   const graph = new SceneGraph();
   const onDispose = jest.fn();
-  listPasses(createContent(), graph)[0].geometry.addEventListener('dispose', onDispose);
+  getInstanceTexture(listPasses(createContent(), graph)[0]).addEventListener('dispose', onDispose);
   graph.setContent(createContent({ mode: 'spaceFill' }));
   expect(onDispose).toHaveBeenCalledTimes(1);
 });
+
+test.each([ATOM_LAYOUT, SEGMENT_LAYOUT, TRIANGLE_LAYOUT, RING_LAYOUT, GLYPH_LAYOUT])(
+  'a row of the instance texture holds whole instances of stride $stride',
+  ({ stride }) => {
+    expect([stride % FLOATS_PER_TEXEL, (INSTANCE_TEXTURE_WIDTH * FLOATS_PER_TEXEL) % stride]).toEqual([0, 0]);
+  },
+);
 
 test('the triangles of a second mesh refer to its own vertices', () => {
   const passes = listPasses({ scene: createContent().scene, meshes: [LOBE, { ...LOBE, color: '#FF8A3D' }] });

@@ -16,18 +16,10 @@ import { SHADOW_DISK_COUNT, SHADOW_SHADER } from '../shaders/shadow';
 import { SPHERE_SHADER } from '../shaders/sphere';
 import { FACE_SHADER, SURFACE_SHADER, TRANSLUCENT_PASS } from '../shaders/translucent';
 import type { SurfaceMesh, ViewportContent } from '../types';
-import {
-  createInstancedGeometry,
-  createQuadShape,
-  createShapeGeometry,
-  createSurfaceGeometry,
-  TRIANGLE_SHAPE,
-  type BaseShape,
-  type InstanceLayout,
-} from './geometry';
+import { createShapeGeometry, createSurfaceGeometry, QUAD, TRIANGLE, type Shape } from './geometry';
 import { GLYPH_LAYOUT, LABEL_KIND } from './label-layout';
 import { buildGlyphInstances, createFontAtlas, listSiteLabels, type Glyph } from './labels';
-import { Layer, type PassMesh } from './layer';
+import { InstanceLayer, MeshLayer, type Layer, type PassMesh } from './layer';
 import { SharedUniforms, type FrameView } from './uniforms';
 
 const HIDDEN_RING_OPACITY = 0.45;
@@ -35,10 +27,11 @@ const HIDDEN_RING_OPACITY = 0.45;
 const MAX_HIDDEN_RING_COUNT = 64;
 /** With more atoms, shadows cost the most and show the least. */
 const MAX_SHADOW_COUNT = 12_000;
+/** With more edges, the hidden ones are only noise behind the nearest polyhedra. */
+const MAX_HIDDEN_EDGE_COUNT = 10_000;
 /** Depth range for surfaces beyond the atoms. Parts outside it are still drawn, at the nearest or farthest depth. */
 const SURFACE_MARGIN_ANGSTROM = 5;
 
-const BACKGROUND_SHAPE = createQuadShape();
 const OUTLINE_PASS: ShaderMaterialParameters = { defines: { OUTLINE_PASS: true }, depthWrite: false };
 const ALL_LAYERS_PASS: ShaderMaterialParameters = {
   uniforms: { uPass: new Uniform(TRANSLUCENT_PASS.allLayers) },
@@ -49,8 +42,11 @@ const NEAREST_LAYER_PASS: ShaderMaterialParameters = {
 };
 const NEAREST_DEPTH_PASS: ShaderMaterialParameters = { ...NEAREST_LAYER_PASS, colorWrite: false };
 
-function createInstanceLayer(shape: BaseShape, layout: InstanceLayout): Layer<Float32Array> {
-  return new Layer((arrays) => createInstancedGeometry(shape, layout, arrays));
+function countStrands(segments: Float32Array): number {
+  for (let index = SEGMENT_LAYOUT.order; index < segments.length; index += SEGMENT_LAYOUT.stride) {
+    if (segments[index] > 1) return MAX_STRAND_COUNT;
+  }
+  return 1;
 }
 
 function listNonEmpty<T extends ArrayLike<unknown>>(...arrays: (T | undefined)[]): T[] {
@@ -67,15 +63,15 @@ export class SceneGraph {
   private readonly hiddenLinePass: PassMesh;
   private readonly frontLinePass: PassMesh;
   private readonly layers = {
-    background: new Layer<BaseShape>(([shape]) => createShapeGeometry(shape)),
-    spheres: createInstanceLayer(createQuadShape(), ATOM_LAYOUT),
-    cylinders: createInstanceLayer(createQuadShape(MAX_STRAND_COUNT), SEGMENT_LAYOUT),
-    shadows: createInstanceLayer(createQuadShape(SHADOW_DISK_COUNT), ATOM_LAYOUT),
-    lines: createInstanceLayer(createQuadShape(MAX_STRAND_COUNT), SEGMENT_LAYOUT),
-    faces: createInstanceLayer(TRIANGLE_SHAPE, TRIANGLE_LAYOUT),
-    surfaces: new Layer<SurfaceMesh>(createSurfaceGeometry),
-    rings: createInstanceLayer(createQuadShape(RING_QUAD_COUNT), RING_LAYOUT),
-    labels: createInstanceLayer(createQuadShape(), GLYPH_LAYOUT),
+    background: new MeshLayer<Shape>(([shape]) => createShapeGeometry(shape)),
+    spheres: new InstanceLayer(ATOM_LAYOUT, QUAD),
+    cylinders: new InstanceLayer(SEGMENT_LAYOUT, QUAD, MAX_STRAND_COUNT),
+    shadows: new InstanceLayer(ATOM_LAYOUT, QUAD, SHADOW_DISK_COUNT),
+    lines: new InstanceLayer(SEGMENT_LAYOUT, QUAD, MAX_STRAND_COUNT),
+    faces: new InstanceLayer(TRIANGLE_LAYOUT, TRIANGLE),
+    surfaces: new MeshLayer<SurfaceMesh>(createSurfaceGeometry),
+    rings: new InstanceLayer(RING_LAYOUT, QUAD, RING_QUAD_COUNT),
+    labels: new InstanceLayer(GLYPH_LAYOUT, QUAD),
   };
 
   constructor() {
@@ -113,7 +109,7 @@ export class SceneGraph {
       siteBadges?.size ? buildGlyphInstances(listSiteLabels(scene, siteBadges), LABEL_KIND.badge) : undefined,
     );
 
-    layers.background.setSources([BACKGROUND_SHAPE]);
+    layers.background.setSources([QUAD]);
     layers.spheres.setSources(listNonEmpty(scene.atoms));
     layers.cylinders.setSources(listNonEmpty(scene.bonds, highlight?.bonds));
     layers.shadows.setSources(hasShadows ? listNonEmpty(scene.atoms) : []);
@@ -122,7 +118,12 @@ export class SceneGraph {
     layers.surfaces.setSources(surfaces);
     layers.rings.setSources(listNonEmpty(highlight?.rings));
     layers.labels.setSources(glyphs);
-    this.hiddenLinePass.visible = lines.length > 0 && (hasPolyhedra || surfaces.length > 0);
+    layers.cylinders.limitCopies(countStrands(scene.bonds));
+    layers.lines.limitCopies(countStrands(scene.bondLines));
+    this.hiddenLinePass.visible =
+      lines.length > 0 &&
+      (hasPolyhedra || surfaces.length > 0) &&
+      scene.polyhedronEdges.length <= MAX_HIDDEN_EDGE_COUNT * SEGMENT_LAYOUT.stride;
     // The soft edge of a line that writes depth cuts into the lines behind it, which only a wireframe gains from.
     this.frontLinePass.material.depthWrite = scene.bondLines.length > 0;
 
@@ -161,7 +162,7 @@ export class SceneGraph {
     const material = new RawShaderMaterial({
       ...shader,
       ...options,
-      uniforms: { ...this.uniforms.values, ...options.uniforms },
+      uniforms: { ...this.uniforms.values, ...layer.uniforms, ...options.uniforms },
       glslVersion: GLSL3,
       side: DoubleSide,
       transparent: true,

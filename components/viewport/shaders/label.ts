@@ -1,18 +1,12 @@
-import { LABEL_FONT_GRID, LABEL_KIND } from '../gl/label-layout';
+import { GLYPH_LAYOUT, LABEL_FONT_GRID, LABEL_KIND } from '../gl/label-layout';
 import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+import { declareInstance } from './instance';
 
 const { cellSize, fontSize, distanceRange, columnCount, rowCount } = LABEL_FONT_GRID;
 
 /** Text from a signed-distance-field font, one instance a glyph, with a halo that keeps it legible on any atom. */
 export const LABEL_SHADER: ShaderSource = {
-  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-in vec3 position;
-in vec3 anchor;
-in float radius;
-in float offsetEm;
-in float glyphIndex;
-in float kind;
-
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}${declareInstance(GLYPH_LAYOUT)}
 uniform int uPolyhedronFaceCount;
 uniform vec3 uTextColor;
 uniform vec3 uBadgeColor;
@@ -22,6 +16,7 @@ flat out vec4 vColor;
 flat out float vPixelsPerTexel;
 
 void main() {
+  if (!loadInstance()) return;
   float pointsPerAngstrom = uPixelsPerAngstrom / uPixelsPerPoint;
   float sphereRadius = radius * uPixelsPerAngstrom;
   bool isGuide = int(kind) == ${LABEL_KIND.guide};

@@ -1,14 +1,12 @@
+import { RING_LAYOUT } from '../../../src/utils/scene/types';
 import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+import { declareInstance } from './instance';
 
 /** Each ring has two quads: `position.z` is 0 for the ring, and 1 for a faint copy in front of everything. */
 export const RING_QUAD_COUNT = 2;
 
 export const RING_SHADER: ShaderSource = {
-  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-in vec3 position;
-in vec3 center;
-in float radius;
-
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}${declareInstance(RING_LAYOUT)}
 uniform float uHiddenRingOpacity;
 uniform int uPolyhedronFaceCount;
 
@@ -17,6 +15,7 @@ flat out vec2 vRadii;
 flat out float vOpacity;
 
 void main() {
+  if (!loadInstance()) return;
   float sphereRadius = radius * uPixelsPerAngstrom;
   float width = clamp(0.2 * sphereRadius, 1.4 * uPixelsPerPoint, 3.2 * uPixelsPerPoint);
   vRadii = vec2(sphereRadius - 0.5, sphereRadius + width);

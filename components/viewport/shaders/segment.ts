@@ -1,4 +1,6 @@
+import { SEGMENT_LAYOUT } from '../../../src/utils/scene/types';
 import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+import { declareInstance } from './instance';
 
 /** A segment has one quad for each strand of a triple bond; `position.z` is the index of the strand. */
 export const MAX_STRAND_COUNT = 3;
@@ -18,17 +20,9 @@ flat ${direction} float vSplit;
 
 /** `sizeSource` sets vRadius and strandSpacing in pixels. Strands lie side by side on screen, so none hides another. */
 function createVertexShader(sizeSource: string): string {
-  return /* glsl */ `${VERTEX_PRELUDE}${declareVaryings('out')}
-in vec3 position;
-in vec3 start;
-in vec3 end;
-in float startColor;
-in float endColor;
-in float size;
-in float split;
-in float order;
-
+  return /* glsl */ `${VERTEX_PRELUDE}${declareVaryings('out')}${declareInstance(SEGMENT_LAYOUT)}
 void main() {
+  if (!loadInstance()) return;
   float strandSpacing;
   ${sizeSource}
   vec3 startPixel = toPixelSpace(start);

@@ -1,4 +1,6 @@
+import { ATOM_LAYOUT } from '../../../src/utils/scene/types';
 import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+import { declareInstance } from './instance';
 
 /** A shadow is a stack of faint disks, so that it fades in with depth. `position.z` is the index of the disk. */
 export const SHADOW_DISK_COUNT = 8;
@@ -8,15 +10,11 @@ export const SHADOW_DISK_COUNT = 8;
  * crevices and channels get darker with their depth.
  */
 export const SHADOW_SHADER: ShaderSource = {
-  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-in vec3 position;
-in vec3 center;
-in float radius;
-in float sectorStart;
-
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}${declareInstance(ATOM_LAYOUT)}
 out vec2 vUnitOffset;
 
 void main() {
+  if (!loadInstance()) return;
   float fraction = position.z / ${SHADOW_DISK_COUNT - 1}.0;
   // In radii of the sphere: deeper disks are wider and further shifted.
   vec3 offset = vec3(mix(1.4, 1.9, fraction) * position.xy, 0.1) + fraction * vec3(0.3, -0.38, -1.4);

@@ -1,19 +1,13 @@
+import { ATOM_LAYOUT } from '../../../src/utils/scene/types';
 import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+import { declareInstance } from './instance';
 
 /**
  * Ray-cast spheres on quads. Without OUTLINE_PASS it draws the fully covered pixels with their depth; with it, the
  * partly covered pixels of the outline, blended over everything opaque.
  */
 export const SPHERE_SHADER: ShaderSource = {
-  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-in vec3 position;
-in vec3 center;
-in float radius;
-in float color;
-in float occlusion;
-in float sectorStart;
-in float sectorEnd;
-
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}${declareInstance(ATOM_LAYOUT)}
 out vec2 vOffset;
 flat out vec3 vColor;
 flat out vec2 vSector;
@@ -22,6 +16,7 @@ flat out float vCenterZ;
 flat out float vOcclusion;
 
 void main() {
+  if (!loadInstance()) return;
   vec3 centerPixel = toPixelSpace(center);
   vRadius = max(radius * uPixelsPerAngstrom, 0.75);
   vOffset = position.xy * (vRadius + 0.5);

@@ -2,20 +2,15 @@
  * Translucent surfaces are drawn without sorting, in three passes chosen by `uPass`: faintly for all layers, then the
  * depth of the nearest layer, then that layer's color. The passes share one program, so their depths agree exactly.
  */
+import { TRIANGLE_LAYOUT } from '../../../src/utils/scene/types';
 import { FRAGMENT_PRELUDE, VERTEX_PRELUDE, type ShaderSource } from './common';
+import { declareInstance } from './instance';
 
 export const TRANSLUCENT_PASS = { allLayers: 0, nearestLayer: 1 };
 
-/** Flat-shaded triangles, one instance each; `position` holds the weights of the three corners. */
+/** Flat-shaded triangles, one instance each. */
 export const FACE_SHADER: ShaderSource = {
-  vertexShader: /* glsl */ `${VERTEX_PRELUDE}
-in vec3 position;
-in vec3 first;
-in vec3 second;
-in vec3 third;
-in float color;
-in float opacity;
-
+  vertexShader: /* glsl */ `${VERTEX_PRELUDE}${declareInstance(TRIANGLE_LAYOUT)}
 uniform int uPass;
 uniform int uPolyhedronFaceCount;
 
@@ -24,22 +19,20 @@ flat out vec3 vNormal;
 flat out vec4 vColor;
 
 void main() {
-  vec3 corner = toPixelSpace(mat3(first, second, third) * position);
+  if (!loadInstance()) return;
+  vec3 corner = toPixelSpace(position.x > 0.5 ? second : position.y > 0.5 ? third : first);
   vec3 normal = uRotation * normalize(cross(second - first, third - first));
   vNormal = normal.z < 0.0 ? -normal : normal;
   vColor = vec4(unpackColor(color), opacity);
   vZ = corner.z;
 
   // Polyhedra come first in the buffer. The guide faces after them enclose the scene and never form the nearest layer.
-  bool isPolyhedron = gl_InstanceID < uPolyhedronFaceCount;
-  bool isDrawn = isPolyhedron || uPass == ${TRANSLUCENT_PASS.allLayers};
-  if (isPolyhedron && uPass == ${TRANSLUCENT_PASS.allLayers}) {
-    isDrawn = normal.z < 0.0;
-    vColor.rgb *= 0.85;
-  } else if (isPolyhedron) {
-    // The nearest layer stands for all front faces, and must dominate for its shape to read.
-    vColor.a = min(1.4 * opacity, 1.0);
-  }
+  bool isPolyhedron = instanceIndex < uPolyhedronFaceCount;
+  bool isNearestPass = uPass == ${TRANSLUCENT_PASS.nearestLayer};
+  bool isDrawn = isPolyhedron ? isNearestPass == (normal.z >= 0.0) : !isNearestPass;
+  // The nearest layer stands for all front faces, and must dominate for its shape to read.
+  if (isNearestPass) vColor.a = min(1.4 * opacity, 1.0);
+  else if (isPolyhedron) vColor.rgb *= 0.85;
   gl_Position = isDrawn ? toClipSpace(corner) : CULLED_POSITION;
 }`,
   fragmentShader: /* glsl */ `${FRAGMENT_PRELUDE}
