@@ -54,7 +54,11 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
     };
   }, [controller, getRootState]);
 
-  useFrame(() => graph.setView(getScreenView()));
+  useFrame(({ gl }) => {
+    // expo-gl queues frames without limit. A query waits for the queue, so a slow GPU drops frames and does not lag.
+    gl.getContext().getError();
+    graph.setView(getScreenView());
+  });
 
   useEffect(() => {
     const { scene } = getRootState();

@@ -14,7 +14,7 @@ export interface ViewportContent {
   readonly scene: Scene;
   readonly highlight?: SceneHighlight;
   readonly meshes?: readonly SurfaceMesh[];
-  /** Text beside every image of a site, such as a stereodescriptor, by site ID. */
+  /** One character on every image of a site, such as a stereodescriptor, by site ID. */
   readonly siteBadges?: ReadonlyMap<number, string>;
 }
 
