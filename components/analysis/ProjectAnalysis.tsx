@@ -9,7 +9,6 @@ import type { ProjectDocument } from '../../src/data/projects/types';
 import { useAnalysisSessions } from '../../src/hooks/useAnalysisSessions';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { IconButton } from '../common/Button';
-import { Chip, ChipRow } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
 import { ICONS } from '../common/icons';
 import { ScreenHeader } from '../common/Screen';
@@ -18,7 +17,8 @@ import { PowderTool } from './powder/PowderTool';
 import { ProjectChip } from './ProjectPicker';
 import { RdfTool } from './rdf/RdfTool';
 import { SavedResultsPanel } from './SavedResultsPanel';
-import { ANALYSIS_TOOLS, findToolRestriction, TOOL_NAMES } from './tools';
+import { ToolChips } from './ToolChips';
+import { findToolRestriction } from './tools';
 import { TrajectoryTool } from './trajectory/TrajectoryTool';
 import { ZoneTool } from './zone/ZoneTool';
 
@@ -62,13 +62,7 @@ export function ProjectAnalysis({ document }: { document: ProjectDocument }): Re
     return <TrajectoryTool session={sessions.getSession(tool)} />;
   }
 
-  const toolChips = (
-    <ChipRow>
-      {ANALYSIS_TOOLS.map((name) => (
-        <Chip key={name} label={TOOL_NAMES[name]} isSelected={name === tool} onPress={() => setTool(name)} />
-      ))}
-    </ChipRow>
-  );
+  const toolChips = <ToolChips tool={tool} onChange={setTool} />;
   return (
     <>
       <ScreenHeader title="Analysis">

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, SCREEN_MARGIN, TOUCH_TARGET } from '../../context/theme';
 import { AppText } from './AppText';
@@ -50,7 +50,7 @@ export function Chip({
 }
 
 /** A sideways-scrolling row. It extends through its parent's side margins, so that chips scroll to the edge. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
@@ -59,9 +59,8 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

@@ -207,7 +207,7 @@ describe('a trajectory', () => {
   });
 
   test.each([
-    ['Frame', /^Trajectory · RDF, frame 2 ·/],
+    ['Single', /^Trajectory · RDF, frame 2 ·/],
     ['Average', /^Trajectory · RDF, 60 frames ·/],
   ])('saves its RDF under the frames that "%s" counts', async (averaging, title) => {
     await renderAnalysis(projects);

@@ -11,7 +11,7 @@ import { TrajectoryStatus } from './TrajectoryStatus';
 import type { TrajectoryViewProps } from './types';
 
 const AVERAGING_OPTIONS = [
-  { value: false, label: 'Frame' },
+  { value: false, label: 'Single' },
   { value: true, label: 'Average' },
 ];
 
