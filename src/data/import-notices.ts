@@ -22,6 +22,7 @@ const NOTICE_TEXTS: ErrorTexts = {
     'The file describes further copies of its molecule by MTRIX records. They were not generated.',
   'partly-fixed-atoms': ({ count }) =>
     `An atom is either fixed or free here. ${formatCount(Number(count), 'atom')} fixed along only some axes will be free.`,
+  'no-bonds': () => 'No atoms are close enough to bond. The coordinates were read as ångströms, but may be in bohr.',
   'trailing-text': ({ line }) => `The text from line ${line} on is not an XYZ frame and was not read.`,
   'lammps-atom-types': () =>
     'LAMMPS atom types were read as atomic numbers. To get the elements, write the file with “dump_modify element”.',

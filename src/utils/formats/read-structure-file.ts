@@ -1,7 +1,7 @@
 /** The entry point of every import: bytes in, a structure out, or a `DomainError` that names the cause. */
 import { DomainError } from '../errors';
 import { computeComposition, formatFormula, reduceComposition } from '../structure/composition';
-import { computeCartesianPositions } from '../structure/structure';
+import { computeCartesianPositions, getMainElement } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { readCif } from './cif/read-cif';
 import { MAX_LENGTH_ANGSTROM } from './crystal/file-cell';
@@ -40,6 +40,13 @@ function assertCoordinatesUsable(structure: Structure): void {
   throw new DomainError('file-coordinate-out-of-range', `coordinate ${value} exceeds ${MAX_LENGTH_ANGSTROM} Å`);
 }
 
+/** XYZ has no unit, and some programs write it in bohr, which stretches every bond of an organic molecule. */
+function hasOnlyUnbondedAtoms({ lattice, sites, bonds }: Structure): boolean {
+  return (
+    !lattice && bonds.length === 0 && sites.length > 2 && sites.some((site) => /^[HCNO]$/.test(getMainElement(site)))
+  );
+}
+
 function formatStructureFormula({ lattice, sites }: Structure): string {
   const composition = computeComposition(sites);
   return formatFormula(lattice ? reduceComposition(composition) : composition);
@@ -64,12 +71,14 @@ export function readStructureText(text: string, fileName: string, options: ReadO
   const content = READERS[format](text, options);
   assertCoordinatesUsable(content.structure);
   const needsBonds = !content.structure.lattice && !content.hasBonds;
+  const structure = needsBonds ? addMoleculeBonds(content.structure) : content.structure;
+  const unitNotices = format === 'xyz' && hasOnlyUnbondedAtoms(structure) ? [{ code: 'no-bonds' }] : [];
   return {
     ...content,
     format,
-    structure: needsBonds ? addMoleculeBonds(content.structure) : content.structure,
+    structure,
     name: chooseName(fileName, content, options.partIndex),
-    notices: content.notices ?? [],
+    notices: [...(content.notices ?? []), ...unitNotices],
     parts: content.parts && content.parts.titles.length > 1 ? content.parts : undefined,
   };
 }

@@ -63,6 +63,10 @@ test('text after the last frame gets a notice', () => {
   expect(listNoticeCodes(`${WATER_XYZ}1595.1 3657.0 3755.9\nInChI=1S/H2O/h1H2\n`)).toEqual(['trailing-text']);
 });
 
+test('coordinates in bohr get a notice', () => {
+  expect(listNoticeCodes('3\n\nO 0 0 0.221\nH 0 1.431 -0.886\nH 0 -1.431 -0.886\n')).toEqual(['no-bonds']);
+});
+
 test('the atom types of a LAMMPS dump get a notice', () => {
   expect(listNoticeCodes('1\nAtoms. Timestep: 0\n1 0.0 0.0 0.0\n')).toEqual(['lammps-atom-types']);
 });
