@@ -27,6 +27,14 @@ const CALCITE = expandCrystal(getStandardSetting(167), createCell(4.99, 4.99, 17
   ['C', [0, 0, 0.25]],
   ['O', [0.2568, 0, 0.25]],
 ]);
+/** A perovskite whose lead is shifted along [111], so that it bonds to three oxygen atoms on one side. */
+const POLAR_PEROVSKITE = expandCrystal(getStandardSetting(1), createCell(4.1), [
+  ['Pb', [0.1, 0.1, 0.1]],
+  ['Zr', [0.5, 0.5, 0.5]],
+  ['O', [0, 0.5, 0.5]],
+  ['O', [0.5, 0, 0.5]],
+  ['O', [0.5, 0.5, 0]],
+]);
 const GALLIUM_ARSENIDE = expandCrystal(getStandardSetting(216), createCell(5.653), [
   ['Ga', [0, 0, 0]],
   ['As', [0.25, 0.25, 0.25]],
@@ -46,6 +54,7 @@ test.each([
   ['SrTiO3(100)', createSlab(PEROVSKITE, [2, 2, 3]), 'ionic'],
   ['rutile (001)', createSlab(RUTILE, [2, 2, 3]), 'ionic'],
   ['calcite', CALCITE, 'ionic'],
+  ['a polar lead perovskite', POLAR_PEROVSKITE, 'ionic'],
 ])('%s, displaced by 0.02 Å, keeps its structure', (_, crystal, frameworkKind) => {
   const displaced = displaceRandomly(crystal, 0.02);
   const { structure, scope } = relax(displaced);
@@ -85,12 +94,19 @@ describe.each([
 });
 
 test.each(['O', 'H', 'Pt'])('an added %s atom settles in the hollow of Pt(111)', (element) => {
-  const { structure, scope } = relax(
-    appendAtoms(PLATINUM, [[element, [fccHollow[0] + 0.05, fccHollow[1], element === 'H' ? 1 : 2]]]),
-  );
+  const { structure, scope } = relax(appendAtoms(PLATINUM, [[element, [fccHollow[0] + 0.05, fccHollow[1], 2]]]));
   expect(scope.freeAtomCount).toBe(1);
   expect(measureDistance(structure, 27, 0)).toBeCloseTo(measureDistance(structure, 27, 1), 2);
   expect(getPosition(structure, 27)[2]).toBeGreaterThan(0.3);
+  expect(measureDistance(structure, 27, 0)).toBeLessThan(element === 'Pt' ? 2.9 : 2.2);
+});
+
+test('an oxygen atom 2 Å above a hollow of Al(111), beyond any drawn bond, binds to it', () => {
+  const {
+    slab,
+    fccHollow: [x, y],
+  } = createFcc111Slab('Al', 4.05);
+  expect(measureDistance(relax(appendAtoms(slab, [['O', [x, y, 2]]])).structure, 27, 0)).toBeLessThan(2);
 });
 
 test('water on a titanium atom of SrTiO3 relaxes while the lattice oxygen stays', () => {

@@ -2,7 +2,21 @@
  * Finds the metallic or ionic framework of a solid, slab or large cluster. UFF has no electrostatics and no metallic
  * bonding, so it pulls such a framework apart; Optimise holds it and relaxes what sits on it.
  */
-import { computeCentroid, computeLength, readVector } from '../geometry/vector';
+import type { PeriodicCell } from '../geometry/cell';
+import { multiplyVectorMatrix } from '../geometry/matrix';
+import { findNeighbors } from '../geometry/neighbors';
+import {
+  addVectors,
+  computeAngleDegrees,
+  computeCentroid,
+  computeLength,
+  normalizeVector,
+  readVector,
+  scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
+  type Vector3,
+} from '../geometry/vector';
 import { findComponents, listNeighbors, type MolecularGraph } from '../molecule/topology/graph';
 import type { BondVectors } from './bond-vectors';
 
@@ -16,10 +30,20 @@ export interface Framework {
   readonly memberFlags: readonly boolean[];
 }
 
+interface Geometry {
+  readonly cell: PeriodicCell | null;
+  readonly positions: Float64Array;
+  /** Up to date with `positions`. */
+  readonly vectors: BondVectors;
+}
+
 /** A finite component with fewer metal atoms is a molecule. */
 const MIN_CLUSTER_METAL_COUNT = 10;
 /** The mean bond direction is 0.58 long at the most open surface sites, and over 0.7 for an adatom. */
 const MIN_ADATOM_BOND_IMBALANCE = 0.65;
+const VACUUM_RANGE_ANGSTROM = 3.8;
+/** From the mean bond direction. */
+const MIN_COVERING_ANGLE_DEGREES = 115;
 const MAX_COVALENT_ELECTRONEGATIVITY_DIFFERENCE = 0.7;
 
 /** Ga in GaAs and Cd in CdTe: four bonds of low polarity make a covalent network. */
@@ -87,13 +111,41 @@ function addPolyanions(graph: MolecularGraph, memberFlags: boolean[]): void {
   }
 }
 
-/** `vectors` holds the current geometry of `graph`. */
-export function findFramework(graph: MolecularGraph, vectors: BondVectors): Framework {
+/** An adatom has all of its bonds on one side and vacuum on the other. Pb in PbTiO₃ has the first but not the second. */
+function findAdatoms(
+  graph: MolecularGraph,
+  metalFlags: readonly boolean[],
+  { vectors, positions, cell }: Geometry,
+): Set<number> {
+  const bondDirections = new Map<number, Vector3>();
+  graph.edges.forEach((edges, atom) => {
+    if (!metalFlags[atom]) return;
+    const direction = computeCentroid(edges.map((edge) => readVector(vectors.directions, edge)));
+    if (computeLength(direction) > MIN_ADATOM_BOND_IMBALANCE) bondDirections.set(atom, normalizeVector(direction));
+  });
+  if (bondDirections.size === 0) return new Set();
+
+  function dropIfCovered(atom: number, toNeighbor: Vector3): void {
+    const direction = bondDirections.get(atom);
+    if (direction && computeAngleDegrees(direction, toNeighbor) > MIN_COVERING_ANGLE_DEGREES)
+      bondDirections.delete(atom);
+  }
+  findNeighbors(positions, cell, VACUUM_RANGE_ANGSTROM, (first, second, _squaredDistance, a, b, c) => {
+    const translation = cell ? multiplyVectorMatrix([a, b, c], cell.vectors) : ZERO_VECTOR;
+    const separation = subtractVectors(
+      addVectors(readVector(positions, second), translation),
+      readVector(positions, first),
+    );
+    dropIfCovered(first, separation);
+    dropIfCovered(second, scaleVector(separation, -1));
+  });
+  return new Set(bondDirections.keys());
+}
+
+export function findFramework(graph: MolecularGraph, geometry: Geometry): Framework {
   const metalFlags = findNetworkMetals(graph);
-  const isAdatom = (atom: number): boolean =>
-    computeLength(computeCentroid(graph.edges[atom].map((edge) => readVector(vectors.directions, edge)))) >
-    MIN_ADATOM_BOND_IMBALANCE;
-  const memberFlags = metalFlags.map((isMetal, atom) => isMetal && !isAdatom(atom));
+  const adatoms = findAdatoms(graph, metalFlags, geometry);
+  const memberFlags = metalFlags.map((isMetal, atom) => isMetal && !adatoms.has(atom));
   if (!memberFlags.includes(true)) return { kind: null, metalFlags: memberFlags, memberFlags };
 
   const isCation = (atom: number): boolean =>

@@ -35,7 +35,7 @@ export function buildStructureSystem(structure: Structure, options: SystemOption
   const drawnGraph = createMolecularGraph(listGraphAtoms(sites), listEffectiveBonds(structure, bondPairs));
   const vectors = new BondVectors(drawnGraph, lattice);
   vectors.update(positions);
-  const { kind, metalFlags, memberFlags } = findFramework(drawnGraph, vectors);
+  const { kind, metalFlags, memberFlags } = findFramework(drawnGraph, { cell: lattice, positions, vectors });
 
   const { elements, charges, bonds } = lattice ? perceiveCrystalBonding(drawnGraph, vectors) : drawnGraph;
   const adsorptionBonds = findAdsorptionBonds(drawnGraph, metalFlags, positions, lattice).filter(
