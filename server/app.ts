@@ -80,6 +80,10 @@ export async function createApp(config: Config, options: AppOptions = {}): Promi
     keyGenerator: ({ ip }) => getClientKey(ip),
   });
 
+  // A keep-alive connection that is busy when shutdown starts would otherwise hold it up until its idle timeout.
+  app.addHook('onSend', async (_request, reply) => {
+    if (!app.server.listening) void reply.header('connection', 'close');
+  });
   app.addHook('onResponse', async ({ log, routeOptions }, reply) => {
     log.info(
       { route: routeOptions.url, status: reply.statusCode, elapsedMs: Math.round(reply.elapsedTime) },

@@ -1,8 +1,8 @@
-// A bounded load test of the backend on loopback, against mock providers: `npm run bench:backend`.
+// A bounded load test of the backend on loopback, against mock providers: `npm run test:load`.
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 
-import { createCompletionReply, startTestBackend } from '../tests/support/test-backend';
+import { createCompletionReply, startTestBackend } from './support/test-backend';
 
 const ROUND_COUNT = 8;
 const REQUESTS_PER_ROUND = 4000;
