@@ -4,8 +4,18 @@ import { readStructureFile } from '../../src/utils/formats/read-structure-file';
 import { isTrajectory } from '../../src/utils/formats/trajectory';
 import { EXPORT_FORMATS, writeStructureFile } from '../../src/utils/formats/write-structure-file';
 import { computeCellParameters } from '../../src/utils/geometry/cell';
-import { computeComposition } from '../../src/utils/structure/composition';
+import { computeComposition, type Composition } from '../../src/utils/structure/composition';
+import type { Site } from '../../src/utils/structure/types';
 import type { JobCommands } from './types';
+
+/** Most sites share their species list, so each list is converted once. */
+function describeSites(sites: readonly Site[]): object[] {
+  const compositions = new Map<Site['species'], Composition>();
+  return sites.map((site) => {
+    if (!compositions.has(site.species)) compositions.set(site.species, computeComposition([site]));
+    return { species: compositions.get(site.species), position: site.position };
+  });
+}
 
 export const FILE_COMMANDS: JobCommands = {
   import: ({ bytes, name }) => {
@@ -18,7 +28,7 @@ export const FILE_COMMANDS: JobCommands = {
       cell: lattice && computeCellParameters(lattice.vectors),
       frameCount: isTrajectory(dataset) ? dataset.metadata.frameCount : 1,
       notices,
-      sites: sites.map((site) => ({ species: computeComposition([site]), position: site.position })),
+      sites: describeSites(sites),
     };
   },
   export: ({ bytes, name }, params) => {

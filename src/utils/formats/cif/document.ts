@@ -22,11 +22,12 @@ const DOUBLE_QUOTE = 34;
 const SEMICOLON = 59;
 const UNDERSCORE = 95;
 const KEYWORD_LENGTH = 5;
+const TYPICAL_TOKEN_LENGTH = 8;
 
 export class CifDocument {
   readonly blocks: CifBlock[] = [];
   /** The start and end index of each value. */
-  private offsets = new Int32Array(4096);
+  private offsets: Int32Array;
   private tokenCount = 0;
   private loopTags: string[] = [];
   private loop: CifColumn['loop'] | null = null;
@@ -36,6 +37,7 @@ export class CifDocument {
   private valueLineNumber = 0;
 
   constructor(readonly text: string) {
+    this.offsets = new Int32Array(2 * Math.ceil((text.length + 1) / TYPICAL_TOKEN_LENGTH));
     const reader = new LineReader(text, 'CIF');
     while (reader.nextLine()) {
       if (text.charCodeAt(reader.lineStart) === SEMICOLON) this.readTextField(reader);

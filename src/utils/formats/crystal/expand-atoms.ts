@@ -85,13 +85,16 @@ export function expandAtoms(
     partialAtoms.set(id, siteAtoms);
     return true;
   };
-  atoms.forEach((atom, index) => {
-    for (const operation of operations)
-      if (addImage(atom, computeImage(operation, atom.position))) multiplicities[index]++;
-    // Stopping early, the count for the message is that of the remaining atoms on general positions.
-    if (sites.length > MAX_IMPORTED_SITE_COUNT)
+  for (let index = 0; index < atoms.length; index++) {
+    const atom = atoms[index];
+    for (let operationIndex = 0; operationIndex < operations.length; operationIndex++) {
+      if (addImage(atom, computeImage(operations[operationIndex], atom.position))) multiplicities[index]++;
+    }
+    if (sites.length > MAX_IMPORTED_SITE_COUNT) {
+      // The count in the message assumes that the remaining atoms are on general positions.
       assertSiteCount(sites.length + (atoms.length - index - 1) * operations.length);
-  });
+    }
+  }
 
   let overfilledCount = 0;
   partialAtoms.forEach((siteAtoms, id) => {

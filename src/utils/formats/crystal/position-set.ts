@@ -8,7 +8,7 @@ import type { Vector3 } from '../../geometry/vector';
 import { MERGE_DISTANCE_ANGSTROM } from '../../symmetry/orbit';
 
 const BIN_WIDTH_ANGSTROM = 1.2;
-const MAX_BINS_PER_AXIS = 1000;
+const MAX_BINS_PER_AXIS = 64;
 
 export class PositionSet {
   private readonly cell: PeriodicCell;
@@ -17,7 +17,7 @@ export class PositionSet {
   private readonly margins: Float64Array;
   private readonly positions: Vector3[] = [];
   /** Each bin is a linked list, from its last position to its first. */
-  private readonly lastIndexByBin = new Map<number, number>();
+  private readonly lastIndexByBin: Int32Array;
   private readonly previousIndices: number[] = [];
 
   constructor(vectors: Matrix3) {
@@ -26,6 +26,7 @@ export class PositionSet {
     this.binCounts = Int32Array.from(heights, (height) =>
       Math.min(Math.ceil(height / BIN_WIDTH_ANGSTROM), MAX_BINS_PER_AXIS),
     );
+    this.lastIndexByBin = new Int32Array(this.binCounts.reduce((product, count) => product * count)).fill(-1);
     this.margins = Float64Array.from(
       heights,
       (height, axis) => (this.binCounts[axis] * MERGE_DISTANCE_ANGSTROM) / height,
@@ -47,8 +48,8 @@ export class PositionSet {
       }
     }
     const key = this.getBinKey(Math.floor(u), Math.floor(v), Math.floor(w));
-    this.previousIndices.push(this.lastIndexByBin.get(key) ?? -1);
-    this.lastIndexByBin.set(key, this.positions.length);
+    this.previousIndices.push(this.lastIndexByBin[key]);
+    this.lastIndexByBin[key] = this.positions.length;
     return this.positions.push(position) - 1;
   }
 
@@ -59,7 +60,7 @@ export class PositionSet {
   }
 
   private searchBin(key: number, position: Vector3): number {
-    let index = this.lastIndexByBin.get(key) ?? -1;
+    let index = this.lastIndexByBin[key];
     while (
       index >= 0 &&
       computeWrappedDistance(position, this.positions[index], this.cell) >= MERGE_DISTANCE_ANGSTROM
