@@ -20,14 +20,15 @@ function StatusBar({ structure: { lattice, sites } }: { structure: Structure }):
   const siteCount = formatCount(sites.length, lattice ? 'site' : 'atom');
   const counts =
     selectionCount > 0 ? `${siteCount} · ${formatCount(selectionCount, 'selected', 'selected')}` : siteCount;
-  const formulaText = formula && `${formula} · `;
+  // No-break spaces, since an ordinary one collapses at the start of a text.
+  const separator = formula && '\u00a0·\u00a0';
   return (
-    <View accessible role="status" aria-label={formulaText + counts} style={styles.status}>
+    <View accessible role="status" aria-label={formula ? `${formula} · ${counts}` : counts} style={styles.status}>
       <AppText variant="secondary" numberOfLines={1} style={styles.formula}>
-        {formulaText.replace(/ $/, '\u00a0')}
+        {formula}
       </AppText>
       <AppText variant="secondary" numberOfLines={1} style={styles.counts}>
-        {counts}
+        {separator + counts}
       </AppText>
     </View>
   );

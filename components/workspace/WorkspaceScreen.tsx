@@ -27,7 +27,7 @@ export function WorkspaceScreen(): ReactElement {
         <EmptyState
           icon={ICONS.crystal}
           title="No project is open"
-          message="Open a project, or start a crystal or molecule, to turn it in 3D and edit it atom by atom."
+          message="Open or create a project to see it in 3D and edit its atoms."
           action={{ label: 'Go to Projects', onPress: () => router.navigate('/') }}
         />
       )}

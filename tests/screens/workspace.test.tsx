@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { WATER } from '../support/crystals';
 import { createPresetDraft } from '../support/presets';
@@ -110,7 +110,7 @@ test('another space group shows its site count before it is applied', async () =
   await pressControl('Lattice');
   await pressControl(/^Space group:/);
   await typeIntoField('Number or symbol', '225');
-  await pressControl(/^225/);
+  fireEvent(screen.getByLabelText('Number or symbol'), 'submitEditing');
   expect(await screen.findByText('The cell goes from 1 to 4 sites.')).toBeOnTheScreen();
   await pressControl('Apply group');
   await expectStatus(/ · 4 sites$/);

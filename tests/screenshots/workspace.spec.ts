@@ -1,5 +1,7 @@
-import { createPresetProject, getControl, tapControl, test } from '../support/app-page';
-import { tapAtom } from '../support/viewport-page';
+import { chooseStartOption, createPresetProject, getControl, tapControl, test } from '../support/app-page';
+import { findAtomPoint } from '../support/atom-points';
+import { importFile } from '../support/file-page';
+import { moveFingers, readViewport, tapAtom } from '../support/viewport-page';
 import { closePanel, openLattice } from '../support/workspace-page';
 import { captureScreen } from './capture';
 
@@ -42,4 +44,41 @@ test('lattice', async ({ page }) => {
   await tapControl(page, 'Find symmetry');
   await getControl(page, 'Primitive cell').waitFor();
   await captureScreen(page, 'lattice-symmetry');
+});
+
+test('empty cell', async ({ page }) => {
+  await chooseStartOption(page, 'New crystal');
+  await tapControl(page, 'Blank');
+  await tapControl(page, 'Create crystal');
+  await getControl(page, 'Add site').waitFor();
+  await captureScreen(page, 'workspace-empty-cell');
+});
+
+test('largest supercell', async ({ page }) => {
+  await createPresetProject(page, 'Perovskite', 'Ionic');
+  await openLattice(page);
+  await tapControl(page, 'Supercell');
+  for (const label of ['nx', 'ny', 'nz']) await getControl(page, label).fill('10');
+  await tapControl(page, 'Make supercell');
+  await getControl(page, 'a (Å)').fill('4');
+  await captureScreen(page, 'lattice-too-small');
+  await tapControl(page, 'Supercell');
+  await captureScreen(page, 'lattice-supercell-refused');
+});
+
+test('molecule', async ({ page }) => {
+  await importFile(page, 'formaldehyde.xyz', '4\n\nC 0 0 0\nO 0 0 1.21\nH 0 0.94 -0.59\nH 0 -0.94 -0.59\n');
+  await tapControl(page, 'Drag tool');
+  const start = findAtomPoint(await readViewport(page), 1);
+  await moveFingers(page, [[start, { x: start.x + 24, y: start.y }]], () => captureScreen(page, 'workspace-drag'));
+  await tapControl(page, 'More ways to select');
+  await captureScreen(page, 'workspace-selection-menu');
+  await tapControl(page, 'Select all');
+  await tapControl(page, 'Edit');
+  await captureScreen(page, 'workspace-edit-atoms');
+  await closePanel(page, 'Edit 4 atoms');
+  await tapControl(page, 'Bond');
+  await tapControl(page, 'More ways to select');
+  await tapControl(page, 'Select all');
+  await captureScreen(page, 'workspace-bonds');
 });

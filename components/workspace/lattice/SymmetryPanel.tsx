@@ -90,7 +90,7 @@ function CellConversion({
   );
   return (
     <>
-      <FieldRow>
+      <FieldRow weights={[4, 5]}>
         {renderButton('primitive', 'Primitive cell', result.primitiveSiteCount)}
         {renderButton('conventional', 'Conventional cell', result.conventionalSiteCount)}
       </FieldRow>

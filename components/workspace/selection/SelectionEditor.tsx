@@ -139,7 +139,7 @@ export function SelectionEditor({
     () => listSelectedSiteIds(selection).map((id) => getSite(structure, id)),
     [structure, selection],
   );
-  const title = sites.length === 1 ? 'Edit atom' : `Edit ${formatCount(sites.length, 'atom')}`;
+  const title = sites.length <= 1 ? 'Edit atom' : `Edit ${formatCount(sites.length, 'atom')}`;
   return (
     <Panel title={title} isModal={false} onClose={onClose} onCoverChange={onCoverChange}>
       {sites.length === 0 ? (

@@ -32,9 +32,10 @@ export function SpeciesFields({ species, onChange, onType, onBlur }: SpeciesFiel
     .map(({ element, occupancy }) => (
       <View key={element} style={styles.row}>
         <View style={styles.fields}>
-          <FieldRow weights={[5, 4]}>
+          <FieldRow>
             <ElementField
               symbol={element}
+              isCompact
               recentSymbols={recentElements}
               onChange={(symbol) => onChange(substituteSpecies(species, element, symbol))}
             />
