@@ -27,7 +27,7 @@ function PairSwatch({ elements }: Pick<PairSummary, 'elements'>): ReactElement {
 }
 
 function describePair({ bondCount, isHiddenByPolyhedra }: PairSummary): string {
-  return formatCount(bondCount, 'bond') + (isHiddenByPolyhedra ? ' · hidden while polyhedra are on' : '');
+  return formatCount(bondCount, 'bond') + (isHiddenByPolyhedra ? ' · not drawn with polyhedra' : '');
 }
 
 export function BondPairList({ display: { bondPairs }, onChange, pairs }: BondPairListProps): ReactElement {

@@ -55,7 +55,7 @@ test('switching images off leaves one sphere for each site of FCC', async () => 
 test('a chosen center is added to the automatic ones, until Reset', async () => {
   await openDisplay();
   await pressControl('Polyhedra around Sr');
-  expect(listCenterElements(await readScene())).toEqual(['Ti', 'Sr']);
+  expect(listCenterElements(await readScene())).toEqual(['Sr', 'Ti']);
   await pressControl('Reset polyhedron centres');
   expect(listCenterElements(await readScene())).toEqual(['Ti']);
 });

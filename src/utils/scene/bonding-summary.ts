@@ -1,5 +1,6 @@
 /** What the Display panel offers for a scene: its element pairs and its possible polyhedron centers. */
 import type { ElementPair } from '../structure/bonding/types';
+import { sortByConvention } from '../structure/composition';
 import { ELEMENTS, getElement } from '../tables/elements';
 import { BOND_STYLES } from './layout/bond-styles';
 import { canBeCenter } from './layout/polyhedron-centers';
@@ -31,16 +32,18 @@ export function summarizeBonding(pairs: readonly ElementPair[], layout: SceneLay
     if (centerFlags[index] === 1) isActive[number] = 1;
     else if (bondStyles[index] === BOND_STYLES.hidden) isHidden[number] = 1;
   }
+  const candidates = ELEMENTS.filter(({ number }) => isCandidate[number] === 1);
   return {
     pairs: pairs
-      .map(({ key, elements, bondCount, isEnabled }) => {
-        const isHiddenByPolyhedra = isEnabled && elements.some((symbol) => isHidden[getElement(symbol).number] === 1);
+      .map(({ key, elements, bondCount, isEnabled, userSwitch }) => {
+        const isHiddenByPolyhedra =
+          isEnabled && !userSwitch && elements.some((symbol) => isHidden[getElement(symbol).number] === 1);
         return { key, elements, bondCount, isEnabled, isHiddenByPolyhedra };
       })
       .sort((first, second) => (first.key < second.key ? -1 : 1)),
-    centers: ELEMENTS.filter(({ number }) => isCandidate[number] === 1).map(({ number, symbol }) => ({
-      element: symbol,
-      isActive: isActive[number] === 1,
+    centers: sortByConvention(candidates.map(({ symbol }) => symbol)).map((element) => ({
+      element,
+      isActive: isActive[getElement(element).number] === 1,
     })),
   };
 }

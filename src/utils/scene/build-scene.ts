@@ -34,7 +34,7 @@ interface BuilderState {
 }
 
 const NO_INSTANCES = new Float32Array(0);
-const SITE_SETTINGS = ['mode', 'showImages', 'showPolyhedra', 'polyhedronCenters'] as const;
+const SITE_SETTINGS = ['mode', 'showImages', 'showPolyhedra', 'polyhedronCenters', 'bondPairs'] as const;
 const GUIDE_SETTINGS = ['showGrid', 'showRegions', 'forms', 'formSymmetry'] as const;
 
 function haveEqualSettings(first: SceneInput, second: SceneInput, keys: readonly (keyof DisplaySettings)[]): boolean {

@@ -49,14 +49,10 @@ function buildBondSleeves(scene: Scene, bonds: SceneSelection['bonds']): Float32
     const segment = segments.subarray(start, start + SEGMENT_LAYOUT.stride);
     const radius =
       segments === scene.bonds ? segment[SEGMENT_LAYOUT.size] + BOND_MARGIN_ANGSTROM : LINE_SLEEVE_RADIUS_ANGSTROM;
-    appendSegment(
-      sleeves,
-      readVector(segment, 0),
-      readVector(segment.subarray(SEGMENT_LAYOUT.end), 0),
-      SELECTION_COLOR,
-      radius,
+    const [first, second] = [SEGMENT_LAYOUT.start, SEGMENT_LAYOUT.end].map((field) =>
+      readVector(segment.subarray(field), 0),
     );
-    sleeves.values[(sleeves.count - 1) * SEGMENT_LAYOUT.stride + SEGMENT_LAYOUT.order] = segment[SEGMENT_LAYOUT.order];
+    appendSegment(sleeves, first, second, SELECTION_COLOR, radius, segment[SEGMENT_LAYOUT.order]);
   }
   return sleeves.getValues();
 }

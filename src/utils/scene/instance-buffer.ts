@@ -58,9 +58,10 @@ export function appendSegment(
   end: Vector3,
   color: number,
   size: number,
+  order = 1,
 ): void {
   const index = buffer.append(1);
-  buffer.values.set([...start, color, ...end, color, size, 0.5, 1], index);
+  buffer.values.set([start[0], start[1], start[2], color, end[0], end[1], end[2], color, size, 0.5, order], index);
 }
 
 export function appendOutline(

@@ -6,9 +6,9 @@ import { isAnionOf, type SiteLayout } from './layout/site-layout';
 
 /** By bond style: a radius in Å, or in wireframe mode a width in points. */
 export const BOND_SIZES = {
-  ballStick: [0.1, 0.065, 0.03, 0.1],
-  fusedStick: [0.19, 0.19, 0.07, 0.19],
-  wireframe: [2, 2, 1, 2],
+  ballStick: [0.1, 0.065, 0.03],
+  fusedStick: [0.19, 0.19, 0.07],
+  wireframe: [2, 2, 1],
 } as const;
 
 /** In wireframe mode, where a bonded atom is only the joint of its lines. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DRY_ICE, FLUORITE, TRIPHYLITE } from '../../../tests/support/bonding-structures';
-import { ALUMINUM, PEROVSKITE, QUARTZ, WATER } from '../../../tests/support/crystals';
+import { ALUMINUM, PEROVSKITE, QUARTZ, SILICON, WATER } from '../../../tests/support/crystals';
 import { createPatch, editSequences } from '../../../tests/support/edit-sequences';
 import { readAtoms, readBonds, readEdges, readFaces } from '../../../tests/support/scene-instances';
 import { moveAtoms } from '../structure/edits/change-sites';
@@ -13,7 +13,7 @@ import { getBondKey, readBondReference } from './references';
 
 const structures = fc.constantFrom(
   ...[ALUMINUM, PEROVSKITE, DRY_ICE].map((crystal) => buildSupercell(crystal, [3, 2, 2])),
-  ...[ALUMINUM, PEROVSKITE, QUARTZ, TRIPHYLITE, FLUORITE, DRY_ICE, WATER],
+  ...[ALUMINUM, PEROVSKITE, QUARTZ, SILICON, TRIPHYLITE, FLUORITE, DRY_ICE, WATER],
 );
 
 const displays = fc

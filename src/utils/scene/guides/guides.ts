@@ -35,7 +35,8 @@ export interface Guides {
 const CELL_LINE_WIDTH = 1.25;
 const GRID_LINE_WIDTH = 1;
 const OUTLINE_WIDTH = 1.5;
-const FORM_OPACITY = 0.14;
+const FORM_OPACITY = 0.2;
+const FORM_OUTLINE_WIDTH = 2.5;
 const PLANE_OPACITY = 0.24;
 /** The arrow along the normal of a plane, as a fraction of the radius of the plane. */
 const ARROW_LENGTH_FRACTION = 0.3;
@@ -48,7 +49,7 @@ function addFormRegion(guides: Guides, lattice: Lattice, display: DisplaySetting
   const { forms, faces } = buildFormRegion(lattice, display);
   for (const { formIndex, vertices } of faces) {
     appendPolygon(guides.faces, vertices, color, FORM_OPACITY);
-    appendOutline(guides.lines, vertices, color, OUTLINE_WIDTH);
+    appendOutline(guides.lines, vertices, color, FORM_OUTLINE_WIDTH);
     guides.corners.push(...vertices);
     if (faces.find((face) => face.formIndex === formIndex)?.vertices !== vertices) continue;
     guides.labels.push({

@@ -8,6 +8,7 @@ import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT } from '../ty
 import { createAtomWriter } from './atom-writer';
 import { createBondWriter } from './bond-writer';
 import { createPolyhedronWriter } from './polyhedron-writer';
+import { createStubWriter } from './stub-writer';
 import type { SiteBuffers, WriterContext } from './types';
 
 /** For each kind of instance: those of site n are number starts[n] to starts[n + 1] − 1. */
@@ -101,6 +102,7 @@ export function writeSiteInstances(context: WriterContext, previous: SiteInstanc
   const instances = { buffers, starts };
   const writeAtoms = createAtomWriter(context, buffers);
   const writeBonds = createBondWriter(context, buffers);
+  const writeStubs = createStubWriter(context, buffers);
   const writePolyhedra = createPolyhedronWriter(context, buffers);
 
   for (let siteIndex = 0; siteIndex < siteCount;) {
@@ -113,6 +115,7 @@ export function writeSiteInstances(context: WriterContext, previous: SiteInstanc
     } else {
       writeAtoms(siteIndex);
       writeBonds(siteIndex);
+      writeStubs(siteIndex);
       writePolyhedra(siteIndex);
       siteIndex++;
       starts.atoms[siteIndex] = buffers.atoms.count;

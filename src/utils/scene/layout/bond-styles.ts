@@ -8,7 +8,7 @@ export const BOND_STYLES = {
   slim: 1,
   /** Around an atom with so many bonds that they would hide the rest, as in a metal. */
   thin: 2,
-  /** Around a large cation between polyhedra, such as Sr in SrTiO₃. Manual bonds are still drawn. */
+  /** Around a large cation between polyhedra, such as Sr in SrTiO₃. What the user has bonded or switched on is still drawn. */
   hidden: 3,
 } as const;
 
@@ -32,5 +32,7 @@ export function chooseBondStyles(sites: readonly SiteLayout[], centerFlags: Uint
 /** Returns the style of a bond between sites of two styles, or −1 if it is not drawn. */
 export function getBondStyle(firstStyle: number, secondStyle: number, contact: Contact): number {
   const style = firstStyle > secondStyle ? firstStyle : secondStyle;
-  return style === BOND_STYLES.hidden && contact.storedOrder === null ? -1 : style;
+  if (style !== BOND_STYLES.hidden) return style;
+  if (contact.storedOrder !== null) return BOND_STYLES.full;
+  return contact.pair.userSwitch ? BOND_STYLES.thin : -1;
 }

@@ -20,7 +20,7 @@ function createPair(first: ChemicalElement, second: ChemicalElement): ElementPai
     derivedCount: 0,
     bridgedCount: 0,
     isEnabled: true,
-    showsStoredBonds: true,
+    userSwitch: undefined,
   };
 }
 
@@ -33,7 +33,7 @@ export function countContact({ pair, derivation, storedOrder }: Contact, weight:
 }
 
 export function getEffectiveOrder({ pair, derivation, storedOrder }: Contact): Contact['order'] {
-  if (storedOrder !== null) return pair.showsStoredBonds ? storedOrder : 0;
+  if (storedOrder !== null) return pair.userSwitch === false ? 0 : storedOrder;
   return derivation !== 'none' && pair.isEnabled ? 1 : 0;
 }
 
@@ -62,11 +62,11 @@ export class PairTable {
   applySwitches(switches: PairSwitches): boolean {
     let isChanged = false;
     for (const pair of this.pairs) {
-      const isEnabled = switches[pair.key] ?? 2 * pair.bridgedCount <= pair.derivedCount;
-      const showsStoredBonds = switches[pair.key] ?? true;
-      if (isEnabled !== pair.isEnabled || showsStoredBonds !== pair.showsStoredBonds) isChanged = true;
+      const userSwitch: boolean | undefined = switches[pair.key];
+      const isEnabled = userSwitch ?? 2 * pair.bridgedCount <= pair.derivedCount;
+      if (isEnabled !== pair.isEnabled || userSwitch !== pair.userSwitch) isChanged = true;
       pair.isEnabled = isEnabled;
-      pair.showsStoredBonds = showsStoredBonds;
+      pair.userSwitch = userSwitch;
     }
     return isChanged;
   }

@@ -19,8 +19,8 @@ export interface ElementPair {
   /** The derived bonds that a shared non-metal bridges. */
   bridgedCount: number;
   isEnabled: boolean;
-  /** A stored bond outlasts a default of off, but not the user's own switch. */
-  showsStoredBonds: boolean;
+  /** The user's own choice, if any. A stored bond outlasts a default of off, but not this. */
+  userSwitch: boolean | undefined;
 }
 
 /** What the distance rule makes of a contact. A bridged bond counts toward switching its pair off. */
