@@ -27,7 +27,8 @@ const MIN_POINT_COUNT = 3;
 const DELIMITER_SAMPLE_SIZE = 200;
 /** In order of preference. A space stands for any run of whitespace. */
 const DELIMITERS = [';', '\t', ',', '|', ' '];
-const COMMENT_PATTERN = /^\s*"?[#!*%'/]/;
+/** A spreadsheet's "#N/A" or "#DIV/0!" is a damaged value, not a comment. */
+const COMMENT_PATTERN = /^\s*"?(?!#N\/A|#[A-Z/0]+[!?])[#!*%'/]/;
 const ANGLE_HEADER_PATTERN = /theta|θ|angle|\b2th|\btth\b|^pos/i;
 const INTENSITY_HEADER_PATTERN = /^(?!.*(esd|err|sig|time|calc)).*(intens|count|cps|obs|^[iy]\b)/i;
 const OTHER_AXIS_HEADER_PATTERN = /^(q|d|tof|d.spacing)(\b|_)/i;
@@ -110,9 +111,22 @@ function readPoint(row: Row, [angleColumn, intensityColumn]: [number, number], d
   return [angle, intensity];
 }
 
+/** Returns the indices of the first and last data rows. A damaged row under the header is data, not a title. */
+function findDataBlock(rows: readonly Row[], fieldCount: number): [number, number] {
+  // A title row can hold numbers too, but seldom as many fields as the data.
+  const hasFieldCount = (row: Row): boolean => row.fields.length === fieldCount;
+  const isNumber = (field: string): boolean => !Number.isNaN(parseNumber(field));
+  const firstIndex = rows.findIndex((row) => row.isNumeric && hasFieldCount(row));
+  const [header, nextRow] = [rows[firstIndex - 2], rows[firstIndex - 1]];
+  const isHeader =
+    header && hasFieldCount(header) && ANGLE_HEADER_PATTERN.test(header.text) && !header.fields.some(isNumber);
+  const isFirstRowDamaged = isHeader && hasFieldCount(nextRow) && nextRow.fields.some(isNumber);
+  return [isFirstRowDamaged ? firstIndex - 1 : firstIndex, rows.findLastIndex((row) => row.isNumeric)];
+}
+
 /** Title rows, comments and a footer are skipped. Any other text between the data rows is an error. */
 export function readMeasuredPattern(text: string): MeasuredPattern {
-  const lines = readLines(text);
+  const lines = readLines(text.normalize('NFKC'));
   const delimiter = chooseDelimiter(lines);
   const rows = lines.map((line) => splitLine(line, delimiter));
   const numericRows = rows.filter((row) => row.isNumeric);
@@ -121,13 +135,11 @@ export function readMeasuredPattern(text: string): MeasuredPattern {
     throw new DomainError('pattern-no-data', message);
   }
 
-  // A title row can hold numbers too, but seldom as many fields as the data.
-  const fieldCount = numericRows[numericRows.length >> 1].fields.length;
-  const firstIndex = rows.findIndex((row) => row.isNumeric && row.fields.length === fieldCount);
+  const [firstIndex, lastIndex] = findDataBlock(rows, numericRows[numericRows.length >> 1].fields.length);
   const header = rows.slice(0, firstIndex).findLast((row) => /\p{L}/u.test(row.text));
   const columns = chooseColumns(rows[firstIndex], header, delimiter);
   const dataRows = rows
-    .slice(firstIndex, rows.findLastIndex((row) => row.isNumeric) + 1)
+    .slice(firstIndex, lastIndex + 1)
     .filter((row) => !COMMENT_PATTERN.test(row.text) && row.text !== header?.text && row.fields.some(Boolean));
   const decimalMark = dataRows.some((row) => row.fields[columns[0]]?.includes(',')) ? ',' : '.';
   const points = dataRows.map((row) => readPoint(row, columns, decimalMark));
