@@ -97,7 +97,7 @@ export function layOutPlot(spec: PlotSpec, visibleRange: Range, { width, height 
   const { series, includesZero = true } = spec;
   const legend = layOutLegend(series, width);
   const [left, right] = getHorizontalExtent(spec, width);
-  const top = (legend.at(-1)?.y ?? TITLE_Y) + HEADER_ROW_HEIGHT;
+  const top = (legend[legend.length - 1]?.y ?? TITLE_Y) + HEADER_ROW_HEIGHT;
   const bottom = height - BOTTOM_MARGIN;
   const dataPoints = series.map((item) => decimateSeries(item, visibleRange, Math.ceil(right - left)));
 
