@@ -5,6 +5,7 @@ export const FORCE_FIELD_ERROR_TEXTS: ErrorTexts = {
     `The force field has no parameters for ${symbol}. It covers hydrogen to lawrencium.`,
   'too-large-to-optimize': ({ limit }) =>
     `Optimise handles up to ${Number(limit).toLocaleString('en-GB')} atoms. Delete some, or work on a smaller cell.`,
+  'atoms-too-dense': () => 'Too many atoms lie on top of one another. Check the cell and the units of the coordinates.',
   'molecule-too-large': ({ atomCount, limit }) =>
     `This molecule has ${atomCount} atoms with its hydrogens. A 3D structure can be built for up to ${limit}.`,
   'embedding-failed': () =>

@@ -119,3 +119,8 @@ test('a structure above the size limit is refused', () => {
   const sites = Array.from({ length: 20_001 }, (_, index) => createSite(index, 'He', [index, 0, 0]));
   expect(() => relax(createMolecule(sites, []))).toThrow('exceeds the optimisation limit');
 });
+
+test('thousands of atoms at one point are refused', () => {
+  const sites = Array.from({ length: 3_000 }, (_, index) => createSite(index, 'He', [0, 0, 0]));
+  expect(() => relax(createMolecule(sites, []))).toThrow('pair count exceeds');
+});

@@ -1,15 +1,23 @@
 /** Atoms at the same point exert no force on each other, because no direction separates them. */
+import { DomainError } from '../errors';
 import type { PeriodicCell } from '../geometry/cell';
 import { findNeighbors } from '../geometry/neighbors';
 import { encodeImageOffset, type GraphBond, type MolecularGraph } from '../molecule/topology/graph';
 
 const OVERLAP_ANGSTROM = 0.5;
+const MAX_OVERLAP_COUNT = 20_000;
+
+/** `pairCount` grows with the square of the density, and would exhaust the memory for atoms that are heaped together. */
+export function assertPairCount(pairCount: number, limit: number): void {
+  if (pairCount > limit) throw new DomainError('atoms-too-dense', `atom pair count exceeds ${limit}`);
+}
 
 /** Returns each overlapping pair in the form of a single bond. */
 export function findOverlaps(positions: Float64Array, cell: PeriodicCell | null): GraphBond[] {
   const overlaps: GraphBond[] = [];
   findNeighbors(positions, cell, OVERLAP_ANGSTROM, (indexA, indexB, _squaredDistance, a, b, c) => {
     overlaps.push({ indexA, indexB, imageOffset: [a, b, c], order: 1 });
+    assertPairCount(overlaps.length, MAX_OVERLAP_COUNT);
   });
   return overlaps;
 }

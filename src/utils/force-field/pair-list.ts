@@ -3,6 +3,7 @@ import { multiplyVectorMatrix } from '../geometry/matrix';
 import { findNeighbors } from '../geometry/neighbors';
 import { ZERO_VECTOR } from '../geometry/vector';
 import { encodeImageOffset, type MolecularGraph } from '../molecule/topology/graph';
+import { assertPairCount } from './overlaps';
 import type { TypedSystem } from './types';
 
 /** Pairs are stored in runs that share their first atom and their lattice translation. */
@@ -13,6 +14,9 @@ export interface PairList {
   /** Cartesian x, y, z translations of the partners. */
   readonly translations: Float64Array;
 }
+
+/** Diamond, the densest common solid, has 10 million pairs at the size limit of Optimise. */
+const MAX_PAIR_COUNT = 12_000_000;
 
 class IntegerBuffer {
   length = 0;
@@ -89,6 +93,7 @@ export function listNearbyPairs(
         translationOffsets.set(code, translationOffset);
         translations.push(...(cell ? multiplyVectorMatrix([offsetA, offsetB, offsetC], cell.vectors) : ZERO_VECTOR));
       }
+      assertPairCount(partners.length, MAX_PAIR_COUNT);
       runs.push(first);
       runs.push(translationOffset);
       runs.push(partners.length);
