@@ -78,6 +78,11 @@ describe('findSymmetry', () => {
     expect(numbers).toEqual(SPACE_GROUP_SETTINGS.map((setting) => setting.number));
   });
 
+  it('identifies all 530 settings in their own cell', () => {
+    const numbers = SPACE_GROUP_SETTINGS.map((setting) => findSymmetry(createGeneralCrystal(setting)).spaceGroupNumber);
+    expect(numbers).toEqual(SPACE_GROUP_SETTINGS.map((setting) => setting.number));
+  });
+
   it.each([
     ['rock salt', ROCK_SALT, ['Na 4a', 'Cl 4b']],
     ['perovskite', PEROVSKITE, ['Sr 1a', 'Ti 1b', 'O 3c']],

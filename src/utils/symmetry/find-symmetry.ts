@@ -1,63 +1,26 @@
-/** The symmetry search: reduce to a primitive cell, identify the group with moyo, and assign Wyckoff positions. */
+/** The symmetry search: reduce to a primitive cell, identify the group, and assign Wyckoff positions. */
 import { DomainError, hasErrorCode } from '../errors';
-import { buildCellVectors, computeCellParameters, computeWrappedDistance, FULL_PERIODICITY, type PeriodicCell } from '../geometry/cell';
-import {
-  computeDeterminant,
-  IDENTITY_MATRIX,
-  invertMatrix,
-  mapRows,
-  multiplyMatrices,
-  multiplyVectorMatrix,
-} from '../geometry/matrix';
-import { mapVector, scaleVector, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
-import { computeGreatestCommonDivisor } from '../geometry/integers';
+import { buildCellVectors, computeWrappedDistance, FULL_PERIODICITY, type PeriodicCell } from '../geometry/cell';
+import { computeDeterminant, IDENTITY_MATRIX, multiplyMatrices, multiplyVectorMatrix } from '../geometry/matrix';
+import type { Vector3 } from '../geometry/vector';
 import type { Crystal } from '../structure/types';
-import { getSettingConstraints, satisfiesConstraints } from './crystal-system';
-import { identifyLargeCellGroup } from './large-cell-search';
-import { transformOperation } from './lattice-basis';
-import { identifyGroup, listWyckoffPositions, type GroupIdentification, type WyckoffPosition } from './moyo';
+import { identifyGroup } from './identify-group';
+import { listWyckoffPositions, type WyckoffPosition } from './moyo';
 import { applyOperation } from './operation';
-import { createOperationMatcher, DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
+import { DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
 import { computeOrbit } from './orbit';
-import { changeBasis, reduceToPrimitive, type ReducedCell } from './primitive-reduction';
-import { labelLattice, listGenerators } from './setting-fit';
+import { changeBasis, reduceToPrimitive } from './primitive-reduction';
+import { labelLattice } from './setting-fit';
 import { createTypedCell, type TypedCell } from './site-locator';
 import { getSetting, listOperations, P1_HALL_NUMBER } from './space-groups';
 import { createSiteSymmetrizer, symmetrizeCell } from './symmetrize';
-import type { SymmetryDataset, WyckoffSite } from './symmetry-dataset';
+import { getCenteringMatrix, type SymmetryDataset, type WyckoffSite } from './symmetry-dataset';
 
-/** Larger primitive cells go through large-cell-search.ts. */
-const MAX_MOYO_SITE_COUNT = 200;
 /** Near the tolerance, the operations that fit may not form a group. The search then repeats with a smaller one. */
 const TOLERANCE_FACTORS = [1, 0.8, 0.6, 0.4, 0.2, 0.05, 0.01];
 /** In tolerances: how far from a site's image the equivalent site may lie. */
 const IMAGE_RADIUS_FACTOR = 4;
 const SPECIAL_POSITION_TOLERANCE_ANGSTROM = 1e-3;
-
-/** Prefers the given axes and origin where they are standard already, so that indices and Wyckoff letters stay. */
-function preferGivenAxes(
-  group: GroupIdentification,
-  { cell, matrix }: ReducedCell,
-  toleranceAngstrom: number,
-): GroupIdentification {
-  // The shortest lattice vector along each given axis.
-  const conventionalMatrix = mapRows(invertMatrix(matrix), (row) => {
-    const indices = mapVector(row, Math.round);
-    return scaleVector(indices, 1 / indices.reduce(computeGreatestCommonDivisor));
-  });
-  const setting = getSetting(group.hallNumber);
-  const parameters = computeCellParameters(multiplyMatrices(conventionalMatrix, cell.vectors));
-  if (Math.abs(computeDeterminant(conventionalMatrix) - computeDeterminant(group.conventionalMatrix)) > 0.5) return group;
-  if (!satisfiesConstraints(parameters, getSettingConstraints(setting))) return group;
-  const matchOperation = createOperationMatcher(cell, toleranceAngstrom);
-  const toReducedCell = invertMatrix(conventionalMatrix);
-  if (!listGenerators(setting).every((generator) => matchOperation(transformOperation(generator, toReducedCell)))) {
-    return group;
-  }
-  const centeringMatrix = multiplyMatrices(group.primitiveMatrix, invertMatrix(group.conventionalMatrix));
-  const primitiveMatrix = multiplyMatrices(centeringMatrix, conventionalMatrix);
-  return { ...group, conventionalMatrix, primitiveMatrix, origin: ZERO_VECTOR };
-}
 
 function assignWyckoffPosition(
   orbit: readonly Vector3[],
@@ -80,11 +43,9 @@ function searchAtTolerance(crystal: Crystal, givenCell: TypedCell, toleranceAngs
   const reduced = reduceToPrimitive(givenCell, toleranceAngstrom);
   if (!reduced) return null;
   const reducedSiteCount = reduced.cell.types.length;
-  const identify = reducedSiteCount > MAX_MOYO_SITE_COUNT ? identifyLargeCellGroup : identifyGroup;
-  const identification = identify(reduced.cell, toleranceAngstrom);
-  if (!identification) return null;
+  const group = identifyGroup(reduced, toleranceAngstrom);
+  if (!group) return null;
 
-  const group = preferGivenAxes(identification, reduced, toleranceAngstrom);
   const setting = getSetting(group.hallNumber);
   const operations = listOperations(setting);
   const wyckoffPositions = listWyckoffPositions(group.hallNumber);
@@ -104,11 +65,12 @@ function searchAtTolerance(crystal: Crystal, givenCell: TypedCell, toleranceAngs
   const siteCount = wyckoffSites.reduce((sum, { multiplicity }) => sum + multiplicity, 0);
   if (siteCount !== Math.round(reducedSiteCount * computeDeterminant(group.conventionalMatrix))) return null;
 
+  const conventionalMatrix = multiplyMatrices(group.conventionalMatrix, reduced.matrix);
   return {
     spaceGroupNumber: setting.number,
     hallNumber: setting.hallNumber,
-    conventionalMatrix: multiplyMatrices(group.conventionalMatrix, reduced.matrix),
-    primitiveMatrix: multiplyMatrices(group.primitiveMatrix, reduced.matrix),
+    conventionalMatrix,
+    primitiveMatrix: multiplyMatrices(getCenteringMatrix(setting), conventionalMatrix),
     origin: multiplyVectorMatrix(group.origin, reduced.matrix),
     conventionalParameters: parameters,
     conventionalSiteCount: siteCount,

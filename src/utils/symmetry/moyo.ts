@@ -10,9 +10,8 @@ import type { TypedCell } from './site-locator';
 export interface GroupIdentification {
   /** The standard setting. */
   readonly hallNumber: number;
-  /** Changes of basis from the analyzed cell. */
+  /** The change of basis from the analyzed cell. */
   readonly conventionalMatrix: Matrix3;
-  readonly primitiveMatrix: Matrix3;
   /** The standard origin, in fractional coordinates of the analyzed cell. */
   readonly origin: Vector3;
   /** For each site, the index of the first site that is equivalent to it. */
@@ -33,7 +32,7 @@ function readMatrix(values: readonly number[]): Matrix3 {
 }
 
 /** Returns null if moyo finds no consistent group near `toleranceAngstrom`. */
-export function identifyGroup(cell: TypedCell, toleranceAngstrom: number): GroupIdentification | null {
+export function analyzeCell(cell: TypedCell, toleranceAngstrom: number): GroupIdentification | null {
   initSync({ module: moyoBytes });
   const numbers: MoyoCell['numbers'] = Array.from(cell.types);
   const positions = numbers.map((_, site) => readVector(cell.positions, site));
@@ -47,7 +46,6 @@ export function identifyGroup(cell: TypedCell, toleranceAngstrom: number): Group
   return {
     hallNumber: dataset.hall_number,
     conventionalMatrix: readMatrix(dataset.std_linear),
-    primitiveMatrix: readMatrix(dataset.prim_std_linear),
     origin: dataset.std_origin_shift,
     representatives: dataset.orbits,
   };

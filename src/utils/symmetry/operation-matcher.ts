@@ -7,6 +7,12 @@ import { createSiteLocator, type TypedCell } from './site-locator';
 /** Returns the index of each site's image, or null if some image is not a site. */
 export type OperationMatcher = (operation: SymmetryOperation) => Int32Array | null;
 
+export interface OperationMatch {
+  readonly operation: SymmetryOperation;
+  /** The index of each site's image. */
+  readonly images: Int32Array;
+}
+
 /** A site whose image was not a site, and where that image fell. */
 interface Mismatch {
   readonly site: number;
@@ -88,7 +94,7 @@ export function findOperation(
   rotation: Matrix3,
   pivotSite: number,
   targetSites: readonly number[],
-): { operation: SymmetryOperation; images: Int32Array } | undefined {
+): OperationMatch | undefined {
   const rotatedPivot = multiplyMatrixVector(rotation, readVector(positions, pivotSite));
   for (const targetSite of targetSites) {
     const operation = { rotation, translation: subtractVectors(readVector(positions, targetSite), rotatedPivot) };

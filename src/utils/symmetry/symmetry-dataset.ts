@@ -3,18 +3,17 @@ import { buildCellVectors, type CellParameters } from '../geometry/cell';
 import {
   IDENTITY_MATRIX,
   invertMatrix,
-  mapRows,
   multiplyMatrices,
   multiplyVectorMatrix,
   type Matrix3,
 } from '../geometry/matrix';
-import { mapVector, type Vector3 } from '../geometry/vector';
+import type { Vector3 } from '../geometry/vector';
 import { createCrystal, createLattice, getSite } from '../structure/structure';
 import type { Crystal, Lattice, Site } from '../structure/types';
 import { transformOperation } from './lattice-basis';
 import { computeOrbit } from './orbit';
 import { labelLattice } from './setting-fit';
-import { getSetting, listOperations } from './space-groups';
+import { getSetting, listOperations, type SpaceGroupSetting } from './space-groups';
 
 /** One set of equivalent sites. */
 export interface WyckoffSite {
@@ -47,8 +46,39 @@ export interface SymmetryDataset {
 
 export type StandardCellKind = 'primitive' | 'conventional';
 
-/** Every centering translation is a multiple of 1/2 or 1/3. */
-const CENTERING_DENOMINATOR = 6;
+/** By centering letter of a standard setting: primitive vectors = matrix · conventional vectors. */
+const CENTERING_MATRICES: Readonly<Record<string, Matrix3>> = {
+  P: IDENTITY_MATRIX,
+  A: [
+    [1, 0, 0],
+    [0, 0.5, 0.5],
+    [0, -0.5, 0.5],
+  ],
+  C: [
+    [0.5, -0.5, 0],
+    [0.5, 0.5, 0],
+    [0, 0, 1],
+  ],
+  I: [
+    [-0.5, 0.5, 0.5],
+    [0.5, -0.5, 0.5],
+    [0.5, 0.5, -0.5],
+  ],
+  F: [
+    [0, 0.5, 0.5],
+    [0.5, 0, 0.5],
+    [0.5, 0.5, 0],
+  ],
+  R: [
+    [2 / 3, 1 / 3, 1 / 3],
+    [-1 / 3, 1 / 3, 1 / 3],
+    [-1 / 3, -2 / 3, 1 / 3],
+  ],
+};
+
+export function getCenteringMatrix({ hmShort }: SpaceGroupSetting): Matrix3 {
+  return CENTERING_MATRICES[hmShort[0]];
+}
 
 /** Fills the cell `matrix` · the conventional cell. It has no stored bonds or planes. */
 export function buildStandardCell(crystal: Crystal, dataset: SymmetryDataset, matrix: Matrix3): Crystal {
@@ -80,9 +110,7 @@ export function buildConventionalCell(crystal: Crystal, dataset: SymmetryDataset
 /** Returns the symmetrized standard primitive cell, in the orientation of the conventional one. */
 export function buildPrimitiveCell(crystal: Crystal, dataset: SymmetryDataset): Crystal {
   if (dataset.primitiveSiteCount === dataset.conventionalSiteCount) return buildConventionalCell(crystal, dataset);
-  const matrix = mapRows(multiplyMatrices(dataset.primitiveMatrix, invertMatrix(dataset.conventionalMatrix)), (row) =>
-    mapVector(row, (value) => Math.round(value * CENTERING_DENOMINATOR) / CENTERING_DENOMINATOR),
-  );
+  const matrix = getCenteringMatrix(getSetting(dataset.hallNumber));
   const cell = buildStandardCell(crystal, dataset, matrix);
   return { ...cell, lattice: labelLattice(cell, dataset.spaceGroupNumber) };
 }
