@@ -5,7 +5,6 @@
  * Havel, Encyclopedia of Computational Chemistry (1998); Blaney and Dixon, Rev. Comput. Chem. 5, 299 (1994).
  */
 import type { EnergyAccumulator } from '../../force-field/types';
-import { AXES, computeCrossProduct, subtractVectors, type Vector3 } from '../../geometry/vector';
 import type { AtomQuadruple, ChiralConstraint, DistanceRestraint } from './types';
 
 export const DIMENSION = 4;
@@ -115,32 +114,42 @@ export function createContactTerm(minDistances: Float64Array, atomCount: number)
   };
 }
 
-/** Returns the vectors from the first of four atoms to the others. Each atom has `stride` coordinates. */
-function readTetrahedronEdges(coordinates: Float64Array, stride: number, atoms: AtomQuadruple): Vector3[] {
-  const readPoint = (atom: number): Vector3 => [
-    coordinates[stride * atom],
-    coordinates[stride * atom + 1],
-    coordinates[stride * atom + 2],
-  ];
-  const origin = readPoint(atoms[0]);
-  return [1, 2, 3].map((index) => subtractVectors(readPoint(atoms[index]), origin));
-}
-
+/** Returns (b − a) · ((c − a) × (d − a)) in the first three of each atom's `stride` coordinates. */
 export function computeChiralVolume(coordinates: Float64Array, stride: number, atoms: AtomQuadruple): number {
   const a = stride * atoms[0];
   const b = stride * atoms[1];
   const c = stride * atoms[2];
   const d = stride * atoms[3];
-  let volume = 0;
-  for (let x = 0; x < 3; x++) {
-    const y = (x + 1) % 3;
-    const z = (x + 2) % 3;
+  const cx = coordinates[c] - coordinates[a];
+  const cy = coordinates[c + 1] - coordinates[a + 1];
+  const cz = coordinates[c + 2] - coordinates[a + 2];
+  const dx = coordinates[d] - coordinates[a];
+  const dy = coordinates[d + 1] - coordinates[a + 1];
+  const dz = coordinates[d + 2] - coordinates[a + 2];
+  return (
+    (coordinates[b] - coordinates[a]) * (cy * dz - cz * dy) +
+    (coordinates[b + 1] - coordinates[a + 1]) * (cz * dx - cx * dz) +
+    (coordinates[b + 2] - coordinates[a + 2]) * (cx * dy - cy * dx)
+  );
+}
+
+/** Adds `scale` times the derivative of the volume by atom `moved`, given the atoms that follow it in cyclic order. */
+function addVolumeGradient(
+  coordinates: Float64Array,
+  gradient: Float64Array,
+  origin: number,
+  moved: number,
+  next: number,
+  last: number,
+  scale: number,
+): void {
+  for (let x = 0, y = 1, z = 2; x < 3; y = z, z = x, x++) {
     const minor =
-      (coordinates[c + y] - coordinates[a + y]) * (coordinates[d + z] - coordinates[a + z]) -
-      (coordinates[c + z] - coordinates[a + z]) * (coordinates[d + y] - coordinates[a + y]);
-    volume += (coordinates[b + x] - coordinates[a + x]) * minor;
+      (coordinates[next + y] - coordinates[origin + y]) * (coordinates[last + z] - coordinates[origin + z]) -
+      (coordinates[next + z] - coordinates[origin + z]) * (coordinates[last + y] - coordinates[origin + y]);
+    gradient[moved + x] += scale * minor;
+    gradient[origin + x] -= scale * minor;
   }
-  return volume;
 }
 
 export function accumulateChiralError(
@@ -149,19 +158,19 @@ export function accumulateChiralError(
   gradient: Float64Array,
 ): number {
   let error = 0;
-  for (const { atoms, minVolume } of constraints) {
+  for (let index = 0; index < constraints.length; index++) {
+    const { atoms, minVolume } = constraints[index];
     const deviation = computeChiralVolume(coordinates, DIMENSION, atoms) - minVolume;
     if (deviation >= 0) continue;
     error += CHIRAL_WEIGHT * deviation * deviation;
-    const edges = readTetrahedronEdges(coordinates, DIMENSION, atoms);
-    for (const index of AXES) {
-      const derivative = computeCrossProduct(edges[(index + 1) % 3], edges[(index + 2) % 3]);
-      for (const axis of AXES) {
-        const component = 2 * CHIRAL_WEIGHT * deviation * derivative[axis];
-        gradient[DIMENSION * atoms[index + 1] + axis] += component;
-        gradient[DIMENSION * atoms[0] + axis] -= component;
-      }
-    }
+    const a = DIMENSION * atoms[0];
+    const b = DIMENSION * atoms[1];
+    const c = DIMENSION * atoms[2];
+    const d = DIMENSION * atoms[3];
+    const scale = 2 * CHIRAL_WEIGHT * deviation;
+    addVolumeGradient(coordinates, gradient, a, b, c, d, scale);
+    addVolumeGradient(coordinates, gradient, a, c, d, b, scale);
+    addVolumeGradient(coordinates, gradient, a, d, b, c, scale);
   }
   return error;
 }
