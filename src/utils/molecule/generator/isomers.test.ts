@@ -3,7 +3,7 @@ import { parseFormula } from './parse-formula';
 
 const searchFormula = (text) => searchIsomers(parseFormula(text)[0]);
 
-// Alkanes: OEIS A000602. Alkyl halides: A000598. The others are the textbook counts of constitutional isomers.
+// The standard counts of constitutional isomers.
 test.each([
   ['CH4', 1],
   ['C4H10', 2],
