@@ -1,10 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { assertBackendUrl } from './backend-url.config';
 import { ANDROID_INTENT_FILTERS, IOS_INFO_PLIST } from './open-with.config';
+import { IOS_PRIVACY_MANIFEST } from './privacy.config';
+
+assertBackendUrl(process.env);
 
 const BUNDLE_IDENTIFIER = 'app.cellwright';
 const LIGHT_BACKGROUND = '#F5F7FA';
 const DARK_BACKGROUND = '#0D121C';
+const MICROPHONE_PERMISSION = 'Cellwright listens while you hold the microphone button, to write down your question.';
+const SPEECH_PERMISSION = 'Cellwright uses speech recognition to turn your spoken question into text.';
 
 const config: ExpoConfig = {
   name: 'Cellwright',
@@ -20,6 +26,7 @@ const config: ExpoConfig = {
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: IOS_INFO_PLIST,
+    privacyManifests: IOS_PRIVACY_MANIFEST,
   },
   android: {
     package: BUNDLE_IDENTIFIER,
@@ -31,6 +38,11 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-font',
     'expo-asset',
+    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
+    [
+      'expo-speech-recognition',
+      { microphonePermission: MICROPHONE_PERMISSION, speechRecognitionPermission: SPEECH_PERMISSION },
+    ],
     [
       'expo-splash-screen',
       {

@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { AppRoot } from '../AppRoot';
+import { createBackendClients } from '../src/data/services/backend-client';
 import { createDeviceServices } from '../src/data/services/device-services';
 import { nativeFramebufferEncoder } from '../src/data/services/framebuffer-encoder';
 import { nativeFiles } from '../src/data/services/native-files';
@@ -14,10 +15,14 @@ import { browserFramebufferEncoder } from './browser/browser-framebuffer-encoder
 import { IframeHost } from './browser/IframeHost';
 import { matchPhoneBehavior } from './browser/match-phone-behavior';
 import { injectWriteFailures } from './failing-database';
+import { createOnlineStandIns } from './online/online-stand-ins';
+import { createSpeechStandIns } from './online/speech-stand-ins';
 import { behaviorStore } from './stand-in-behavior';
+import { StandInPanelHost } from './StandInPanelHost';
 
 if (Platform.OS === 'web') matchPhoneBehavior();
 
+const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL;
 const deviceServices = createDeviceServices();
 const platformServices =
   Platform.OS === 'web'
@@ -27,8 +32,15 @@ const platformServices =
 const services: Services = {
   ...deviceServices,
   ...platformServices,
+  ...createOnlineStandIns(behaviorStore),
+  ...createSpeechStandIns(behaviorStore),
+  ...(backendUrl ? createBackendClients(backendUrl) : {}),
   connectDatabase: async () =>
     injectWriteFailures(await deviceServices.connectDatabase(), () => behaviorStore.getState().isWriteFailing),
 };
 
-registerRootComponent(() => <AppRoot services={services} />);
+registerRootComponent(() => (
+  <StandInPanelHost>
+    <AppRoot services={services} />
+  </StandInPanelHost>
+));

@@ -4,6 +4,9 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { View } from 'react-native';
 
 import { ServicesProvider } from '../../context/services';
+import { createOnlineStandIns } from '../../dev/online/online-stand-ins';
+import { createSpeechStandIns } from '../../dev/online/speech-stand-ins';
+import { createBehaviorStore, type StandInBehavior } from '../../dev/stand-in-behavior';
 import type { ProjectDraft } from '../../src/data/projects/types';
 import type { Services } from '../../src/data/services/services';
 import { directComputeClient } from './direct-compute-client';
@@ -15,6 +18,7 @@ interface RenderOptions {
   /** Stored before the app starts. The last one is open. */
   projects?: ProjectDraft[];
   services?: Partial<Services>;
+  behavior?: Partial<StandInBehavior>;
   connection?: ReturnType<typeof createSqliteConnection>;
 }
 
@@ -23,6 +27,7 @@ export async function renderApp({
   url = '/',
   projects = [],
   services: overrides,
+  behavior,
   connection = createSqliteConnection(),
 }: RenderOptions = {}) {
   if (projects.length > 0) {
@@ -30,6 +35,7 @@ export async function renderApp({
     projects.forEach(actions.createProject);
     await actions.refreshProjects();
   }
+  const behaviorStore = createBehaviorStore(behavior);
   const settings = new Map();
   const services: Services = {
     connectDatabase: async () => connection,
@@ -43,12 +49,15 @@ export async function renderApp({
     files: { pickFile: jest.fn(async () => null), receiveFile: jest.fn(), shareFile: jest.fn(async () => undefined) },
     framebufferEncoder: { encodePng: jest.fn() },
     playHapticTick: jest.fn(),
+    ...createOnlineStandIns(behaviorStore),
+    ...createSpeechStandIns(behaviorStore),
     ...overrides,
   };
   const wrapper = ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>;
   renderRouter('./app', { initialUrl: url, wrapper });
   await act(() => jest.advanceTimersByTimeAsync(50));
-  return { services, connection };
+  const setBehavior = (change: Partial<StandInBehavior>) => act(async () => behaviorStore.setState(change));
+  return { services, connection, setBehavior };
 }
 
 /** Presses the control with this accessibility label, once it exists, and lets the resulting promises settle. */

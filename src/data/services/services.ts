@@ -5,6 +5,8 @@ import type { WebViewHostProps } from '../webview/types';
 import type { ComputeClient } from '../worker/compute-client';
 import type { FileService } from './files';
 import type { FramebufferEncoder } from './framebuffer-encoder';
+import type { AssistantClient, Connectivity, StructureSearch } from './online';
+import type { MicrophonePermission, Transcriber } from './speech';
 
 /** The part of AsyncStorage that the app uses. */
 export interface SettingsStorage {
@@ -22,4 +24,9 @@ export interface Services {
   readonly files: FileService;
   readonly framebufferEncoder: FramebufferEncoder;
   readonly playHapticTick: () => void;
+  readonly connectivity: Connectivity;
+  readonly structureSearch: StructureSearch;
+  readonly assistant: AssistantClient;
+  readonly transcriber: Transcriber;
+  readonly microphonePermission: MicrophonePermission;
 }

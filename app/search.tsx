@@ -1,0 +1,2 @@
+export { RouteErrorBoundary as ErrorBoundary } from '../components/common/RouteErrorBoundary';
+export { SearchScreen as default } from '../components/search/SearchScreen';

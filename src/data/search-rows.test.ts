@@ -1,0 +1,20 @@
+import { formatRowTexts, getProjectOrigin } from './search-rows';
+
+const MATERIAL_ROW = { id: 'mp-2657', title: 'TiO2', preview: 'TiO2 · P42/mnm', source: 'materials-project' };
+
+test('only the formula of a preview gets subscripts', () => {
+  expect(formatRowTexts(MATERIAL_ROW)).toEqual({
+    title: 'TiO₂',
+    preview: 'TiO₂ · P42/mnm',
+    credit: 'Materials Project · mp-2657 · CC BY 4.0',
+  });
+});
+
+test('a charge and the digits of a name stay as they are', () => {
+  const row = { id: '1117', title: 'Ion B12', preview: 'O4S-2 · 96.07', source: 'pubchem' };
+  expect(formatRowTexts(row)).toMatchObject({ title: 'Ion B12', preview: 'O₄S-2 · 96.07' });
+});
+
+test('a material’s project is named with its ID', () => {
+  expect(getProjectOrigin(MATERIAL_ROW)).toEqual({ name: 'TiO₂ (mp-2657)', source: 'materials' });
+});

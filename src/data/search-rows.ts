@@ -1,0 +1,42 @@
+/** How a row of the online search is shown and named. */
+import { convertToSubscripts } from '../utils/structure/composition';
+import type { ProjectSource } from './projects/types';
+import type { SearchRow, StructureSource } from './services/backend-contract';
+
+const PREVIEW_SEPARATOR = ' · ';
+
+export const SOURCE_NAMES: Record<StructureSource, string> = {
+  pubchem: 'PubChem',
+  'materials-project': 'Materials Project',
+  cod: 'Crystallography Open Database',
+};
+
+export interface RowTexts {
+  readonly title: string;
+  readonly preview: string;
+  readonly credit: string;
+}
+
+function formatCredit({ id, source }: SearchRow): string {
+  if (source === 'pubchem') return `${SOURCE_NAMES[source]} · CID ${id}`;
+  if (source === 'cod') return `${SOURCE_NAMES[source]} · ${id.replace('cod-', '')}`;
+  return `${SOURCE_NAMES[source]} · ${id} · CC BY 4.0`;
+}
+
+/** The preview starts with the formula. Its counts become subscripts, and a charge such as "-2" stays as it is. */
+export function formatRowTexts(row: SearchRow): RowTexts {
+  const [formula, ...details] = row.preview.split(PREVIEW_SEPARATOR);
+  const subscriptedFormula = formula.replace(/[A-Za-z)][\d.]+/g, convertToSubscripts);
+  return {
+    title: row.title === formula ? subscriptedFormula : row.title,
+    preview: [subscriptedFormula, ...details].join(PREVIEW_SEPARATOR),
+    credit: formatCredit(row),
+  };
+}
+
+/** A formula has many structures, so a material's name includes its ID. */
+export function getProjectOrigin(row: SearchRow): { name: string; source: ProjectSource } {
+  const { title } = formatRowTexts(row);
+  if (row.source === 'pubchem') return { name: title, source: 'pubchem' };
+  return { name: `${title} (${row.id})`, source: 'materials' };
+}

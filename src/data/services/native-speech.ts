@@ -1,0 +1,19 @@
+/** Only the production entry may import this file: expo-speech-recognition throws on import in Expo Go. */
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+import { NativeTranscriber } from './native-transcriber';
+import type { MicrophonePermission, Transcriber } from './speech';
+
+export const nativeMicrophonePermission: MicrophonePermission = {
+  getStatus: async () => (await getRecordingPermissionsAsync()).status,
+  request: async () => (await requestRecordingPermissionsAsync()).status,
+};
+
+export const nativeTranscriber: Transcriber = new NativeTranscriber(ExpoSpeechRecognitionModule, {
+  os: Platform.OS,
+  osVersion: Platform.Version,
+  // Without the Unicode extension, which holds preferences such as the calendar.
+  locale: Intl.DateTimeFormat().resolvedOptions().locale.split('-u-')[0],
+});
