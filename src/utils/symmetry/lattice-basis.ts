@@ -68,23 +68,26 @@ export function extendBasis(numerators: Vector3, order: number): Matrix3 {
 
 /** Returns the rotations, acting on fractional columns, that keep the shape of a reduced basis. */
 export function listLatticeRotations(vectors: Matrix3, toleranceAngstrom: number): Matrix3[] {
-  const getVector = (point: Vector3): Vector3 => multiplyVectorMatrix(point, vectors);
-  const [imagesA, imagesB, imagesC] = vectors.map((vector) =>
-    NEAREST_LATTICE_POINTS.filter(
-      (point) => Math.abs(computeLength(getVector(point)) - computeLength(vector)) <= toleranceAngstrom,
-    ),
+  const points = NEAREST_LATTICE_POINTS.map((indices) => ({ indices, vector: multiplyVectorMatrix(indices, vectors) }));
+  const [imagesA, imagesB, imagesC] = vectors.map((axisVector) =>
+    points.filter(({ vector }) => Math.abs(computeLength(vector) - computeLength(axisVector)) <= toleranceAngstrom),
   );
-  const keepsShape = (images: Matrix3): boolean =>
-    Math.abs(computeDeterminant(images)) === 1 &&
-    AXES.every((axis) => {
-      const next = (axis + 1) % 3;
-      const distance = computeDistance(getVector(images[axis]), getVector(images[next]));
-      return Math.abs(distance - computeDistance(vectors[axis], vectors[next])) <= toleranceAngstrom;
-    });
-  return imagesA
-    .flatMap((a) => imagesB.flatMap((b) => imagesC.map((c): Matrix3 => [a, b, c])))
-    .filter(keepsShape)
-    .map(transposeMatrix);
+  const [distanceAB, distanceBC, distanceCA] = AXES.map((axis) =>
+    computeDistance(vectors[axis], vectors[(axis + 1) % 3]),
+  );
+  const areApart = (first: Vector3, second: Vector3, distance: number): boolean =>
+    Math.abs(computeDistance(first, second) - distance) <= toleranceAngstrom;
+
+  const rotations: Matrix3[] = [];
+  for (const a of imagesA) {
+    for (const b of imagesB.filter(({ vector }) => areApart(a.vector, vector, distanceAB))) {
+      for (const c of imagesC) {
+        if (!areApart(b.vector, c.vector, distanceBC) || !areApart(c.vector, a.vector, distanceCA)) continue;
+        rotations.push(transposeMatrix([a.indices, b.indices, c.indices]));
+      }
+    }
+  }
+  return rotations.filter((rotation) => Math.abs(computeDeterminant(rotation)) === 1);
 }
 
 /** Expresses `operation` in the basis `matrix` · its own. */
@@ -96,4 +99,3 @@ export function transformOperation({ rotation, translation }: SymmetryOperation,
     translation: multiplyMatrixVector(toNewColumn, translation),
   };
 }
-
