@@ -63,7 +63,10 @@ export function AssistantScreen(): ReactElement {
         </ScreenHeader>
       )}
       <View style={styles.conversation}>{renderConversation()}</View>
-      <View style={[styles.footer, { marginBottom: Math.max(0, keyboardHeight - heightBelowScreen) }]}>
+      <View
+        testID="assistant-footer"
+        style={[styles.footer, { marginBottom: Math.max(0, keyboardHeight - heightBelowScreen) }]}
+      >
         <View style={styles.footerColumn}>
           {!isOnline && <Notice icon={ICONS.offline} message="The assistant needs a connection." />}
           {history.hasSaveFailed && (

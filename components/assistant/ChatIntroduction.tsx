@@ -8,7 +8,7 @@ import { ICONS } from '../common/icons';
 import { ListRow } from '../common/ListRow';
 
 export const MODEL_SERVICE_NOTICE =
-  'Questions go to an online AI model service, one at a time and without the earlier ones. Answers can be wrong.';
+  'Questions go to an online AI model service, without the earlier messages. Answers can be wrong.';
 
 const GENERAL_QUESTIONS = [
   'How do I read Miller indices?',

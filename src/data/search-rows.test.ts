@@ -2,10 +2,10 @@ import { formatRowTexts, getProjectOrigin } from './search-rows';
 
 const MATERIAL_ROW = { id: 'mp-2657', title: 'TiO2', preview: 'TiO2 · P42/mnm', source: 'materials-project' };
 
-test('only the formula of a preview gets subscripts', () => {
+test('a formula that is the title gets subscripts, and is not repeated in the preview', () => {
   expect(formatRowTexts(MATERIAL_ROW)).toEqual({
     title: 'TiO₂',
-    preview: 'TiO₂ · P42/mnm',
+    preview: 'P42/mnm',
     credit: 'Materials Project · mp-2657 · CC BY 4.0',
   });
 });

@@ -27,11 +27,9 @@ function formatCredit({ id, source }: SearchRow): string {
 export function formatRowTexts(row: SearchRow): RowTexts {
   const [formula, ...details] = row.preview.split(PREVIEW_SEPARATOR);
   const subscriptedFormula = formula.replace(/[A-Za-z)][\d.]+/g, convertToSubscripts);
-  return {
-    title: row.title === formula ? subscriptedFormula : row.title,
-    preview: [subscriptedFormula, ...details].join(PREVIEW_SEPARATOR),
-    credit: formatCredit(row),
-  };
+  const credit = formatCredit(row);
+  if (row.title === formula) return { title: subscriptedFormula, preview: details.join(PREVIEW_SEPARATOR), credit };
+  return { title: row.title, preview: [subscriptedFormula, ...details].join(PREVIEW_SEPARATOR), credit };
 }
 
 /** A formula has many structures, so a material's name includes its ID. */

@@ -1,5 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 
 import { useServices } from '../../context/services';
 import {
@@ -28,38 +28,44 @@ export function useChatHistory(): ChatHistory {
   const { database } = useServices();
   const queryClient = useQueryClient();
   const unsavedRef = useRef<readonly ChatMessage[]>([]);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const { data, error, refetch } = useQuery({
     queryKey: QUERY_KEY,
     queryFn: () => database.read(listChatMessages),
     staleTime: Infinity,
     gcTime: Infinity,
   });
-  const saving = useMutation({
-    async mutationFn() {
-      const batch = unsavedRef.current;
+
+  /** Queues its write synchronously, so that a later `clearMessages` cannot overtake it. */
+  async function saveMessages(): Promise<void> {
+    const batch = unsavedRef.current;
+    try {
       await database.write((sql) => writeChatMessages(sql, batch));
       unsavedRef.current = unsavedRef.current.filter((message) => !batch.includes(message));
-    },
-  });
+      setHasSaveFailed(false);
+    } catch {
+      setHasSaveFailed(true);
+    }
+  }
 
   return {
     messages: data,
     loadError: error,
     retryLoad: () => void refetch(),
-    hasSaveFailed: saving.isError,
-    retrySave: () => saving.mutate(),
+    hasSaveFailed,
+    retrySave: () => void saveMessages(),
     appendMessage(message) {
       queryClient.setQueryData<ChatMessage[]>(QUERY_KEY, (messages = []) => [
         ...messages.filter(({ id }) => id !== message.id),
         message,
       ]);
       unsavedRef.current = [...unsavedRef.current, message];
-      saving.mutate();
+      void saveMessages();
     },
     async clearMessages() {
       await database.write(deleteChatMessages);
       unsavedRef.current = [];
-      saving.reset();
+      setHasSaveFailed(false);
       queryClient.setQueryData(QUERY_KEY, []);
     },
   };

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { TAB_BAR_HEIGHT } from '../../components/shell/TabLayout';
 import { injectWriteFailures } from '../../dev/failing-database';
 import { listChatMessages } from '../../src/data/chat/chat-repository';
 import { REQUEST_TIMEOUT_MS } from '../../src/data/services/online';
@@ -9,8 +11,13 @@ import { createSqliteConnection } from '../support/sqlite-connection';
 
 const STAND_IN_ANSWER = /^This answer comes from a development stand-in/;
 
-const openAssistant = (options) => renderApp({ url: '/assistant', ...options });
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+async function openAssistant(options) {
+  const app = await renderApp({ url: '/assistant', ...options });
+  await screen.findByText(/^Questions go to an online AI model service/);
+  return app;
+}
 
 async function askQuestion(text = 'Why?') {
   await typeIntoField('Question', text);
@@ -122,6 +129,13 @@ test('a question that is too long is kept, and cannot be sent', async () => {
   await typeIntoField('Question', 'x'.repeat(2005));
   expect(screen.getByText(/^Too long by 5/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Send')).toBeDisabled();
+});
+
+test('the question box rises by the part of the keyboard that is above the tab bar', async () => {
+  await openAssistant();
+  const eventName = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  act(() => DeviceEventEmitter.emit(eventName, { endCoordinates: { height: 300 } }));
+  expect(screen.getByTestId('assistant-footer')).toHaveStyle({ marginBottom: 300 - TAB_BAR_HEIGHT });
 });
 
 describe('push-to-talk', () => {

@@ -24,9 +24,10 @@ test('search', async ({ page }) => {
   await setStandInBehavior(page, { search: 'timeout' });
   await tapControl(page, 'Try again');
   await captureScreen(page, 'search-loading');
-  await setStandInBehavior(page, { search: 'partial' });
+  await setStandInBehavior(page, { search: 'answer' });
   await tapControl(page, 'Material');
   await captureScreen(page, 'search-empty');
+  await setStandInBehavior(page, { search: 'partial' });
   await submitSearch(page, 'a');
   await captureScreen(page, 'search-partial');
   await setStandInBehavior(page, { isOffline: true });

@@ -15,7 +15,11 @@ export async function askQuestion(page: Page, text: string) {
 
 /** Returns the function that releases the button. */
 export async function holdMicrophone(page: Page) {
-  await getControl(page, 'Hold to talk').hover();
-  await page.mouse.down();
-  return () => page.mouse.up();
+  const button = getControl(page, 'Hold to talk');
+  await button.tap({ trial: true });
+  const { x, y, width, height } = await button.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const touchPoints = [{ x: x + width / 2, y: y + height / 2 }];
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints });
+  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -35,7 +35,7 @@ describe('against the real server', () => {
   test('a material search names the provider that failed', async () => {
     const { structureSearch } = await connectClients({
       '/optimade': { status: 500 },
-      '/cod': { body: [{ file: '1000041', formula: '- Cl Na -', sg: 'F m -3 m' }] },
+      '/cod': { body: [{ file: '1000041', formula: '- Cl Na -', flags: 'has coordinates' }] },
     });
     expect(await structureSearch.searchMaterial('NaCl', signal)).toMatchObject({
       rows: [{ id: 'cod-1000041' }],
