@@ -55,7 +55,7 @@ export function describeStatus({ status, snapshot, error }: OptimizationState): 
     case 'failed':
       return { title: 'Could not optimise', detail: getErrorText(error), tone: 'warning' };
     default:
-      return { title: 'Relaxing…', detail: `Until the RMS gradient is below ${TOLERANCE_TEXT}.`, tone: 'info' };
+      return { title: 'Relaxing…', detail: `Target gradient: ${TOLERANCE_TEXT}`, tone: 'info' };
   }
 }
 
@@ -65,6 +65,6 @@ export function describeFramework(
 ): string {
   const framework = `${frameworkKind} framework (${formatCount(frameworkAtomCount, 'atom')})`;
   return isReleased
-    ? `The ${framework} will move in the next run. This force field is likely to distort it.`
-    : `The ${framework} is held in position, because this force field would distort it.`;
+    ? `The ${framework} can move. The force field is likely to distort it.`
+    : `The ${framework} is held in position.`;
 }

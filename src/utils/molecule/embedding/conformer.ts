@@ -21,7 +21,7 @@ interface Conformer {
 /** Small molecules compare more candidates: the count is this budget divided by the number of atoms. */
 const CANDIDATE_ATOM_BUDGET = 140;
 const MIN_CANDIDATE_COUNT = 2;
-const MAX_CANDIDATE_COUNT = 8;
+const MAX_CANDIDATE_COUNT = 16;
 const MAX_ATTEMPT_COUNT = 30;
 /** In kcal/mol/Å: close enough to a minimum to rank the candidates. */
 const RANKING_GRADIENT_TOLERANCE = 0.5;

@@ -10,7 +10,13 @@ import {
   measureDistance,
 } from '../../../../tests/support/force-field-fixtures';
 import { computeDeterminant } from '../../geometry/matrix';
-import { computeCentroid, computeDistance, RADIANS_PER_DEGREE, subtractVectors } from '../../geometry/vector';
+import {
+  computeCentroid,
+  computeDistance,
+  computeLength,
+  RADIANS_PER_DEGREE,
+  subtractVectors,
+} from '../../geometry/vector';
 import { findStereoLabels } from '../stereo-labels';
 import { embedMolfile, embedSmiles } from './embed';
 
@@ -172,6 +178,17 @@ describe('conformations', () => {
 
   test('a secondary amide is trans', () => {
     expect(Math.abs(measureDihedral(embedSmiles('CC(=O)NC'), [0, 1, 3, 4]))).toBeGreaterThan(170);
+  });
+
+  test('the four nitrogen atoms of porphine point inward', () => {
+    const { sites } = embedSmiles('C1=CC2=CC3=CC=C(N3)C=C4C=CC(=N4)C=C5C=CC(=CC1=N2)N5');
+    const radii = sites.filter((site) => site.species[0].element === 'N').map((site) => computeLength(site.position));
+    expect(Math.max(...radii)).toBeLessThan(2.2);
+  });
+
+  test('S8 is a crown', () => {
+    const dihedrals = listRingDihedrals(embedSmiles('S1SSSSSSS1'), [0, 1, 2, 3, 4, 5, 6, 7]);
+    expect(dihedrals.every((degrees, index) => degrees * dihedrals[(index + 1) % 8] < -(80 ** 2))).toBe(true);
   });
 
   test('C60 is a sphere of radius 3.5 Å', () => {

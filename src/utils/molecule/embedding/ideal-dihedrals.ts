@@ -1,7 +1,14 @@
 /** The dihedral angles that distance geometry aims for: stated double bonds, flat π rings, chairs and extended chains. */
-import { filterBonds, getEdgeOrder, getSourceAtom, reverseEdge, type MolecularGraph } from '../topology/graph';
+import {
+  filterBonds,
+  getBondIndex,
+  getEdgeOrder,
+  getSourceAtom,
+  reverseEdge,
+  type MolecularGraph,
+} from '../topology/graph';
 import { isCoordinationCenter } from '../topology/coordination-shapes';
-import { SP2, SP3, type Topology } from '../topology/hybridization';
+import { AROMATIC_BOND_ORDER, SP2, SP3, type Topology } from '../topology/hybridization';
 import { findRing } from '../topology/rings';
 import { canFormChair } from './chairs';
 import type { DoubleBondConstraint } from './types';
@@ -28,6 +35,8 @@ const PREFERENCE_WEIGHT = 0.1;
 const CHAIR_DEGREES = 60;
 /** Larger rings can hold trans double bonds and anti single bonds. */
 const MAX_SMALL_RING_SIZE = 8;
+/** The inner ring of a porphyrin. */
+const MAX_AROMATIC_RING_SIZE = 16;
 const BRANCH_DEPTH = 4;
 
 /** Counts the heavy atoms within a few bonds beyond `edge`; a ring atom counts once for each path to it. */
@@ -56,8 +65,8 @@ function listPlanarTargets(axis: Axis, first: number, last: number, isCis: boole
   );
 }
 
-function findSmallestRing(graph: MolecularGraph, edge: number): number[] | null {
-  if (!findRing(graph, edge, MAX_SMALL_RING_SIZE)) return null;
+function findSmallestRing(graph: MolecularGraph, edge: number, maxSize: number): number[] | null {
+  if (!findRing(graph, edge, maxSize)) return null;
   let ring: number[] | null = null;
   for (let size = 3; !ring; size++) ring = findRing(graph, edge, size);
   return ring;
@@ -103,7 +112,7 @@ export function listDihedralTargets(
   topology: Topology,
   doubleBonds: readonly DoubleBondConstraint[],
 ): DihedralTarget[] {
-  const { covalentGraph: graph, domainCounts } = topology;
+  const { covalentGraph: graph, domainCounts, bondOrders } = topology;
   const isInner = (atom: number): boolean => graph.edges[atom].length > 1;
   const innerGraph = filterBonds(graph, ({ indexA, indexB }) => isInner(indexA) && isInner(indexB));
 
@@ -120,7 +129,8 @@ export function listDihedralTargets(
       const [last] = lastEdges.filter((edge) => graph.targets[edge] === stated.atoms[3]);
       return listPlanarTargets(axis, first, last, stated.isCis, RIGID_WEIGHT);
     }
-    const ring = findSmallestRing(innerGraph, axisEdge);
+    const isAromatic = bondOrders[getBondIndex(axisEdge)] === AROMATIC_BOND_ORDER;
+    const ring = findSmallestRing(innerGraph, axisEdge, isAromatic ? MAX_AROMATIC_RING_SIZE : MAX_SMALL_RING_SIZE);
     if (!ring) return listChainTargets(topology, axis);
     const [first, last] = [reverseEdge(ring[ring.length - 1]), ring[1]];
     if (canFormChair(topology, ring)) return listChairTargets(graph, axis, first, last);

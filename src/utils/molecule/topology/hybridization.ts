@@ -9,7 +9,7 @@ export const SP = 2;
 export const SP2 = 3;
 export const SP3 = 4;
 
-const AROMATIC_BOND_ORDER = 1.5;
+export const AROMATIC_BOND_ORDER = 1.5;
 
 export interface Topology {
   /** Every bond. */
