@@ -15,7 +15,7 @@ export function IndexBasisSwitch({
   return (
     <SwitchRow
       label="This cell"
-      description="Index in the project’s cell, not the conventional one"
+      description="Indices refer to the project’s own cell"
       isOn={value === 'cell'}
       onChange={(isOn) => onChange(isOn ? 'cell' : 'conventional')}
     />

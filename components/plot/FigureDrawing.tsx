@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
 import { FONTS } from '../../context/theme';
-import { getBaseline, type Figure } from '../../src/utils/figure/figure';
+import { getBaseline, getPathAttributes, type Figure } from '../../src/utils/figure/figure';
 
 interface FigureDrawingProps {
   readonly figure: Figure;
@@ -15,8 +15,8 @@ export function FigureDrawing({ figure, ref }: FigureDrawingProps): ReactElement
   return (
     <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
       <Rect width={width} height={height} fill={background} />
-      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
-        {paths.map((path, index) => path.d !== '' && <Path key={index} {...path} />)}
+      <G strokeLinecap="round" strokeLinejoin="round">
+        {paths.map((path, index) => path.d !== '' && <Path key={index} {...getPathAttributes(path)} />)}
       </G>
       {texts.map((shape, index) => (
         <Text
@@ -25,7 +25,7 @@ export function FigureDrawing({ figure, ref }: FigureDrawingProps): ReactElement
           y={getBaseline(shape)}
           fill={shape.color}
           fontSize={shape.fontSize}
-          fontFamily={shape.isEmphasized ? FONTS.semibold : FONTS.medium}
+          fontFamily={`${shape.isEmphasized ? FONTS.semibold : FONTS.medium}, sans-serif`}
           textAnchor={shape.anchor}
         >
           {shape.text}

@@ -68,12 +68,13 @@ test('two tapped spots of a reopened electron pattern give their angle', async (
   await analyzePreset(page, 'Electron');
   await tapControl(page, /^Zone axis:/);
   await tapControl(page, '[110]');
+  await getControl(page, 'v').fill('-1');
   await tapControl(page, 'Close Zone axis');
   await saveResult(page);
-  await reopenSavedResult(page, /^Electron · \[1 1 0\]/);
-  await tapFigureLabel(page, 'Electron diffraction pattern', '0 0 2', -16);
-  await tapFigureLabel(page, 'Electron diffraction pattern', '1 −1 1', -16);
-  await expect(page.getByText('(1 −1 1) · d 2.3383 Å · 54.74° to (0 0 2)')).toBeVisible();
+  await reopenSavedResult(page, /^Electron · \[1 −1 0\]/);
+  await tapFigureLabel(page, 'Electron diffraction pattern', '002', -17);
+  await tapFigureLabel(page, 'Electron diffraction pattern', '111', -17);
+  await expect(page.getByText('(1 1 1) · d 2.3383 Å · 54.74° to (0 0 2)')).toBeVisible();
 });
 
 test('a reopened Brillouin zone rotates and exports its KPOINTS', async ({ page }) => {
@@ -99,7 +100,7 @@ test('a trajectory plays in 3D, and its per-frame RDF follows the scrubber', asy
   expect(await readAtoms()).not.toBe(firstFrame);
   await tapControl(page, 'g(r)');
   const slider = page.getByRole('slider', { name: 'Frame' });
-  await slider.tap({ position: { x: (await slider.boundingBox()).width - 2, y: 22 } });
+  await slider.tap({ position: { x: (await slider.boundingBox()).width - 12, y: 22 } });
   await expect(page.getByText('g(r), total, frame 60')).toBeVisible();
 });
 

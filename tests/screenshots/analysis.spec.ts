@@ -25,8 +25,8 @@ test('analysis of a crystal', async ({ page }) => {
   await tapControl(page, 'RDF');
   await captureScreen(page, 'analysis-rdf');
   await tapControl(page, 'Electron');
-  await tapFigureLabel(page, 'Electron diffraction pattern', '2 0 0', -16);
-  await tapFigureLabel(page, 'Electron diffraction pattern', '1 1 0', -16);
+  await tapFigureLabel(page, 'Electron diffraction pattern', '200', -17);
+  await tapFigureLabel(page, 'Electron diffraction pattern', '110', -17);
   await captureScreen(page, 'analysis-electron');
   await saveResult(page);
   await tapControl(page, 'Trajectory');
@@ -47,7 +47,7 @@ test('analysis beside a measurement', async ({ page }) => {
   await captureScreen(page, 'analysis-export');
   await tapControl(page, 'Close Export result');
   await tapControl(page, 'Brillouin zone');
-  await expect(page.getByText(/14 faces/)).toBeVisible();
+  await expect(page.getByText(/14\sfaces/)).toBeVisible();
   await captureScreen(page, 'analysis-zone');
 });
 

@@ -1,4 +1,5 @@
 /** Converts, compares and prints Miller indices. */
+import { OVERBAR } from '../figure/figure';
 import { multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
 import { mapVector, scaleVector, type Vector3 } from '../geometry/vector';
 
@@ -52,4 +53,10 @@ export function formatIndices(hkl: Vector3): string {
 export function formatCompactIndices(hkl: Vector3): string {
   const parts = hkl.map(formatIndex);
   return parts.join(parts.every((part) => part.length === 1) ? '' : ' ');
+}
+
+/** For a figure: "110" with an overbar on each negative index, or "1 −1 10" where the indices need separating. */
+export function formatIndexLabel(hkl: Vector3): string {
+  if (!hkl.every((index) => Number.isInteger(index) && Math.abs(index) < 10)) return formatIndices(hkl);
+  return hkl.map((index) => (index < 0 ? `${-index}${OVERBAR}` : index)).join('');
 }

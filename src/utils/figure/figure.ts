@@ -50,12 +50,24 @@ export type FigureBuilder = (size: FigureSize, palette: FigurePalette) => Figure
 const BASELINE_OFFSET = 0.36;
 const MEAN_CHARACTER_WIDTH = 0.62;
 
+/** The combining overline. See overbars.ts. */
+export const OVERBAR = '\u0305';
+
 export function getBaseline({ y, fontSize }: TextShape): number {
   return y + BASELINE_OFFSET * fontSize;
 }
 
+/** Returns the attributes of a path. SVG's own `opacity` would render it through an offscreen layer. */
+export function getPathAttributes({
+  opacity,
+  ...path
+}: PathShape): PathShape & { fillOpacity?: number; strokeOpacity?: number } {
+  return { fill: 'none', ...path, fillOpacity: opacity, strokeOpacity: opacity };
+}
+
 export function estimateTextWidth(text: string, fontSize: number): number {
-  return MEAN_CHARACTER_WIDTH * fontSize * (text.length - 0.5 * (text.split(' ').length - 1));
+  const countCharacter = (character: string): number => text.split(character).length - 1;
+  return MEAN_CHARACTER_WIDTH * fontSize * (text.length - countCharacter(OVERBAR) - countCharacter(' ') / 2);
 }
 
 function roundCoordinate(value: number): number {

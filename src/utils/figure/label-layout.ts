@@ -10,7 +10,7 @@ export interface LabelRequest {
 
 export type LabelStyle = Pick<TextShape, 'color' | 'fontSize' | 'isEmphasized'>;
 
-const LABEL_GAP = 3;
+const LABEL_GAP = 4;
 
 export function getLabelBox(text: string, { x, y }: ScreenPoint, fontSize: number): ScreenRectangle {
   const width = estimateTextWidth(text, fontSize) + LABEL_GAP;

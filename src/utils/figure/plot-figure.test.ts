@@ -1,3 +1,5 @@
+import { OVERBAR } from './figure';
+import { drawOverbars } from './overbars';
 import { buildPlotFigure } from './plot-figure';
 import { panRange, revealValue, zoomRange } from './range';
 import { decimateSeries } from './series';
@@ -54,6 +56,16 @@ test('of two labels that would collide, the more important stays', () => {
     { x: 5.1, y: 99, text: '200' },
   ];
   expect(listTexts(buildFigure({ annotations })).filter((text) => /^(111|200)$/.test(text))).toEqual(['111']);
+});
+
+test('a negative index is drawn as its digit under a line', () => {
+  const { paths, texts } = drawOverbars([{ text: `11${OVERBAR}0`, x: 50, y: 20, fontSize: 10 }]);
+  expect(texts.map(({ text, x }) => [text, Math.round(x)])).toEqual([
+    ['1', 44],
+    ['1', 50],
+    ['0', 56],
+  ]);
+  expect(paths[0].d).toBe('M48 14.4L52 14.4');
 });
 
 test('a flat or empty series draws finite coordinates', () => {

@@ -11,6 +11,7 @@ import {
   type TextShape,
 } from './figure';
 import { layOutLabels } from './label-layout';
+import { drawOverbars } from './overbars';
 import {
   EDGE_PADDING,
   layOutPlot,
@@ -119,6 +120,7 @@ export function buildPlotFigure(spec: PlotSpec, visibleRange: Range, size: Figur
     ...xTicks.map(({ position }) => traceSegment(position, bottom, position, bottom + TICK_LENGTH)),
     ...secondaryTicks.map(({ position }) => traceSegment(right, position, right + TICK_LENGTH, position)),
   ];
+  const annotations = drawOverbars(drawAnnotations(spec, layout, palette));
   const gridLines = yTicks.map(({ position }) => traceSegment(left, position, right, position));
   return {
     ...size,
@@ -128,12 +130,13 @@ export function buildPlotFigure(spec: PlotSpec, visibleRange: Range, size: Figur
       { d: axisLines.join(''), stroke: palette.secondaryText, strokeWidth: 1, opacity: 0.6 },
       ...drawMarks(spec, layout, palette),
       ...drawSeries(spec, layout, palette),
+      ...annotations.paths,
       ...legend.map(({ x, y, seriesIndex }) => ({
         d: traceSegment(x, y, x + LEGEND_KEY_WIDTH - 5, y),
         ...getSeriesStroke(spec, seriesIndex, palette),
         strokeWidth: 2,
       })),
-    ].filter(({ d }) => d !== ''),
+    ],
     texts: [
       createText(spec.yLabel, EDGE_PADDING, TITLE_Y, 'start'),
       createText(spec.secondaryLabel ?? '', size.width - EDGE_PADDING, TITLE_Y, 'end'),
@@ -142,7 +145,7 @@ export function buildPlotFigure(spec: PlotSpec, visibleRange: Range, size: Figur
       ...yTicks.map(({ text, position }) => createText(text, left - 7, position, 'end')),
       ...secondaryTicks.map(({ text, position }) => createText(text, right + 7, position, 'start')),
       ...legend.map(({ label, x, y }) => createText(label, x + LEGEND_KEY_WIDTH, y, 'start')),
-      ...drawAnnotations(spec, layout, palette),
+      ...annotations.texts,
     ].filter(({ text }) => text !== ''),
   };
 }

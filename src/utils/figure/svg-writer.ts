@@ -1,4 +1,4 @@
-import { getBaseline, type Figure, type PathShape, type TextShape } from './figure';
+import { getBaseline, getPathAttributes, type Figure, type PathShape, type TextShape } from './figure';
 
 const FONT_FAMILY = 'Inter, Helvetica, Arial, sans-serif';
 
@@ -15,7 +15,7 @@ function formatAttributes(attributes: Readonly<Record<string, string | number | 
 }
 
 function writePath(path: PathShape): string {
-  return `<path ${formatAttributes({ fill: 'none', ...path })}/>`;
+  return `<path ${formatAttributes({ ...getPathAttributes(path) })}/>`;
 }
 
 function writeText(shape: TextShape): string {
@@ -35,7 +35,7 @@ export function writeSvg({ width, height, background, paths, texts }: Figure): s
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" ${style}>`,
     `<rect ${formatAttributes({ width, height, fill: background })}/>`,
-    ...paths.map(writePath),
+    ...paths.filter(({ d }) => d !== '').map(writePath),
     ...texts.map(writeText),
     '</svg>\n',
   ].join('\n');

@@ -3,7 +3,7 @@ import type { PlotSpec } from '../../figure/plot-layout';
 import { findLowerBound, findNearestIndex, type Range } from '../../figure/range';
 import type { PlotSeries } from '../../figure/series';
 import { alignMeasuredPattern, type MeasuredOverlay } from '../measured-overlay';
-import { formatCompactIndices, type IndexBasis } from '../miller-indices';
+import { formatIndexLabel, type IndexBasis } from '../miller-indices';
 import type { PowderParameters } from '../powder-parameters';
 import type { PowderPattern } from '../powder-pattern';
 import type { PowderLine, PowderProfile } from '../powder-profile';
@@ -47,7 +47,7 @@ export function buildPowderPlot(
     .map(({ twoThetaDegrees, intensity, families }) => ({
       x: twoThetaDegrees,
       y: display.style === 'sticks' ? intensity : profile.values[findNearestIndex(angles, twoThetaDegrees)],
-      text: formatCompactIndices(families[0].indices[display.indexBasis]),
+      text: formatIndexLabel(families[0].indices[display.indexBasis]),
     }));
   return { xLabel: '2θ (°)', yLabel: 'Relative intensity', xLimits, series, annotations };
 }

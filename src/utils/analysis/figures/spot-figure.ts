@@ -13,9 +13,10 @@ import {
   type TextShape,
 } from '../../figure/figure';
 import { areBoxesOverlapping, getMarkerBox, layOutLabels } from '../../figure/label-layout';
+import { drawOverbars } from '../../figure/overbars';
 import { formatNumber } from '../../text/number-text';
 import type { DiffractionSpot } from '../electron-diffraction';
-import { formatIndices, type IndexBasis } from '../miller-indices';
+import { formatIndexLabel, type IndexBasis } from '../miller-indices';
 
 export interface SpotView {
   readonly spots: readonly DiffractionSpot[];
@@ -41,9 +42,9 @@ const MIN_LABELLED_INTENSITY = 1;
 const MAX_SPOT_RADIUS_FRACTION = 0.017;
 const MIN_SPOT_RADIUS = 0.7;
 const TAP_RADIUS = 28;
-const LABEL_FONT_SIZE = 10;
+const LABEL_FONT_SIZE = 11;
 /** From the edge of a spot to the center of its label, which clears the selection ring. */
-const LABEL_OFFSET = 11;
+const LABEL_OFFSET = 12;
 const MARGIN = 12;
 const CAPTION_HEIGHT = 28;
 const ANGSTROMS_PER_NANOMETER = 10;
@@ -112,7 +113,7 @@ function drawLabels(
   const strongSpots = spots.filter(({ spotIndex }) => view.spots[spotIndex].intensity >= MIN_LABELLED_INTENSITY);
   const obstacles = strongSpots.map((spot) => getMarkerBox(spot, spot.radius));
   const requests = strongSpots.slice(0, MAX_LABEL_COUNT).map(({ x, y, radius, spotIndex }) => ({
-    text: formatIndices(view.spots[spotIndex].indices[view.indexBasis]),
+    text: formatIndexLabel(view.spots[spotIndex].indices[view.indexBasis]),
     candidates: [{ x, y: y + radius + LABEL_OFFSET }],
   }));
   return layOutLabels(
@@ -129,6 +130,7 @@ export function buildSpotFigure(view: SpotView, size: FigureSize, palette: Figur
   const traceSpots = (radiusFactor: number): string =>
     [beam, ...spots].map((spot) => traceCircle(spot, radiusFactor * spot.radius)).join('');
   const selectedSpots = spots.filter(({ spotIndex }) => view.selectedIndices.includes(spotIndex));
+  const labels = drawOverbars(drawLabels(view, spots, size, palette));
   const scaleBar = drawScaleBar(view, size, palette);
   return {
     ...size,
@@ -142,10 +144,11 @@ export function buildSpotFigure(view: SpotView, size: FigureSize, palette: Figur
         stroke: palette.selection,
         strokeWidth: 2,
       },
+      ...labels.paths,
       scaleBar.path,
     ],
     texts: [
-      ...drawLabels(view, spots, size, palette),
+      ...labels.texts,
       { text: view.caption, x: MARGIN, y: CAPTION_HEIGHT / 2 + 1, color: palette.text, fontSize: 11, anchor: 'start' },
       scaleBar.text,
     ],
