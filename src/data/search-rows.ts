@@ -20,7 +20,7 @@ export interface RowTexts {
 function formatCredit({ id, source }: SearchRow): string {
   if (source === 'pubchem') return `${SOURCE_NAMES[source]} · CID ${id}`;
   if (source === 'cod') return `${SOURCE_NAMES[source]} · ${id.replace('cod-', '')}`;
-  return `${SOURCE_NAMES[source]} · ${id} · CC BY 4.0`;
+  return `${SOURCE_NAMES[source]} · ${id} · CC\u00A0BY\u00A04.0`;
 }
 
 /** The preview starts with the formula. Its counts become subscripts, and a charge such as "-2" stays as it is. */
