@@ -27,6 +27,8 @@ const MAX_ATTEMPT_COUNT = 30;
 const RANKING_GRADIENT_TOLERANCE = 0.5;
 /** A bond that is longer than its rest length by this factor passes through a ring or spans an impossible geometry. */
 const MAX_BOND_STRETCH = 1.2;
+/** In Å³, of a centre with three neighbours: 2 if tetrahedral, and down to −0.5 in fused small rings. */
+const MIN_CENTER_VOLUME = -1;
 /** Leaves room for the twist of trans-cyclooctene. */
 const MAX_DOUBLE_BOND_TWIST_DEGREES = 70;
 
@@ -41,6 +43,21 @@ export function hasStereochemistry(specification: MoleculeSpecification, positio
       const degrees = Math.abs(computeDihedralDegrees(first, second, third, fourth));
       return (isCis ? degrees : 180 - degrees) < MAX_DOUBLE_BOND_TWIST_DEGREES;
     })
+  );
+}
+
+/**
+ * A bridgehead that is forced the wrong way folds until its four neighbours lie to one side of it. They can then still
+ * span a volume of the stated sign, although the centre has another configuration or none.
+ */
+function hasUnfoldedCenters({ chiralConstraints }: MoleculeSpecification, positions: Float64Array): boolean {
+  return chiralConstraints.every(
+    ({ atoms, center }) =>
+      center === undefined ||
+      atoms.every((replacedAtom) => {
+        const [a, b, c, d] = atoms.map((atom) => (atom === replacedAtom ? center : atom));
+        return computeChiralVolume(positions, 3, [a, b, c, d]) > MIN_CENTER_VOLUME;
+      }),
   );
 }
 
@@ -61,7 +78,9 @@ export function findConformer(specification: MoleculeSpecification): Float64Arra
   const system = createSpecificationSystem(specification);
   const sampleConformer = createConformerSampler(system, specification, createRandomGenerator(1));
   const isValid = (positions: Float64Array): boolean =>
-    hasStereochemistry(specification, positions) && hasIntactBonds(system, positions);
+    hasStereochemistry(specification, positions) &&
+    hasUnfoldedCenters(specification, positions) &&
+    hasIntactBonds(system, positions);
   const candidateCount = Math.min(
     Math.max(CANDIDATE_ATOM_BUDGET / atomCount, MIN_CANDIDATE_COUNT),
     MAX_CANDIDATE_COUNT,

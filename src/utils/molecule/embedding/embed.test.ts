@@ -151,6 +151,13 @@ describe('stereochemistry', () => {
   test('refuses a configuration that no structure can have', () => {
     expect(() => embedSmiles('[C@H]1([C@@]2(CC[C@H](C2(C)C)C1)C)OC')).toThrow('no conformer');
   });
+
+  test.each([
+    ['tropine', 'CN1[C@H]2CC[C@H]1C[C@@H](O)C2'],
+    ['8-oxabicyclo[3.2.1]octan-3-one', 'O=C1C[C@H]2CC[C@H](C1)O2'],
+  ])('refuses %s with one bridgehead turned inwards', (_, smiles) => {
+    expect(() => embedSmiles(smiles)).toThrow('no conformer');
+  });
 });
 
 describe('conformations', () => {

@@ -47,7 +47,10 @@ export function splitFragments(whole: MoleculeSpecification): Fragment[] {
         bonds: whole.bonds
           .filter(({ indexA }) => localIndices.has(indexA))
           .map((bond) => ({ ...bond, indexA: toLocal(bond.indexA), indexB: toLocal(bond.indexB) })),
-        chiralConstraints: selectConstraints(whole.chiralConstraints),
+        chiralConstraints: selectConstraints(whole.chiralConstraints).map((constraint) => ({
+          ...constraint,
+          center: constraint.center === undefined ? undefined : toLocal(constraint.center),
+        })),
         doubleBondConstraints: selectConstraints(whole.doubleBondConstraints),
       };
       return { atomIndices, specification };

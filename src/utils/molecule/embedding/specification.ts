@@ -51,7 +51,8 @@ function readChiralConstraint(molecule: Molecule, graph: MolecularGraph, atom: n
   if (!atoms) return [];
   const [a, b, c, d] = atoms;
   const minVolume = d === atom ? MIN_PYRAMID_VOLUME : MIN_TETRAHEDRON_VOLUME;
-  return [{ atoms: parity === Molecule.cAtomParity1 ? [a, b, c, d] : [b, a, c, d], minVolume }];
+  const center = graph.edges[atom].length === 4 ? atom : undefined;
+  return [{ atoms: parity === Molecule.cAtomParity1 ? [a, b, c, d] : [b, a, c, d], minVolume, center }];
 }
 
 function readDoubleBondConstraint(molecule: Molecule, graph: MolecularGraph, bond: number): DoubleBondConstraint[] {

@@ -7,6 +7,8 @@ export interface ChiralConstraint {
   readonly atoms: AtomQuadruple;
   /** The least value of that product in an undistorted structure, in Å³. */
   readonly minVolume: number;
+  /** The atom that all four are bonded to, if there is one. */
+  readonly center?: number;
 }
 
 /** The chain substituent–C=C–substituent. */
