@@ -32,7 +32,7 @@ function usePlaneDescription({ project, structure }: ProjectDocument, plane: Pla
   const { vectors } = structure.lattice;
   const isConventional = state.status === 'done';
   const indices = findMillerIndices(
-    isConventional ? multiplyMatrices(state.result.conventionalMatrix, vectors) : vectors,
+    isConventional ? multiplyMatrices(state.result.indexMatrix, vectors) : vectors,
     equation.normal,
   );
   return indices

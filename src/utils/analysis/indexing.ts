@@ -1,17 +1,9 @@
 /** Finds the conventional cell that indices refer to, and the symmetry that groups reflections into families. */
 import { hasErrorCode } from '../errors';
-import { computeCellParameters } from '../geometry/cell';
-import {
-  computeDeterminant,
-  IDENTITY_MATRIX,
-  invertMatrix,
-  multiplyMatrices,
-  transposeMatrix,
-  type Matrix3,
-} from '../geometry/matrix';
+import { IDENTITY_MATRIX, invertMatrix, multiplyMatrices, transposeMatrix, type Matrix3 } from '../geometry/matrix';
 import type { Crystal } from '../structure/types';
-import { findSystemConstraints } from '../symmetry/crystal-system';
 import { findSymmetry } from '../symmetry/find-symmetry';
+import { isUniformScale } from '../symmetry/index-matrix';
 import { parseOperation } from '../symmetry/operation';
 import { getSetting } from '../symmetry/space-groups';
 
@@ -38,20 +30,13 @@ function getOwnIndexing({ lattice }: Crystal): Indexing {
 }
 
 function searchIndexing(crystal: Crystal): Indexing {
-  const { hallNumber, conventionalMatrix } = findSymmetry(crystal);
-  const { crystalSystem } = getSetting(hallNumber);
-  const rotations = listIndexRotations(hallNumber);
-  // A cell in another setting of its group, such as Pbnm or P2₁/n, keeps the indices under which it was published.
-  const isCellConventional =
-    Math.abs(Math.abs(computeDeterminant(conventionalMatrix)) - 1) < 1e-6 &&
-    findSystemConstraints(computeCellParameters(crystal.lattice.vectors), crystalSystem) !== undefined;
-  if (!isCellConventional) return { toConventional: conventionalMatrix, isCellConventional, rotations };
-  const fromStandard = invertMatrix(conventionalMatrix);
+  const { hallNumber, conventionalMatrix, indexMatrix } = findSymmetry(crystal);
+  const toStandard = multiplyMatrices(conventionalMatrix, invertMatrix(indexMatrix));
   return {
-    toConventional: IDENTITY_MATRIX,
-    isCellConventional,
-    rotations: rotations.map((rotation) =>
-      multiplyMatrices(fromStandard, multiplyMatrices(rotation, conventionalMatrix)),
+    toConventional: indexMatrix,
+    isCellConventional: isUniformScale(indexMatrix, 1),
+    rotations: listIndexRotations(hallNumber).map((rotation) =>
+      multiplyMatrices(invertMatrix(toStandard), multiplyMatrices(rotation, toStandard)),
     ),
   };
 }

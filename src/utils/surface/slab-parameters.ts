@@ -1,4 +1,5 @@
 import type { Vector3 } from '../geometry/vector';
+import { isUniformScale } from '../symmetry/index-matrix';
 import type { SymmetryDataset } from '../symmetry/symmetry-dataset';
 
 export interface SlabParameters {
@@ -37,9 +38,6 @@ export const DEFAULT_SLAB_PARAMETERS: SlabParameters = {
 };
 
 /** Whether indices mean the same in the given cell and the conventional one, as they also do in an n×n×n supercell. */
-export function hasConventionalAxes({ conventionalMatrix }: SymmetryDataset): boolean {
-  const scale = conventionalMatrix[0][0];
-  return conventionalMatrix.every((row, rowIndex) =>
-    row.every((value, axis) => Math.abs(value - (axis === rowIndex ? scale : 0)) < 1e-6),
-  );
+export function hasConventionalAxes({ indexMatrix }: SymmetryDataset): boolean {
+  return isUniformScale(indexMatrix, indexMatrix[0][0]);
 }

@@ -3,9 +3,10 @@ import { cutTestSlab } from '../../../tests/support/slabs';
 import { computeCellParameters, computeCellVolume } from '../geometry/cell';
 import { listEffectiveBonds } from '../structure/bonding/bonds';
 import { computeComposition, formatFormula } from '../structure/composition';
+import { buildSupercell } from '../structure/edits/supercell';
 import { getMainElement } from '../structure/structure';
 import { findSymmetry } from '../symmetry/find-symmetry';
-import { getStandardSetting } from '../symmetry/space-groups';
+import { getStandardSetting, SPACE_GROUP_SETTINGS } from '../symmetry/space-groups';
 import { buildPrimitiveCell } from '../symmetry/symmetry-dataset';
 
 const platinum = expandCrystal(getStandardSetting(225), createCell(3.924), [['Pt', [0, 0, 0]]]);
@@ -116,4 +117,22 @@ test('(000) is refused', () => {
 
 test('more than 5,000 sites are refused', () => {
   expect(() => cutTestSlab('FCC', [1, 1, 1], { repeatA: 30, repeatB: 30, layerCount: 6 })).toThrow('5400 sites');
+});
+
+test.each([
+  ['cell', [1, 1, 1]],
+  ['supercell', [2, 1, 1]],
+])('the indices of a %s in Pbnm are those of Pbnm, not of Pnma', (_, repeats) => {
+  const setting = SPACE_GROUP_SETTINGS.find(({ hmSetting }) => hmSetting === 'P b n m');
+  const olivineCations = expandCrystal(setting, createCell(4.756, 10.207, 5.98), [
+    ['Mg', [0.9915, 0.2774, 0.25]],
+    ['Si', [0.4262, 0.094, 0.25]],
+  ]);
+  const { crystal } = cutTestSlab(buildSupercell(olivineCations, repeats), [0, 1, 0]);
+  expect(getArea(crystal)).toBeCloseTo(4.756 * 5.98);
+});
+
+test('a cell with a non-periodic axis is refused', () => {
+  const film = { ...platinum, lattice: { ...platinum.lattice, periodicity: [true, true, false] } };
+  expect(() => cutTestSlab(film, [1, 1, 1])).toThrow('non-periodic axis');
 });

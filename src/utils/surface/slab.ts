@@ -54,11 +54,11 @@ function createTopPlane(siteId: number): Plane {
 export function cutSlab(crystal: Crystal, symmetry: SymmetryDataset, parameters: SlabParameters): Slab {
   const { indices, usesGivenCell, layerCount, vacuumAngstrom, repeatA, repeatB } = parameters;
   if (indices.every((index) => index === 0)) throw new DomainError('zero-miller-indices', 'Miller indices are (0 0 0)');
-  const stack = buildPlaneStack(
-    crystal,
-    symmetry,
-    usesGivenCell ? multiplyMatrixVector(symmetry.conventionalMatrix, indices) : indices,
-  );
+  if (crystal.lattice.periodicity.includes(false)) {
+    throw new DomainError('slab-needs-bulk', `periodicity [${crystal.lattice.periodicity}] has a non-periodic axis`);
+  }
+  const givenIndices = usesGivenCell ? indices : multiplyMatrixVector(invertMatrix(symmetry.indexMatrix), indices);
+  const stack = buildPlaneStack(crystal, symmetry, multiplyMatrixVector(symmetry.conventionalMatrix, givenIndices));
   const terminations = listTerminations(stack, layerCount);
   const termination = terminations.find(({ id }) => id === parameters.terminationId) ?? terminations[0];
   const column = listColumnSites(stack, termination, parameters);

@@ -36,8 +36,8 @@ export function countPlanesPerLayer(stack: PlaneStack): number {
   return isSingleElement(stack) ? 1 : stack.repeatPlaneCount;
 }
 
-function formatPlaneFormula({ sites }: AtomicPlane): string {
-  return formatFormula(reduceComposition(computeComposition(sites)));
+function formatPlanes(planes: readonly AtomicPlane[]): string {
+  return formatFormula(reduceComposition(computeComposition(planes.flatMap(({ sites }) => sites))));
 }
 
 /** Returns, for each plane of one repeat, the dipole per area of the repeat unit that ends there. */
@@ -75,6 +75,7 @@ export function listTerminations(stack: PlaneStack, layerCount: number): Termina
   const { planes, flipHeights } = stack;
   const spacing = stack.vectors[2][2];
   const planesPerLayer = countPlanesPerLayer(stack);
+  const bulkFormula = formatPlanes(planes);
   const getHeight = (index: number): number => {
     const period = Math.floor(index / planes.length);
     return planes[index - period * planes.length].height + period * spacing;
@@ -89,10 +90,11 @@ export function listTerminations(stack: PlaneStack, layerCount: number): Termina
     );
     return (symmetricExtension > 0 ? [0, symmetricExtension] : [0]).map((extraCount): Termination => ({
       id: `${topIndex}+${extraCount}`,
-      topFormula: formatPlaneFormula(getStackPlane(stack, topIndex)),
-      bottomFormula: formatPlaneFormula(getStackPlane(stack, firstIndex - extraCount)),
+      topFormula: formatPlanes([getStackPlane(stack, topIndex)]),
+      bottomFormula: formatPlanes([getStackPlane(stack, firstIndex - extraCount)]),
       isSymmetric: extraCount === symmetricExtension,
-      isStoichiometric: extraCount === 0,
+      isStoichiometric:
+        extraCount === 0 || formatPlanes(listPlanes(stack, firstIndex - extraCount, firstIndex - 1)) === bulkFormula,
       isPolar: Math.abs(dipoleDensity) > MAX_NONPOLAR_DIPOLE_DENSITY,
       gapAngstrom: getHeight(topIndex + 1) - getHeight(topIndex),
       bottomIndex: firstIndex - extraCount,

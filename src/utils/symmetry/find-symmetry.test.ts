@@ -125,6 +125,25 @@ describe('findSymmetry', () => {
     expect(findSymmetry(crystal).conventionalParameters).toMatchObject({ a: 5, b: 3, c: 4 });
   });
 
+  it('gives every monoclinic setting a conventional cell that is not skewed', () => {
+    const settings = SPACE_GROUP_SETTINGS.filter(({ crystalSystem }) => crystalSystem === 'monoclinic');
+    const angles = settings.map(
+      (setting) =>
+        findSymmetry(transformCrystal(createGeneralCrystal(setting), SKEW_MATRIX)).conventionalParameters.beta,
+    );
+    expect(angles.filter((beta) => beta < 90 || beta > 140)).toEqual([]);
+  });
+
+  it('converts the I2/c cell of gypsum to the C2/c cell that spglib gives', () => {
+    const setting = SPACE_GROUP_SETTINGS.find(({ hmSetting }) => hmSetting === 'I 1 2/c 1');
+    const crystal = expandCrystal(setting, createCell(5.68, 15.214, 6.53, 90, 118.48), [
+      ['O', [0.081, 0.213, 0.367]],
+      ['S', [0.433, 0.057, 0.179]],
+    ]);
+    const { a, c, beta } = findSymmetry(crystal).conventionalParameters;
+    expect([a, c, beta]).toEqual([6.285, 5.68, 114.1].map((value) => expect.closeTo(value, 1)));
+  });
+
   it('refuses a cell without sites', () => {
     expect(() => findSymmetry({ ...ALUMINUM, sites: [] })).toThrow('no sites');
   });

@@ -5,6 +5,7 @@ import { computeDeterminant, IDENTITY_MATRIX, multiplyMatrices, multiplyVectorMa
 import type { Vector3 } from '../geometry/vector';
 import type { Crystal } from '../structure/types';
 import { identifyGroup } from './identify-group';
+import { findIndexMatrix } from './index-matrix';
 import { listWyckoffPositions, type WyckoffPosition } from './moyo';
 import { applyOperation } from './operation';
 import { DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
@@ -70,6 +71,7 @@ function searchAtTolerance(crystal: Crystal, givenCell: TypedCell, toleranceAngs
     spaceGroupNumber: setting.number,
     hallNumber: setting.hallNumber,
     conventionalMatrix,
+    indexMatrix: findIndexMatrix(crystal.lattice.vectors, conventionalMatrix, setting.crystalSystem),
     primitiveMatrix: multiplyMatrices(getCenteringMatrix(setting), conventionalMatrix),
     origin: multiplyVectorMatrix(group.origin, reduced.matrix),
     conventionalParameters: parameters,

@@ -13,6 +13,7 @@ import {
 } from '../geometry/vector';
 import { getSettingConstraints, satisfiesConstraints } from './crystal-system';
 import { listLatticeRotations, transformOperation } from './lattice-basis';
+import { reduceMonoclinicCell } from './monoclinic-cell';
 import { analyzeCell, type GroupIdentification } from './moyo';
 import { applyOperation, type SymmetryOperation } from './operation';
 import { createOperationMatcher, findOperation, listPivotSites, type OperationMatch } from './operation-matcher';
@@ -104,8 +105,9 @@ export function identifyGroup(reduced: ReducedCell, toleranceAngstrom: number): 
   const givenGroup = fitGivenAxes(reduced, settings, toleranceAngstrom);
   if (givenGroup) return { ...givenGroup, representatives };
 
-  const group = analyzeCell(isLarge ? buildSurrogateCell(cell, matches) : cell, toleranceAngstrom);
-  if (!group) return null;
+  const analyzedGroup = analyzeCell(isLarge ? buildSurrogateCell(cell, matches) : cell, toleranceAngstrom);
+  if (!analyzedGroup) return null;
+  const group = reduceMonoclinicCell(cell.vectors, analyzedGroup);
   if (isLarge) return { ...group, representatives };
   return { ...group, ...fitGivenAxes(reduced, [getSetting(group.hallNumber)], toleranceAngstrom) };
 }

@@ -33,6 +33,8 @@ export interface SymmetryDataset {
   readonly hallNumber: number;
   /** Conventional vectors = `conventionalMatrix` · given vectors, so conventional hkl = `conventionalMatrix` · hkl. */
   readonly conventionalMatrix: Matrix3;
+  /** hkl on screen = `indexMatrix` · hkl of the given cell. See `findIndexMatrix`. */
+  readonly indexMatrix: Matrix3;
   /** Primitive vectors = `primitiveMatrix` · given vectors. */
   readonly primitiveMatrix: Matrix3;
   /** The origin of both cells, in fractional coordinates of the given cell. */
