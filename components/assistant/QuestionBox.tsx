@@ -66,7 +66,6 @@ export function QuestionBox({ canAsk, onAsk }: QuestionBoxProps): ReactElement {
             </View>
           )}
         </View>
-        {talk.isAvailable && <MicrophoneButton talk={talk} isPrimary={question === ''} />}
         {(question !== '' || !talk.isAvailable) && (
           <IconButton
             label="Send"
@@ -77,6 +76,8 @@ export function QuestionBox({ canAsk, onAsk }: QuestionBoxProps): ReactElement {
             style={styles.send}
           />
         )}
+        {/* Last, so that Send never takes its position under the finger when a transcript arrives. */}
+        {talk.isAvailable && <MicrophoneButton talk={talk} isPrimary={question === ''} />}
       </View>
       {talk.phase === 'notice' && (
         <ConfirmDialog

@@ -8,6 +8,14 @@ export function matchPhoneBehavior(): void {
   // A multiline input grows with its text on a phone.
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content; }</style>');
 
+  // After a touch a browser clicks whatever is now under the finger, such as a dialog that the held button opened.
+  document.addEventListener('touchend', (event) => {
+    const button = event.target instanceof Element ? event.target.closest('[role="button"]') : null;
+    const { clientX, clientY } = event.changedTouches[0];
+    if (event.cancelable && button && !button.contains(document.elementFromPoint(clientX, clientY)))
+      event.preventDefault();
+  });
+
   // A browser scrolls even a clipping view to reveal an element, such as a sheet that is still sliding in.
   const resetScroll = ({ target }: Event): void => {
     if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;
