@@ -1,12 +1,13 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { buildSupercell } from '../../src/utils/structure/edits/supercell';
+import { createCrystal, createLattice } from '../../src/utils/structure/structure';
+import { ALUMINUM, WATER } from '../support/crystals';
 import { createPresetDraft } from '../support/presets';
 import { createTestStore } from '../support/project-store';
 import { pressControl, renderApp, typeIntoField } from '../support/render-app';
-import { ALUMINUM, WATER } from '../support/crystals';
 import { listCenterElements, readAtoms, readBonds } from '../support/scene-instances';
 import { readViewport } from '../support/viewport-screen';
-import { buildSupercell } from '../../src/utils/structure/edits/supercell';
 
 async function openDisplay(draft = createPresetDraft('Perovskite')) {
   const app = await renderApp({ url: '/workspace', projects: [draft] });
@@ -14,7 +15,10 @@ async function openDisplay(draft = createPresetDraft('Perovskite')) {
   return app;
 }
 
-async function openForms(structure = buildSupercell(ALUMINUM, [3, 3, 2])) {
+/** As a file gives it: in P1, with no record of the cell that it repeats. */
+async function openForms(repeats = [3, 3, 2]) {
+  const { lattice, sites } = buildSupercell(ALUMINUM, repeats);
+  const structure = createCrystal(createLattice(lattice.vectors), sites);
   await openDisplay({ name: 'Aluminium', source: 'import', structure });
   await pressControl('Crystal-form regions');
   await act(() => jest.advanceTimersByTimeAsync(50));
@@ -88,7 +92,7 @@ test('a supercell in P1 gets the forms of its conventional cell', async () => {
 });
 
 test('"Select atoms outside" leaves the atoms within the typed distances', async () => {
-  await openForms(buildSupercell(ALUMINUM, [4, 4, 4]));
+  await openForms([4, 4, 4]);
   await typeIntoField('Distance of {100} (Å)', '2.1');
   await pressControl('Select atoms outside');
   // A cube with faces at 2.1 Å holds an atom and its 12 neighbors.
