@@ -15,8 +15,8 @@ export function ToolChips({ tool, onChange }: ToolChipsProps): ReactElement {
   const rowRef = useRef<ScrollView>(null);
   const isNearEnd = ANALYSIS_TOOLS.indexOf(tool) > ANALYSIS_TOOLS.length / 2;
   const revealSelection = useCallback(() => {
-    if (isNearEnd) rowRef.current?.scrollToEnd();
-    else rowRef.current?.scrollTo({ x: 0 });
+    if (isNearEnd) rowRef.current?.scrollToEnd({ animated: false });
+    else rowRef.current?.scrollTo({ x: 0, animated: false });
   }, [isNearEnd]);
   useEffect(revealSelection, [revealSelection, tool]);
   return (

@@ -53,7 +53,7 @@ function SessionNotices<Tool extends AnalysisTool>({ session }: { session: ToolS
     <Notice
       tone={isOutdated ? 'error' : 'info'}
       icon={isOutdated ? ICONS.warning : ICONS.save}
-      message={`Saved result · ${formatRelativeDate(savedResult.createdAt)}${isOutdated ? '. The structure has changed since.' : ''}`}
+      message={`Saved · ${formatRelativeDate(savedResult.createdAt)}${isOutdated ? '. The structure has changed since.' : ''}`}
       action={{ label: 'Recalculate', onPress: closeSavedResult }}
     />
   );

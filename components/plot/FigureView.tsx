@@ -7,7 +7,7 @@ import type { FigureBuilder, FigurePalette, FigureSize } from '../../src/utils/f
 import { FigureDrawing } from './FigureDrawing';
 import { FIGURE_PALETTES } from './palette';
 
-/** For the first render, before the view is measured. */
+/** For the first render, which stays invisible until the view is measured. */
 export const INITIAL_FIGURE_SIZE: FigureSize = { width: 356, height: 240 };
 
 interface FigureViewProps {
@@ -41,7 +41,7 @@ export function FigureView({
         accessible
         role="img"
         aria-label={label}
-        style={styles.view}
+        style={[styles.view, size === INITIAL_FIGURE_SIZE && styles.unmeasured]}
         onLayout={({ nativeEvent: { layout } }) => {
           // A hidden tab reports a size of zero.
           if (layout.width > 0 && layout.height > 0) onSizeChange({ width: layout.width, height: layout.height });
@@ -57,5 +57,6 @@ export function FigureView({
 
 const styles = StyleSheet.create({
   view: { flex: 1, userSelect: 'none' },
+  unmeasured: { opacity: 0 },
   drawing: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

@@ -22,15 +22,22 @@ export async function analyzeTrajectory(page: Page, options = {}) {
   await openTool(page, 'Trajectory');
 }
 
+/** A figure is transparent until it has been laid out at its real size. */
+async function waitForFigure(page: Page, label: string) {
+  await expect(getControl(page, label)).toHaveCSS('opacity', '1');
+  await getControl(page, label).scrollIntoViewIfNeeded();
+}
+
 /** Returns the page coordinates of a point given in fractions of a figure's width and height. */
 export async function locateInFigure(page: Page, label: string, xFraction: number, yFraction: number) {
-  await getControl(page, label).scrollIntoViewIfNeeded();
+  await waitForFigure(page, label);
   const { x, y, width, height } = await getControl(page, label).boundingBox();
   return { x: x + xFraction * width, y: y + yFraction * height };
 }
 
 /** Taps where a label of a figure is drawn, or `offsetY` points below it. */
 export async function tapFigureLabel(page: Page, figureLabel: string, text: string, offsetY = 0) {
+  await waitForFigure(page, figureLabel);
   const { x, y, width, height } = await getControl(page, figureLabel).getByText(text, { exact: true }).boundingBox();
   await page.touchscreen.tap(x + width / 2, y + height / 2 + offsetY);
 }
@@ -59,7 +66,7 @@ export async function reopenSavedResult(page: Page, title: RegExp) {
   await page.reload();
   await tapControl(page, 'Saved results');
   await tapControl(page, title);
-  await expect(page.getByText(/^Saved result · /)).toBeVisible();
+  await expect(page.getByText(/^Saved · /)).toBeVisible();
 }
 
 export async function exportResult(page: Page, label: string) {
