@@ -5,6 +5,8 @@ import type { ScreenPoint } from '../../src/utils/camera/camera';
 import { findAtomPoint, findEmptyPoint, type ViewportState } from './atom-points';
 
 const MOVE_STEP_COUNT = 8;
+/** A finger that lifts while it moves starts a fling, and Chromium spends the next tap on stopping that. */
+const FLING_TIMEOUT_MS = 100;
 
 function getViewport(page: Page) {
   return page
@@ -86,5 +88,6 @@ export async function tapEmptySpace(page: Page) {
 
 export async function dragAtom(page: Page, siteId: number, shift: ScreenPoint) {
   const start = findAtomPoint(await readViewport(page), siteId);
-  await dragFinger(page, start, { x: start.x + shift.x, y: start.y + shift.y });
+  const end = { x: start.x + shift.x, y: start.y + shift.y };
+  await moveFingers(page, [[start, end]], () => page.waitForTimeout(FLING_TIMEOUT_MS));
 }
