@@ -31,6 +31,8 @@ interface SceneCanvasProps {
 
 /** Both platforms resize the GL surface on another thread, so the first frames after a resize can be lost. */
 const RESIZE_FRAME_COUNT = 6;
+/** With a positive priority, fiber leaves rendering to the `useFrame` callback. */
+const MANUAL_RENDER_PRIORITY = 1;
 const GLOW_RADIUS_FRACTION = 0.72;
 
 function SceneRenderer({ content, palette, controller, onError, handleRef }: SceneCanvasProps): null {
@@ -54,11 +56,14 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
     };
   }, [controller, getRootState]);
 
-  useFrame(({ gl }) => {
+  useFrame(({ gl, scene, camera }) => {
+    // On iOS, a GL query in an inactive app blocks the JavaScript thread, and so every save, until the app returns.
+    if (AppState.currentState !== 'active') return;
     // expo-gl queues frames without limit. A query waits for the queue, so a slow GPU drops frames and does not lag.
     gl.getContext().getError();
     graph.setView(getScreenView());
-  });
+    gl.render(scene, camera);
+  }, MANUAL_RENDER_PRIORITY);
 
   useEffect(() => {
     const { scene } = getRootState();
@@ -87,7 +92,6 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
   }, [size, initialSize, invalidate]);
 
   useEffect(() => {
-    // iOS drops the frames that are drawn while the app is in the background.
     const subscription = AppState.addEventListener('change', (state) => state === 'active' && invalidate());
     return () => subscription.remove();
   }, [invalidate]);

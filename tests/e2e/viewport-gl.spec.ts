@@ -65,6 +65,21 @@ test('a view at rest draws no frame', async ({ page }) => {
   expect(await takeGlCalls(page)).toEqual([]);
 });
 
+test('an inactive app draws no frame until it returns', async ({ page }) => {
+  const setVisibility = (state) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await startGlRecording(page);
+  await createPresetProject(page);
+  await recordRotationFrame(page);
+  await setVisibility('hidden');
+  expect(await recordRotationFrame(page)).toBeUndefined();
+  await setVisibility('visible');
+  await expect.poll(async () => countDrawCalls(await takeGlCalls(page))).toBeGreaterThan(0);
+});
+
 test('the PNG has twice the resolution of the screen, with each atom where the view shows it', async ({ page }) => {
   await createPresetProject(page, 'Perovskite', 'Ionic');
   const state = await readViewport(page);
