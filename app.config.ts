@@ -30,6 +30,10 @@ const config: ExpoConfig = {
   },
   android: {
     package: BUNDLE_IDENTIFIER,
+    // Expo's template and expo-file-system declare these. Files arrive through the picker and content URIs.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
+      (name) => `android.permission.${name}`,
+    ),
     intentFilters: ANDROID_INTENT_FILTERS,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: DARK_BACKGROUND },
   },
