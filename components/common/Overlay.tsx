@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useTheme } from '../../context/theme';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
+import { ModalBackground, registerModal } from './ModalBackground';
 
 interface OverlayProps {
   /** A modal overlay dims the screen behind it and takes its touches. */
@@ -17,10 +18,18 @@ interface OverlayProps {
 export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const keyboardHeight = useKeyboardHeight();
+  const overlayId = useId();
   useBackButton(onClose);
+  useLayoutEffect(() => {
+    if (!isModal) return undefined;
+    // A tap on a button does not blur a native field, which would go on taking keys behind the scrim.
+    Keyboard.dismiss();
+    return registerModal(overlayId);
+  }, [isModal, overlayId]);
   return (
     <Portal>
-      <View
+      <ModalBackground
+        overlayId={overlayId}
         aria-modal={isModal}
         onAccessibilityEscape={onClose}
         pointerEvents="box-none"
@@ -36,7 +45,7 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
         <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}>
           {children}
         </View>
-      </View>
+      </ModalBackground>
     </Portal>
   );
 }

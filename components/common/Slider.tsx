@@ -18,6 +18,9 @@ interface SliderProps {
 }
 
 const THUMB_SIZE = 24;
+/** In points. A finger that scrolls the enclosing view also drifts sideways, which must not change the value. */
+const DRAG_THRESHOLD = 5;
+const SCROLL_THRESHOLD = 8;
 
 export function Slider({
   label,
@@ -32,14 +35,20 @@ export function Slider({
   const changeFraction = (value: number): void => onChange(Math.min(Math.max(value, 0), 1));
   const moveThumb = ({ x }: { x: number }): void => changeFraction((x - THUMB_SIZE / 2) / trackWidth);
   const gesture = Gesture.Race(
-    Gesture.Pan().activeOffsetX([-2, 2]).onStart(moveThumb).onUpdate(moveThumb).runOnJS(true),
-    Gesture.Tap().onStart(moveThumb).runOnJS(true),
+    Gesture.Pan()
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD])
+      .onStart(moveThumb)
+      .onUpdate(moveThumb)
+      .runOnJS(true),
+    Gesture.Tap().maxDistance(SCROLL_THRESHOLD).onStart(moveThumb).runOnJS(true),
   );
   return (
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait, without which VoiceOver cannot change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -14,6 +14,7 @@ import { useServices } from '../../context/services';
 import { useTheme } from '../../context/theme';
 import { WebViewComputeClient } from '../../src/data/worker/webview-compute-client';
 import { useProjectActions, useProjectState } from '../../src/hooks/useProject';
+import { ModalBackground } from '../common/ModalBackground';
 import { showToast, ToastHost } from '../common/toast';
 import { ComputeHost } from './ComputeHost';
 import { NAVIGATION_THEMES, PAPER_THEMES } from './library-themes';
@@ -22,6 +23,9 @@ void SplashScreen.preventAutoHideAsync();
 
 /** By default react-query pauses a request while offline and retries it, which would delay the app's own notices. */
 const REQUEST_OPTIONS = { networkMode: 'always', retry: false } as const;
+
+/** From iOS 26, a drag to the right goes back from anywhere by default, which competes with rotating a view. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootLayout(): ReactElement | null {
   const { colorScheme, colors } = useTheme();
@@ -49,7 +53,9 @@ export function RootLayout(): ReactElement | null {
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
           <PaperProvider theme={PAPER_THEMES[colorScheme]}>
-            <Stack screenOptions={{ headerShown: false }} />
+            <ModalBackground style={{ flex: 1 }}>
+              <Stack screenOptions={SCREEN_OPTIONS} />
+            </ModalBackground>
           </PaperProvider>
         </ThemeProvider>
       </QueryClientProvider>

@@ -140,7 +140,8 @@ test('the question box rises by the part of the keyboard that is above the tab b
 
 describe('push-to-talk', () => {
   async function fireMicrophoneEvent(name) {
-    const button = await screen.findByLabelText('Hold to talk');
+    // The finger can lift after the notice has covered the button.
+    const button = await screen.findByLabelText('Hold to talk', { includeHiddenElements: true });
     await act(async () => fireEvent(button, name));
     await advanceTime(10);
   }

@@ -35,7 +35,7 @@ async function waitForMeshes(previousMeshes = []) {
 }
 
 function stepSlider(actionName) {
-  const slider = screen.getByRole('slider', { name: 'Isovalue' });
+  const slider = screen.getByRole('adjustable', { name: 'Isovalue' });
   return act(async () => fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName } }));
 }
 

@@ -1,0 +1,57 @@
+import { act, fireEvent, renderHook, screen } from 'expo-router/testing-library';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+
+import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
+import { createPresetDraft } from '../support/presets';
+import { pressControl, renderApp } from '../support/render-app';
+
+const KEYBOARD_HEIGHT = 300;
+
+function emitEvent(name) {
+  return act(async () => DeviceEventEmitter.emit(name, { endCoordinates: { height: KEYBOARD_HEIGHT } }));
+}
+
+async function openRenameDialog() {
+  await renderApp({ projects: [createPresetDraft('Rock salt')] });
+  fireEvent(await screen.findByLabelText(/^Rock salt/), 'longPress');
+  await pressControl('Rename');
+}
+
+// react-native loads Keyboard on first use, and only then does it follow the events.
+beforeAll(() => void Keyboard.isVisible());
+afterEach(() => emitEvent('keyboardDidHide'));
+
+test('a component that mounts under an open keyboard gets its height', async () => {
+  await emitEvent('keyboardDidShow');
+  expect(renderHook(useKeyboardHeight).result.current).toBe(KEYBOARD_HEIGHT);
+});
+
+test('a component that mounts while the keyboard closes ends at a height of 0', async () => {
+  await emitEvent('keyboardDidShow');
+  await emitEvent('keyboardWillHide');
+  const { result } = renderHook(useKeyboardHeight);
+  await emitEvent('keyboardDidHide');
+  expect(result.current).toBe(0);
+});
+
+test('a dialog dismisses the keyboard of the screen behind it', async () => {
+  await renderApp({ projects: [createPresetDraft('Rock salt')] });
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent(await screen.findByLabelText(/^Rock salt/), 'longPress');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('screen readers skip the screen behind a dialog until it closes', async () => {
+  await openRenameDialog();
+  expect(screen.queryByLabelText(/^Rock salt/)).toBeNull();
+  await pressControl(/^Close Rename/);
+  expect(screen.getByLabelText(/^Rock salt/)).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes a dialog', async () => {
+    await openRenameDialog();
+    await emitEvent('hardwareBackPress');
+    expect(screen.queryByLabelText(/^Close Rename/)).toBeNull();
+  });
+}
