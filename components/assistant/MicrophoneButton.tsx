@@ -19,6 +19,7 @@ export function MicrophoneButton({ talk, isPrimary }: { talk: PushToTalk; isPrim
   const { colors } = useTheme();
   const isListening = talk.phase === 'listening';
   const [background, iconColor] = getColorNames(isListening, isPrimary);
+  const toggleTalking = isListening ? talk.stopTalking : talk.startTalking;
   return (
     <Touchable
       label="Hold to talk"
@@ -27,9 +28,10 @@ export function MicrophoneButton({ talk, isPrimary }: { talk: PushToTalk; isPrim
       pressRetentionOffset={PRESS_RETENTION_OFFSET}
       onPressIn={talk.startTalking}
       onPressOut={talk.stopTalking}
-      // A screen reader activates a control without holding it.
+      // A screen reader activates a control without holding it: TalkBack by the action, VoiceOver by the tap.
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={isListening ? talk.stopTalking : talk.startTalking}
+      onAccessibilityAction={toggleTalking}
+      onAccessibilityTap={toggleTalking}
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
       <Icon path={ICONS.microphone} color={iconColor} />

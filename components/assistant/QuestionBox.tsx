@@ -81,7 +81,7 @@ export function QuestionBox({ canAsk, onAsk }: QuestionBoxProps): ReactElement {
       </View>
       {talk.phase === 'notice' && (
         <ConfirmDialog
-          title="Use online speech recognition?"
+          title="Transcribe online?"
           message="This device cannot transcribe your speech by itself. While you hold the button, its speech service may send the audio to its provider, such as Apple or Google. Cellwright keeps no audio."
           confirmLabel="Allow"
           cancelLabel="Not now"

@@ -190,9 +190,10 @@ describe('push-to-talk', () => {
 
   test('a screen reader starts and stops with one activation each', async () => {
     await openAssistant();
-    await fireMicrophoneEvent('accessibilityAction');
+    const eventName = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
+    await fireMicrophoneEvent(eventName);
     expect(screen.getByText('Listening…')).toBeOnTheScreen();
-    await fireMicrophoneEvent('accessibilityAction');
+    await fireMicrophoneEvent(eventName);
     expect(screen.getByLabelText('Question')).toHaveDisplayValue('What is a Brillouin zone?');
   });
 });
