@@ -15,6 +15,7 @@ export function convertGToTwoTheta(g: number, wavelengthAngstrom: number): numbe
 /** (1 + cos² 2θ) / (sin² θ cos θ) for unpolarized X-rays; neutrons have no polarization term. */
 export function computeLorentzPolarization(sinTheta: number, radiation: PowderRadiation): number {
   const squaredSine = sinTheta * sinTheta;
-  const polarization = radiation === 'xray' ? 1 + (1 - 2 * squaredSine) ** 2 : 1;
+  const cosTwoTheta = 1 - 2 * squaredSine;
+  const polarization = radiation === 'xray' ? 1 + cosTwoTheta * cosTwoTheta : 1;
   return polarization / (squaredSine * Math.sqrt(1 - squaredSine));
 }

@@ -56,7 +56,8 @@ export function computePowderProfile(lines: readonly PowderLine[], parameters: P
     const center = (twoThetaDegrees - startDegrees) / stepDegrees;
     const lastIndex = Math.min(Math.floor(center + sampleRange), values.length - 1);
     for (let index = Math.max(Math.ceil(center - sampleRange), 0); index <= lastIndex; index++) {
-      const squaredOffset = ((2 * (index - center)) / SAMPLES_PER_FWHM) ** 2;
+      const offset = (2 * (index - center)) / SAMPLES_PER_FWHM;
+      const squaredOffset = offset * offset;
       values[index] +=
         intensity * (lorentzianHeight / (1 + squaredOffset) + gaussianHeight * Math.exp(-Math.LN2 * squaredOffset));
     }

@@ -77,7 +77,10 @@ export function buildReflectionList(vectors: Matrix3, rows: readonly ReflectionR
       indices[3 * index] = h;
       indices[3 * index + 1] = k;
       indices[3 * index + 2] = l;
-      squaredLengths[index] = (x + l * cx) ** 2 + (y + l * cy) ** 2 + (z + l * cz) ** 2;
+      const gx = x + l * cx;
+      const gy = y + l * cy;
+      const gz = z + l * cz;
+      squaredLengths[index] = gx * gx + gy * gy + gz * gz;
     }
   }
   return { rows, indices, squaredLengths };

@@ -147,6 +147,15 @@ function addElementAmplitudes(
   }
 }
 
+function squareMagnitudes({ real, imaginary }: ComplexArray, extinctionLimit: number): Float64Array {
+  const squaredFactors = new Float64Array(real.length);
+  for (let index = 0; index < real.length; index++) {
+    const squaredFactor = real[index] * real[index] + imaginary[index] * imaginary[index];
+    if (squaredFactor > extinctionLimit) squaredFactors[index] = squaredFactor;
+  }
+  return squaredFactors;
+}
+
 /** Returns |F|² of each reflection: exactly 0 where it is below 10⁻⁸ of Σ f(0)², which is an extinction. */
 export function computeSquaredStructureFactors(
   sites: readonly Site[],
@@ -173,10 +182,5 @@ export function computeSquaredStructureFactors(
     addElementAmplitudes(formFactor, squaredLengths, sums, factors);
     extinctionLimit += 1e-8 * atoms.length * formFactor(0) ** 2;
   }
-  const { real, imaginary } = factors;
-  for (let index = 0; index < real.length; index++) {
-    const squaredFactor = real[index] ** 2 + imaginary[index] ** 2;
-    real[index] = squaredFactor > extinctionLimit ? squaredFactor : 0;
-  }
-  return real;
+  return squareMagnitudes(factors, extinctionLimit);
 }
