@@ -1,5 +1,5 @@
 /** The text of a scene: its legend and its atom labels. */
-import { computeComposition, sortByConvention } from '../structure/composition';
+import { sortByConvention } from '../structure/composition';
 import { getSiteName } from '../structure/measurements';
 import { getMainElement, getSite } from '../structure/structure';
 import type { Site, Structure } from '../structure/types';
@@ -15,7 +15,15 @@ import {
 } from './types';
 
 export function buildLegend(sites: readonly Site[], colorScheme: ColorScheme): LegendEntry[] {
-  return sortByConvention(Object.keys(computeComposition(sites))).map((element) => ({
+  const symbols = new Set<string>();
+  let previousSpecies: Site['species'] = [];
+  for (const { species } of sites) {
+    // Fully occupied sites of one element share their list, and often follow each other.
+    if (species === previousSpecies) continue;
+    for (let index = 0; index < species.length; index++) symbols.add(species[index].element);
+    previousSpecies = species;
+  }
+  return sortByConvention([...symbols]).map((element) => ({
     element,
     color: getElementColor(element, colorScheme),
   }));

@@ -10,6 +10,9 @@ export const MAX_MILLER_INDEX = 12;
 export const MAX_FORM_COUNT = 32;
 export const FORM_DISTANCE_RANGE_ANGSTROM = { minimum: 0.1, maximum: 1000 };
 
+/** More sites have polyhedra too small to see, which cost several times as much to draw as the atoms. */
+const MAX_SITE_COUNT_WITH_POLYHEDRA = 10_000;
+
 const millerIndexSchema = z.number().int().min(-MAX_MILLER_INDEX).max(MAX_MILLER_INDEX);
 
 export const crystalFormSchema = z.object({
@@ -56,7 +59,10 @@ export type LabelMode = DisplaySettings['labels'];
 
 export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = displaySettingsSchema.parse({});
 
-/** Returns the settings that a new project opens with: a molecule starts without polyhedra. */
-export function createDisplaySettings({ lattice }: Structure): DisplaySettings {
-  return { ...DEFAULT_DISPLAY_SETTINGS, showPolyhedra: lattice !== null };
+/** Returns the settings that a new project opens with: a molecule or a very large crystal starts without polyhedra. */
+export function createDisplaySettings({ lattice, sites }: Structure): DisplaySettings {
+  return {
+    ...DEFAULT_DISPLAY_SETTINGS,
+    showPolyhedra: lattice !== null && sites.length <= MAX_SITE_COUNT_WITH_POLYHEDRA,
+  };
 }

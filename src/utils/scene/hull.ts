@@ -70,25 +70,34 @@ function findFace(points: Float64Array, pointCount: number, i: number, j: number
 export function computeHull(points: Float64Array, pointCount: number): Hull {
   const triangles: number[] = [];
   const edges: number[] = [];
+  let cornerCount = 0;
+  let endCount = 0;
   /** By point: a bit for each higher point that it has an edge to. */
-  const edgeMasks = new Int32Array(pointCount);
+  const edgeMasks: number[] = [];
   /** For each face with more than three points: a bit for each of them. */
   const polygonMasks: number[] = [];
 
   const addFace = (face: readonly number[]): void => {
-    if (face.length > 3) polygonMasks.push(face.reduce((mask, point) => mask | (1 << point), 0));
-    for (let corner = 0; corner < face.length; corner++) {
-      if (corner >= 2) triangles.push(face[0], face[corner - 1], face[corner]);
-      const start = face[corner];
-      const end = face[(corner + 1) % face.length];
+    const { length } = face;
+    if (length > 3) polygonMasks.push(face.reduce((mask, point) => mask | (1 << point), 0));
+    for (let corner = 0, start = face[length - 1]; corner < length; start = face[corner++]) {
+      const end = face[corner];
+      if (corner >= 2) {
+        triangles[cornerCount++] = face[0];
+        triangles[cornerCount++] = start;
+        triangles[cornerCount++] = end;
+      }
       const low = start < end ? start : end;
       const bit = 1 << (start + end - low);
-      if ((edgeMasks[low] & bit) === 0) edges.push(start, end);
+      if ((edgeMasks[low] & bit) !== 0) continue;
       edgeMasks[low] |= bit;
+      edges[endCount++] = start;
+      edges[endCount++] = end;
     }
   };
   const isInPolygon = (mask: number): boolean => polygonMasks.some((polygonMask) => (polygonMask & mask) === mask);
 
+  for (let i = 0; i < pointCount; i++) edgeMasks[i] = 0;
   for (let i = 0; i < pointCount; i++) {
     for (let j = i + 1; j < pointCount; j++) {
       for (let k = j + 1; k < pointCount; k++) {

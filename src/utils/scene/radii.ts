@@ -1,5 +1,4 @@
 /** The sizes of atoms and bonds in each display mode. */
-import { listLinks } from '../structure/bonding/links';
 import type { DisplayMode } from './display-settings';
 import { BOND_STYLES } from './layout/bond-styles';
 import { isAnionOf, type SiteLayout } from './layout/site-layout';
@@ -41,10 +40,12 @@ function getSpaceFillingRadius({ node, anionCount, bondCount }: SiteLayout, isCr
   // An adsorbate does not make a cation of an atom in a metal surface.
   const isCation = 2 * anionCount >= bondCount;
   let radius = Infinity;
-  for (const { neighbor, contact } of listLinks(node)) {
+  for (let link = node.firstLink; link; link = link.next) {
+    const { neighbor, contact } = link;
     if (contact.order === 0) continue;
     if (isCation && neighbor.isLigand && isAnionOf(node, neighbor)) {
-      radius = Math.min(radius, contact.distance - neighbor.element.vanDerWaalsRadius);
+      const room = contact.distance - neighbor.element.vanDerWaalsRadius;
+      if (room < radius) radius = room;
     } else if (neighbor.isMetal) {
       const share = element.covalentRadius / (element.covalentRadius + neighbor.element.covalentRadius);
       radius = Math.min(radius, 2 * METALLIC_CONTACT_FRACTION * share * contact.distance);

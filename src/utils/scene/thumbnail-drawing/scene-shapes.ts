@@ -14,6 +14,8 @@ const MAX_BOND_COUNT_WITH_POLYHEDRA = 60;
 const MAX_FACE_COUNT = 700;
 const MAX_EDGE_COUNT = 150;
 
+/** Polyhedra that the viewport draws faintly are left out. */
+const MIN_FACE_OPACITY = 0.2;
 const MIN_DOT_RADIUS = 4;
 const MIN_BOND_WIDTH = 3;
 const EDGE_WIDTH = 1.5;
@@ -78,7 +80,10 @@ function projectPolyhedra(
 export function projectScene(scene: Scene, camera: Camera): DepthShape[] {
   const atoms = splitInstances(scene.atoms, ATOM_LAYOUT.stride).filter((atom) => atom[ATOM_LAYOUT.sectorStart] === 0);
   const atomScale = scene.bonds.length > 0 ? ATOM_SCALE : 1;
-  const faceCount = scene.polyhedronFaces.length / TRIANGLE_LAYOUT.stride;
+  const faces = splitInstances(scene.polyhedronFaces, TRIANGLE_LAYOUT.stride).filter(
+    (face) => face[TRIANGLE_LAYOUT.opacity] >= MIN_FACE_OPACITY,
+  );
+  const faceCount = faces.length;
   const hasPolyhedra = faceCount > 0 && faceCount <= MAX_FACE_COUNT;
   const bonds = splitInstances(scene.bonds, SEGMENT_LAYOUT.stride).filter(
     (bond) => bond[SEGMENT_LAYOUT.size] > 1.01 * BOND_SIZES.ballStick[BOND_STYLES.thin],
@@ -92,7 +97,6 @@ export function projectScene(scene: Scene, camera: Camera): DepthShape[] {
     shapes.push(...bonds.flatMap((bond) => projectBond(bond, camera, getRadius)));
   }
   if (hasPolyhedra) {
-    const faces = splitInstances(scene.polyhedronFaces, TRIANGLE_LAYOUT.stride);
     shapes.push(...projectPolyhedra(faces, splitInstances(scene.polyhedronEdges, SEGMENT_LAYOUT.stride), camera));
   }
   return shapes;

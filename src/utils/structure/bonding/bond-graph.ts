@@ -83,7 +83,7 @@ export class BondGraph {
       nodes.forEach(updateMetalCutoffs);
       nodes.forEach(updateFallbackCutoff);
       classifyDistances(scope);
-      classifyBridges(scope);
+      if (this.pairTable.hasBridgeablePairs()) classifyBridges(scope);
     }
     this.pairTable.applySwitches(switches);
     if (this.structure.bonds.length > 0 || !this.pairTable.pairs.every(isUniformPair)) assignOrders(scope);

@@ -1,4 +1,4 @@
-import type { ChemicalElement } from '../../tables/elements';
+import { getElement, type ChemicalElement } from '../../tables/elements';
 import { BOND_FACTOR, CONTACT_FACTOR } from './rules';
 import type { Contact, ElementPair, PairSwitches } from './types';
 
@@ -56,6 +56,18 @@ export class PairTable {
     this.pairNumbers[slot] = this.pairs.push(pair);
     this.pairNumbers[second.number * ATOMIC_NUMBER_LIMIT + first.number] = this.pairs.length;
     return pair;
+  }
+
+  /** Whether any derived bond joins two metals, or a metal and a non-metal other than the most electronegative one. */
+  hasBridgeablePairs(): boolean {
+    const bondedPairs = this.pairs.filter((pair) => pair.derivedCount > 0).map((pair) => pair.elements.map(getElement));
+    const nonMetals = bondedPairs.flat().filter((element) => !element.isMetal);
+    const maximum = Math.max(...nonMetals.map((element) => element.electronegativity ?? 0));
+    return bondedPairs.some(
+      (pair) =>
+        pair.some((element) => element.isMetal) &&
+        pair.every((element) => element.isMetal || (element.electronegativity ?? 0) < maximum),
+    );
   }
 
   /** A pair without a switch is off if most of its derived bonds are bridged. Returns whether any pair changed. */
