@@ -2,13 +2,18 @@
 import type { Vector3 } from '../geometry/vector';
 import { SEGMENT_LAYOUT, TRIANGLE_LAYOUT } from './types';
 
+interface ArrayConstructorOf<Values> {
+  new (length: number): Values;
+  new (buffer: ArrayBuffer, byteOffset: number, length: number): Values;
+}
+
 export class InstanceBuffer<Values extends Float32Array | Float64Array> {
   values: Values;
   count = 0;
   private view: Values | null = null;
 
   constructor(
-    private readonly ArrayType: new (length: number) => Values,
+    private readonly ArrayType: ArrayConstructorOf<Values>,
     readonly stride: number,
     private capacity = 64,
   ) {
@@ -32,14 +37,23 @@ export class InstanceBuffer<Values extends Float32Array | Float64Array> {
   copyFrom(source: InstanceBuffer<Values>, start: number, end: number): void {
     if (start === end) return;
     const index = this.append(end - start);
-    this.values.set(source.values.subarray(start * this.stride, end * this.stride), index);
+    this.values.set(source.createView(start, end), index);
   }
 
   /** Returns the same array until more is appended, so that the viewport can skip the upload. */
   getValues(): Values {
-    const length = this.count * this.stride;
-    if (this.view?.length !== length) this.view = this.values.subarray(0, length) as Values;
+    if (this.view?.length !== this.count * this.stride) this.view = this.createView(0, this.count);
     return this.view;
+  }
+
+  /** Hermes's `subarray` first allocates and clears an array of the same size. */
+  private createView(start: number, end: number): Values {
+    const { buffer, BYTES_PER_ELEMENT } = this.values;
+    return new this.ArrayType(
+      buffer as ArrayBuffer,
+      start * this.stride * BYTES_PER_ELEMENT,
+      (end - start) * this.stride,
+    );
   }
 }
 

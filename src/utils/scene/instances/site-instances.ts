@@ -85,7 +85,8 @@ function copySites(
     const source = previous.starts[kind];
     const target = starts[kind];
     const shift = buffers[kind].count - source[previousIndex];
-    for (let index = 1; index <= count; index++) target[siteIndex + index] = source[previousIndex + index] + shift;
+    target.set(source.subarray(previousIndex + 1, previousIndex + count + 1), siteIndex + 1);
+    if (shift !== 0) for (let index = siteIndex + count; index > siteIndex; index--) target[index] += shift;
     copyRange(kind, (siteBuffers) => siteBuffers[kind]);
   }
   copyRange('atoms', (siteBuffers) => siteBuffers.atomCenters);
