@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { createStyles, TOUCH_TARGET } from '../../context/theme';
+import { clampValue } from '../../src/utils/numbers';
 
 interface SliderProps {
   readonly label: string;
@@ -32,7 +33,7 @@ export function Slider({
 }: SliderProps): ReactElement {
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(1);
-  const changeFraction = (value: number): void => onChange(Math.min(Math.max(value, 0), 1));
+  const changeFraction = (value: number): void => onChange(clampValue(value, 0, 1));
   const moveThumb = ({ x }: { x: number }): void => changeFraction((x - THUMB_SIZE / 2) / trackWidth);
   const gesture = Gesture.Race(
     Gesture.Pan()

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyles, RADII } from '../../context/theme';
 import { useFormSymmetry } from '../../src/hooks/useFormSymmetry';
 import { computeLength, type Vector3 } from '../../src/utils/geometry/vector';
+import { clampValue } from '../../src/utils/numbers';
 import { FORM_DISTANCE_RANGE_ANGSTROM, MAX_FORM_COUNT } from '../../src/utils/scene/display-settings';
 import { buildFormRegion, createCuttingForm, findSitesOutsideForms } from '../../src/utils/scene/guides/crystal-forms';
 import { getFormSize, resizeForms, setFormDistance } from '../../src/utils/scene/guides/form-edits';
@@ -74,7 +75,7 @@ export function FormEditor({ display, onChange, crystal, basis, onSelectSites }:
         <AppText variant="label">Size</AppText>
         <Slider
           label="Region size"
-          fraction={Math.min(Math.max((getFormSize(forms) - minimumSize) / sizeRange, 0), 1)}
+          fraction={clampValue((getFormSize(forms) - minimumSize) / sizeRange, 0, 1)}
           valueText={`${formatNumber(getFormSize(forms), 1)} Å`}
           onChange={(fraction) => onChange({ forms: resizeForms(forms, minimumSize + fraction * sizeRange) })}
           style={styles.fill}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles, RADII } from '../../context/theme';
 import type { Candidate } from '../../src/utils/molecule/generator/types';
+import { clampValue } from '../../src/utils/numbers';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
@@ -24,7 +25,7 @@ const PADDING = 10;
 export function CandidateTile({ candidate, title, width, isProminent, onPress }: CandidateTileProps): ReactElement {
   const styles = useStyles();
   const { depiction, shape, name } = candidate;
-  const prominentHeight = Math.min(Math.max(depiction.bounds.height * 0.8, 84), 220);
+  const prominentHeight = clampValue(depiction.bounds.height * 0.8, 84, 220);
   return (
     <Touchable
       label={`Build ${title}`}

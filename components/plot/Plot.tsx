@@ -4,6 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 
 import { getHorizontalExtent } from '../../src/utils/figure/plot-layout';
 import { panRange, zoomRange } from '../../src/utils/figure/range';
+import { clampValue } from '../../src/utils/numbers';
 import { IconButton } from '../common/Button';
 import { ICONS } from '../common/icons';
 import { FigureView, INITIAL_FIGURE_SIZE } from './FigureView';
@@ -25,7 +26,7 @@ const DRAG_THRESHOLD = 8;
 export function Plot({ label, plot, onTouch }: PlotProps): ReactElement {
   const [size, setSize] = useState(INITIAL_FIGURE_SIZE);
   const [left, right] = getHorizontalExtent(plot.spec, size.width);
-  const getFraction = (x: number): number => Math.min(Math.max((x - left) / (right - left), 0), 1);
+  const getFraction = (x: number): number => clampValue((x - left) / (right - left), 0, 1);
 
   function reportTouch({ x }: { x: number }): void {
     const [start, end] = plot.visibleRange;

@@ -3,6 +3,7 @@ import { Gesture } from 'react-native-gesture-handler';
 
 import { pickSpot, type SpotView } from '../../../src/utils/analysis/figures/spot-figure';
 import type { FigureBuilder, FigurePalette } from '../../../src/utils/figure/figure';
+import { clampValue } from '../../../src/utils/numbers';
 import { FigureView, INITIAL_FIGURE_SIZE } from '../../plot/FigureView';
 import { FIGURE_PALETTES } from '../../plot/palette';
 import { ResetZoomButton } from '../../plot/Plot';
@@ -26,7 +27,7 @@ export function SpotPattern({ view, buildFigure, zoom, onZoom, onSelect }: SpotP
   const [size, setSize] = useState(INITIAL_FIGURE_SIZE);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => onZoom((current) => Math.min(Math.max(current * scaleChange, MIN_ZOOM), MAX_ZOOM)));
+    .onChange(({ scaleChange }) => onZoom((current) => clampValue(current * scaleChange, MIN_ZOOM, MAX_ZOOM)));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(8)

@@ -1,4 +1,5 @@
 import type { Bounds, Point } from '../../../src/utils/molecule/drawing/point';
+import { clampValue } from '../../../src/utils/numbers';
 
 /** Screen points are measured from the centre of the canvas, so that rotating the device keeps the drawing centred. */
 export interface View {
@@ -27,7 +28,7 @@ export function convertToDrawingPoint({ center, scale }: View, screenPoint: Poin
 /** Zooms by `factor` and brings what was under the screen point `from` under `to`. */
 export function transformView(view: View, from: Point, to: Point, factor: number): View {
   const anchor = convertToDrawingPoint(view, from);
-  const scale = Math.min(Math.max(view.scale * factor, MIN_SCALE), MAX_SCALE);
+  const scale = clampValue(view.scale * factor, MIN_SCALE, MAX_SCALE);
   return { center: { x: anchor.x - to.x / scale, y: anchor.y - to.y / scale }, scale };
 }
 
@@ -41,7 +42,7 @@ export function revealBounds(view: View, bounds: Bounds, size: CanvasSize): View
   const halfWidth = (size.width / 2 - FIT_MARGIN.x) / view.scale;
   const halfHeight = (size.height / 2 - FIT_MARGIN.y) / view.scale;
   if (bounds.width > 2 * halfWidth || bounds.height > 2 * halfHeight) return fitView(bounds, size);
-  const x = Math.min(Math.max(view.center.x, bounds.x + bounds.width - halfWidth), bounds.x + halfWidth);
-  const y = Math.min(Math.max(view.center.y, bounds.y + bounds.height - halfHeight), bounds.y + halfHeight);
+  const x = clampValue(view.center.x, bounds.x + bounds.width - halfWidth, bounds.x + halfWidth);
+  const y = clampValue(view.center.y, bounds.y + bounds.height - halfHeight, bounds.y + halfHeight);
   return { ...view, center: { x, y } };
 }

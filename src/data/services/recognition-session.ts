@@ -1,5 +1,7 @@
 import type { ExpoSpeechRecognitionModule, ExpoSpeechRecognitionOptions } from 'expo-speech-recognition';
 
+import { clampValue } from '../../utils/numbers';
+
 export type Recognizer = typeof ExpoSpeechRecognitionModule;
 
 export interface RecognitionResult {
@@ -39,7 +41,7 @@ export class RecognitionSession {
         if (isFinal) this.finalSegments.push(transcript);
         this.interimText = isFinal ? '' : transcript;
       }),
-      recognizer.addListener('volumechange', ({ value }) => onLevel(Math.min(1, Math.max(0, value / MAX_VOLUME)))),
+      recognizer.addListener('volumechange', ({ value }) => onLevel(clampValue(value / MAX_VOLUME, 0, 1))),
       recognizer.addListener('error', ({ error }) => {
         this.errorCode ??= error;
         this.onStateChange?.();

@@ -1,4 +1,5 @@
 /** The Einstein relation, MSD = 2 n D t + constant in n dimensions, fitted by least squares. */
+import { sumValues } from '../numbers';
 
 /** Inclusive indices into the MSD curve. */
 export interface FitWindow {
@@ -29,7 +30,7 @@ export function createFitWindow(pointCount: number, startFraction: number, endFr
 export function fitDiffusion(msd: readonly number[], window: FitWindow, intervalFemtoseconds: number): DiffusionFit {
   const values = msd.slice(window.startIndex, window.endIndex + 1);
   const meanOffset = (values.length - 1) / 2;
-  const meanValue = values.reduce((sum, value) => sum + value, 0) / values.length;
+  const meanValue = sumValues(values) / values.length;
   let offsetVariance = 0;
   let valueVariance = 0;
   let covariance = 0;

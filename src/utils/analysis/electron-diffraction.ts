@@ -1,7 +1,6 @@
 /** The kinematic zero-order Laue zone: I = |F|² of every reflection with hu + kv + lw = 0, with a maximum of 100. */
 import { DomainError } from '../errors';
 import { computeCellVolume, computeReciprocalVectors } from '../geometry/cell';
-import { computeGreatestCommonDivisor } from '../geometry/integers';
 import { multiplyVectorMatrix } from '../geometry/matrix';
 import {
   computeCrossProduct,
@@ -13,6 +12,7 @@ import {
   type Vector3,
 } from '../geometry/vector';
 import type { ProgressReporter } from '../jobs/types';
+import { computeGreatestCommonDivisor } from '../numbers';
 import type { Crystal } from '../structure/types';
 import { findIndexing } from './indexing';
 import { negateIndices, rankIndices, transformIndices, type IndexBasis, type MillerIndices } from './miller-indices';

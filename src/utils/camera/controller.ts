@@ -1,5 +1,6 @@
 import type { Matrix3 } from '../geometry/matrix';
 import { addVectors, computeDistance, scaleVector, subtractVectors } from '../geometry/vector';
+import { clampValue } from '../numbers';
 import {
   getRectangleCenter,
   panCamera,
@@ -122,7 +123,7 @@ export class CameraController {
   /** Zooms by `factor` about `from`, and moves what is drawn there to `to`. */
   pinch(from: ScreenPoint, to: ScreenPoint, factor: number): void {
     const [minScale, maxScale] = getScaleLimits(this.fittedScale, this.content, this.frame);
-    const limitedFactor = Math.min(Math.max(this.goal.scale * factor, minScale), maxScale) / this.goal.scale;
+    const limitedFactor = clampValue(this.goal.scale * factor, minScale, maxScale) / this.goal.scale;
     this.isZoomedOrPanned = true;
     this.applyMove((camera) => panCamera(zoomCamera(camera, limitedFactor, from), to.x - from.x, to.y - from.y));
   }

@@ -2,6 +2,7 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
 import type { ScreenPoint, ScreenRectangle } from '../camera/camera';
+import { clampValue } from '../numbers';
 import { estimateTextWidth, type FigureSize } from './figure';
 import type { Range } from './range';
 import { decimateSeries, type PlotSeries } from './series';
@@ -114,7 +115,7 @@ export function layOutPlot(spec: PlotSpec, visibleRange: Range, { width, height 
     xScale,
     yScale,
     secondaryScale,
-    yTickCount: Math.min(Math.max(Math.round((bottom - top) / POINTS_PER_Y_TICK), 2), MAX_Y_TICK_COUNT),
+    yTickCount: clampValue(Math.round((bottom - top) / POINTS_PER_Y_TICK), 2, MAX_Y_TICK_COUNT),
     points: dataPoints.map((points, index) => {
       const scale = series[index].isSecondary ? secondaryScale : yScale;
       return points.map(({ x, y }) => ({ x: xScale(x), y: scale(y) }));

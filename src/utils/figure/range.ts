@@ -1,4 +1,5 @@
 /** The visible part of an axis. */
+import { clampValue } from '../numbers';
 
 export type Range = readonly [number, number];
 
@@ -7,7 +8,7 @@ const MAX_ZOOM = 400;
 /** Returns a range of `span` that starts as near to `start` as `limits` allow. */
 function fitRange(start: number, span: number, [minimum, maximum]: Range): Range {
   if (span >= maximum - minimum) return [minimum, maximum];
-  const fittedStart = Math.min(Math.max(start, minimum), maximum - span);
+  const fittedStart = clampValue(start, minimum, maximum - span);
   return [fittedStart, fittedStart + span];
 }
 

@@ -2,6 +2,7 @@
  * Steepest descent, then Polak–Ribière conjugate gradient, both preconditioned, with a strong Wolfe line search.
  * Nocedal and Wright, Numerical Optimization, 2nd edition (2006), chapters 3 and 5.
  */
+import { clampValue } from '../numbers';
 
 export interface Preconditioner {
   /** Rebuilds the approximate Hessian P at `coordinates`. */
@@ -64,7 +65,7 @@ function interpolateStepLength(low: LinePoint, high: LinePoint): number {
   const d1 = low.slope + high.slope - (3 * (high.energy - low.energy)) / width;
   const d2 = Math.sign(width) * Math.sqrt(d1 * d1 - low.slope * high.slope);
   const fraction = 1 - (high.slope + d2 - d1) / (high.slope - low.slope + 2 * d2);
-  return low.stepLength + width * (Number.isFinite(fraction) ? Math.min(Math.max(fraction, 0.05), 0.95) : 0.5);
+  return low.stepLength + width * (Number.isFinite(fraction) ? clampValue(fraction, 0.05, 0.95) : 0.5);
 }
 
 /** Returns the accepted point, at which `evaluateAt` was called last. Its step length is 0 if nothing was lower. */

@@ -3,6 +3,7 @@
  * in r, so that overlapping atoms have a finite force. With a cutoff, a cubic in r² fades it out between 8 and 10 Å.
  */
 import type { BondVectors } from './bond-vectors';
+import { isNeighborListStale } from './neighbor-skin';
 import { listAllPairs, listNearbyPairs, type PairList } from './pair-list';
 import type { EnergyAccumulator, TypedSystem } from './types';
 
@@ -82,16 +83,6 @@ function accumulatePairEnergy(
   return energy;
 }
 
-function hasLeftSkin(positions: Float64Array, listPositions: Float64Array): boolean {
-  for (let index = 0; index < positions.length; index += 3) {
-    const dx = positions[index] - listPositions[index];
-    const dy = positions[index + 1] - listPositions[index + 1];
-    const dz = positions[index + 2] - listPositions[index + 2];
-    if (dx * dx + dy * dy + dz * dz > (SKIN_ANGSTROM / 2) ** 2) return true;
-  }
-  return false;
-}
-
 export function createVanDerWaalsTerm(system: TypedSystem, vectors: BondVectors): EnergyAccumulator {
   const parameters = new Float64Array(2 * system.types.length);
   system.types.forEach(({ x1, D1 }, atom) => {
@@ -105,7 +96,7 @@ export function createVanDerWaalsTerm(system: TypedSystem, vectors: BondVectors)
 
   let neighborList: { pairs: PairList; positions: Float64Array } | null = null;
   return (positions, gradient) => {
-    if (!neighborList || hasLeftSkin(positions, neighborList.positions)) {
+    if (!neighborList || isNeighborListStale(positions, neighborList.positions, 3, SKIN_ANGSTROM)) {
       vectors.update(positions);
       const maxBondLength = vectors.lengths.reduce((maximum, length) => Math.max(maximum, length), 0);
       const pairs = listNearbyPairs(system, positions, CUTOFF_ANGSTROM + SKIN_ANGSTROM, maxBondLength);

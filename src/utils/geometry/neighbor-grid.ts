@@ -1,4 +1,5 @@
 /** Sorts points into bins along the cell axes, for the pair search in neighbors.ts. */
+import { clampValue } from '../numbers';
 import { computeCellHeights, computeReciprocalVectors, type PeriodicCell } from './cell';
 import { AXES, type Vector3 } from './vector';
 
@@ -84,7 +85,7 @@ export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, c
 
   const binWidth = chooseBinWidth(projections, pointCount, cutoffAngstrom);
   const binCounts = projections.map(({ widthAngstrom }, axis) =>
-    Math.min(Math.max(Math.floor((BIN_SUBDIVISIONS[axis] * widthAngstrom) / binWidth), 1), MAX_BINS_PER_AXIS),
+    clampValue(Math.floor((BIN_SUBDIVISIONS[axis] * widthAngstrom) / binWidth), 1, MAX_BINS_PER_AXIS),
   );
   const binRanges = AXES.map((axis) => {
     const range = Math.ceil((cutoffAngstrom * binCounts[axis]) / projections[axis].widthAngstrom);

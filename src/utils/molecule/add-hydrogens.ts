@@ -14,6 +14,7 @@ import {
   ZERO_VECTOR,
   type Vector3,
 } from '../geometry/vector';
+import { clampValue } from '../numbers';
 import { listEffectiveBonds } from '../structure/bonding/bonds';
 import type { StructurePatch } from '../structure/patch';
 import { createBond, createSite, getNextId } from '../structure/structure';
@@ -55,7 +56,7 @@ function findNextDirection(
   const sum = bonds.reduce(addVectors);
   const outward = normalizeOr(scaleVector(sum, -1), bonds.length === 2 ? computeCrossProduct(first, normal) : normal);
   if (bonds.length > 2 || isPlanar) return outward;
-  const tiltCosine = Math.min(Math.max(Math.cos(angleRadians) / computeDotProduct(outward, first), 0), 0.7);
+  const tiltCosine = clampValue(Math.cos(angleRadians) / computeDotProduct(outward, first), 0, 0.7);
   return tiltVector(outward, normal, Math.acos(tiltCosine || 0));
 }
 

@@ -2,6 +2,7 @@
 import type { BondOrder } from '../structure/types';
 import { getElement } from '../tables/elements';
 import { assignPiBonds, PI_PRIORITY, type AtomPair } from './bond-orders-matching';
+import { getOctetValence } from './topology/valence';
 
 export interface KekuleAtom {
   readonly element: string;
@@ -21,7 +22,7 @@ function listPiPriorities(
   hasHydrogens: boolean,
 ): number[] {
   const electronCount = (getElement(element).group ?? 0) - 10 - charge;
-  const valence = Math.min(electronCount, 8 - electronCount);
+  const valence = getOctetValence(electronCount);
   if (hasMultipleBond || orderSum >= valence) return [];
   if (element === 'C') return [charge === 0 ? PI_PRIORITY.carbon : PI_PRIORITY.optional];
   // A neutral nitrogen is like pyridine's, or like pyrrole's with an implicit hydrogen.

@@ -1,6 +1,7 @@
 /** Chooses the grid on which the viewer draws an orbital, and evaluates the orbital on it. */
 import { IDENTITY_MATRIX, mapRows } from '../geometry/matrix';
 import { mapVector, scaleVector, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
+import { clampValue } from '../numbers';
 import type { Shell } from './basis';
 import { evaluateOnGrid } from './evaluate';
 import { countPoints, type ScalarGrid } from './grid';
@@ -41,7 +42,7 @@ function findEnclosingBox(primitives: readonly Primitive[]): Box {
 
 function chooseDimensions(size: Vector3): Vector3 {
   const volume = countPoints(size);
-  const pointCount = Math.min(Math.max(volume / PREFERRED_SPACING_ANGSTROM ** 3, MIN_POINT_COUNT), MAX_POINT_COUNT);
+  const pointCount = clampValue(volume / PREFERRED_SPACING_ANGSTROM ** 3, MIN_POINT_COUNT, MAX_POINT_COUNT);
   const spacing = Math.cbrt(volume / pointCount);
   return mapVector(size, (length) => Math.min(Math.ceil(length / spacing) + 1, MAX_AXIS_POINT_COUNT));
 }

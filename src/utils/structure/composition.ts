@@ -1,5 +1,5 @@
 import { computeCellVolume } from '../geometry/cell';
-import { computeGreatestCommonDivisor } from '../geometry/integers';
+import { computeGreatestCommonDivisor } from '../numbers';
 import { getElement } from '../tables/elements';
 import type { Crystal, Site } from './types';
 
@@ -83,4 +83,8 @@ export function reduceComposition(composition: Composition): Composition {
 /** Turns "SrTiO3" into "SrTiO₃". */
 export function convertToSubscripts(formula: string): string {
   return formula.replace(/\d/g, (digit) => SUBSCRIPT_DIGITS[Number(digit)]);
+}
+
+export function sumOccupancies(species: readonly Species[]): number {
+  return species.reduce((sum, { occupancy }) => sum + occupancy, 0);
 }

@@ -1,6 +1,5 @@
 /** Lattice planes. The plane (hkl) has the normal h a* + k b* + l c*. */
 import { computeReciprocalVectors } from '../geometry/cell';
-import { computeGreatestCommonDivisor } from '../geometry/integers';
 import { IDENTITY_MATRIX, multiplyMatrixVector, multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
 import {
   computeAngleDegrees,
@@ -11,6 +10,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '../geometry/vector';
+import { computeGreatestCommonDivisor } from '../numbers';
 
 interface IndexSearch {
   readonly maxIndex: number;

@@ -1,4 +1,5 @@
 /** The ways to end a slab: each distinct cut between two planes, as it is and extended to be symmetric. */
+import { sumValues } from '../numbers';
 import { computeComposition, formatFormula, reduceComposition } from '../structure/composition';
 import { estimateFormalCharges } from './formal-charges';
 import { getStackPlane, isWholeNumber, type AtomicPlane, type PlaneStack } from './plane-stack';
@@ -54,8 +55,7 @@ function listDipoleDensities(stack: PlaneStack): number[] {
   const area = vectors[0][0] * vectors[1][1];
   return Array.from(
     { length: repeatPlaneCount },
-    (_, topIndex) =>
-      moments.slice(topIndex, topIndex + repeatPlaneCount).reduce((sum, moment) => sum + moment, 0) / area,
+    (_, topIndex) => sumValues(moments.slice(topIndex, topIndex + repeatPlaneCount)) / area,
   );
 }
 

@@ -1,6 +1,5 @@
 /** Names the space group of a primitive cell, and finds its standard basis and origin. */
 import { computeCellParameters } from '../geometry/cell';
-import { computeGreatestCommonDivisor } from '../geometry/integers';
 import { computeDeterminant, invertMatrix, mapRows, multiplyMatrices } from '../geometry/matrix';
 import {
   addVectors,
@@ -11,6 +10,7 @@ import {
   ZERO_VECTOR,
   type Vector3,
 } from '../geometry/vector';
+import { computeGreatestCommonDivisor } from '../numbers';
 import { getSettingConstraints, satisfiesConstraints } from './crystal-system';
 import { listLatticeRotations, transformOperation } from './lattice-basis';
 import { reduceMonoclinicCell } from './monoclinic-cell';

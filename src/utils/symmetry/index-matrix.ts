@@ -1,6 +1,5 @@
 /** The cell that Miller indices on screen refer to. */
 import { computeCellParameters } from '../geometry/cell';
-import { computeGreatestCommonDivisor } from '../geometry/integers';
 import {
   computeDeterminant,
   IDENTITY_MATRIX,
@@ -10,6 +9,7 @@ import {
   type Matrix3,
 } from '../geometry/matrix';
 import { scaleVector } from '../geometry/vector';
+import { computeGreatestCommonDivisor } from '../numbers';
 import { findSystemConstraints, type CrystalSystem } from './crystal-system';
 
 const INTEGER_TOLERANCE = 1e-6;

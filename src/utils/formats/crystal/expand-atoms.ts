@@ -2,6 +2,7 @@
 import { wrapCoordinate } from '../../geometry/cell';
 import type { Matrix3 } from '../../geometry/matrix';
 import { computeDotProduct, type Vector3 } from '../../geometry/vector';
+import { sumOccupancies } from '../../structure/composition';
 import { getPureSpecies } from '../../structure/structure';
 import { MAX_IMPORTED_SITE_COUNT, type Site, type Species } from '../../structure/types';
 import type { SymmetryOperation } from '../../symmetry/operation';
@@ -28,10 +29,6 @@ export interface ExpandedAtoms {
 const MAX_ATOMS_PER_SITE = 1000;
 /** Refined occupancies can sum to a little over 1. */
 const MAX_OCCUPANCY_SUM = 1.05;
-
-function sumOccupancies(species: readonly Species[]): number {
-  return species.reduce((sum, { occupancy }) => sum + occupancy, 0);
-}
 
 /** Files that list symmetry-equivalent atoms overfill their sites; such repeats count once. */
 function removeRepeats(atoms: readonly FileAtom[]): readonly FileAtom[] {

@@ -2,6 +2,7 @@
 import { FULL_PERIODICITY } from '../../geometry/cell';
 import type { Matrix3 } from '../../geometry/matrix';
 import { findNeighbors } from '../../geometry/neighbors';
+import { sumValues } from '../../numbers';
 import { computeComposition, type Composition } from '../../structure/composition';
 import { computeCartesianPositions, createCrystal, createLattice, getMainElement } from '../../structure/structure';
 import type { Site } from '../../structure/types';
@@ -37,7 +38,7 @@ function computeMisfit({ sites, multiplicities }: ExpandedAtoms, contents: CellC
   const formula = contents.formula ?? {};
   const elements = Object.keys(composition).filter((element) => element !== 'H' && formula[element] > 0);
   const ratios = elements.map((element) => composition[element] / formula[element]);
-  const unitCount = contents.formulaUnitCount ?? ratios.reduce((sum, ratio) => sum + ratio, 0) / ratios.length;
+  const unitCount = contents.formulaUnitCount ?? sumValues(ratios) / ratios.length;
   return ratios.reduce((sum, ratio) => sum + Math.abs(Math.log(ratio / unitCount)), multiplicityMisfit);
 }
 

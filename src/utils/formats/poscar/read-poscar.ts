@@ -1,6 +1,7 @@
 /** POSCAR, CONTCAR and XDATCAR of VASP 4, 5 and 6. */
 import { computeCellVolume, FULL_PERIODICITY } from '../../geometry/cell';
 import { IDENTITY_MATRIX, mapRows, multiplyMatrices, type Matrix3 } from '../../geometry/matrix';
+import { sumValues } from '../../numbers';
 import { assertCellUsable, buildStructure, listConstraintNotices, type AtomList } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
 import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
@@ -87,7 +88,7 @@ function readHeader(reader: LineReader, hasTitle: boolean): Header {
   if (!hasValidCounts || (symbols.length > 0 && counts.length > symbols.length)) {
     throw createValueError(reader, 'one atom count for each element', reader.getLine().trim());
   }
-  const atomCount = counts.reduce((sum, count) => sum + count, 0);
+  const atomCount = sumValues(counts);
   if (atomCount === 0) throw createNoAtomsError('POSCAR');
   reader.assertCountFits(atomCount, MIN_POSITION_LINE_LENGTH, 'atoms');
   assertSiteCount(atomCount);

@@ -1,4 +1,5 @@
 /** Bond lines in the proportions of the ACS style: double bonds 18% of a bond apart, inner lines shortened to the bisectors. */
+import { clampValue, sumValues } from '../../numbers';
 import { BOND_LENGTH, type BondStyle } from '../drawing/drawing';
 import { getSideOfLine, measureAngle, measureDistance, offsetPoint, type Point } from '../drawing/point';
 
@@ -43,7 +44,7 @@ function createParallelLine(bond: BondGeometry, across: number, angleFraction: n
     if (end.clearance > 0 || across === 0) return end.clearance;
     const angle = findAdjacentAngle(bond, end, Math.sign(across));
     const inset = angle === null ? 0 : Math.abs(across) / Math.tan(angle * angleFraction);
-    return Math.min(Math.max(inset, -LINE_SPACING / 2), length / 3);
+    return clampValue(inset, -LINE_SPACING / 2, length / 3);
   });
   return [locatePoint(bond, startInset, across), locatePoint(bond, length - endInset, across)];
 }
@@ -54,7 +55,7 @@ function selectSecondLineSide({ from, to, ringCenter }: BondGeometry): number {
   const isSymmetric = (end: BondEnd): boolean => end.neighbors.length !== 1 || end.clearance > 0;
   if (isSymmetric(from) && isSymmetric(to)) return 0;
   const sides = [...from.neighbors, ...to.neighbors].map((neighbor) => getSideOfLine(from, to, neighbor));
-  return Math.sign(sides.reduce((sum, side) => sum + side, 0)) || sides[0];
+  return Math.sign(sumValues(sides)) || sides[0];
 }
 
 function createHashes(bond: BondGeometry): Polyline[] {

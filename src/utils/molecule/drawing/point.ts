@@ -1,3 +1,5 @@
+import { clampValue } from '../../numbers';
+
 /** Plane geometry in screen orientation: y points down, so angles (radians) increase clockwise. */
 export interface Point {
   readonly x: number;
@@ -37,7 +39,7 @@ export function getSideOfLine(from: Point, to: Point, point: Point): number {
 export function measureDistanceToSegment(point: Point, from: Point, to: Point): number {
   const angle = measureAngle(from, to);
   const projection = (point.x - from.x) * Math.cos(angle) + (point.y - from.y) * Math.sin(angle);
-  const clampedProjection = Math.min(Math.max(projection, 0), measureDistance(from, to));
+  const clampedProjection = clampValue(projection, 0, measureDistance(from, to));
   return measureDistance(point, offsetPoint(from, angle, clampedProjection));
 }
 

@@ -1,3 +1,4 @@
+import { getStandardValence } from '../standard-valence';
 import {
   BOND_LENGTH,
   ensureAtom,
@@ -11,7 +12,6 @@ import {
 import { findNextBondAngle, findOutwardAngle, measureCrowding, snapAngle } from './placement';
 import { computeMeanPoint, measureAngle, measureDistance, offsetPoint, type Point } from './point';
 import { findStartTarget, getEndPoint, isTap, type Stroke } from './stroke';
-import { getStandardValence } from './valence';
 
 export interface RingTemplate {
   readonly size: number;

@@ -5,6 +5,7 @@ import { minimize, type Objective } from '../../force-field/minimizer';
 import { UFF_MINIMIZER_OPTIONS } from '../../force-field/optimize';
 import type { TypedSystem } from '../../force-field/types';
 import { computeDihedralDegrees, computeDistance, readVector } from '../../geometry/vector';
+import { clampValue } from '../../numbers';
 import { createRandomGenerator } from '../../random';
 import { createMolecularGraph } from '../topology/graph';
 import { perceiveTopology } from '../topology/hybridization';
@@ -81,10 +82,7 @@ export function findConformer(specification: MoleculeSpecification): Float64Arra
     hasStereochemistry(specification, positions) &&
     hasUnfoldedCenters(specification, positions) &&
     hasIntactBonds(system, positions);
-  const candidateCount = Math.min(
-    Math.max(CANDIDATE_ATOM_BUDGET / atomCount, MIN_CANDIDATE_COUNT),
-    MAX_CANDIDATE_COUNT,
-  );
+  const candidateCount = clampValue(CANDIDATE_ATOM_BUDGET / atomCount, MIN_CANDIDATE_COUNT, MAX_CANDIDATE_COUNT);
 
   const candidates: Conformer[] = [];
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && candidates.length < candidateCount; attempt++) {

@@ -4,6 +4,7 @@
  * The extra dimension lets atoms pass one another, so that centres invert and rings unknot without a barrier.
  * Havel, Encyclopedia of Computational Chemistry (1998); Blaney and Dixon, Rev. Comput. Chem. 5, 299 (1994).
  */
+import { isNeighborListStale } from '../../force-field/neighbor-skin';
 import type { EnergyAccumulator } from '../../force-field/types';
 import type { AtomQuadruple, ChiralConstraint, DistanceRestraint } from './types';
 
@@ -53,18 +54,6 @@ export function accumulateRestraintError(
   return error;
 }
 
-function hasLeftSkin(coordinates: Float64Array, listCoordinates: Float64Array): boolean {
-  for (let start = 0; start < coordinates.length; start += DIMENSION) {
-    let squaredDisplacement = 0;
-    for (let index = start; index < start + DIMENSION; index++) {
-      const displacement = coordinates[index] - listCoordinates[index];
-      squaredDisplacement += displacement * displacement;
-    }
-    if (squaredDisplacement > (SKIN_ANGSTROM * SKIN_ANGSTROM) / 4) return true;
-  }
-  return false;
-}
-
 /** `minDistances` is a flat square matrix, of which the lower triangle is read; 0 lets two atoms come together. */
 export function createContactTerm(minDistances: Float64Array, atomCount: number): EnergyAccumulator {
   const listCoordinates = new Float64Array(DIMENSION * atomCount).fill(Infinity);
@@ -91,7 +80,7 @@ export function createContactTerm(minDistances: Float64Array, atomCount: number)
   }
 
   return (coordinates, gradient) => {
-    if (hasLeftSkin(coordinates, listCoordinates)) listNearbyPairs(coordinates);
+    if (isNeighborListStale(coordinates, listCoordinates, DIMENSION, SKIN_ANGSTROM)) listNearbyPairs(coordinates);
     let error = 0;
     for (let index = 0; index < pairEnd; index += 2) {
       const first = nearbyPairs[index];

@@ -3,6 +3,7 @@ import { Molecule } from 'openchemlib';
 
 import { DomainError } from '../../errors';
 import { ZERO_VECTOR } from '../../geometry/vector';
+import { clampValue } from '../../numbers';
 import { ELEMENTS } from '../../tables/elements';
 import {
   createMolecularGraph,
@@ -75,7 +76,7 @@ export function readSpecification(molecule: Molecule): MoleculeSpecification {
     indexB: molecule.getBondAtom(1, bond),
     imageOffset: ZERO_VECTOR,
     // A structure stores dative bonds (order 0) as single and quadruple bonds as triple.
-    order: Math.min(Math.max(molecule.getBondOrder(bond), 1), 3),
+    order: clampValue(molecule.getBondOrder(bond), 1, 3),
   }));
   for (const atom of writtenAtoms) {
     for (let count = molecule.getImplicitHydrogens(atom); count > 0; count--) {

@@ -1,3 +1,4 @@
+import { sumValues } from '../../numbers';
 import { computeMolarMass, convertToSubscripts, formatFormula, type Composition } from '../../structure/composition';
 
 export interface Formula {
@@ -27,5 +28,5 @@ export function formatMolarMass({ composition }: Formula): string {
 }
 
 export function countAtoms(composition: Composition): number {
-  return Object.values(composition).reduce((sum, count) => sum + count, 0);
+  return sumValues(Object.values(composition));
 }

@@ -3,7 +3,8 @@
  * keeps every valence, and such exchanges connect all connected multigraphs with the same valences. A best-first search
  * over them is therefore complete when its queue runs empty, and has visited the most ordinary isomers when it is cut.
  */
-import { getStandardValence } from '../drawing/valence';
+import { sumValues } from '../../numbers';
+import { getStandardValence } from '../standard-valence';
 import type { Formula } from './formula-text';
 import {
   changeBondOrder,
@@ -56,7 +57,7 @@ function listHeavyAtoms({ composition, charge }: Formula): GraphAtom[] | null {
 /** A chain with the lowest valences at its ends, plus one bond for each ring or π bond, plus the monovalent atoms. */
 function createFirstGraph(atoms: readonly GraphAtom[], hydrogenCount: number): IsomerGraph | null {
   const freeValences = atoms.map(({ valence }) => valence);
-  const bondCount = (freeValences.reduce((sum, valence) => sum + valence, 0) - hydrogenCount) / 2;
+  const bondCount = (sumValues(freeValences) - hydrogenCount) / 2;
   const unsaturation = bondCount - (atoms.length - 1);
   if (!Number.isInteger(unsaturation) || unsaturation < 0) return null;
 

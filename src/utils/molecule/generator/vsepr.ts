@@ -4,7 +4,7 @@
  */
 import { convertToSubscripts, type Composition } from '../../structure/composition';
 import { getElement } from '../../tables/elements';
-import { getStandardValence } from '../drawing/valence';
+import { getStandardValence } from '../standard-valence';
 import { countAtoms, type Formula } from './formula-text';
 
 export interface VseprSpecies {

@@ -1,7 +1,7 @@
 import { Molecule } from 'openchemlib';
 
 import { PriorityMatching } from '../bond-orders-matching';
-import { getStandardValence } from '../drawing/valence';
+import { getStandardValence } from '../standard-valence';
 import { createSmilesError } from './smiles-error';
 import type { SmilesAtom } from './smiles-syntax';
 

@@ -1,7 +1,7 @@
 /** Hückel aromaticity: a ring, or the perimeter of fused rings, of planar atoms with 4n + 2 π electrons. */
 import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type MolecularGraph } from './graph';
 import { findRing } from './rings';
-import { countLigands, countLonePairs, countValenceElectrons, getStandardValence, isPBlockElement } from './valence';
+import { countLigands, countLonePairs, countValenceElectrons, getOctetValence, isPBlockElement } from './valence';
 
 /** Single rings are tried first; the longer search finds azulene and the porphyrin perimeter. */
 const MAX_RING_SIZES = [7, 18];
@@ -14,7 +14,7 @@ function countPiElectrons(graph: MolecularGraph, atom: number): number | null {
   if (edges.length < 2 || element.isMetal || !isPBlockElement(element) || countLigands(graph, atom) > 3) return null;
   const metalBondCount = edges.filter((edge) => graph.elements[graph.targets[edge]].isMetal).length;
   const valence = computeValence(graph, atom);
-  if (valence - metalBondCount > getStandardValence(countValenceElectrons(graph, atom))) return null;
+  if (valence - metalBondCount > getOctetValence(countValenceElectrons(graph, atom))) return null;
 
   const multipleEdges = edges.filter((edge) => getEdgeOrder(graph, edge) > 1);
   if (multipleEdges.length > 1) return null;

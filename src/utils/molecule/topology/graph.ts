@@ -38,6 +38,7 @@ export interface GraphComponent {
   readonly isPeriodic: boolean;
 }
 
+/** Smaller than the radix of `packOffset`, so that a code fits an Int32Array. */
 const IMAGE_CODE_BASE = 1024;
 
 /** The code is linear in the offset, so the codes along a path add up to 0 exactly when it stays in the same cell. */

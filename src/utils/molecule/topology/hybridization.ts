@@ -2,7 +2,7 @@
 import { findAromaticBonds } from './aromaticity';
 import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type MolecularGraph, type GraphBond } from './graph';
 import { findRing } from './rings';
-import { countLigands, countLonePairs, countOpenValences, getStandardValence, isPBlockElement } from './valence';
+import { countLigands, countLonePairs, countOpenValences, getOctetValence, isPBlockElement } from './valence';
 
 /** Electron-domain counts. */
 export const SP = 2;
@@ -44,7 +44,7 @@ function canConjugate(graph: MolecularGraph, atom: number): boolean {
   const charge = graph.charges[atom];
   if (group === 13) return ligandCount < 3 || charge < 0;
   const hasMetalBond = graph.edges[atom].some((edge) => graph.elements[graph.targets[edge]].isMetal);
-  if (charge === 0 && !hasMetalBond && computeValence(graph, atom) > getStandardValence(group - 10)) return false;
+  if (charge === 0 && !hasMetalBond && computeValence(graph, atom) > getOctetValence(group - 10)) return false;
   return element.period === 2 || group === 14 || (group === 16 && ligandCount === 1);
 }
 

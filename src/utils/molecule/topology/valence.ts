@@ -14,7 +14,7 @@ export function countValenceElectrons(graph: MolecularGraph, atom: number): numb
 }
 
 /** Returns the number of bonds that an atom with `electronCount` valence electrons forms: 3 for B and N, 4 for C. */
-export function getStandardValence(electronCount: number): number {
+export function getOctetValence(electronCount: number): number {
   return Math.max(Math.min(electronCount, OCTET - electronCount), 0);
 }
 
@@ -22,7 +22,7 @@ export function getStandardValence(electronCount: number): number {
 export function countOpenValences(graph: MolecularGraph, atom: number): number {
   const element = graph.elements[atom];
   if (element.isMetal || !isPBlockElement(element)) return 0;
-  return Math.max(getStandardValence(countValenceElectrons(graph, atom)) - computeValence(graph, atom), 0);
+  return Math.max(getOctetValence(countValenceElectrons(graph, atom)) - computeValence(graph, atom), 0);
 }
 
 /** Counts open valences as bonds, so that a structure without hydrogens is typed like the complete one. */

@@ -1,6 +1,7 @@
 /** The thumbnail of a large structure: the front atom in each square of a grid, without a bond search. */
 import { projectPoint, type Camera } from '../../camera/camera';
 import { readVector } from '../../geometry/vector';
+import { clampValue } from '../../numbers';
 import { getMainElement } from '../../structure/structure';
 import type { Site } from '../../structure/types';
 import { getElementRgb } from '../colors';
@@ -18,7 +19,7 @@ export function projectSurface(sites: readonly Site[], positions: Float64Array, 
     const square = Math.floor(x / SQUARE_WIDTH) * GRID_SIZE + Math.floor(y / SQUARE_WIDTH);
     if (depth > (frontAtoms.get(square)?.depth ?? -Infinity)) frontAtoms.set(square, { index, depth });
   }
-  const radius = Math.min(Math.max(DOT_RADIUS_ANGSTROM * camera.scale, 0.55 * SQUARE_WIDTH), SQUARE_WIDTH);
+  const radius = clampValue(DOT_RADIUS_ANGSTROM * camera.scale, 0.55 * SQUARE_WIDTH, SQUARE_WIDTH);
   return [...frontAtoms.values()].map(({ index }) =>
     projectDot(camera, readVector(positions, index), radius, getElementRgb(getMainElement(sites[index]), 'dark')),
   );

@@ -1,12 +1,9 @@
 /** Changes to the elements that share one site. Each result is in order of decreasing occupancy. */
+import { sumOccupancies } from '../composition';
 import type { Species } from '../types';
 
 /** The least occupancy that can be typed. A smaller vacancy counts as rounding. */
 export const OCCUPANCY_RESOLUTION = 0.001;
-
-export function sumOccupancies(species: readonly Species[]): number {
-  return species.reduce((sum, { occupancy }) => sum + occupancy, 0);
-}
 
 export function areSpeciesEqual(first: readonly Species[], second: readonly Species[]): boolean {
   return (

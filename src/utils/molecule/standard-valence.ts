@@ -1,4 +1,4 @@
-import { getElement } from '../../tables/elements';
+import { getElement } from '../tables/elements';
 
 /** The bonds that a non-metal forms under the octet rule (a sextet for boron), or null for metals and noble gases. */
 export function getStandardValence(symbol: string, charge = 0): number | null {
