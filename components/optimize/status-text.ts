@@ -2,7 +2,7 @@ import type { OptimizationState } from '../../context/optimization-store';
 import { getErrorText } from '../../src/data/error-text';
 import { GRADIENT_TOLERANCE, MAX_STEP_COUNT } from '../../src/utils/force-field/optimization-frame';
 import type { OptimizationScope, OptimizationSnapshot } from '../../src/utils/force-field/optimize';
-import { formatCount } from '../../src/utils/text/number-text';
+import { formatCount, formatDecimal } from '../../src/utils/text/number-text';
 
 export interface StatusText {
   readonly title: string;
@@ -15,8 +15,9 @@ const TOLERANCE_TEXT = `${GRADIENT_TOLERANCE} kcal/mol/Å`;
 const MAX_PLAIN_VALUE = 1e6;
 
 export function formatQuantity(value: number, decimalCount: number): string {
-  const text = Math.abs(value) < MAX_PLAIN_VALUE ? value.toFixed(decimalCount) : value.toExponential(2);
-  return Number(text) === 0 ? text.replace('-', '') : text.replace('-', '−');
+  return Math.abs(value) < MAX_PLAIN_VALUE
+    ? formatDecimal(value, decimalCount)
+    : value.toExponential(2).replace('-', '−');
 }
 
 function describeConvergence({ scope, frame, energies }: OptimizationSnapshot): StatusText {

@@ -2,13 +2,13 @@ import {
   computeComposition,
   convertToSubscripts,
   formatFormula,
-  reduceComposition,
+  formatFormulaUnit,
 } from '../../src/utils/structure/composition';
 import type { Crystal } from '../../src/utils/structure/types';
-import { formatMillerIndices } from '../../src/utils/surface/miller-indices';
 import type { Slab } from '../../src/utils/surface/slab';
 import type { SlabParameters } from '../../src/utils/surface/slab-parameters';
 import type { Termination } from '../../src/utils/surface/terminations';
+import { formatMillerIndices } from '../../src/utils/text/index-text';
 import { formatCount } from '../../src/utils/text/number-text';
 import type { Option } from '../common/OptionDialog';
 
@@ -31,5 +31,5 @@ export function describeSlab({ crystal: { sites }, thicknessAngstrom }: Slab): s
 
 /** Returns a name such as "Pt (111)". */
 export function createSlabName({ sites }: Crystal, { indices }: SlabParameters): string {
-  return `${convertToSubscripts(formatFormula(reduceComposition(computeComposition(sites))))} ${formatMillerIndices(indices)}`;
+  return `${convertToSubscripts(formatFormulaUnit(sites))} ${formatMillerIndices(indices)}`;
 }

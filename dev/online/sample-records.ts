@@ -5,12 +5,7 @@ import { PRESETS } from '../../src/data/presets/presets';
 import type { SearchRow, StructureReply } from '../../src/data/services/backend-contract';
 import { writeCif } from '../../src/utils/formats/cif/write-cif';
 import { readMolecule } from '../../src/utils/formats/mol/read-mol';
-import {
-  computeComposition,
-  computeMolarMass,
-  formatFormula,
-  reduceComposition,
-} from '../../src/utils/structure/composition';
+import { computeComposition, computeMolarMass, formatFormulaUnit } from '../../src/utils/structure/composition';
 import { formatCount } from '../../src/utils/text/number-text';
 
 export interface SampleRecord {
@@ -65,7 +60,7 @@ export function listMaterialRecords(): SampleRecord[] {
   return PRESETS.filter(({ label }) => label in PRESET_IDS).flatMap((preset) => {
     const recipe = createRecipe(preset);
     const crystal = buildRecipeCrystal(recipe);
-    const formula = formatFormula(reduceComposition(computeComposition(crystal.sites)));
+    const formula = formatFormulaUnit(crystal.sites);
     const spaceGroup = recipe.setting.hmSetting.split(':')[0].replaceAll(' ', '');
     const preview = [formula, spaceGroup, formatCount(crystal.sites.length, 'site'), 'stand-in'].join(' · ');
     return PRESET_IDS[preset.label].map((id): SampleRecord => ({

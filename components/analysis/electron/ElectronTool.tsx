@@ -9,9 +9,9 @@ import {
 } from '../../../src/utils/analysis/electron-optics';
 import { tabulateSpots } from '../../../src/utils/analysis/export/result-tables';
 import { buildSpotFigure, type SpotView } from '../../../src/utils/analysis/figures/spot-figure';
-import { formatIndices } from '../../../src/utils/analysis/miller-indices';
 import type { FigureBuilder } from '../../../src/utils/figure/figure';
 import { isCrystal } from '../../../src/utils/structure/structure';
+import { formatIndices } from '../../../src/utils/text/index-text';
 import { FieldRow } from '../../common/FieldRow';
 import { PickerField } from '../../common/SelectField';
 import { FigureCard } from '../FigureCard';

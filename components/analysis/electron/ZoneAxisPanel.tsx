@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
 import type { ParameterForm } from '../../../src/hooks/useToolJob';
-import { formatCompactIndices } from '../../../src/utils/analysis/miller-indices';
 import { areVectorsEqual, mapVector, type Vector3 } from '../../../src/utils/geometry/vector';
+import { formatCompactIndices } from '../../../src/utils/text/index-text';
 import { Chip, ChipRow } from '../../common/Chip';
 import { FieldRow } from '../../common/FieldRow';
 import { Panel } from '../../common/Panel';

@@ -1,6 +1,6 @@
 import type { SpotView } from '../../../src/utils/analysis/figures/spot-figure';
-import { formatIndices } from '../../../src/utils/analysis/miller-indices';
 import { computeAngleDegrees } from '../../../src/utils/geometry/vector';
+import { formatIndices } from '../../../src/utils/text/index-text';
 import { formatIntensity } from '../powder/powder-text';
 import type { TableColumn } from '../ResultTable';
 

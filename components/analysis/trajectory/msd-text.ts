@@ -5,19 +5,16 @@ import { tabulateMsd } from '../../../src/utils/analysis/export/result-tables';
 import type { MsdAnalysis } from '../../../src/utils/analysis/figures/msd-plot';
 import type { MsdCurves } from '../../../src/utils/analysis/mean-squared-displacement';
 import type { FigureBuilder } from '../../../src/utils/figure/figure';
+import { convertToSuperscripts, formatDecimal } from '../../../src/utils/text/number-text';
 import type { ResultReport } from '../result-report';
 import type { TableSpec } from '../ResultTable';
 
-const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const FIT_COLUMNS = [{ title: 'Atoms' }, { title: 'D (cm²/s)', weight: 2 }, { title: 'R²' }];
 
 /** Returns text such as "2.31 × 10⁻⁵". */
 function formatScientific(value: number): string {
   const [mantissa, exponent] = value.toExponential(2).split('e');
-  const power = exponent
-    .replace('+', '')
-    .replace('-', '⁻')
-    .replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
+  const power = convertToSuperscripts(formatDecimal(Number(exponent), 0));
   return value === 0 ? '0' : `${mantissa.replace('-', '−')} × 10${power}`;
 }
 

@@ -6,6 +6,7 @@ import { useCameraController } from '../../../src/hooks/useCameraController';
 import { useToolJob } from '../../../src/hooks/useToolJob';
 import { formatPath, formatPointLabel, getLatticeName } from '../../../src/utils/analysis/zone/zone-labels';
 import { isCrystal } from '../../../src/utils/structure/structure';
+import { formatDecimal } from '../../../src/utils/text/number-text';
 import { AppText } from '../../common/AppText';
 import { FigureCard } from '../FigureCard';
 import { JobStatus } from '../JobStatus';
@@ -15,10 +16,6 @@ import { buildZoneReport } from './zone-report';
 import { ZoneView } from './ZoneView';
 
 const COLUMNS = [{ title: 'Point', weight: 0.7 }, { title: 'k₁' }, { title: 'k₂' }, { title: 'k₃' }];
-
-function formatCoordinate(value: number): string {
-  return (Math.abs(value) < 5e-5 ? 0 : value).toFixed(4).replace('-', '−');
-}
 
 export function ZoneTool({ session }: { session: ToolSession<'bz'> }): ReactElement {
   const { structure, project } = session.document;
@@ -55,7 +52,10 @@ export function ZoneTool({ session }: { session: ToolSession<'bz'> }): ReactElem
       table={{
         columns: COLUMNS,
         rowCount: points.length,
-        getCells: (index) => [formatPointLabel(points[index].label), ...points[index].fractional.map(formatCoordinate)],
+        getCells: (index) => [
+          formatPointLabel(points[index].label),
+          ...points[index].fractional.map((value) => formatDecimal(value, 4)),
+        ],
         selectedIndex,
         onSelect: setSelectedIndex,
       }}

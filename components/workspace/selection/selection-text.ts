@@ -6,7 +6,7 @@ import { getSiteName, measureAtoms, type Measurement } from '../../../src/utils/
 import { listSelectedSiteIds, type Selection, type SelectionMode } from '../../../src/utils/structure/selection';
 import { findIndexById, getSite } from '../../../src/utils/structure/structure';
 import type { AtomReference, BondOrder, Site, Structure } from '../../../src/utils/structure/types';
-import { formatCount, formatNumber } from '../../../src/utils/text/number-text';
+import { formatCount, formatDecimal, formatNumber } from '../../../src/utils/text/number-text';
 
 export interface SelectionText {
   readonly title: string;
@@ -22,13 +22,8 @@ export const BOND_ORDER_OPTIONS: readonly { value: BondOrder; label: string }[] 
 const MEASUREMENT_NAMES = { distance: 'Distance', angle: 'Angle', dihedral: 'Dihedral' };
 const MODE_TARGETS: Record<SelectionMode, string> = { atom: 'an atom', bond: 'a bond', plane: 'a plane' };
 
-/** With a true minus sign, and without one on a value that rounds to zero. */
-function formatSigned(value: number, decimalCount: number): string {
-  return Number(value.toFixed(decimalCount)).toFixed(decimalCount).replace('-', '−');
-}
-
 function formatMeasurement({ kind, value }: Measurement): string {
-  return kind === 'distance' ? `${value.toFixed(3)} Å` : `${formatSigned(value, 1)}°`;
+  return kind === 'distance' ? `${value.toFixed(3)} Å` : `${formatDecimal(value, 1)}°`;
 }
 
 function joinNames(structure: Structure, atoms: readonly AtomReference[]): string {
@@ -46,7 +41,7 @@ function describeSite(structure: Structure, { id, species, position, charge, isF
     charge !== 0 && `${Math.abs(charge)}${charge > 0 ? '+' : '−'}`,
     isFixed && 'fixed',
   ];
-  const coordinates = position.map((value) => formatSigned(value, 3)).join(', ');
+  const coordinates = position.map((value) => formatDecimal(value, 3)).join(', ');
   return {
     title: properties.filter(Boolean).join(' · '),
     detail: structure.lattice ? coordinates : `${coordinates} Å`,

@@ -1,10 +1,5 @@
 import { computeCellParameters, type CellParameters } from '../../utils/geometry/cell';
-import {
-  computeComposition,
-  convertToSubscripts,
-  formatFormula,
-  reduceComposition,
-} from '../../utils/structure/composition';
+import { convertToSubscripts, formatStructureFormula } from '../../utils/structure/composition';
 import { isCrystal } from '../../utils/structure/structure';
 import type { Structure } from '../../utils/structure/types';
 import type { ProjectContext } from '../services/backend-contract';
@@ -24,12 +19,9 @@ function roundCell({ a, b, c, alpha, beta, gamma }: CellParameters): CellParamet
 
 /** Null for a molecule without atoms, which has nothing to attach. */
 export function buildProjectContext(structure: Structure): ProjectContext | null {
-  const composition = computeComposition(structure.sites);
-  if (!isCrystal(structure)) return structure.sites.length > 0 ? { formula: formatFormula(composition) } : null;
-  return {
-    formula: formatFormula(reduceComposition(composition)),
-    cell: roundCell(computeCellParameters(structure.lattice.vectors)),
-  };
+  const formula = formatStructureFormula(structure);
+  if (!isCrystal(structure)) return structure.sites.length > 0 ? { formula } : null;
+  return { formula, cell: roundCell(computeCellParameters(structure.lattice.vectors)) };
 }
 
 /** Lists every value of the context. */

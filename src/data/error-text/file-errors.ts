@@ -1,8 +1,5 @@
+import { formatInteger } from '../../utils/text/number-text';
 import type { ErrorTexts } from './types';
-
-function formatCount(count: string | number): string {
-  return Number(count).toLocaleString('en-GB');
-}
 
 export const FILE_ERROR_TEXTS: ErrorTexts = {
   'file-unreadable': () => 'The file could not be read. If it is in cloud storage, download it first and try again.',
@@ -18,16 +15,16 @@ export const FILE_ERROR_TEXTS: ErrorTexts = {
   'file-missing-value': ({ line, expected }) => `Line ${line}: expected ${expected}, but the line ends.`,
   'file-truncated': ({ line, expected }) => `Line ${line}: the file seems to be cut short. Expected ${expected}.`,
   'file-count-too-large': ({ line, count, itemName }) =>
-    `Line ${line}: the file declares ${formatCount(count)} ${itemName} but is too short to hold them. It may be cut short.`,
+    `Line ${line}: the file declares ${formatInteger(count)} ${itemName} but is too short to hold them. It may be cut short.`,
   'file-atom-count-mismatch': ({ line, atomCount }) =>
-    `Line ${line}: the atoms listed do not match the declared count of ${formatCount(atomCount)}.`,
+    `Line ${line}: the atoms listed do not match the declared count of ${formatInteger(atomCount)}.`,
   'file-incomplete-row': ({ line, columnCount }) =>
     `Line ${line}: this row does not have the ${columnCount} values of its table. The file may be cut short.`,
   'file-too-many-sites': ({ siteCount, limit }) =>
-    `The structure has ${formatCount(siteCount)} atoms, and the limit is ${formatCount(limit)}.`,
+    `The structure has ${formatInteger(siteCount)} atoms, and the limit is ${formatInteger(limit)}.`,
   'file-cell-too-large': ({ siteCount, limit, unitAtomCount }) =>
-    `The whole unit cell has about ${formatCount(siteCount)} atoms, and the limit is ${formatCount(limit)}. ` +
-    `You can open the ${formatCount(unitAtomCount)} atoms of the asymmetric unit as a molecule.`,
+    `The whole unit cell has about ${formatInteger(siteCount)} atoms, and the limit is ${formatInteger(limit)}. ` +
+    `You can open the ${formatInteger(unitAtomCount)} atoms of the asymmetric unit as a molecule.`,
   'file-missing-cell': () => 'The atoms have fractional coordinates, but the file lacks a cell length.',
   'file-degenerate-cell': () =>
     'Cell is degenerate: it is flat, or far too small or large. Lengths must be in ångströms.',

@@ -1,11 +1,6 @@
 /** The values of the New crystal form, the rules that link them, and the crystal that they describe. */
 import { buildCellVectors, isCellDegenerate, type CellParameters } from '../../utils/geometry/cell';
-import {
-  computeComposition,
-  convertToSubscripts,
-  formatFormula,
-  reduceComposition,
-} from '../../utils/structure/composition';
+import { convertToSubscripts, formatFormulaUnit } from '../../utils/structure/composition';
 import { changeSpaceGroup } from '../../utils/structure/edits/change-lattice';
 import { applyPatch } from '../../utils/structure/patch';
 import { createCrystal, createLattice, createSite } from '../../utils/structure/structure';
@@ -119,5 +114,5 @@ export function suggestRecipeName({ preset, elements }: CrystalRecipe): string {
   if (name) return name;
   if (elements.length === 1) return getElement(elements[0]).name;
   const { sites } = buildRecipeCrystal({ ...createRecipe(preset), elements });
-  return convertToSubscripts(formatFormula(reduceComposition(computeComposition(sites))));
+  return convertToSubscripts(formatFormulaUnit(sites));
 }

@@ -1,5 +1,5 @@
 import { createDisplaySettings } from '../../utils/scene/display-settings';
-import { computeComposition, formatFormula, reduceComposition } from '../../utils/structure/composition';
+import { formatStructureFormula } from '../../utils/structure/composition';
 import { MAX_BUILT_SITE_COUNT } from '../../utils/structure/types';
 import type { ProjectDocument, ProjectDraft, ProjectSummary } from './types';
 
@@ -46,8 +46,7 @@ export function createProjectDocument(
 
 export function summarizeProject({ project, structure, thumbnailJson }: ProjectDocument): ProjectSummary {
   const { id, name, kind, updatedAt } = project;
-  const composition = computeComposition(structure.sites);
-  const formula = formatFormula(kind === 'crystal' ? reduceComposition(composition) : composition);
+  const formula = formatStructureFormula(structure);
   return { id, name, kind, updatedAt, formula, siteCount: structure.sites.length, thumbnailJson };
 }
 

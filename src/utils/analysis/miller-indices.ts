@@ -1,5 +1,4 @@
-/** Converts, compares and prints Miller indices. */
-import { OVERBAR } from '../figure/figure';
+/** Converts and compares Miller indices. */
 import { multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
 import { mapVector, scaleVector, type Vector3 } from '../geometry/vector';
 
@@ -38,25 +37,4 @@ export function rankIndices(h: number, k: number, l: number): number {
 export function chooseFriedelMate(hkl: Vector3): Vector3 {
   const mate = negateIndices(hkl);
   return rankIndices(...hkl) <= rankIndices(...mate) ? hkl : mate;
-}
-
-function formatIndex(index: number): string {
-  return String(Number(index.toFixed(2))).replace('-', '−');
-}
-
-/** Returns "1 −1 0". */
-export function formatIndices(hkl: Vector3): string {
-  return hkl.map(formatIndex).join(' ');
-}
-
-/** Returns "110", or "1 −1 10" where the indices need separating. */
-export function formatCompactIndices(hkl: Vector3): string {
-  const parts = hkl.map(formatIndex);
-  return parts.join(parts.every((part) => part.length === 1) ? '' : ' ');
-}
-
-/** For a figure: "110" with an overbar on each negative index, or "1 −1 10" where the indices need separating. */
-export function formatIndexLabel(hkl: Vector3): string {
-  if (!hkl.every((index) => Number.isInteger(index) && Math.abs(index) < 10)) return formatIndices(hkl);
-  return hkl.map((index) => (index < 0 ? `${-index}${OVERBAR}` : index)).join('');
 }

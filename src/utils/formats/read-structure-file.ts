@@ -1,6 +1,6 @@
 /** The entry point of every import: bytes in, a structure out, or a `DomainError` that names the cause. */
 import { DomainError } from '../errors';
-import { computeComposition, formatFormula, reduceComposition } from '../structure/composition';
+import { formatStructureFormula } from '../structure/composition';
 import { computeCartesianPositions, getMainElement } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { readCif } from './cif/read-cif';
@@ -47,21 +47,16 @@ function hasOnlyUnbondedAtoms({ lattice, sites, bonds }: Structure): boolean {
   );
 }
 
-function formatStructureFormula({ lattice, sites }: Structure): string {
-  const composition = computeComposition(sites);
-  return formatFormula(lattice ? reduceComposition(composition) : composition);
-}
-
 /** The user's own file name comes first, unless it says little (POSCAR, a database number) or fits several parts. */
 function chooseName(fileName: string, { structure, title = '', parts }: FileContent, partIndex = 0): string {
   const stem = convertToSingleLine(fileName.replace(/\.[a-z]\w{0,6}$/i, ''));
   const cleanTitle = convertToSingleLine(title);
-  const hasTellingTitle = /[a-z]/i.test(cleanTitle);
+  const hasDescriptiveTitle = /[a-z]/i.test(cleanTitle);
   let name = stem || cleanTitle;
   if (name === '' || /^(poscar|contcar|xdatcar)$/i.test(stem)) name = formatStructureFormula(structure);
-  else if (/^\d+$/.test(stem) && hasTellingTitle) name = `${cleanTitle} (${stem})`;
+  else if (/^\d+$/.test(stem) && hasDescriptiveTitle) name = `${cleanTitle} (${stem})`;
   if (!parts || parts.titles.length < 2) return name;
-  return parts.kind === 'record' && hasTellingTitle ? cleanTitle : `${name} (${partIndex + 1})`;
+  return parts.kind === 'record' && hasDescriptiveTitle ? cleanTitle : `${name} (${partIndex + 1})`;
 }
 
 export function readStructureText(text: string, fileName: string, options: ReadOptions = {}): StructureFile {

@@ -88,3 +88,13 @@ export function convertToSubscripts(formula: string): string {
 export function sumOccupancies(species: readonly Species[]): number {
   return species.reduce((sum, { occupancy }) => sum + occupancy, 0);
 }
+
+/** Returns the formula of one formula unit of `sites`, such as "NaCl" for a cell of Na₄Cl₄. */
+export function formatFormulaUnit(sites: readonly Site[]): string {
+  return formatFormula(reduceComposition(computeComposition(sites)));
+}
+
+/** Returns the formula unit of a crystal, or the whole formula of a molecule. */
+export function formatStructureFormula({ lattice, sites }: Structure): string {
+  return lattice ? formatFormulaUnit(sites) : formatFormula(computeComposition(sites));
+}

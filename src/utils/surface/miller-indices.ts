@@ -50,12 +50,6 @@ export function findMillerIndices(
   return null;
 }
 
-/** Returns text such as "(111)", or "(1 −1 0)" where the digits would run together. */
-export function formatMillerIndices(indices: Vector3): string {
-  const separator = indices.every((index) => index >= 0 && index <= 9) ? '' : ' ';
-  return `(${indices.join(separator).replace(/-/g, '−')})`;
-}
-
 /** Gauss reduction: the two shortest vectors of a plane lattice, the shorter first, at 90° or more. */
 function reducePlaneBasis(vectors: Matrix3, firstRow: Vector3, secondRow: Vector3): [Vector3, Vector3] {
   const multiplyRows = (u: Vector3, v: Vector3): number =>

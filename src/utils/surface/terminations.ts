@@ -1,6 +1,6 @@
 /** The ways to end a slab: each distinct cut between two planes, as it is and extended to be symmetric. */
 import { sumValues } from '../numbers';
-import { computeComposition, formatFormula, reduceComposition } from '../structure/composition';
+import { computeComposition, formatFormulaUnit } from '../structure/composition';
 import { estimateFormalCharges } from './formal-charges';
 import { getStackPlane, isWholeNumber, type AtomicPlane, type PlaneStack } from './plane-stack';
 
@@ -38,7 +38,7 @@ export function countPlanesPerLayer(stack: PlaneStack): number {
 }
 
 function formatPlanes(planes: readonly AtomicPlane[]): string {
-  return formatFormula(reduceComposition(computeComposition(planes.flatMap(({ sites }) => sites))));
+  return formatFormulaUnit(planes.flatMap(({ sites }) => sites));
 }
 
 /** Returns, for each plane of one repeat, the dipole per area of the repeat unit that ends there. */

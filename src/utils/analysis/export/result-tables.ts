@@ -1,9 +1,10 @@
 /** Each result as a table for CSV. Column names are ASCII and carry their unit. */
+import { formatIndices } from '../../text/index-text';
 import type { DiffractionSpot } from '../electron-diffraction';
 import { listProfileAngles } from '../figures/powder-plot';
 import type { MsdCurves } from '../mean-squared-displacement';
 import type { MeasuredPattern } from '../measured-pattern';
-import { formatIndices, type IndexBasis } from '../miller-indices';
+import type { IndexBasis } from '../miller-indices';
 import type { PowderPeak } from '../powder-pattern';
 import type { PowderProfile } from '../powder-profile';
 import { computeRdfCurve, listKindPairs, type PairHistogram } from '../radial-distribution';

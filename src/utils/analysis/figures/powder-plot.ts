@@ -2,8 +2,9 @@
 import type { PlotSpec } from '../../figure/plot-layout';
 import { findLowerBound, findNearestIndex, type Range } from '../../figure/range';
 import type { PlotSeries } from '../../figure/series';
+import { formatIndexLabel } from '../../text/index-text';
 import { alignMeasuredPattern, type MeasuredOverlay } from '../measured-overlay';
-import { formatIndexLabel, type IndexBasis } from '../miller-indices';
+import type { IndexBasis } from '../miller-indices';
 import type { PowderParameters } from '../powder-parameters';
 import type { PowderPattern } from '../powder-pattern';
 import type { PowderLine, PowderProfile } from '../powder-profile';

@@ -14,9 +14,10 @@ import {
 } from '../../figure/figure';
 import { areBoxesOverlapping, getMarkerBox, layOutLabels } from '../../figure/label-layout';
 import { drawOverbars } from '../../figure/overbars';
+import { formatIndexLabel } from '../../text/index-text';
 import { formatNumber } from '../../text/number-text';
 import type { DiffractionSpot } from '../electron-diffraction';
-import { formatIndexLabel, type IndexBasis } from '../miller-indices';
+import type { IndexBasis } from '../miller-indices';
 
 export interface SpotView {
   readonly spots: readonly DiffractionSpot[];

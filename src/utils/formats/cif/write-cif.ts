@@ -3,7 +3,8 @@ import { computeDeterminant } from '../../geometry/matrix';
 import { scaleVector } from '../../geometry/vector';
 import { computeComposition, sortByHillOrder } from '../../structure/composition';
 import type { Crystal } from '../../structure/types';
-import { formatColumns, formatFixed, joinLines } from '../text/format';
+import { formatFixed } from '../../text/number-text';
+import { formatColumns, joinLines } from '../text/format';
 
 const MAX_BLOCK_NAME_LENGTH = 70;
 

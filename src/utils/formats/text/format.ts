@@ -1,10 +1,5 @@
-/** Text helpers of the writers. */
-
-/** Right-aligns `value` in at least `width` columns, and never writes "-0.000". */
-export function formatFixed(value: number, decimalCount: number, width = 0): string {
-  const isZero = Math.abs(value) < 0.5 * 10 ** -decimalCount;
-  return (isZero ? 0 : value).toFixed(decimalCount).padStart(width);
-}
+/** Columns, flags and lines, as the file writers print them. */
+import { formatFixed } from '../../text/number-text';
 
 /** Writes each value after a space, in aligned columns. */
 export function formatColumns(values: readonly number[], decimalCount: number): string {

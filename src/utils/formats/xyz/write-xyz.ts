@@ -1,6 +1,7 @@
 import { convertToCartesian, getMainElement } from '../../structure/structure';
 import type { Site, Structure } from '../../structure/types';
-import { convertToSingleLine, formatColumns, formatFixed, formatFlag, joinLines } from '../text/format';
+import { formatFixed } from '../../text/number-text';
+import { convertToSingleLine, formatColumns, formatFlag, joinLines } from '../text/format';
 
 function formatAtomLine(structure: Structure, site: Site): string {
   return getMainElement(site).padEnd(2) + formatColumns(convertToCartesian(structure, site.position), 8);

@@ -1,13 +1,11 @@
 import { sumValues } from '../../numbers';
 import { computeMolarMass, convertToSubscripts, formatFormula, type Composition } from '../../structure/composition';
+import { convertToSuperscripts } from '../../text/number-text';
 
 export interface Formula {
   readonly composition: Composition;
   readonly charge: number;
 }
-
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
-const BASELINE_CHARACTERS = '0123456789+−';
 
 /** Returns "", "+", "2−" and so on. */
 export function formatCharge(charge: number): string {
@@ -17,10 +15,7 @@ export function formatCharge(charge: number): string {
 
 /** Returns text such as "C₂H₆O" or "SO₄²⁻". */
 export function formatMolecularFormula({ composition, charge }: Formula): string {
-  const superscript = [...formatCharge(charge)].map(
-    (character) => SUPERSCRIPTS[BASELINE_CHARACTERS.indexOf(character)],
-  );
-  return convertToSubscripts(formatFormula(composition)) + superscript.join('');
+  return convertToSubscripts(formatFormula(composition)) + convertToSuperscripts(formatCharge(charge));
 }
 
 export function formatMolarMass({ composition }: Formula): string {

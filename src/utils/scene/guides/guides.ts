@@ -9,6 +9,7 @@ import {
   type Vector3,
 } from '../../geometry/vector';
 import type { Lattice } from '../../structure/types';
+import { formatFormIndices } from '../../text/index-text';
 import { GUIDE_COLORS } from '../colors';
 import type { DisplaySettings } from '../display-settings';
 import {
@@ -22,7 +23,6 @@ import {
 import type { ColorScheme, PlanePolygon, SceneLabel } from '../types';
 import { listCellEdges, listGridLines } from './cell-geometry';
 import { buildFormRegion } from './crystal-forms';
-import { formatFormIndices } from './form-indices';
 
 export interface Guides {
   readonly lines: InstanceBuffer<Float32Array>;
