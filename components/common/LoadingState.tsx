@@ -1,12 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { createStyles } from '../../context/theme';
+import { useIsDelayElapsed } from '../../src/hooks/useIsDelayElapsed';
 import { AppText } from './AppText';
 import { Button } from './Button';
-
-const APPEARANCE_DELAY_MS = 300;
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const styles = useStyles();
@@ -35,11 +34,7 @@ interface LoadingStateProps {
 /** Fills the space that is left, and stays blank at first so that quick work does not flash. */
 export function LoadingState({ label, fraction, onCancel }: LoadingStateProps): ReactElement {
   const styles = useStyles();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsDelayElapsed();
   return (
     <View aria-busy style={styles.area}>
       {isVisible && (

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyles, FONTS, RADII, TOUCH_TARGET, useTheme } from '../../context/theme';
+import { useInputText } from '../../src/hooks/useInputText';
 import { MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { ICONS } from './icons';
-import { useInputText } from './useInputText';
 
 interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'autoFocus' | 'maxLength'> {
   /** The placeholder, and the name for a screen reader. */

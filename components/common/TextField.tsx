@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createStyles, FONTS, useTheme } from '../../context/theme';
+import { useInputText } from '../../src/hooks/useInputText';
 import { MAX_FONT_SCALE } from './AppText';
 import { FIELD_VALUE_INSETS, FieldFrame } from './FieldFrame';
-import { useInputText } from './useInputText';
 
 export interface TextFieldProps extends Omit<
   TextInputProps,

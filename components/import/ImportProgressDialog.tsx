@@ -1,13 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import { useIsDelayElapsed } from '../../src/hooks/useIsDelayElapsed';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { FileCaption } from '../common/FileCaption';
 import { ProgressBar } from '../common/LoadingState';
 import type { ImportDialogProps } from './types';
 
-/** Most files open sooner, and a dialog would only flash. */
-const APPEARANCE_DELAY_MS = 250;
 const STARTING_FRACTION = 0.04;
 
 interface ImportProgressDialogProps extends ImportDialogProps {
@@ -16,11 +15,7 @@ interface ImportProgressDialogProps extends ImportDialogProps {
 }
 
 export function ImportProgressDialog({ fileName, fraction, onClose }: ImportProgressDialogProps): ReactElement | null {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useIsDelayElapsed();
   if (!isVisible) return null;
   return (
     <Dialog title="Importing" onClose={onClose} footer={<Button label="Cancel" variant="neutral" onPress={onClose} />}>

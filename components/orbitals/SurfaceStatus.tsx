@@ -1,15 +1,13 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../context/theme';
 import { getErrorText } from '../../src/data/error-text';
+import { useIsDelayElapsed } from '../../src/hooks/useIsDelayElapsed';
 import type { Lobes, LobeState } from '../../src/hooks/useLobes';
 import { formatIsovalue } from '../../src/utils/orbitals/isovalue';
 import { Notice } from '../common/Notice';
 import { ORBITAL_ICON } from './icons';
-
-/** Most orbitals are drawn sooner, and a notice for them would only flash. */
-const NOTICE_DELAY_MS = 300;
 
 function findHint({ isovalue, statistics: { min, max, boundaryMagnitude } }: Lobes): string | null {
   const peak = Math.max(max, -min);
@@ -21,12 +19,8 @@ function findHint({ isovalue, statistics: { min, max, boundaryMagnitude } }: Lob
 }
 
 function DrawingNotice(): ReactElement | null {
-  const [isDue, setIsDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDue(true), NOTICE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isDue ? <Notice icon={ORBITAL_ICON} message="Drawing the surface…" style={styles.notice} /> : null;
+  const isVisible = useIsDelayElapsed();
+  return isVisible ? <Notice icon={ORBITAL_ICON} message="Drawing the surface…" style={styles.notice} /> : null;
 }
 
 /** Floats over the view, so that its appearance never moves the slider under the finger. */

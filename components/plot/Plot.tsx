@@ -8,7 +8,7 @@ import { clampValue } from '../../src/utils/numbers';
 import { IconButton } from '../common/Button';
 import { ICONS } from '../common/icons';
 import { FigureView, INITIAL_FIGURE_SIZE } from './FigureView';
-import type { PlotState } from './usePlot';
+import type { PlotState } from '../../src/hooks/usePlot';
 
 interface PlotProps {
   /** What a screen reader announces. */

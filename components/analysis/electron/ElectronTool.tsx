@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
+import { useResultSelection } from '../../../src/hooks/useResultSelection';
 import { useToolJob } from '../../../src/hooks/useToolJob';
 import {
   computeCameraConstant,
@@ -19,7 +20,6 @@ import { CONVENTIONAL_CELL_HINT } from '../IndexBasisSwitch';
 import { CardMessage, JobStatus } from '../JobStatus';
 import { ParameterField } from '../ParameterField';
 import { ToolLayout } from '../ToolLayout';
-import { useSelection } from '../useSelection';
 import { describeSpots, formatSpotCells, SPOT_COLUMNS } from './spot-text';
 import { SpotPattern } from './SpotPattern';
 import { ZoneAxisPanel } from './ZoneAxisPanel';
@@ -41,7 +41,7 @@ export function ElectronTool({ session }: { session: ToolSession<'ed'> }): React
   );
   const job = useToolJob('computeElectronPattern', input, session.savedResult?.result);
   const { result: pattern, form } = job;
-  const [selectedIndices, setSelectedIndices] = useSelection<readonly number[]>(pattern);
+  const [selectedIndices, setSelectedIndices] = useResultSelection<readonly number[]>(pattern);
   const [zoom, setZoom] = useState(1);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 

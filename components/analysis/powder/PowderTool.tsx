@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
+import { createEmptyPlot, usePlot } from '../../../src/hooks/usePlot';
+import { useResultSelection } from '../../../src/hooks/useResultSelection';
 import { useToolJob } from '../../../src/hooks/useToolJob';
 import { buildPowderPlot, pickPeak } from '../../../src/utils/analysis/figures/powder-plot';
 import { revealValue } from '../../../src/utils/figure/range';
@@ -12,12 +14,10 @@ import { ICONS } from '../../common/icons';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { PickerField } from '../../common/SelectField';
 import { Plot } from '../../plot/Plot';
-import { createEmptyPlot, usePlot } from '../../plot/usePlot';
 import { FigureCard, ToolbarSpacer } from '../FigureCard';
 import { CONVENTIONAL_CELL_HINT } from '../IndexBasisSwitch';
 import { CardMessage, JobStatus } from '../JobStatus';
 import { ToolLayout } from '../ToolLayout';
-import { useSelection } from '../useSelection';
 import { MeasuredPanel } from './MeasuredPanel';
 import {
   buildPowderReport,
@@ -45,7 +45,7 @@ export function PowderTool({ session }: { session: ToolSession<'xrd'> }): ReactE
   const job = useToolJob('computePowderPattern', input, session.savedResult?.result);
   const { result: pattern, form } = job;
   const peaks = pattern?.peaks ?? [];
-  const [selectedIndex, setSelectedIndex] = useSelection<number>(pattern);
+  const [selectedIndex, setSelectedIndex] = useResultSelection<number>(pattern);
   const selectedPeak = selectedIndex === null ? null : peaks[selectedIndex];
   const [panelName, setPanelName] = useState<keyof typeof PANELS | null>(null);
   const OpenPanel = panelName && PANELS[panelName];

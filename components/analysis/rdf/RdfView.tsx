@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
+import { createEmptyPlot, usePlot } from '../../../src/hooks/usePlot';
 import type { ParameterForm } from '../../../src/hooks/useToolJob';
 import { tabulateRdf } from '../../../src/utils/analysis/export/result-tables';
 import { buildRdfPlot, pickBin } from '../../../src/utils/analysis/figures/rdf-plot';
@@ -17,7 +18,6 @@ import { FieldRow } from '../../common/FieldRow';
 import { ICONS } from '../../common/icons';
 import { OptionDialog } from '../../common/OptionDialog';
 import { Plot } from '../../plot/Plot';
-import { createEmptyPlot, usePlot } from '../../plot/usePlot';
 import { FigureCard, ToolbarSpacer } from '../FigureCard';
 import { ParameterField } from '../ParameterField';
 import { ToolLayout } from '../ToolLayout';

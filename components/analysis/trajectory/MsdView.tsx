@@ -1,5 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 
+import { createEmptyPlot, usePlot } from '../../../src/hooks/usePlot';
+import { useResultSelection } from '../../../src/hooks/useResultSelection';
 import { useToolJob } from '../../../src/hooks/useToolJob';
 import { useAllChunks } from '../../../src/hooks/useTrajectoryChunks';
 import { analyzeMsd, buildMsdPlot } from '../../../src/utils/analysis/figures/msd-plot';
@@ -7,10 +9,8 @@ import { findNearestIndex } from '../../../src/utils/figure/range';
 import { FieldRow } from '../../common/FieldRow';
 import { SelectField } from '../../common/SelectField';
 import { Plot } from '../../plot/Plot';
-import { createEmptyPlot, usePlot } from '../../plot/usePlot';
 import { FigureCard } from '../FigureCard';
 import { ToolLayout } from '../ToolLayout';
-import { useSelection } from '../useSelection';
 import { FitWindowSliders, TimeStepField } from './MsdFields';
 import { buildMsdReport, describeDiffusion, describeMsdPoint, tabulateFits } from './msd-text';
 import { TrajectoryStatus } from './TrajectoryStatus';
@@ -40,7 +40,7 @@ export function MsdView({ session, header, source, leadingFields }: TrajectoryVi
 
   const analysis = useMemo(() => curves && analyzeMsd(curves, display), [curves, display]);
   const spec = useMemo(() => (analysis ? buildMsdPlot(analysis) : createEmptyPlot([0, 1])), [analysis]);
-  const [selectedIndex, setSelectedIndex] = useSelection<number>(analysis);
+  const [selectedIndex, setSelectedIndex] = useResultSelection<number>(analysis);
   const plot = usePlot(spec, selectedIndex === null ? undefined : analysis?.lags[selectedIndex]);
 
   const fields = (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
 import { useCameraController } from '../../../src/hooks/useCameraController';
+import { useResultSelection } from '../../../src/hooks/useResultSelection';
 import { useToolJob } from '../../../src/hooks/useToolJob';
 import { formatPath, formatPointLabel, getLatticeName } from '../../../src/utils/analysis/zone/zone-labels';
 import { isCrystal } from '../../../src/utils/structure/structure';
@@ -11,7 +12,6 @@ import { AppText } from '../../common/AppText';
 import { FigureCard } from '../FigureCard';
 import { JobStatus } from '../JobStatus';
 import { ToolLayout } from '../ToolLayout';
-import { useSelection } from '../useSelection';
 import { buildZoneReport } from './zone-report';
 import { ZoneView } from './ZoneView';
 
@@ -23,7 +23,7 @@ export function ZoneTool({ session }: { session: ToolSession<'bz'> }): ReactElem
   const job = useToolJob('computeBrillouinZone', input, session.savedResult?.result);
   const zone = job.result;
   const points = zone?.points ?? [];
-  const [selectedIndex, setSelectedIndex] = useSelection<number>(zone);
+  const [selectedIndex, setSelectedIndex] = useResultSelection<number>(zone);
   const controller = useCameraController();
 
   const caption = zone && (

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
-import type { FigureBuilder } from '../../src/utils/figure/figure';
-import { buildPlotFigure } from '../../src/utils/figure/plot-figure';
-import type { PlotSpec } from '../../src/utils/figure/plot-layout';
-import { isZoomed, type Range } from '../../src/utils/figure/range';
+import type { FigureBuilder } from '../utils/figure/figure';
+import { buildPlotFigure } from '../utils/figure/plot-figure';
+import type { PlotSpec } from '../utils/figure/plot-layout';
+import { isZoomed, type Range } from '../utils/figure/range';
 
 export interface PlotState {
   readonly spec: PlotSpec;
