@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { LoadingState } from '../common/LoadingState';
-import type { LabelledAction } from '../common/Notice';
+import type { LabeledAction } from '../common/Notice';
 
 /** The part of a `ToolJob` that does not depend on which job it is. */
 export interface JobStatusSource {
@@ -25,7 +25,7 @@ interface CardMessageProps {
   readonly icon?: string;
   readonly title: string;
   readonly message: string;
-  readonly action?: LabelledAction;
+  readonly action?: LabeledAction;
 }
 
 /** Takes the place of a figure. */

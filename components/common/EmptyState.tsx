@@ -7,14 +7,14 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ICONS } from './icons';
-import type { LabelledAction } from './Notice';
+import type { LabeledAction } from './Notice';
 
 interface EmptyStateProps {
   readonly icon: string;
   readonly title: string;
   /** Says what to do next. */
   readonly message: string;
-  readonly action?: LabelledAction;
+  readonly action?: LabeledAction;
   readonly children?: ReactNode;
 }
 

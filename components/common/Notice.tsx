@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { ICONS } from './icons';
 
-export interface LabelledAction {
+export interface LabeledAction {
   readonly label: string;
   readonly onPress: () => void;
 }
@@ -16,7 +16,7 @@ interface NoticeProps {
   readonly message: string;
   readonly tone?: 'info' | 'error';
   readonly icon?: string;
-  readonly action?: LabelledAction;
+  readonly action?: LabeledAction;
   readonly style?: StyleProp<ViewStyle>;
 }
 

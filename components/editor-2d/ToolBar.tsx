@@ -30,7 +30,7 @@ function ToolButton({ accessibilityLabel, icon, label, isSelected, onPress }: To
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.button, label !== undefined && styles.labelledButton, isSelected && styles.selected]}
+      style={[styles.button, label !== undefined && styles.labeledButton, isSelected && styles.selected]}
     >
       <Icon path={icon} color={color} />
       {label !== undefined && (
@@ -100,6 +100,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  labelledButton: { flex: 1, minHeight: 52, gap: 3 },
+  labeledButton: { flex: 1, minHeight: 52, gap: 3 },
   selected: { backgroundColor: colors.primaryContainer },
 }));

@@ -7,7 +7,7 @@ import type { ImportSelection } from '../../src/utils/formats/types';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { FileCaption } from '../common/FileCaption';
-import { Notice, type LabelledAction } from '../common/Notice';
+import { Notice, type LabeledAction } from '../common/Notice';
 import type { ImportDialogProps } from './types';
 
 interface ImportErrorDialogProps extends ImportDialogProps {
@@ -17,7 +17,7 @@ interface ImportErrorDialogProps extends ImportDialogProps {
   readonly onShowParts?: () => void;
 }
 
-function findRemedy({ error, onRetry, onShowParts }: ImportErrorDialogProps): LabelledAction | null {
+function findRemedy({ error, onRetry, onShowParts }: ImportErrorDialogProps): LabeledAction | null {
   if (hasErrorCode(error, 'file-cell-too-large')) {
     return { label: 'Open asymmetric unit', onPress: () => onRetry({ isAsymmetricUnitOnly: true }) };
   }

@@ -9,6 +9,7 @@ import { computeLength } from '../../src/utils/geometry/vector';
 import { ANALYSIS_JOBS } from '../../src/utils/jobs/analysis-jobs';
 import { isCrystal } from '../../src/utils/structure/structure';
 import type { Crystal } from '../../src/utils/structure/types';
+import { ignoreProgress } from './progress';
 import type { InputFile, JobCommands } from './types';
 
 const xrdSchema = z.object({
@@ -23,8 +24,6 @@ const electronSchema = z.object({
   zoneAxis: z.tuple([z.number(), z.number(), z.number()]),
   gMax: z.number().positive(),
 });
-
-function ignoreProgress(): void {}
 
 function readCrystal({ bytes, name }: InputFile): Crystal {
   const { structure } = readStructureFile(bytes, name);

@@ -2,7 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import Papa from 'papaparse';
 
-import { displaceRandomly, listAnglesAt, listBondedSites, relax } from '../../tests/support/force-field-fixtures';
+import {
+  displaceRandomly,
+  listAnglesAt,
+  listBondedSites,
+  relaxStructure,
+} from '../../tests/support/force-field-fixtures';
 import { readMolecule } from '../utils/formats/mol/read-mol';
 import { LIBRARY_CATEGORIES } from '../utils/molecule/library';
 import { findStereoLabels } from '../utils/molecule/stereo-labels';
@@ -106,7 +111,7 @@ test('every structure has its stated formula', () => {
 
 test('every structure is at a minimum of the force field', () => {
   const unrelaxed = LIBRARY.filter(({ molfile }) => {
-    const { energies, frame } = relax(readMolecule(molfile));
+    const { energies, frame } = relaxStructure(readMolecule(molfile));
     return energies[0] - frame.energy > 0.05;
   });
   expect(unrelaxed.map(({ name }) => name)).toEqual([]);
@@ -115,7 +120,7 @@ test('every structure is at a minimum of the force field', () => {
 test.each(LIBRARY.filter(({ category }) => category === 'VSEPR shapes').map(({ name }) => name))(
   '%s keeps its VSEPR shape within 5° when it is displaced and optimised',
   (name) => {
-    const { structure } = relax(displaceRandomly(openMolecule(name), 0.1));
+    const { structure } = relaxStructure(displaceRandomly(openMolecule(name), 0.1));
     const center = structure.sites.findIndex((_, index) => listBondedSites(structure, index).length > 1);
     const expectedAngles = VSEPR_SHAPES.find(({ names }) => names.includes(name)).angles.flatMap(([degrees, count]) =>
       Array(count).fill(degrees),

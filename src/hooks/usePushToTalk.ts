@@ -59,7 +59,7 @@ export function usePushToTalk({ onText, onError }: PushToTalkHandlers): PushToTa
   const stopTalking = useCallback(() => releaseRef.current?.(), []);
   useFocusEffect(useCallback(() => stopTalking, [stopTalking]));
 
-  async function transcribe(mode: RecognitionMode, release: Promise<void>): Promise<string> {
+  async function transcribeSpeech(mode: RecognitionMode, release: Promise<void>): Promise<string> {
     setLevels(SILENT_LEVELS);
     setPhase('listening');
     playHapticTick();
@@ -78,7 +78,7 @@ export function usePushToTalk({ onText, onError }: PushToTalkHandlers): PushToTa
     }
     const mode = await transcriber.getMode();
     if (mode === 'system' && !isNoticeAccepted) return 'notice';
-    if (mode) onText(await transcribe(mode, release));
+    if (mode) onText(await transcribeSpeech(mode, release));
     return 'idle';
   }
 

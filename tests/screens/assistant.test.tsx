@@ -25,7 +25,7 @@ async function askQuestion(text = 'Why?') {
   await advanceTime(10);
 }
 
-async function openWithAluminium(services) {
+async function openWithAluminum(services) {
   const askSpy = jest.fn(async () => 'Because.');
   const app = await openAssistant({
     projects: [createPresetDraft('FCC')],
@@ -69,7 +69,7 @@ test('a question asked offline fails, and is not sent when the connection return
 });
 
 test('the attach switch shows exactly what is sent', async () => {
-  const { getRequests } = await openWithAluminium();
+  const { getRequests } = await openWithAluminum();
   expect(screen.getByText('Sends only Al and cell 4.05, 4.05, 4.05 Å, 90°, 90°, 90°')).toBeOnTheScreen();
   await askQuestion();
   const cell = { a: 4.05, b: 4.05, c: 4.05, alpha: 90, beta: 90, gamma: 90 };
@@ -77,16 +77,16 @@ test('the attach switch shows exactly what is sent', async () => {
 });
 
 test('the attach switch stays off after a restart, and only the question is sent', async () => {
-  const { services } = await openWithAluminium();
+  const { services } = await openWithAluminum();
   await pressControl('Attach Aluminium');
   screen.unmount();
-  const { getRequests } = await openWithAluminium({ settings: services.settings });
+  const { getRequests } = await openWithAluminum({ settings: services.settings });
   await askQuestion();
   expect(getRequests()).toStrictEqual([{ question: 'Why?' }]);
 });
 
 test('a double tap on a suggested question sends it once', async () => {
-  const { getRequests } = await openWithAluminium();
+  const { getRequests } = await openWithAluminum();
   const suggestion = screen.getByLabelText('What is this material used for?');
   await act(async () => [1, 2].forEach(() => fireEvent.press(suggestion)));
   expect(getRequests()).toHaveLength(1);

@@ -2,8 +2,6 @@
 import { FULL_PERIODICITY } from '../../src/utils/geometry/cell';
 import { createRandomGenerator } from '../../src/utils/random';
 
-export function ignoreProgress() {}
-
 export function createCubicCell(length) {
   const vectors = [
     [length, 0, 0],

@@ -124,8 +124,3 @@ export const SAMPLE_FILES = {
   pdb: GLYCINE_PDB,
   poscar: SILICON_CARBIDE_POSCAR,
 };
-
-/** Matches a `DomainError` in `toThrow`. */
-export function matchError(code, details = {}) {
-  return expect.objectContaining({ code, details: expect.objectContaining(details) });
-}

@@ -92,7 +92,7 @@ export function computeEnergy(structure, options) {
   return createForceField(system, positions).evaluate(positions, new Float64Array(positions.length));
 }
 
-export function relax(structure, options = {}) {
+export function relaxStructure(structure, options = {}) {
   const result = optimizeGeometry({ structure, ...options });
   return { ...result, structure: { ...structure, sites: displaceSites(structure, result.frame) } };
 }

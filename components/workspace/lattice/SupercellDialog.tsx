@@ -51,7 +51,7 @@ export function SupercellDialog({ crystal, basis, onClose }: SupercellDialogProp
     setInvalidAxes(invalidAxes.filter((other) => other !== axis));
   }
 
-  function submit(): void {
+  function submitForm(): void {
     onClose();
     // The second press of a double tap arrives before the dialog has gone.
     if (getStructure() !== crystal) return;
@@ -59,7 +59,7 @@ export function SupercellDialog({ crystal, basis, onClose }: SupercellDialogProp
     commitEdit(`Supercell ${repeats.join('×')}`, expandToSupercell(crystal, source, repeats));
   }
 
-  const footer = <Button label="Make supercell" isDisabled={!isValid || sizeError !== null} onPress={submit} />;
+  const footer = <Button label="Make supercell" isDisabled={!isValid || sizeError !== null} onPress={submitForm} />;
   return (
     <Dialog title="Supercell" onClose={onClose} footer={footer}>
       <FieldRow>

@@ -38,7 +38,7 @@ export function AddSiteDialog({ structure, onClose }: { structure: Structure; on
     setErrorText(null);
   }
 
-  function submit(): void {
+  function submitForm(): void {
     try {
       commitEdit(label, addSites(getStructure(), element, positions));
       onClose();
@@ -51,7 +51,7 @@ export function AddSiteDialog({ structure, onClose }: { structure: Structure; on
     <Dialog
       title="Add site"
       onClose={onClose}
-      footer={<Button label={label} isDisabled={invalidAxes.length > 0} onPress={submit} />}
+      footer={<Button label={label} isDisabled={invalidAxes.length > 0} onPress={submitForm} />}
     >
       <ElementField symbol={element} recentSymbols={recentElements} onChange={setElement} />
       <CoordinateFields

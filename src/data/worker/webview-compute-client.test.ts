@@ -16,7 +16,7 @@ async function loadPage(client) {
     channel.send(response);
     await jest.advanceTimersByTimeAsync(20);
   };
-  await respond({ type: 'ready' });
+  await sendResponse({ type: 'ready' });
   return { requests, respond };
 }
 
@@ -26,7 +26,7 @@ test('a job started before the page is ready runs once it is', async () => {
   const client = new WebViewComputeClient();
   const job = client.runJob('job', { value: 1 });
   const { requests, respond } = await loadPage(client);
-  await respond({ type: 'result', jobId: requests[0].jobId, payload: 42 });
+  await sendResponse({ type: 'result', jobId: requests[0].jobId, payload: 42 });
   expect(await job).toBe(42);
 });
 
@@ -35,7 +35,7 @@ test('an error keeps its code and details', async () => {
   const outcome = getOutcome(client.runJob('job', {}));
   const { requests, respond } = await loadPage(client);
   const error = { code: 'unknown-element', message: 'unknown element symbol "Xx"', details: { symbol: 'Xx' } };
-  await respond({ type: 'error', jobId: requests[0].jobId, error });
+  await sendResponse({ type: 'error', jobId: requests[0].jobId, error });
   expect(await outcome).toMatchObject(error);
 });
 
@@ -55,7 +55,7 @@ test('a job is resubmitted after the WebView is killed', async () => {
   await loadPage(client);
   client.handleTermination();
   const { requests, respond } = await loadPage(client);
-  await respond({ type: 'result', jobId: requests[0].jobId, payload: requests[0].payload.chunks[0] });
+  await sendResponse({ type: 'result', jobId: requests[0].jobId, payload: requests[0].payload.chunks[0] });
   expect(await job).toBe('data');
 });
 

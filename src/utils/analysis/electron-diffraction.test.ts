@@ -1,4 +1,4 @@
-import { ignoreProgress } from '../../../tests/support/analysis-fixtures';
+import { ignoreProgress } from '../../../dev/job/progress';
 import { ALUMINUM, createCell, expandCrystal, QUARTZ } from '../../../tests/support/crystals';
 import { computeAngleDegrees } from '../geometry/vector';
 import { buildSupercell } from '../structure/edits/supercell';

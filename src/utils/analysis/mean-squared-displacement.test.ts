@@ -1,4 +1,5 @@
-import { createCubicCell, createRandomWalk, ignoreProgress } from '../../../tests/support/analysis-fixtures';
+import { ignoreProgress } from '../../../dev/job/progress';
+import { createCubicCell, createRandomWalk } from '../../../tests/support/analysis-fixtures';
 import { analyzeMsd, DEFAULT_MSD_DISPLAY } from './figures/msd-plot';
 import { computeMsd } from './mean-squared-displacement';
 
@@ -11,18 +12,18 @@ const computeCurves = (elements, frames, changes = {}) =>
     ignoreProgress,
   );
 const createFrame = (positions, cell) => ({ positions: Float64Array.from(positions), cell });
-const approximate = (values) => values.map((value) => expect.closeTo(value, 8));
+const matchCloseValues = (values) => values.map((value) => expect.closeTo(value, 8));
 
 test('an atom that crosses the boundary is unwrapped', () => {
   const frames = [8, 1, 4, 7, 0].map((x) => createFrame([x, 0, 0], createCubicCell(10)));
-  expect(computeCurves(['Ar'], frames).total).toEqual(approximate([0, 9, 36, 81, 144]));
+  expect(computeCurves(['Ar'], frames).total).toEqual(matchCloseValues([0, 9, 36, 81, 144]));
 });
 
 test('unwrapping follows a cell that changes', () => {
   const frames = [10, 11, 12].map((length, index) =>
     createFrame([(8 + 3 * index) % length, 0, 0], createCubicCell(length)),
   );
-  expect(computeCurves(['Ar'], frames).total).toEqual(approximate([0, 9, 36]));
+  expect(computeCurves(['Ar'], frames).total).toEqual(matchCloseValues([0, 9, 36]));
 });
 
 test('an axis that is not periodic is not unwrapped', () => {
@@ -50,7 +51,7 @@ test('a long trajectory is sampled after unwrapping every frame', () => {
   const frames = Array.from({ length: 9 }, (_, index) => createFrame([(4 * index) % 10, 0, 0], createCubicCell(10)));
   expect(computeCurves(['Ar'], frames, { maxPointCount: 3 })).toMatchObject({
     frameStride: 3,
-    total: approximate([0, 144, 576]),
+    total: matchCloseValues([0, 144, 576]),
   });
 });
 

@@ -37,7 +37,7 @@ const GROUPED_NUMBER_PATTERN = /^-?[1-9]\d{0,2}([.,'’\s])\d{3}(\1\d{3})*((?!\1
 function readLines(text: string): Line[] {
   const reader = new LineReader(text, 'pattern');
   const lines: Line[] = [];
-  while (reader.nextContentLine()) {
+  while (reader.advanceToContentLine()) {
     lines.push({ formatName: reader.formatName, lineNumber: reader.lineNumber, text: reader.getLine() });
     if (lines.length > MAX_LINE_COUNT) {
       throw new DomainError('pattern-too-long', `pattern has over ${MAX_LINE_COUNT} lines`, { limit: MAX_LINE_COUNT });

@@ -1,4 +1,4 @@
-import { ignoreProgress } from '../../../tests/support/analysis-fixtures';
+import { ignoreProgress } from '../../../dev/job/progress';
 import { ALUMINUM, createCell, expandCrystal, PEROVSKITE, QUARTZ, SILICON } from '../../../tests/support/crystals';
 import { computeReciprocalVectors } from '../geometry/cell';
 import { multiplyVectorMatrix } from '../geometry/matrix';

@@ -1,4 +1,5 @@
-import { createRandomWalk, ignoreProgress } from '../../../tests/support/analysis-fixtures';
+import { ignoreProgress } from '../../../dev/job/progress';
+import { createRandomWalk } from '../../../tests/support/analysis-fixtures';
 import { ALUMINUM, PEROVSKITE, QUARTZ, WATER } from '../../../tests/support/crystals';
 import { buildSupercell } from '../structure/edits/supercell';
 import { accumulatePairHistogram, computePairHistogram } from './pair-histogram';

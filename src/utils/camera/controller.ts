@@ -49,9 +49,9 @@ export class CameraController {
   private frame = UNMEASURED_FRAME;
   private obstacles: readonly ScreenRectangle[] = [];
   /** Where the camera comes to rest; it differs from `camera` during a transition. */
-  private goal = fitCamera(createObliqueRotation(), EMPTY_CONTENT, UNMEASURED_FRAME);
-  private camera = this.goal;
-  private fittedScale = this.goal.scale;
+  private destination = fitCamera(createObliqueRotation(), EMPTY_CONTENT, UNMEASURED_FRAME);
+  private camera = this.destination;
+  private fittedScale = this.destination.scale;
   private transition: { start: Camera; elapsedMs: number } | null = null;
   private velocity: ScreenPoint | null = null;
   private isFramePending = false;
@@ -79,14 +79,14 @@ export class CameraController {
    */
   setFrame(frame: ScreenRectangle, obstacles: readonly ScreenRectangle[] = []): void {
     const isFirstFrame = this.frame === UNMEASURED_FRAME;
-    const previousScale = this.computeFit(this.goal.rotation, this.fittedContent).scale;
+    const previousScale = this.computeFit(this.destination.rotation, this.fittedContent).scale;
     this.frame = frame;
     this.obstacles = obstacles;
-    if (isFirstFrame) return this.reset(this.goal.rotation);
+    if (isFirstFrame) return this.reset(this.destination.rotation);
 
-    const ratio = this.computeFit(this.goal.rotation, this.fittedContent).scale / previousScale;
+    const ratio = this.computeFit(this.destination.rotation, this.fittedContent).scale / previousScale;
     this.fittedScale *= ratio;
-    this.animateTo({ ...this.goal, center: getRectangleCenter(frame), scale: this.goal.scale * ratio });
+    this.animateTo({ ...this.destination, center: getRectangleCenter(frame), scale: this.destination.scale * ratio });
   }
 
   /** Small changes leave the camera alone; content that outgrows the view or shrinks far is fitted again. */
@@ -97,12 +97,12 @@ export class CameraController {
 
   /** Shows all content from `rotation` at once, without a transition. */
   reset(rotation: Matrix3): void {
-    this.goal = this.adoptFit(rotation);
+    this.destination = this.adoptFit(rotation);
     this.transition = null;
-    this.publishCamera(this.goal);
+    this.publishCamera(this.destination);
   }
 
-  fit(rotation: Matrix3 = this.goal.rotation): void {
+  fit(rotation: Matrix3 = this.destination.rotation): void {
     this.animateTo(this.adoptFit(rotation));
   }
 
@@ -123,7 +123,7 @@ export class CameraController {
   /** Zooms by `factor` about `from`, and moves what is drawn there to `to`. */
   pinch(from: ScreenPoint, to: ScreenPoint, factor: number): void {
     const [minScale, maxScale] = getScaleLimits(this.fittedScale, this.content, this.frame);
-    const limitedFactor = clampValue(this.goal.scale * factor, minScale, maxScale) / this.goal.scale;
+    const limitedFactor = clampValue(this.destination.scale * factor, minScale, maxScale) / this.destination.scale;
     this.isZoomedOrPanned = true;
     this.applyMove((camera) => panCamera(zoomCamera(camera, limitedFactor, from), to.x - from.x, to.y - from.y));
   }
@@ -139,8 +139,8 @@ export class CameraController {
 
   private needsRefit(): boolean {
     if (this.fittedContent === EMPTY_CONTENT) return true;
-    const before = fitCamera(this.goal.rotation, this.fittedContent, this.frame);
-    const after = fitCamera(this.goal.rotation, this.content, this.frame);
+    const before = fitCamera(this.destination.rotation, this.fittedContent, this.frame);
+    const after = fitCamera(this.destination.rotation, this.content, this.frame);
     const tolerance = this.isZoomedOrPanned ? REFIT_TOLERANCE_AFTER_ZOOM : REFIT_TOLERANCE;
     const scaleRatio = after.scale / before.scale;
     const shiftPoints = computeDistance(before.target, after.target) * before.scale;
@@ -166,14 +166,14 @@ export class CameraController {
 
   /** Applies `move` to both ends of a running transition, so that a gesture need not wait for it. */
   private applyMove(move: (camera: Camera) => Camera): void {
-    this.goal = move(this.goal);
+    this.destination = move(this.destination);
     if (this.transition) this.transition.start = move(this.transition.start);
-    else this.publishCamera(this.goal);
+    else this.publishCamera(this.destination);
   }
 
-  private animateTo(goal: Camera): void {
-    this.goal = goal;
-    if (this.isMotionReduced) return this.publishCamera(goal);
+  private animateTo(destination: Camera): void {
+    this.destination = destination;
+    if (this.isMotionReduced) return this.publishCamera(destination);
     this.transition = { start: this.camera, elapsedMs: 0 };
     this.requestFrame();
   }
@@ -210,10 +210,10 @@ export class CameraController {
     this.transition.elapsedMs += durationMs;
     const progress = this.transition.elapsedMs / TRANSITION_DURATION_MS;
     if (progress < 1) {
-      this.publishCamera(interpolateCameras(this.transition.start, this.goal, 1 - (1 - progress) ** 3));
+      this.publishCamera(interpolateCameras(this.transition.start, this.destination, 1 - (1 - progress) ** 3));
     } else {
       this.transition = null;
-      this.publishCamera(this.goal);
+      this.publishCamera(this.destination);
     }
   }
 }

@@ -78,17 +78,16 @@ function createAdsorbateSelector(topology: Topology, atom: number, selectValence
 
 /**
  * A metal of a held framework has no valence geometry, whose angles would push an adsorbate off its site. It only turns
- * a top or bridge bond away from its other neighbours, toward the vacuum; otherwise the adsorbate would topple.
+ * a top or bridge bond away from its other neighbours, toward the vacuum; otherwise the adsorbate would tilt over.
  */
 function createSurfaceMetalSelector({ topology, fixedFlags }: TypedSystem): FormSelector {
   const { graph, frameworkMetalFlags } = topology;
-  const canTopple = (atom: number): boolean =>
+  const canTilt = (atom: number): boolean =>
     !fixedFlags[atom] &&
     listNeighbors(graph, atom).filter((neighbor) => frameworkMetalFlags[neighbor]).length < HOLLOW_SITE_BOND_COUNT;
   return (first, second) => {
     const [firstAtom, secondAtom] = [graph.targets[first], graph.targets[second]];
-    const isOutward =
-      (canTopple(firstAtom) && fixedFlags[secondAtom]) || (canTopple(secondAtom) && fixedFlags[firstAtom]);
+    const isOutward = (canTilt(firstAtom) && fixedFlags[secondAtom]) || (canTilt(secondAtom) && fixedFlags[firstAtom]);
     return isOutward ? OUTWARD_FORM : null;
   };
 }

@@ -48,14 +48,14 @@ function chooseTypeName(topology: Topology, atom: number, isPeriodic: boolean): 
   const { graph, covalentGraph, domainCounts, conjugationFlags } = topology;
   const { symbol } = graph.elements[atom];
   const domainCount = domainCounts[atom];
-  const bridges = (symbols: readonly string[]): boolean =>
+  const isBridging = (symbols: readonly string[]): boolean =>
     covalentGraph.edges[atom].length === 2 &&
     listNeighbors(covalentGraph, atom).every((neighbor) => symbols.includes(graph.elements[neighbor].symbol));
 
-  if (symbol === 'H') return bridges(['B']) ? 'H_b' : 'H_';
+  if (symbol === 'H') return isBridging(['B']) ? 'H_b' : 'H_';
   if (symbol === 'B') return domainCount <= SP2 ? 'B_2' : 'B_3';
   if (symbol === 'P') return computeValence(covalentGraph, atom) <= 3 ? 'P_3+3' : 'P_3+5';
-  if (symbol === 'O' && isPeriodic && bridges(['Si', 'Al', 'P'])) return 'O_3_z';
+  if (symbol === 'O' && isPeriodic && isBridging(['Si', 'Al', 'P'])) return 'O_3_z';
   if (domainCount === SP2 && ['C', 'N', 'O', 'S'].includes(symbol)) {
     return `${symbol}_${conjugationFlags[atom] ? 'R' : '2'}`;
   }

@@ -16,7 +16,7 @@ import {
   getPosition,
   measureAngle,
   measureDistance,
-  relax,
+  relaxStructure,
 } from '../../../tests/support/force-field-fixtures';
 import { computeAngleDegrees, subtractVectors } from '../geometry/vector';
 import { getStandardSetting } from '../symmetry/space-groups';
@@ -57,7 +57,7 @@ test.each([
   ['a polar lead perovskite', POLAR_PEROVSKITE, 'ionic'],
 ])('%s, displaced by 0.02 Å, keeps its structure', (_, crystal, frameworkKind) => {
   const displaced = displaceRandomly(crystal, 0.02);
-  const { structure, scope } = relax(displaced);
+  const { structure, scope } = relaxStructure(displaced);
   expect([scope.frameworkKind, findMaxShift(structure, displaced)]).toEqual([frameworkKind, 0]);
 });
 
@@ -65,12 +65,12 @@ test.each([
   ['silicon', SILICON],
   ['gallium arsenide', GALLIUM_ARSENIDE],
 ])('%s is a covalent network and is not held', (_, crystal) => {
-  expect(relax(crystal).scope).toMatchObject({ frameworkKind: null, freeAtomCount: 8 });
+  expect(relaxStructure(crystal).scope).toMatchObject({ frameworkKind: null, freeAtomCount: 8 });
 });
 
 test('a released framework moves', () => {
   const slab = createSlab(ROCK_SALT, [1, 1, 2]);
-  expect(findMaxShift(relax(slab, { releasesFramework: true }).structure, slab)).toBeGreaterThan(0.05);
+  expect(findMaxShift(relaxStructure(slab, { releasesFramework: true }).structure, slab)).toBeGreaterThan(0.05);
 });
 
 describe.each([
@@ -79,7 +79,7 @@ describe.each([
   ['a bridge', [fccHollow[0], 0], 1.6, 1.2],
   ['a top site', [0, 0], 2, 1.8],
 ])('CO on %s of Pt(111)', (_, site, height, minHeight) => {
-  const { structure } = relax(addCarbonMonoxide(site, height));
+  const { structure } = relaxStructure(addCarbonMonoxide(site, height));
   const [carbon, oxygen] = [27, 28].map((index) => getPosition(structure, index));
 
   test('stands upright', () => {
@@ -94,7 +94,9 @@ describe.each([
 });
 
 test.each(['O', 'H', 'Pt'])('an added %s atom settles in the hollow of Pt(111)', (element) => {
-  const { structure, scope } = relax(appendAtoms(PLATINUM, [[element, [fccHollow[0] + 0.05, fccHollow[1], 2]]]));
+  const { structure, scope } = relaxStructure(
+    appendAtoms(PLATINUM, [[element, [fccHollow[0] + 0.05, fccHollow[1], 2]]]),
+  );
   expect(scope.freeAtomCount).toBe(1);
   expect(measureDistance(structure, 27, 0)).toBeCloseTo(measureDistance(structure, 27, 1), 2);
   expect(getPosition(structure, 27)[2]).toBeGreaterThan(0.3);
@@ -106,7 +108,7 @@ test('an oxygen atom 2 Å above a hollow of Al(111), beyond any drawn bond, bind
     slab,
     fccHollow: [x, y],
   } = createFcc111Slab('Al', 4.05);
-  expect(measureDistance(relax(appendAtoms(slab, [['O', [x, y, 2]]])).structure, 27, 0)).toBeLessThan(2);
+  expect(measureDistance(relaxStructure(appendAtoms(slab, [['O', [x, y, 2]]])).structure, 27, 0)).toBeLessThan(2);
 });
 
 test('water on a titanium atom of SrTiO3 relaxes while the lattice oxygen stays', () => {
@@ -117,12 +119,14 @@ test('water on a titanium atom of SrTiO3 relaxes while the lattice oxygen stays'
     ['H', [x + 0.9, y, z + 2.5]],
     ['H', [x - 0.9, y + 0.1, z + 2.5]],
   ];
-  const { structure, scope } = relax(appendAtoms(slab, water));
+  const { structure, scope } = relaxStructure(appendAtoms(slab, water));
   expect(scope.freeAtomCount).toBe(3);
   expect(Math.abs(measureAngle(structure, 41, 40, 42) - 104.5)).toBeLessThan(3);
 });
 
 test('an element pair that is switched off does not bind an adsorbate', () => {
-  const { structure } = relax(addCarbonMonoxide(fccHollow, 2), { bondPairs: { 'C-Pt': false, 'O-Pt': false } });
+  const { structure } = relaxStructure(addCarbonMonoxide(fccHollow, 2), {
+    bondPairs: { 'C-Pt': false, 'O-Pt': false },
+  });
   expect(measureDistance(structure, 0, 27)).toBeGreaterThan(2.8);
 });

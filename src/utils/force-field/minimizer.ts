@@ -111,7 +111,11 @@ function updateDirection(direction: Float64Array, descent: Float64Array, beta: n
 }
 
 /** Moves `coordinates`, in place, to the nearest minimum. */
-export function minimize(objective: Objective, coordinates: Float64Array, options: MinimizerOptions): MinimizerResult {
+export function minimizeObjective(
+  objective: Objective,
+  coordinates: Float64Array,
+  options: MinimizerOptions,
+): MinimizerResult {
   const { evaluate, preconditioner, freeCoordinateCount } = objective;
   const createVector = (): Float64Array => new Float64Array(coordinates.length);
   const [gradient, previousGradient, direction, start] = Array.from({ length: 4 }, createVector);

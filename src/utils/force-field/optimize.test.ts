@@ -8,13 +8,13 @@ import {
   measureAngle,
   measureDihedral,
   measureDistance,
-  relax,
+  relaxStructure,
 } from '../../../tests/support/force-field-fixtures';
 import { embedSmiles } from '../molecule/embedding/embed';
 import { buildSupercell } from '../structure/edits/supercell';
 import { createMolecule, createSite } from '../structure/structure';
 import { createForceField } from './force-field';
-import { minimize } from './minimizer';
+import { minimizeObjective } from './minimizer';
 import { optimizeGeometry, UFF_MINIMIZER_OPTIONS } from './optimize';
 import { buildStructureSystem } from './structure-system';
 
@@ -29,18 +29,18 @@ const movePositions = (structure, getNewPosition) => ({
 });
 
 test('a carbon of ethane that was dragged 4 Å away returns to the UFF bond length', () => {
-  const { structure } = relax(changeSite(ETHANE, 0, { position: [3, 2, 2] }));
+  const { structure } = relaxStructure(changeSite(ETHANE, 0, { position: [3, 2, 2] }));
   expect(measureDistance(structure, 0, 1)).toBeCloseTo(1.519, 2);
 });
 
 test('a run ends below the gradient tolerance and says that it converged', () => {
-  const { frame, stopReason } = relax(displaceRandomly(embedSmiles('CC(=O)Oc1ccccc1C(=O)O'), 0.3));
+  const { frame, stopReason } = relaxStructure(displaceRandomly(embedSmiles('CC(=O)Oc1ccccc1C(=O)O'), 0.3));
   expect([stopReason, frame.rmsGradient < 0.01]).toEqual(['converged', true]);
 });
 
 test('a run that is out of steps says so', () => {
   const { system, positions } = buildStructureSystem(displaceRandomly(ETHANE, 0.3));
-  const result = minimize(createForceField(system, positions), positions, {
+  const result = minimizeObjective(createForceField(system, positions), positions, {
     ...UFF_MINIMIZER_OPTIONS,
     maxStepCount: 2,
   });
@@ -48,7 +48,7 @@ test('a run that is out of steps says so', () => {
 });
 
 test('the energy falls at every step', () => {
-  const { energies } = relax(displaceRandomly(ETHANE, 0.3));
+  const { energies } = relaxStructure(displaceRandomly(ETHANE, 0.3));
   expect(energies).toEqual([...energies].sort((first, second) => second - first));
 });
 
@@ -61,16 +61,16 @@ test('each reported frame has the energy curve up to its step', () => {
 });
 
 test('a relaxed molecule is left as it is', () => {
-  expect(relax(ETHANE).structure.sites).toEqual(ETHANE.sites);
+  expect(relaxStructure(ETHANE).structure.sites).toEqual(ETHANE.sites);
 });
 
 test('a fixed atom keeps its exact position', () => {
   const input = changeSite(displaceRandomly(ETHANE, 0.3), 1, { isFixed: true });
-  expect(relax(input).structure.sites[1]).toBe(input.sites[1]);
+  expect(relaxStructure(input).structure.sites[1]).toBe(input.sites[1]);
 });
 
 test('exactly linear water bends', () => {
-  const { structure } = relax(movePositions(WATER, ([x]) => [1.3 * x, 0, 0]));
+  const { structure } = relaxStructure(movePositions(WATER, ([x]) => [1.3 * x, 0, 0]));
   expect(measureAngle(structure, 1, 0, 2)).toBeCloseTo(104.5, 0);
 });
 
@@ -82,45 +82,50 @@ test('exactly flat methane becomes tetrahedral', () => {
     [-1, 0, 0],
     [0, -1, 0],
   ];
-  const { structure } = relax(movePositions(embedSmiles('C'), (_, index) => square[index]));
+  const { structure } = relaxStructure(movePositions(embedSmiles('C'), (_, index) => square[index]));
   expect(listAnglesAt(structure, 0).map(Math.round)).toEqual(Array(6).fill(109));
 });
 
 test('ethane with every atom at the origin unfolds into the staggered molecule', () => {
-  const { structure } = relax(movePositions(ETHANE, () => [0, 0, 0]));
+  const { structure } = relaxStructure(movePositions(ETHANE, () => [0, 0, 0]));
   expect(Math.abs(measureDihedral(structure, [2, 0, 1, 5])) % 120).toBeCloseTo(60, 0);
 });
 
 test('two coincident atoms separate to their van der Waals distance', () => {
-  const { structure } = relax(createMolecule([createSite(0, 'Ar', [1, 1, 1]), createSite(1, 'Ar', [1, 1, 1])], []));
+  const { structure } = relaxStructure(
+    createMolecule([createSite(0, 'Ar', [1, 1, 1]), createSite(1, 'Ar', [1, 1, 1])], []),
+  );
   expect(Math.abs(measureDistance(structure, 0, 1) - 3.868)).toBeLessThan(0.1);
 });
 
 test('an atom added on top of another in a crystal separates from it', () => {
-  const { structure } = relax(appendAtoms(SILICON, [['Si', getPosition(SILICON, 0)]]));
+  const { structure } = relaxStructure(appendAtoms(SILICON, [['Si', getPosition(SILICON, 0)]]));
   expect(measureDistance(structure, 0, 8)).toBeGreaterThan(1);
 });
 
 test('displaced diamond silicon relaxes back', () => {
   const perfect = changeSite(buildSupercell(SILICON, [2, 2, 2]), 0, { isFixed: true });
   const displaced = changeSite(displaceRandomly(perfect, 0.08), 0, perfect.sites[0]);
-  expect(findMaxShift(relax(displaced).structure, perfect)).toBeLessThan(0.005);
+  expect(findMaxShift(relaxStructure(displaced).structure, perfect)).toBeLessThan(0.005);
 });
 
 test('quartz stays quartz', () => {
-  expect(findMaxShift(relax(QUARTZ).structure, QUARTZ)).toBeLessThan(0.15);
+  expect(findMaxShift(relaxStructure(QUARTZ).structure, QUARTZ)).toBeLessThan(0.15);
 });
 
 test('an empty structure has nothing to relax', () => {
-  expect(relax(createMolecule([], []))).toMatchObject({ stopReason: 'converged', scope: { freeAtomCount: 0 } });
+  expect(relaxStructure(createMolecule([], []))).toMatchObject({
+    stopReason: 'converged',
+    scope: { freeAtomCount: 0 },
+  });
 });
 
 test('a structure above the size limit is refused', () => {
   const sites = Array.from({ length: 20_001 }, (_, index) => createSite(index, 'He', [index, 0, 0]));
-  expect(() => relax(createMolecule(sites, []))).toThrow('exceeds the optimisation limit');
+  expect(() => relaxStructure(createMolecule(sites, []))).toThrow('exceeds the optimisation limit');
 });
 
 test('thousands of atoms at one point are refused', () => {
   const sites = Array.from({ length: 3_000 }, (_, index) => createSite(index, 'He', [0, 0, 0]));
-  expect(() => relax(createMolecule(sites, []))).toThrow('pair count exceeds');
+  expect(() => relaxStructure(createMolecule(sites, []))).toThrow('pair count exceeds');
 });

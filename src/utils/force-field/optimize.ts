@@ -7,7 +7,7 @@ import { createRandomGenerator } from '../random';
 import type { Structure } from '../structure/types';
 import { createForceField } from './force-field';
 import type { FrameworkKind } from './framework';
-import { minimize, type MinimizerOptions, type MinimizerState, type StopReason } from './minimizer';
+import { minimizeObjective, type MinimizerOptions, type MinimizerState, type StopReason } from './minimizer';
 import { GRADIENT_TOLERANCE, MAX_STEP_COUNT, type OptimizationFrame } from './optimization-frame';
 import { findOverlaps } from './overlaps';
 import { buildStructureSystem, type SystemOptions } from './structure-system';
@@ -86,7 +86,7 @@ export function optimizeGeometry(
     return { stepCount, energy, rmsGradient, displacements: encodeBase64(displacements) };
   }
 
-  const initialState = minimize(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, maxStepCount: 0 });
+  const initialState = minimizeObjective(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, maxStepCount: 0 });
   const energies = [initialState.energy];
   const overlappingAtoms = findOverlaps(positions, structure.lattice)
     .flatMap(({ indexA, indexB }) => [indexA, indexB])
@@ -113,7 +113,7 @@ export function optimizeGeometry(
   const freeAtoms = system.fixedFlags.flatMap((isFixed, atom) => (isFixed ? [] : [atom]));
   const keepsSymmetry = structure.lattice !== null || initialState.rmsGradient < ROUNDING_RMS_GRADIENT;
   addJitter(positions, keepsSymmetry ? overlappingAtoms : freeAtoms);
-  const finalState = minimize(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, onStep: recordStep });
+  const finalState = minimizeObjective(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, onStep: recordStep });
   energies[finalState.stepCount] = finalState.energy;
   return { scope, frame: captureFrame(finalState), energies, stopReason: finalState.stopReason, replayFrames };
 }

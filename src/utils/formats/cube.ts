@@ -125,7 +125,7 @@ function readFieldValues(
 
 /** Further numbers mean that the header does not describe the values, which would then be drawn scrambled. */
 function assertEndOfValues(reader: LineReader, valueCount: number): void {
-  const hasMoreText = reader.hasToken() || reader.nextContentLine();
+  const hasMoreText = reader.hasToken() || reader.advanceToContentLine();
   if (!hasMoreText || Number.isNaN(parseNumber(reader.readToken()))) return;
   const message = `grid continues after the ${valueCount} values that the header declares`;
   throw createFileError(reader, 'cube-extra-values', message, { valueCount });
@@ -142,7 +142,7 @@ export function readCube(text: string, { reportProgress }: ReadOptions = {}): Fi
   const pointCount = countPoints(geometry.dimensions);
   const fieldValues = readFieldValues(reader, fieldCount, pointCount, reportProgress);
   assertEndOfValues(reader, fieldCount * pointCount);
-  const hasFurtherData = reader.nextContentLine();
+  const hasFurtherData = reader.advanceToContentLine();
   return {
     structure: molecule,
     dataset: encodeCube({ molecule, description, geometry, fieldValues, orbitalNumbers }),

@@ -41,7 +41,7 @@ const SEARCH_LENGTH = 2_000_000;
 function listHeadLines(text: string): string[] {
   const reader = new LineReader(text, '');
   return Array.from({ length: HEAD_LINE_COUNT }, () =>
-    reader.nextLine() ? reader.getColumns(0, MAX_HEAD_LINE_LENGTH) : '',
+    reader.advanceLine() ? reader.getColumns(0, MAX_HEAD_LINE_LENGTH) : '',
   );
 }
 

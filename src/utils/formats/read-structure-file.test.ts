@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
 
+import { matchError } from '../../../tests/support/error-matcher';
 import {
-  matchError,
   readText,
   ROCK_SALT_CIF,
   SAMPLE_FILES,

@@ -27,7 +27,7 @@ import { countOpenValences } from './topology/valence';
 const MIN_LENGTH = 1e-3;
 const FIRST_DIRECTION: Vector3 = [0, 0, 1];
 
-function normalizeOr(vector: Vector3, fallback: Vector3): Vector3 {
+function normalizeWithFallback(vector: Vector3, fallback: Vector3): Vector3 {
   return computeLength(vector) > MIN_LENGTH ? normalizeVector(vector) : fallback;
 }
 
@@ -50,11 +50,14 @@ function findNextDirection(
   const [first, second] = bonds;
   if (bonds.length === 1) {
     const antiSide = subtractVectors(scaleVector(first, computeDotProduct(first, neighborBond)), neighborBond);
-    return tiltVector(first, normalizeOr(antiSide, findPerpendicular(first)), angleRadians);
+    return tiltVector(first, normalizeWithFallback(antiSide, findPerpendicular(first)), angleRadians);
   }
-  const normal = normalizeOr(computeCrossProduct(first, second), findPerpendicular(first));
+  const normal = normalizeWithFallback(computeCrossProduct(first, second), findPerpendicular(first));
   const sum = bonds.reduce(addVectors);
-  const outward = normalizeOr(scaleVector(sum, -1), bonds.length === 2 ? computeCrossProduct(first, normal) : normal);
+  const outward = normalizeWithFallback(
+    scaleVector(sum, -1),
+    bonds.length === 2 ? computeCrossProduct(first, normal) : normal,
+  );
   if (bonds.length > 2 || isPlanar) return outward;
   const tiltCosine = clampValue(Math.cos(angleRadians) / computeDotProduct(outward, first), 0, 0.7);
   return tiltVector(outward, normal, Math.acos(tiltCosine || 0));
@@ -83,7 +86,7 @@ export function addHydrogens(molecule: Structure): StructurePatch {
   const listPlacedEdges = (atom: number): number[] =>
     graph.edges[atom].filter((edge) => graph.targets[edge] < positions.length);
   const getDirection = (atom: number, edge: number): Vector3 =>
-    normalizeOr(subtractVectors(positions[graph.targets[edge]], positions[atom]), FIRST_DIRECTION);
+    normalizeWithFallback(subtractVectors(positions[graph.targets[edge]], positions[atom]), FIRST_DIRECTION);
 
   /** Prefers a single bond, which puts the hydrogen of an acid cis to its carbonyl oxygen. */
   function findNeighborBond(atom: number, edge: number): Vector3 {

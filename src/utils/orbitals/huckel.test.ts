@@ -1,3 +1,4 @@
+import { matchError } from '../../../tests/support/error-matcher';
 import { createMoleculeFromRows } from '../../../tests/support/orbital-fixtures';
 import { calculateHuckelOrbitals } from './huckel';
 import { computeOrbitalOverlaps } from './overlap';
@@ -24,8 +25,7 @@ function listOccupations(molecule) {
 }
 
 function expectError(molecule, code, details = {}) {
-  const error = expect.objectContaining({ code, details: expect.objectContaining(details) });
-  expect(() => calculateHuckelOrbitals(molecule)).toThrow(error);
+  expect(() => calculateHuckelOrbitals(molecule)).toThrow(matchError(code, details));
 }
 
 it.each([

@@ -9,7 +9,7 @@ import { mapSurface } from './adsorption-sites';
 import { definePlane, getPlaneEquation } from './planes';
 
 const mapTopPlane = (structure, side?) => mapSurface(structure, structure.planes[0], side);
-const withPlane = (structure, atoms) =>
+const addPlane = (structure, atoms) =>
   applyPatch(
     structure,
     definePlane(
@@ -24,7 +24,7 @@ function countSites({ sites }) {
   return counts;
 }
 
-function adsorb(structure, isTarget, adsorbate, height?) {
+function addAdsorbate(structure, isTarget, adsorbate, height?) {
   const { frame, sites } = mapTopPlane(structure);
   const site = sites.find(isTarget);
   return applyPatch(
@@ -55,7 +55,7 @@ test('a rumpled 3×3 slab has each site nine times', () => {
     ...site,
     position: site.position.map((value, axis) => value + 0.003 * Math.sin(7 * site.id + axis)),
   }));
-  const structure = withPlane({ ...aluminum111, sites, planes: [] }, [
+  const structure = addPlane({ ...aluminum111, sites, planes: [] }, [
     [27, 0, 0, 0],
     [28, 0, 0, 0],
     [30, 0, 0, 0],
@@ -64,7 +64,7 @@ test('a rumpled 3×3 slab has each site nine times', () => {
 });
 
 test('a plane in the bulk crystal has the sites of its surface', () => {
-  const structure = withPlane(createPresetDraft('FCC').structure, [
+  const structure = addPlane(createPresetDraft('FCC').structure, [
     [0, 1, 0, 0],
     [0, 0, 1, 0],
     [0, 0, 0, 1],
@@ -82,7 +82,7 @@ test('a ring molecule has one hollow', () => {
   expect(
     countSites(
       mapTopPlane(
-        withPlane(ring, [
+        addPlane(ring, [
           [0, 0, 0, 0],
           [2, 0, 0, 0],
           [4, 0, 0, 0],
@@ -94,7 +94,7 @@ test('a ring molecule has one hollow', () => {
 
 test('an fcc hollow continues the stacking of the bulk', () => {
   const positions = computeCartesianPositions(
-    adsorb(cutTestSlab('FCC', [1, 1, 1]).crystal, isFcc, createAtomicAdsorbate('O'), 2),
+    addAdsorbate(cutTestSlab('FCC', [1, 1, 1]).crystal, isFcc, createAtomicAdsorbate('O'), 2),
   );
   // The second of four atoms from the bottom is three layers below the new one.
   expect([positions[12] - positions[3], positions[13] - positions[4]]).toEqual([expect.closeTo(0), expect.closeTo(0)]);
@@ -103,7 +103,7 @@ test('an fcc hollow continues the stacking of the bulk', () => {
 test('the default side is the vacuum, whichever way the normal points', () => {
   expect(
     mapTopPlane(
-      withPlane({ ...aluminum111, planes: [] }, [
+      addPlane({ ...aluminum111, planes: [] }, [
         [27, 0, 0, 0],
         [30, 0, 0, 0],
         [28, 0, 0, 0],
@@ -126,7 +126,7 @@ test('the height on a sunken atom is measured from that atom', () => {
 });
 
 test('an atom lands at the chosen height above the plane', () => {
-  const structure = adsorb(aluminum111, isFcc, createAtomicAdsorbate('O'), 2);
+  const structure = addAdsorbate(aluminum111, isFcc, createAtomicAdsorbate('O'), 2);
   const { normal, offset } = getPlaneEquation(structure, structure.planes[0]);
   expect(computeDotProduct(normal, convertToCartesian(structure, structure.sites[36].position)) - offset).toBeCloseTo(
     2,
@@ -137,7 +137,7 @@ test('an atom lands at the chosen height above the plane', () => {
 test.each(MOLECULAR_ADSORBATES.map((adsorbate) => [adsorbate.formula, adsorbate]))(
   '%s occupies one site and changes no other',
   (_, adsorbate) => {
-    const surface = mapTopPlane(adsorb(aluminum111, isFcc, adsorbate));
+    const surface = mapTopPlane(addAdsorbate(aluminum111, isFcc, adsorbate));
     expect([countSites(surface), surface.sites.filter(({ isOccupied }) => isOccupied).length]).toEqual([
       { top: 9, bridge: 27, fcc: 9, hcp: 9 },
       1,
@@ -147,12 +147,13 @@ test.each(MOLECULAR_ADSORBATES.map((adsorbate) => [adsorbate.formula, adsorbate]
 
 test.each(['O', 'H'])('%s on the sunken Ti of rutile marks that site as occupied', (element) => {
   expect(
-    mapTopPlane(adsorb(rutile110, isTitaniumTop, createAtomicAdsorbate(element))).sites.find(isTitaniumTop).isOccupied,
+    mapTopPlane(addAdsorbate(rutile110, isTitaniumTop, createAtomicAdsorbate(element))).sites.find(isTitaniumTop)
+      .isOccupied,
   ).toBe(true);
 });
 
 test('CO on an fcc hollow stands upright with three bonds to the metal', () => {
-  const structure = adsorb(aluminum111, isFcc, MOLECULAR_ADSORBATES[0]);
+  const structure = addAdsorbate(aluminum111, isFcc, MOLECULAR_ADSORBATES[0]);
   const [carbon, oxygen] = structure.sites.slice(36).map(({ position }) => convertToCartesian(structure, position));
   expect(listEffectiveBonds(structure).filter(({ indexB }) => indexB === 36)).toHaveLength(3);
   expect(computeAngleDegrees(subtractVectors(oxygen, carbon), [0, 0, 1])).toBeCloseTo(0);
@@ -160,7 +161,7 @@ test('CO on an fcc hollow stands upright with three bonds to the metal', () => {
 
 test('water in a trough of rutile leaves the sites of the surface as they are', () => {
   const isTroughOxygen = ({ kind, atoms, position }) => kind === 'top' && atoms[0].element === 'O' && position[2] < -1;
-  const structure = adsorb(rutile110, isTroughOxygen, MOLECULAR_ADSORBATES[2]);
+  const structure = addAdsorbate(rutile110, isTroughOxygen, MOLECULAR_ADSORBATES[2]);
   expect(countSites(mapTopPlane(structure))).toEqual(countSites(mapTopPlane(rutile110)));
 });
 

@@ -25,7 +25,7 @@ export interface NetCorner {
 const MAX_OPPOSITE_ANGLE_DEGREES = 80;
 const MAX_FACE_CORNER_COUNT = 12;
 
-function flatten([x, y]: Vector3): Vector3 {
+function dropHeight([x, y]: Vector3): Vector3 {
   return [x, y, 0];
 }
 
@@ -38,7 +38,7 @@ export function listNetEdges(neighbors: readonly (readonly LateralNeighbor[])[])
         candidates.every(
           (other) =>
             other === edge ||
-            computeAngleDegrees(flatten(other.vector), flatten(subtractVectors(other.vector, edge.vector))) <
+            computeAngleDegrees(dropHeight(other.vector), dropHeight(subtractVectors(other.vector, edge.vector))) <
               MAX_OPPOSITE_ANGLE_DEGREES,
         ),
       )

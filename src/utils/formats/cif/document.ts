@@ -39,7 +39,7 @@ export class CifDocument {
   constructor(readonly text: string) {
     this.offsets = new Int32Array(2 * Math.ceil((text.length + 1) / TYPICAL_TOKEN_LENGTH));
     const reader = new LineReader(text, 'CIF');
-    while (reader.nextLine()) {
+    while (reader.advanceLine()) {
       if (text.charCodeAt(reader.lineStart) === SEMICOLON) this.readTextField(reader);
       while (reader.hasToken() && text.charCodeAt(reader.position) !== HASH) this.readToken(reader);
     }
@@ -60,14 +60,14 @@ export class CifDocument {
   /** Counts lines from the start of the text, so it is for errors only. */
   locateToken(token: number): FileLocation {
     const reader = new LineReader(this.text, 'CIF');
-    while (reader.nextLine() && reader.lineEnd < this.getTokenStart(token));
+    while (reader.advanceLine() && reader.lineEnd < this.getTokenStart(token));
     return reader;
   }
 
   private readTextField(reader: LineReader): void {
     const start = reader.lineStart + 1;
     const location = { formatName: 'CIF', lineNumber: reader.lineNumber };
-    do if (!reader.nextLine()) throw createTruncationError(location, 'the ";" that closes this text field');
+    do if (!reader.advanceLine()) throw createTruncationError(location, 'the ";" that closes this text field');
     while (this.text.charCodeAt(reader.lineStart) !== SEMICOLON);
     this.addValue(start, reader.lineStart, 0);
     reader.position++;

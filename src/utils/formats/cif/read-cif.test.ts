@@ -1,9 +1,9 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import {
   BRASS_CIF,
   CESIUM_CHLORIDE_CIF,
   createCif,
   listNoticeCodes,
-  matchError,
   readComposition,
   readText,
   ROCK_SALT_CIF,

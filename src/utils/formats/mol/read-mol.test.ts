@@ -1,4 +1,5 @@
-import { FORMATE_MOL, matchError, readText, WEDGE_DRAWING_MOL } from '../../../../tests/support/file-samples';
+import { matchError } from '../../../../tests/support/error-matcher';
+import { FORMATE_MOL, readText, WEDGE_DRAWING_MOL } from '../../../../tests/support/file-samples';
 import { formatMolfile } from './write-mol';
 
 const FORMATE_V3000 = `formate

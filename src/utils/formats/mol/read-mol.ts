@@ -22,11 +22,11 @@ function isRecordEnd(reader: LineReader): boolean {
 function listRecordTitles(text: string): string[] {
   const reader = new LineReader(text, 'MOL');
   const titles: string[] = [];
-  while (reader.nextLine()) {
+  while (reader.advanceLine()) {
     const title = reader.getLine().trim();
     let lineCount = 0;
     do if (reader.hasToken()) lineCount++;
-    while (!isRecordEnd(reader) && reader.nextLine());
+    while (!isRecordEnd(reader) && reader.advanceLine());
     if (lineCount > 1) titles.push(title);
   }
   return titles;
@@ -34,13 +34,13 @@ function listRecordTitles(text: string): string[] {
 
 function createRecordReader(text: string, recordIndex: number): LineReader {
   const reader = new LineReader(text, 'MOL');
-  for (let index = 0; index < recordIndex && reader.nextLine();) if (isRecordEnd(reader)) index++;
+  for (let index = 0; index < recordIndex && reader.advanceLine();) if (isRecordEnd(reader)) index++;
   return reader;
 }
 
 /** Files from before 1992 have no version tag; their counts line is the fourth. */
 function countHeaderLines(reader: LineReader): number {
-  for (let count = 0; count <= MAX_HEADER_LINE_COUNT && reader.nextLine(); count++) {
+  for (let count = 0; count <= MAX_HEADER_LINE_COUNT && reader.advanceLine(); count++) {
     if (VERSION_PATTERN.test(reader.getLine())) return count;
   }
   return HEADER_LINE_COUNT;
@@ -49,9 +49,9 @@ function countHeaderLines(reader: LineReader): number {
 export function parseMolfile(text: string, recordIndex = 0): Molfile {
   const reader = createRecordReader(text, recordIndex);
   const header = Array.from({ length: countHeaderLines(createRecordReader(text, recordIndex)) }, () =>
-    reader.nextLine() ? reader.getLine() : '',
+    reader.advanceLine() ? reader.getLine() : '',
   );
-  if (!reader.nextLine()) throw createTruncationError(reader, 'the atom and bond counts');
+  if (!reader.advanceLine()) throw createTruncationError(reader, 'the atom and bond counts');
   const { atoms, bonds } = /V3000/i.test(reader.getLine()) ? parseV3000(reader) : parseV2000(reader);
   if (atoms.length === 0) throw createNoAtomsError('MOL');
 

@@ -4,7 +4,7 @@ import { ELEMENTS } from '../../tables/elements';
 import { parseElementSymbol } from '../text/element-symbol';
 import { assertSiteCount, createFileError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
-import { nextSectionLine } from './sections';
+import { advanceInSection } from './sections';
 
 /** "X", "X1", "X-H", "Bq", "Gh(O)", "GHOST-O", "XX" or "Q". */
 const GHOST_NAME_PATTERN = /^(x|xx|q|bq|gh|ghost)(?![a-z])/i;
@@ -37,7 +37,7 @@ function parseAtomElement(reader: LineReader, name: string, nuclearCharge: numbe
 export function readAtoms(reader: LineReader, unit: string): MoldenAtom[] {
   const angstromsPerUnit = getAngstromsPerUnit(reader, unit);
   const atoms: MoldenAtom[] = [];
-  while (nextSectionLine(reader)) {
+  while (advanceInSection(reader)) {
     const name = reader.readToken();
     const number = reader.readInteger('an atom number');
     const nuclearCharge = reader.readNumber('an atomic number');

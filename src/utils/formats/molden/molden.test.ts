@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { matchError } from '../../../../tests/support/error-matcher';
 import { decodeField, readOrbitalFixture } from '../../../../tests/support/orbital-fixtures';
 import { DomainError } from '../../errors';
 import { evaluateAtPoint } from '../../orbitals/evaluate';
@@ -40,7 +41,7 @@ function expectValues(text, expectedValues, digitCount = 5) {
 }
 
 function expectError(text, code, details = {}) {
-  expect(() => readMolden(text)).toThrow(expect.objectContaining({ code, details: expect.objectContaining(details) }));
+  expect(() => readMolden(text)).toThrow(matchError(code, details));
 }
 
 function replaceCoefficients(text, formatLine) {

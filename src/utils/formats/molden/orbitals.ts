@@ -3,7 +3,7 @@ import { ELECTRONVOLTS_PER_HARTREE } from '../../orbitals/units';
 import type { MolecularOrbital, OrbitalLevel } from '../../orbitals/wavefunction';
 import { createFileError, createTruncationError, createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
-import { nextSectionLine } from './sections';
+import { advanceInSection } from './sections';
 
 const MAX_FUNCTION_COUNT = 50_000;
 const MAX_ORBITAL_COUNT = 20_000;
@@ -50,16 +50,16 @@ export function readOrbitals(reader: LineReader, reportProgress?: ProgressReport
   const orbitals: MolecularOrbital[] = [];
   const buffer = new Float32Array(MAX_FUNCTION_COUNT);
   let listsEveryCoefficient = true;
-  let hasLine = nextSectionLine(reader);
+  let hasLine = advanceInSection(reader);
   while (hasLine) {
     let level = DEFAULT_LEVEL;
-    for (; hasLine && isAtKeyword(reader); hasLine = nextSectionLine(reader)) {
+    for (; hasLine && isAtKeyword(reader); hasLine = advanceInSection(reader)) {
       level = { ...level, ...readKeyword(reader) };
     }
     if (!hasLine) throw createTruncationError(reader, 'orbital coefficients');
     let length = 0;
     let listedCount = 0;
-    for (; hasLine && !isAtKeyword(reader); hasLine = nextSectionLine(reader)) {
+    for (; hasLine && !isAtKeyword(reader); hasLine = advanceInSection(reader)) {
       const number = readFunctionNumber(reader, length);
       buffer[number - 1] = reader.readNumber('a coefficient');
       length = Math.max(length, number);

@@ -16,8 +16,8 @@ function parseSectionHeader(reader: LineReader): SectionHeader | null {
  * Moves to the next line of a section. Returns false at the next header, at the "=== END" line that Q-Chem
  * prints, or at the end of the text.
  */
-export function nextSectionLine(reader: LineReader): boolean {
-  if (!reader.nextContentLine()) return false;
+export function advanceInSection(reader: LineReader): boolean {
+  if (!reader.advanceToContentLine()) return false;
   const character = reader.text[reader.position];
   return character !== '[' && character !== '=';
 }
@@ -30,6 +30,6 @@ export function readNextHeader(reader: LineReader): SectionHeader | null {
       reader.readTokens();
       return header;
     }
-  } while (reader.nextContentLine());
+  } while (reader.advanceToContentLine());
   return null;
 }

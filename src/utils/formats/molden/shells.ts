@@ -3,7 +3,7 @@ import type { Shell } from '../../orbitals/basis';
 import { createFileError, createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
-import { nextSectionLine } from './sections';
+import { advanceInSection } from './sections';
 
 const MAX_SHELL_COUNT = 5_000;
 const MAX_PRIMITIVE_COUNT = 100;
@@ -53,7 +53,7 @@ function readShell(reader: LineReader, label: string, atomNumber: number): Liste
 export function readShells(reader: LineReader): ListedShell[] {
   const shells: ListedShell[] = [];
   let atomNumber: number | undefined;
-  while (nextSectionLine(reader)) {
+  while (advanceInSection(reader)) {
     const token = reader.readToken();
     if (Number.isInteger(parseNumber(token))) atomNumber = parseNumber(token);
     else if (atomNumber === undefined) throw createValueError(reader, 'an atom number', token);

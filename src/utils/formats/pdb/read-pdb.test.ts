@@ -1,4 +1,5 @@
-import { GLYCINE_PDB, matchError, readComposition, readText } from '../../../../tests/support/file-samples';
+import { matchError } from '../../../../tests/support/error-matcher';
+import { GLYCINE_PDB, readComposition, readText } from '../../../../tests/support/file-samples';
 
 /** `identity` is columns 13–26: the name, location, residue, chain and residue number. */
 function createAtomLine(serial, identity, position, suffix = '') {

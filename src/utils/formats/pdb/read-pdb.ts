@@ -92,7 +92,7 @@ function readRecords(text: string, { partIndex = 0, reportProgress }: ReadOption
     hasUnappliedCopies: false,
   };
   let isInModel = false;
-  while (reader.nextLine()) {
+  while (reader.advanceLine()) {
     const name = RECORD_NAME_PATTERN.exec(reader.getLine())?.[1].toUpperCase();
     if (name === 'ATOM' || name === 'HETATM') {
       if (!isInModel) records.modelCount++;

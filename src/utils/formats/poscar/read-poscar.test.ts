@@ -1,6 +1,6 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import {
   listNoticeCodes,
-  matchError,
   readComposition,
   readText,
   SILICON_CARBIDE_POSCAR,

@@ -145,7 +145,7 @@ function readLaterFrames(
   const encoder = new TrajectoryEncoder(firstFrame.elements, FULL_PERIODICITY);
   encoder.addFrame(firstFrame.positions, firstHeader.vectors);
   let header = firstHeader;
-  while (reader.nextContentLine()) {
+  while (reader.advanceToContentLine()) {
     if (!FRAME_LINE_PATTERN.test(reader.getLine())) {
       header = readHeader(reader, firstHeader.title !== '');
       if (header.atomCount !== firstHeader.atomCount) {

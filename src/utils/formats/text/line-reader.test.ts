@@ -1,4 +1,4 @@
-import { matchError } from '../../../../tests/support/file-samples';
+import { matchError } from '../../../../tests/support/error-matcher';
 import { parseElementSymbol } from './element-symbol';
 import { LineReader } from './line-reader';
 import { parseNumber } from './number';
@@ -36,18 +36,18 @@ test.each(['Xx', 'Fex', '0', '119', '*'])('%s is no element', (text) => {
 test('mixed line endings give the same lines', () => {
   const reader = new LineReader('a\r\nb\rc\n\nd\r\r\ne', 'Test');
   const lines = [];
-  while (reader.nextLine()) lines.push(reader.getLine());
+  while (reader.advanceLine()) lines.push(reader.getLine());
   expect(lines).toEqual(['a', 'b', 'c', '', 'd', 'e']);
 });
 
 test('numbers that run together at a minus sign are read apart', () => {
   const reader = new LineReader('-100.125-200.250-1.0E-01', 'Test');
-  reader.nextLine();
+  reader.advanceLine();
   expect(reader.readVector('a vector')).toEqual([-100.125, -200.25, -0.1]);
 });
 
 test('an invalid number names its line and text', () => {
   const reader = new LineReader('\n1.0x', 'Test');
-  reader.nextContentLine();
+  reader.advanceToContentLine();
   expect(() => reader.readNumber('a length')).toThrow(matchError('file-invalid-value', { line: 2, value: '1.0x' }));
 });

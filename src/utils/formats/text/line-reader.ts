@@ -36,7 +36,7 @@ export class LineReader implements FileLocation, TextCursor {
   ) {}
 
   /** Moves to the next line. Returns false at the end of the text. */
-  nextLine(): boolean {
+  advanceLine(): boolean {
     const start = this.nextLineStart;
     if (start >= this.text.length) return false;
     if (this.nextLineFeed < start) this.nextLineFeed = this.findCharacter('\n', start);
@@ -52,23 +52,23 @@ export class LineReader implements FileLocation, TextCursor {
   }
 
   /** Moves to the next line that is not blank. Returns false if there is none. */
-  nextContentLine(): boolean {
-    while (this.nextLine()) if (this.hasToken()) return true;
+  advanceToContentLine(): boolean {
+    while (this.advanceLine()) if (this.hasToken()) return true;
     return false;
   }
 
-  /** Makes the next call of `nextLine` return to the start of the current line. */
+  /** Makes the next call of `advanceLine` return to the start of the current line. */
   repeatLine(): void {
     this.nextLineStart = this.lineStart;
     this.lineNumber--;
   }
 
   requireLine(expected: string): void {
-    if (!this.nextLine()) throw createTruncationError(this, expected);
+    if (!this.advanceLine()) throw createTruncationError(this, expected);
   }
 
   requireContentLine(expected: string): void {
-    if (!this.nextContentLine()) throw createTruncationError(this, expected);
+    if (!this.advanceToContentLine()) throw createTruncationError(this, expected);
   }
 
   /** Returns the whole current line, without its terminator. */

@@ -1,4 +1,5 @@
-import { listNoticeCodes, matchError, readText, SLAB_EXTXYZ, WATER_XYZ } from '../../../../tests/support/file-samples';
+import { matchError } from '../../../../tests/support/error-matcher';
+import { listNoticeCodes, readText, SLAB_EXTXYZ, WATER_XYZ } from '../../../../tests/support/file-samples';
 import { decodeFrame, getChunkIndex } from '../trajectory';
 
 function readFrame({ metadata, chunks }, frameIndex) {

@@ -37,7 +37,7 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
   const mobilityCount = columns.filter((role) => role === 'mobility').length;
   const fixedAxisCounts = new Array<number>(mobilityCount > 0 ? atomCount : 0).fill(0);
   for (let index = 0; index < atomCount; index++) {
-    if (!reader.nextContentLine()) throw createCountError(reader, atomCount);
+    if (!reader.advanceToContentLine()) throw createCountError(reader, atomCount);
     for (let column = 0; column < columns.length; column++) {
       const role = columns[column];
       if (role === 'element') {
@@ -74,7 +74,7 @@ function readFrame(reader: LineReader): Frame {
 function readHeaderlessAtoms(text: string): AtomList {
   const lineCounter = new LineReader(text, 'XYZ');
   let atomCount = 0;
-  while (lineCounter.nextContentLine()) atomCount++;
+  while (lineCounter.advanceToContentLine()) atomCount++;
   assertSiteCount(atomCount);
   return readAtoms(new LineReader(text, 'XYZ'), atomCount, PLAIN_HEADER);
 }
@@ -82,7 +82,7 @@ function readHeaderlessAtoms(text: string): AtomList {
 /** Moves to the next count line. Returns false at the end of the frames, with a notice if other text follows. */
 function findNextFrame(reader: LineReader, atomCount: number, notices: ImportNotice[]): boolean {
   let firstOtherLine = 0;
-  while (reader.nextContentLine()) {
+  while (reader.advanceToContentLine()) {
     const line = reader.getLine();
     if (COUNT_LINE_PATTERN.test(line) && firstOtherLine === 0) return true;
     // ORCA separates frames with ">".
@@ -108,7 +108,7 @@ function getTitle({ comment }: Frame): string {
 
 export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOptions = {}): FileContent {
   const reader = new LineReader(text, 'XYZ');
-  if (!reader.nextContentLine()) throw createNoAtomsError('XYZ');
+  if (!reader.advanceToContentLine()) throw createNoAtomsError('XYZ');
   if (isAtomLine(reader.getLine())) return { structure: buildStructure(readHeaderlessAtoms(text)) };
 
   const firstFrame = readFrame(reader);

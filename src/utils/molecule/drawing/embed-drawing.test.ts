@@ -9,7 +9,7 @@ function createDrawing(atoms, bonds) {
   };
 }
 
-const embed = (drawing) =>
+const embedTestDrawing = (drawing) =>
   embedDrawing({ drawing, knownMolecules: [{ name: 'Ethane', formula: 'C2H6', smiles: 'CC' }] });
 
 test.each([
@@ -17,7 +17,7 @@ test.each([
   ['O', 'CH₄O'],
 ])('names a carbon bonded to %s "%s"', (element, expectedName) => {
   expect(
-    embed(
+    embedTestDrawing(
       createDrawing(
         [
           ['C', 0, 0],
@@ -39,7 +39,7 @@ test.each([
     ['Cl', 48, 28],
     ['F', 0, -56],
   ];
-  const { structure } = embed(
+  const { structure } = embedTestDrawing(
     createDrawing(atoms, [
       [0, 1],
       [0, 2],
@@ -60,7 +60,7 @@ test.each([
     ['F', 84, y],
     ['C', -28, -48],
   ];
-  const { sites } = embed(
+  const { sites } = embedTestDrawing(
     createDrawing(atoms, [
       [0, 1],
       [1, 2, 2],

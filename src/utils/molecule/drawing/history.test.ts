@@ -2,7 +2,7 @@ import { INITIAL_HISTORY, reduceHistory } from './history';
 
 const createEdit = (label, revision = 0) => ({ type: 'edit', snapshot: { label }, revision });
 const UNDO = { type: 'undo' };
-const replay = (actions) => actions.reduce(reduceHistory, INITIAL_HISTORY);
+const replayActions = (actions) => actions.reduce(reduceHistory, INITIAL_HISTORY);
 
 test.each([
   ['undo restores the previous drawing', [createEdit('CC'), createEdit('CCC'), UNDO], 'CC'],
@@ -11,9 +11,9 @@ test.each([
   ['clearing can be undone', [createEdit('CC'), { type: 'clear' }, UNDO], 'CC'],
   ['an edit made before an undo arrived is dropped', [createEdit('CC'), UNDO, createEdit('CCC')], undefined],
 ])('%s', (_, actions, expectedLabel) => {
-  expect(replay(actions).present.label).toBe(expectedLabel);
+  expect(replayActions(actions).present.label).toBe(expectedLabel);
 });
 
 test('keeps 200 steps', () => {
-  expect(replay(new Array(250).fill(createEdit('C'))).past).toHaveLength(200);
+  expect(replayActions(new Array(250).fill(createEdit('C'))).past).toHaveLength(200);
 });

@@ -13,16 +13,17 @@ const ERASE = { kind: 'erase' };
 const MOVE = { kind: 'move' };
 
 const createRingTool = (size) => ({ kind: 'ring', template: { size, isAromatic: false } });
-const draw = (drawing, tool, points, element = 'C') => applyStroke(drawing, { points, hitRadius: 22 }, tool, element);
-const tapAtom = (drawing, tool, index, element) => draw(drawing, tool, [drawing.atoms.at(index)], element);
+const drawStroke = (drawing, tool, points, element = 'C') =>
+  applyStroke(drawing, { points, hitRadius: 22 }, tool, element);
+const tapAtom = (drawing, tool, index, element) => drawStroke(drawing, tool, [drawing.atoms.at(index)], element);
 const getMidpoint = ({ atoms, bonds }, index) => computeMeanPoint([atoms[bonds[index].from], atoms[bonds[index].to]]);
-const tapBond = (drawing, tool, index) => draw(drawing, tool, [getMidpoint(drawing, index)]);
+const tapBond = (drawing, tool, index) => drawStroke(drawing, tool, [getMidpoint(drawing, index)]);
 const getBondDegrees = ({ atoms, bonds }) =>
   bonds.map(({ from, to }) => Math.round((measureAngle(atoms[from], atoms[to]) * 180) / Math.PI) + 0);
 
 function dragFromAtom(drawing, tool, index, degrees, element) {
   const atom = drawing.atoms[index];
-  return draw(drawing, tool, [atom, offsetPoint(atom, (degrees * Math.PI) / 180, BOND_LENGTH)], element);
+  return drawStroke(drawing, tool, [atom, offsetPoint(atom, (degrees * Math.PI) / 180, BOND_LENGTH)], element);
 }
 
 const getKey = (drawing) => convertToMolecule(drawing).getIDCode();
@@ -31,14 +32,14 @@ function expectMolecule(drawing, expectedSmiles) {
   expect(getKey(drawing)).toBe(computeIdentityKey(parseSmiles(expectedSmiles)));
 }
 
-const ethane = draw(EMPTY_DRAWING, SINGLE, [ORIGIN]);
+const ethane = drawStroke(EMPTY_DRAWING, SINGLE, [ORIGIN]);
 const propane = tapAtom(ethane, SINGLE, -1);
 const butane = tapAtom(propane, SINGLE, -1);
-const benzene = draw(EMPTY_DRAWING, BENZENE, [ORIGIN]);
+const benzene = drawStroke(EMPTY_DRAWING, BENZENE, [ORIGIN]);
 
 /** Br to the lower left, Cl to the lower right and F upwards, with the hydrogen implicit. */
 function drawHalomethane(fluorineTool) {
-  const bromomethane = draw(EMPTY_DRAWING, SINGLE, [ORIGIN, { x: -50, y: 30 }], 'Br');
+  const bromomethane = drawStroke(EMPTY_DRAWING, SINGLE, [ORIGIN, { x: -50, y: 30 }], 'Br');
   return dragFromAtom(dragFromAtom(bromomethane, SINGLE, 0, 30, 'Cl'), fluorineTool, 0, -90, 'F');
 }
 
@@ -46,20 +47,20 @@ describe('bond tools', () => {
   test('a tap on the empty canvas draws ethane', () => expectMolecule(ethane, 'CC'));
 
   test('a tap with a heteroatom draws its hydride', () =>
-    expectMolecule(draw(EMPTY_DRAWING, SINGLE, [ORIGIN], 'N'), 'N'));
+    expectMolecule(drawStroke(EMPTY_DRAWING, SINGLE, [ORIGIN], 'N'), 'N'));
 
   test('taps on the last atom draw a zigzag chain', () => {
     expect(getBondDegrees(tapAtom(butane, SINGLE, -1))).toEqual([-30, 30, -30, 30]);
   });
 
   test('a drag of any length draws one bond of standard length at a multiple of 30°', () => {
-    const drawing = draw(EMPTY_DRAWING, SINGLE, [ORIGIN, { x: 100, y: 140 }]);
+    const drawing = drawStroke(EMPTY_DRAWING, SINGLE, [ORIGIN, { x: 100, y: 140 }]);
     expect(getBondDegrees(drawing)).toEqual([60]);
     expect(measureDistance(...drawing.atoms)).toBeCloseTo(BOND_LENGTH);
   });
 
   test('a drag to another atom closes a ring', () => {
-    expectMolecule(draw(butane, SINGLE, [butane.atoms[0], butane.atoms[3]]), 'C1CCC1');
+    expectMolecule(drawStroke(butane, SINGLE, [butane.atoms[0], butane.atoms[3]]), 'C1CCC1');
   });
 
   test('a tap replaces an atom of another element', () => expectMolecule(tapAtom(propane, SINGLE, 1, 'O'), 'COC'));
@@ -118,7 +119,7 @@ describe('stereochemistry', () => {
 
 describe('ring tools', () => {
   test.each([3, 4, 5, 6, 7, 8])('a ring of %i has bonds of standard length', (size) => {
-    const { atoms, bonds } = draw(EMPTY_DRAWING, createRingTool(size), [ORIGIN]);
+    const { atoms, bonds } = drawStroke(EMPTY_DRAWING, createRingTool(size), [ORIGIN]);
     const lengths = bonds.map(({ from, to }) => Math.round(measureDistance(atoms[from], atoms[to])));
     expect(lengths).toEqual(new Array(size).fill(BOND_LENGTH));
   });
@@ -136,31 +137,31 @@ describe('ring tools', () => {
   test('the end of a chain becomes a ring atom', () => expectMolecule(tapAtom(ethane, BENZENE, 1), 'Cc1ccccc1'));
 
   test('a ring on a saturated ring atom is spiro', () => {
-    const cyclopropane = draw(EMPTY_DRAWING, createRingTool(3), [ORIGIN]);
+    const cyclopropane = drawStroke(EMPTY_DRAWING, createRingTool(3), [ORIGIN]);
     expectMolecule(tapAtom(cyclopropane, createRingTool(3), 0), 'C1CC12CC2');
   });
 
   test('a ring shares the atoms that it meets', () => {
-    const decalin = tapBond(draw(EMPTY_DRAWING, createRingTool(6), [ORIGIN]), createRingTool(6), 1);
+    const decalin = tapBond(drawStroke(EMPTY_DRAWING, createRingTool(6), [ORIGIN]), createRingTool(6), 1);
     expectMolecule(tapBond(decalin, createRingTool(6), 0), 'C1CC2CCCC3CCCC(C1)C23');
   });
 });
 
 describe('charge, move and erase', () => {
   test('a charge changes the implicit hydrogens', () => {
-    const ammonium = tapAtom(draw(EMPTY_DRAWING, SINGLE, [ORIGIN], 'N'), { kind: 'charge', step: 1 }, 0);
+    const ammonium = tapAtom(drawStroke(EMPTY_DRAWING, SINGLE, [ORIGIN], 'N'), { kind: 'charge', step: 1 }, 0);
     expect(summarizeDrawing(ammonium)).toMatchObject({ composition: { N: 1, H: 4 }, charge: 1 });
   });
 
   test('an atom moves alone', () => {
-    const { atoms } = draw(ethane, MOVE, [ORIGIN, { x: -20, y: 10 }]);
+    const { atoms } = drawStroke(ethane, MOVE, [ORIGIN, { x: -20, y: 10 }]);
     expect(atoms).toMatchObject([{ x: -20, y: 10 }, ethane.atoms[1]]);
   });
 
   test('a bond moves its fragment and no other', () => {
-    const drawing = draw(propane, SINGLE, [{ x: 0, y: 200 }], 'O');
+    const drawing = drawStroke(propane, SINGLE, [{ x: 0, y: 200 }], 'O');
     const start = getMidpoint(drawing, 0);
-    const { atoms } = draw(drawing, MOVE, [start, { x: start.x, y: start.y + 40 }]);
+    const { atoms } = drawStroke(drawing, MOVE, [start, { x: start.x, y: start.y + 40 }]);
     expect(atoms.map(({ y }, index) => Math.round(y - drawing.atoms[index].y))).toEqual([40, 40, 40, 0]);
   });
 
@@ -171,7 +172,7 @@ describe('charge, move and erase', () => {
   test('a fast stroke erases what lies between its samples', () => {
     const { x, y } = getMidpoint(butane, 1);
     expectMolecule(
-      draw(butane, ERASE, [
+      drawStroke(butane, ERASE, [
         { x, y: y - 100 },
         { x, y: y + 100 },
       ]),
@@ -180,17 +181,17 @@ describe('charge, move and erase', () => {
   });
 
   test('a stroke that hits nothing changes nothing', () => {
-    expect(draw(butane, ERASE, [{ x: 500, y: 500 }])).toEqual(butane);
+    expect(drawStroke(butane, ERASE, [{ x: 500, y: 500 }])).toEqual(butane);
   });
 });
 
 describe('tidy', () => {
-  const distort = (drawing, index) =>
-    draw(drawing, MOVE, [drawing.atoms[index], offsetPoint(drawing.atoms[index], 1, 18)]);
+  const displaceAtom = (drawing, index) =>
+    drawStroke(drawing, MOVE, [drawing.atoms[index], offsetPoint(drawing.atoms[index], 1, 18)]);
 
   test('returns a distorted ring to its position', () => {
     const toluene = tapAtom(benzene, SINGLE, 0);
-    const { atoms } = tidyDrawing(distort(toluene, 2));
+    const { atoms } = tidyDrawing(displaceAtom(toluene, 2));
     expect(Math.max(...atoms.map((atom, index) => measureDistance(atom, toluene.atoms[index])))).toBeLessThan(4);
   });
 
@@ -200,11 +201,11 @@ describe('tidy', () => {
     ['a drawn hydrogen', dragFromAtom(drawHalomethane(SINGLE), WEDGE, 0, 90, 'H')],
     ['a Z double bond', tapBond(dragFromAtom(propane, SINGLE, 2, 90), DOUBLE, 1)],
   ])('keeps the configuration given by %s', (_, drawing) => {
-    expect(getKey(tidyDrawing(distort(drawing, 1)))).toBe(getKey(drawing));
+    expect(getKey(tidyDrawing(displaceAtom(drawing, 1)))).toBe(getKey(drawing));
   });
 
   test('keeps separate molecules apart', () => {
-    const { atoms } = tidyDrawing(draw(benzene, SINGLE, [{ x: 200, y: 0 }], 'O'));
+    const { atoms } = tidyDrawing(drawStroke(benzene, SINGLE, [{ x: 200, y: 0 }], 'O'));
     expect(Math.min(...atoms.slice(0, 6).map((atom) => measureDistance(atom, atoms[6])))).toBeGreaterThan(
       0.9 * BOND_LENGTH,
     );

@@ -1,7 +1,7 @@
 /** Finds a low-energy conformer of one connected molecule that has the stated stereochemistry. */
 import { DomainError } from '../../errors';
 import { createForceField, createTypedSystem } from '../../force-field/force-field';
-import { minimize, type Objective } from '../../force-field/minimizer';
+import { minimizeObjective, type Objective } from '../../force-field/minimizer';
 import { UFF_MINIMIZER_OPTIONS } from '../../force-field/optimize';
 import type { TypedSystem } from '../../force-field/types';
 import { computeDihedralDegrees, computeDistance, readVector } from '../../geometry/vector';
@@ -19,8 +19,8 @@ interface Conformer {
   readonly energy: number;
 }
 
-/** Small molecules compare more candidates: the count is this budget divided by the number of atoms. */
-const CANDIDATE_ATOM_BUDGET = 140;
+/** Small molecules compare more candidates: the count is this total divided by the number of atoms. */
+const TOTAL_CANDIDATE_ATOM_COUNT = 140;
 const MIN_CANDIDATE_COUNT = 2;
 const MAX_CANDIDATE_COUNT = 16;
 const MAX_ATTEMPT_COUNT = 30;
@@ -82,7 +82,7 @@ export function findConformer(specification: MoleculeSpecification): Float64Arra
     hasStereochemistry(specification, positions) &&
     hasUnfoldedCenters(specification, positions) &&
     hasIntactBonds(system, positions);
-  const candidateCount = clampValue(CANDIDATE_ATOM_BUDGET / atomCount, MIN_CANDIDATE_COUNT, MAX_CANDIDATE_COUNT);
+  const candidateCount = clampValue(TOTAL_CANDIDATE_ATOM_COUNT / atomCount, MIN_CANDIDATE_COUNT, MAX_CANDIDATE_COUNT);
 
   const candidates: Conformer[] = [];
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT && candidates.length < candidateCount; attempt++) {
@@ -90,12 +90,12 @@ export function findConformer(specification: MoleculeSpecification): Float64Arra
     if (!hasStereochemistry(specification, positions)) continue;
     const forceField = createForceField(system, positions);
     const options = { ...UFF_MINIMIZER_OPTIONS, gradientTolerance: RANKING_GRADIENT_TOLERANCE };
-    const { energy } = minimize(forceField, positions, options);
+    const { energy } = minimizeObjective(forceField, positions, options);
     if (isValid(positions)) candidates.push({ positions, forceField, energy });
   }
 
   for (const { positions, forceField } of candidates.sort((first, second) => first.energy - second.energy)) {
-    minimize(forceField, positions, UFF_MINIMIZER_OPTIONS);
+    minimizeObjective(forceField, positions, UFF_MINIMIZER_OPTIONS);
     if (isValid(positions)) return positions;
   }
   throw new DomainError(

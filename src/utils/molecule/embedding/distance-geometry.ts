@@ -1,5 +1,5 @@
 /** Generates rough conformers of one connected molecule. */
-import { minimize, type MinimizerOptions } from '../../force-field/minimizer';
+import { minimizeObjective, type MinimizerOptions } from '../../force-field/minimizer';
 import type { TypedSystem } from '../../force-field/types';
 import { findChairRings, isNearerFlippedChair, listChairConstraints } from './chairs';
 import { computePathLengths, sampleCoordinates } from './initial-coordinates';
@@ -47,7 +47,11 @@ export function createConformerSampler(
   const chairRings = findChairRings(system.topology);
 
   /** Returns the remaining error. `flipFlags` selects the chair of each ring; if it is empty, the rings are free. */
-  function refine(coordinates: Float64Array, fourthDimensionWeight: number, flipFlags: readonly boolean[]): number {
+  function refineCoordinates(
+    coordinates: Float64Array,
+    fourthDimensionWeight: number,
+    flipFlags: readonly boolean[],
+  ): number {
     const chairConstraints = flipFlags.flatMap((isFlipped, ring) => listChairConstraints(chairRings[ring], isFlipped));
     const volumeConstraints = [...chiralConstraints, ...chairConstraints];
     const evaluate = (point: Float64Array, gradient: Float64Array): number =>
@@ -56,22 +60,22 @@ export function createConformerSampler(
       accumulateChiralError(volumeConstraints, point, gradient) +
       accumulateFourthDimensionError(fourthDimensionWeight, point, gradient);
     const objective = { evaluate, freeCoordinateCount: coordinates.length, preconditioner: null };
-    return minimize(objective, coordinates, STAGE_OPTIONS).energy;
+    return minimizeObjective(objective, coordinates, STAGE_OPTIONS).energy;
   }
 
   return () => {
     let coordinates = sampleCoordinates(pathLengths, atomCount, getRandom);
-    refine(coordinates, LOOSE_WEIGHT, []);
+    refineCoordinates(coordinates, LOOSE_WEIGHT, []);
     let flipFlags = chairRings.map((ring) => isNearerFlippedChair(ring, coordinates));
-    let error = refine(coordinates, MEDIUM_WEIGHT, flipFlags);
+    let error = refineCoordinates(coordinates, MEDIUM_WEIGHT, flipFlags);
     // Fused rings and equatorial substituents fit only one of a ring's two chairs.
     chairRings.forEach((_, ring) => {
       const trialFlags = flipFlags.map((isFlipped, other) => isFlipped !== (other === ring));
       const trialCoordinates = coordinates.slice();
-      const trialError = refine(trialCoordinates, MEDIUM_WEIGHT, trialFlags);
+      const trialError = refineCoordinates(trialCoordinates, MEDIUM_WEIGHT, trialFlags);
       if (trialError < error) [coordinates, flipFlags, error] = [trialCoordinates, trialFlags, trialError];
     });
-    refine(coordinates, TIGHT_WEIGHT, flipFlags);
+    refineCoordinates(coordinates, TIGHT_WEIGHT, flipFlags);
     return coordinates.filter((_, index) => index % DIMENSION < 3);
   };
 }

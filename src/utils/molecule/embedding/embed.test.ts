@@ -40,18 +40,18 @@ const isChair = (structure, ring) =>
 
 /** `atoms` holds [symbol, x, y], and `bonds` holds [first, second, order, stereo] with indices from 1. */
 function writeDrawing(atoms, bonds) {
-  const pad = (values, width) => values.map((value) => String(value).padStart(width)).join('');
+  const padColumns = (values, width) => values.map((value) => String(value).padStart(width)).join('');
   return [
     '\n  Test              2D\n',
-    `${pad([atoms.length, bonds.length, 0, 0, 0, 0, 0, 0, 0, 0, 999], 3)} V2000`,
+    `${padColumns([atoms.length, bonds.length, 0, 0, 0, 0, 0, 0, 0, 0, 999], 3)} V2000`,
     ...atoms.map(
       ([symbol, x, y]) =>
-        `${pad(
+        `${padColumns(
           [x, y, 0].map((value) => value.toFixed(4)),
           10,
         )} ${symbol.padEnd(3)} 0  0`,
     ),
-    ...bonds.map((bond) => pad(bond, 3)),
+    ...bonds.map((bond) => padColumns(bond, 3)),
     'M  END\n',
   ].join('\n');
 }

@@ -3,7 +3,7 @@ import { Molecule } from 'openchemlib';
 
 import { DomainError } from '../../errors';
 import { createForceField } from '../../force-field/force-field';
-import { minimize } from '../../force-field/minimizer';
+import { minimizeObjective } from '../../force-field/minimizer';
 import { UFF_MINIMIZER_OPTIONS } from '../../force-field/optimize';
 import { computeCentroid, readVector, subtractVectors, type Vector3 } from '../../geometry/vector';
 import { createBond, createMolecule, createSite } from '../../structure/structure';
@@ -30,7 +30,11 @@ function computePositions(specification: MoleculeSpecification): Vector3[] {
     placedAtoms.push(...atoms);
   }
   if (fragments.length > 1) {
-    minimize(createForceField(createSpecificationSystem(specification), positions), positions, UFF_MINIMIZER_OPTIONS);
+    minimizeObjective(
+      createForceField(createSpecificationSystem(specification), positions),
+      positions,
+      UFF_MINIMIZER_OPTIONS,
+    );
   }
   return specification.atoms.map((_, atom) => readVector(positions, atom));
 }

@@ -37,19 +37,19 @@ export function splitFragments(whole: MoleculeSpecification): Fragment[] {
     .sort((first, second) => second.length - first.length)
     .map((atomIndices) => {
       const localIndices = new Map(atomIndices.map((atom, index) => [atom, index]));
-      const toLocal = (atom: number): number => localIndices.get(atom) ?? -1;
+      const getLocalIndex = (atom: number): number => localIndices.get(atom) ?? -1;
       const selectConstraints = <Item extends { atoms: AtomQuadruple }>(items: readonly Item[]): Item[] =>
         items
           .filter(({ atoms }) => localIndices.has(atoms[0]))
-          .map((item) => ({ ...item, atoms: item.atoms.map(toLocal) }));
+          .map((item) => ({ ...item, atoms: item.atoms.map(getLocalIndex) }));
       const specification = {
         atoms: atomIndices.map((atom) => whole.atoms[atom]),
         bonds: whole.bonds
           .filter(({ indexA }) => localIndices.has(indexA))
-          .map((bond) => ({ ...bond, indexA: toLocal(bond.indexA), indexB: toLocal(bond.indexB) })),
+          .map((bond) => ({ ...bond, indexA: getLocalIndex(bond.indexA), indexB: getLocalIndex(bond.indexB) })),
         chiralConstraints: selectConstraints(whole.chiralConstraints).map((constraint) => ({
           ...constraint,
-          center: constraint.center === undefined ? undefined : toLocal(constraint.center),
+          center: constraint.center === undefined ? undefined : getLocalIndex(constraint.center),
         })),
         doubleBondConstraints: selectConstraints(whole.doubleBondConstraints),
       };
@@ -68,8 +68,8 @@ function computeClearance(
     for (const movingPoint of movingPoints) {
       const separation = subtractVectors(fixedPoint, movingPoint);
       const along = computeDotProduct(separation, direction);
-      const slack = CONTACT_DISTANCE_ANGSTROM ** 2 - computeDotProduct(separation, separation) + along * along;
-      if (slack > 0) clearance = Math.max(clearance, along + Math.sqrt(slack));
+      const discriminant = CONTACT_DISTANCE_ANGSTROM ** 2 - computeDotProduct(separation, separation) + along * along;
+      if (discriminant > 0) clearance = Math.max(clearance, along + Math.sqrt(discriminant));
     }
   }
   return clearance;
@@ -89,17 +89,17 @@ export function dockFragment(
   fragment: readonly PositionedAtom[],
 ): readonly PositionedAtom[] {
   if (placedAtoms.length === 0) return fragment;
-  const translate = (offset: Vector3): PositionedAtom[] =>
+  const translateAtoms = (offset: Vector3): PositionedAtom[] =>
     fragment.map(({ position, charge }) => ({ position: addVectors(position, offset), charge }));
   const fixedPoints = placedAtoms.map(({ position }) => position);
   const origin = subtractVectors(
     computeCentroid(fixedPoints),
     computeCentroid(fragment.map(({ position }) => position)),
   );
-  const movingPoints = translate(origin).map(({ position }) => position);
+  const movingPoints = translateAtoms(origin).map(({ position }) => position);
   const placements = APPROACH_DIRECTIONS.map((direction) => {
     const clearance = computeClearance(fixedPoints, movingPoints, direction);
-    const atoms = translate(addVectors(origin, scaleVector(direction, clearance)));
+    const atoms = translateAtoms(addVectors(origin, scaleVector(direction, clearance)));
     return { atoms, clearance, energy: computeCoulombEnergy(atoms, placedAtoms) };
   });
   placements.sort((first, second) => first.energy - second.energy || first.clearance - second.clearance);

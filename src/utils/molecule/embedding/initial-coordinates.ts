@@ -44,7 +44,7 @@ function sampleMetricMatrix(pathLengths: Int32Array, atomCount: number, getRando
 }
 
 /** Removes the components along the orthonormal `basis`, scales `vector` to unit length, and returns its former length. */
-function orthonormalize(vector: Float64Array, basis: readonly Float64Array[]): number {
+function orthonormalizeVector(vector: Float64Array, basis: readonly Float64Array[]): number {
   for (const axis of basis) {
     const overlap = computeInnerProduct(vector, axis);
     for (let index = 0; index < vector.length; index++) vector[index] -= overlap * axis[index];
@@ -74,7 +74,7 @@ export function sampleCoordinates(pathLengths: Int32Array, atomCount: number, ge
     let eigenvalue = 0;
     for (let iteration = 0; iteration < POWER_ITERATION_COUNT && basis.length < atomCount; iteration++) {
       eigenvector = multiplyByMatrix(matrix, eigenvector);
-      eigenvalue = orthonormalize(eigenvector, basis);
+      eigenvalue = orthonormalizeVector(eigenvector, basis);
     }
     basis.push(eigenvector);
     for (let atom = 0; atom < atomCount; atom++) {

@@ -15,10 +15,10 @@ const knownMolecules = [
   { name: 'L-Alanine', formula: 'C3H7NO2', smiles: 'C[C@H](N)C(=O)O' },
 ];
 
-const generate = (text) => generateMolecules({ text, knownMolecules });
+const generateCandidates = (text) => generateMolecules({ text, knownMolecules });
 const getKey = (smiles) => parseSmiles(smiles).getIDCode();
 const listReadings = (text) =>
-  generate(text).map(({ notation, formula }) => `${notation} ${formatMolecularFormula(formula)}`);
+  generateCandidates(text).map(({ notation, formula }) => `${notation} ${formatMolecularFormula(formula)}`);
 
 test.each([
   ['CO', ['smiles CH₄O', 'formula CO']],
@@ -39,13 +39,13 @@ test.each([
 });
 
 test('lists a known molecule first and does not repeat it among the isomers', () => {
-  const [{ candidates, isomerCount, isTruncated }] = generate('C₄H₁₀O');
+  const [{ candidates, isomerCount, isTruncated }] = generateCandidates('C₄H₁₀O');
   expect(candidates.map(({ name }) => name)).toEqual(['Diethyl ether', null, null, null, null, null, null]);
   expect({ isomerCount, isTruncated }).toEqual({ isomerCount: 7, isTruncated: false });
 });
 
 test('gives a known molecule its VSEPR shape', () => {
-  expect(generate('XeF4')[0].candidates).toMatchObject([
+  expect(generateCandidates('XeF4')[0].candidates).toMatchObject([
     { name: 'Xenon tetrafluoride', shape: 'Square planar · AX₄E₂' },
   ]);
 });
@@ -59,11 +59,11 @@ test.each([
   ['C5H5N', 'c1ccncc1'],
   ['C7H6O2', 'OC(=O)c1ccccc1'],
 ])('the first isomer of %s is %s', (formula, expectedSmiles) => {
-  expect(getKey(generate(formula)[0].candidates[0].smiles)).toBe(getKey(expectedSmiles));
+  expect(getKey(generateCandidates(formula)[0].candidates[0].smiles)).toBe(getKey(expectedSmiles));
 });
 
 test('cuts a long list, which holds distinct molecules of the formula', () => {
-  const [{ candidates, isTruncated }] = generate('C8H10');
+  const [{ candidates, isTruncated }] = generateCandidates('C8H10');
   expect(isTruncated).toBe(true);
   expect(new Set(candidates.map(({ smiles }) => getKey(smiles))).size).toBe(MAX_ISOMER_COUNT);
   const formulas = candidates.map(({ smiles }) => formatHillFormula(computeFormula(parseSmiles(smiles)).composition));
@@ -76,7 +76,7 @@ test.each([
   ['N[C@@H](C)C(=O)O', 'L-Alanine'],
   ['N[C@H](C)C(=O)O', null],
 ])('names the SMILES text %j as %j', (text, expectedName) => {
-  expect(generate(text)[0].candidates[0].name).toBe(expectedName);
+  expect(generateCandidates(text)[0].candidates[0].name).toBe(expectedName);
 });
 
 test.each([
@@ -94,5 +94,5 @@ test.each([
   ['paclitaxel', 'name-unknown'],
   ['C'.repeat(200), 'molecule-too-large'],
 ])('rejects %j with %s', (text, expectedCode) => {
-  expect(() => generate(text)).toThrow(expect.objectContaining({ code: expectedCode }));
+  expect(() => generateCandidates(text)).toThrow(expect.objectContaining({ code: expectedCode }));
 });

@@ -69,7 +69,7 @@ function listNextTokens(text: string, index: number, ignoresCase: boolean): [Tok
 }
 
 /** Returns the ways to split `text` into tokens, and how far the most successful attempt read. */
-function tokenize(text: string, ignoresCase: boolean): { sequences: Token[][]; reachedIndex: number } {
+function tokenizeFormula(text: string, ignoresCase: boolean): { sequences: Token[][]; reachedIndex: number } {
   const prefixes: Token[][][] = Array.from({ length: text.length + 1 }, (_, index) => (index === 0 ? [[]] : []));
   let reachedIndex = 0;
   for (let index = 0; index < text.length; index++) {
@@ -115,8 +115,8 @@ function sumTokens(tokens: readonly Token[], charge: number): FormulaReading {
 }
 
 function readBody({ body, charge, isMonatomic }: ChargeSplit): FormulaReading[] {
-  const exact = tokenize(body, false);
-  const { sequences, reachedIndex } = exact.sequences.length > 0 ? exact : tokenize(body, true);
+  const exact = tokenizeFormula(body, false);
+  const { sequences, reachedIndex } = exact.sequences.length > 0 ? exact : tokenizeFormula(body, true);
   if (sequences.length === 0) {
     const index =
       /[A-Z]/.test(body) && /^[A-Z][a-z]?/.test(body.slice(exact.reachedIndex)) ? exact.reachedIndex : reachedIndex;

@@ -9,7 +9,7 @@ import { addAtom, addSites, attachAtom, listSitePositions } from './add-sites';
 
 const FIRST_ATOM = { siteId: 0, imageOffset: ZERO_VECTOR };
 
-function measure(structure, siteIds) {
+function measureSites(structure, siteIds) {
   return measureAtoms(structure, selectSites(siteIds).atoms).value;
 }
 
@@ -46,7 +46,7 @@ describe('addSites', () => {
 describe('attachAtom', () => {
   it('uses the sum of the covalent radii and stores the bond of a molecule', () => {
     const { structure } = applyPatch(WATER, attachAtom(WATER, 'H', FIRST_ATOM));
-    expect(measure(structure, [0, 3])).toBeCloseTo(0.66 + 0.31);
+    expect(measureSites(structure, [0, 3])).toBeCloseTo(0.66 + 0.31);
     expect(structure.bonds.at(-1)).toMatchObject({ siteA: 0, siteB: 3, order: 1 });
   });
 
@@ -54,7 +54,7 @@ describe('attachAtom', () => {
     let methane = createMolecule([createSite(0, 'C', ZERO_VECTOR)], []);
     for (let count = 0; count < 4; count++)
       methane = applyPatch(methane, attachAtom(methane, 'H', FIRST_ATOM)).structure;
-    const angles = [1, 2, 3].map((siteId) => measure(methane, [siteId, 0, 4]));
+    const angles = [1, 2, 3].map((siteId) => measureSites(methane, [siteId, 0, 4]));
     for (const angle of angles) expect(Math.abs(angle - 109.47)).toBeLessThan(2);
   });
 
