@@ -1,7 +1,7 @@
 import { computeCellVolume } from '../geometry/cell';
 import { computeGreatestCommonDivisor } from '../numbers';
 import { getElement } from '../tables/elements';
-import type { Crystal, Site } from './types';
+import type { Crystal, Site, Species, Structure } from './types';
 
 /** Element symbol → summed occupancy. */
 export type Composition = Readonly<Record<string, number>>;
