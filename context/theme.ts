@@ -11,7 +11,7 @@ const LIGHT_COLORS = {
   primary: '#0A7A80',
   onPrimary: '#FFFFFF',
   primaryContainer: '#D9F2F1',
-  /** Darker than `primary`, which reaches only 4.3:1 on the light container. */
+  /** Darker than `primary`, which stays below 4.5:1 on the light theme's tinted backgrounds. */
   onPrimaryContainer: '#086B71',
   error: '#B3261E',
   onError: '#FFFFFF',
@@ -20,6 +20,8 @@ const LIGHT_COLORS = {
   selectionContainer: '#FFF3DA',
   positiveLobe: '#3D8BFF',
   negativeLobe: '#FF8A3D',
+  /** The track of a switch that is off. */
+  inactiveTrack: '#838EA1',
   scrim: 'rgba(17, 24, 38, 0.45)',
 };
 
@@ -41,6 +43,7 @@ const DARK_COLORS: Record<ColorName, string> = {
   onError: '#4A0A06',
   errorContainer: '#3F2124',
   selectionContainer: '#3A3020',
+  inactiveTrack: '#66748C',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

@@ -12,7 +12,7 @@ const VARIANTS = {
   tonal: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
   neutral: { background: 'surfaceVariant', foreground: 'text' },
   destructive: { background: 'error', foreground: 'onError' },
-  plain: { background: null, foreground: 'primary' },
+  plain: { background: null, foreground: 'onPrimaryContainer' },
 } as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
 export type ButtonVariant = keyof typeof VARIANTS;

@@ -39,7 +39,7 @@ export function SwitchRow({ label, description, leading, isOn, onChange, isDisab
   );
 }
 
-const useStyles = createStyles(({ colors, colorScheme }) => ({
+const useStyles = createStyles(({ colors }) => ({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
   texts: { flex: 1, paddingVertical: 4 },
   track: {
@@ -47,7 +47,7 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
     height: 28,
     padding: 3,
     borderRadius: 14,
-    backgroundColor: colorScheme === 'dark' ? '#46536A' : '#8A95A7',
+    backgroundColor: colors.inactiveTrack,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: {

@@ -74,7 +74,7 @@ export function IsovalueControl(props: IsovalueControlProps): ReactElement {
       <View style={styles.heading}>
         <AppText variant="strong">Isovalue</AppText>
         <Touchable label={`Type an isovalue, now ${valueText}`} onPress={() => setIsTyping(true)} style={styles.value}>
-          <AppText variant="strong" color="primary" style={styles.valueText}>
+          <AppText variant="strong" color="onPrimaryContainer" style={styles.valueText}>
             {valueText}
           </AppText>
         </Touchable>
