@@ -1,9 +1,24 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+
+import { findControlFaults } from './control-audit';
+import { applyDeviceConditions } from './device-conditions';
 
 const ANIMATION_SETTLE_MS = 600;
+const SETTLE_FRAME_COUNT = 4;
 
-/** Writes screenshots/<size>-<theme>/<name>.png. */
+/** Software GL can spend the whole settling time on compiling shaders. */
+function waitForFrames(page: Page) {
+  return page.evaluate(async (frameCount) => {
+    for (let frame = 0; frame < frameCount; frame++) await new Promise(requestAnimationFrame);
+  }, SETTLE_FRAME_COUNT);
+}
+
+/** Writes screenshots/<project>/<name>.png, and checks the controls that it shows. */
 export async function captureScreen(page: Page, name: string) {
+  const { conditions } = test.info().project.metadata;
+  if (conditions) await applyDeviceConditions(page, conditions);
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  await waitForFrames(page);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
+  expect.soft(await findControlFaults(page), name).toEqual([]);
 }

@@ -37,6 +37,12 @@ test('project list', async ({ page }) => {
   await createPresetProject(page, 'Perovskite', 'Ionic');
   await tapControl(page, 'Projects');
   await captureScreen(page, 'projects-list');
+  await getControl(page, 'Name or formula').fill('zeolite');
+  await captureScreen(page, 'projects-no-match');
+  await tapControl(page, 'Show all projects');
+  await tapControl(page, 'New project');
+  await captureScreen(page, 'projects-new');
+  await tapControl(page, 'Close New project');
   await getControl(page, /^Rock salt,/).click({ delay: 800 });
   await captureScreen(page, 'projects-menu');
   await tapControl(page, 'Rename');
@@ -44,4 +50,12 @@ test('project list', async ({ page }) => {
   await setStandInBehavior(page, { isWriteFailing: true });
   await tapControl(page, 'Save');
   await captureScreen(page, 'projects-save-failed');
+});
+
+test('routes without a project', async ({ page }) => {
+  for (const route of ['plane', 'orbitals']) {
+    await page.goto(`/${route}`);
+    await getControl(page, 'Back').waitFor();
+    await captureScreen(page, `${route}-empty`);
+  }
 });

@@ -1,5 +1,6 @@
 import { createPresetProject, getControl, tapControl, test } from '../support/app-page';
 import { createPlatinum, fillCutSurface, openPlanePanel, tapSiteMarker } from '../support/surface-page';
+import { readViewport } from '../support/viewport-page';
 import { captureScreen } from './capture';
 
 test('CO on Pt(111)', async ({ page }) => {
@@ -18,6 +19,7 @@ test('CO on Pt(111)', async ({ page }) => {
   await tapControl(page, 'CO');
   await tapSiteMarker(page, 'fcc');
   await tapControl(page, 'Done');
+  await readViewport(page);
   await captureScreen(page, 'surface-adsorbed');
 });
 
