@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 2,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: 4,
   },

@@ -94,7 +94,7 @@ export function ProjectAnalysis({ document }: { document: ProjectDocument }): Re
 
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: SCREEN_MARGIN },
-  headerChips: { flexGrow: 100, flexShrink: 1, flexBasis: 240, paddingHorizontal: SCREEN_MARGIN },
+  headerChips: { flexGrow: 100, flexBasis: 320, paddingHorizontal: SCREEN_MARGIN },
   savedButton: { marginLeft: -6, marginRight: -10 },
   tool: { flex: 1 },
 });

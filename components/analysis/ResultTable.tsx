@@ -43,7 +43,8 @@ function Cells({
       key={title}
       variant={variant}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.25}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.15}
       style={{ flex: weight, textAlign: index === 0 ? 'left' : 'right' }}
     >
       {cells[index]}

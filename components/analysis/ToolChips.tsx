@@ -20,7 +20,7 @@ export function ToolChips({ tool, onChange }: ToolChipsProps): ReactElement {
   }, [isNearEnd]);
   useEffect(revealSelection, [revealSelection, tool]);
   return (
-    <ChipRow ref={rowRef} onContentSizeChange={revealSelection}>
+    <ChipRow ref={rowRef} onLayout={revealSelection} onContentSizeChange={revealSelection}>
       {ANALYSIS_TOOLS.map((name) => (
         <Chip key={name} label={TOOL_NAMES[name]} isSelected={name === tool} onPress={() => onChange(name)} />
       ))}

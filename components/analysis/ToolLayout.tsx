@@ -124,6 +124,6 @@ const styles = StyleSheet.create({
     gap: SCREEN_MARGIN,
   },
   column: { flex: 1, gap: 10 },
-  sideColumn: { width: SIDE_PANEL_WIDTH - 2 * SCREEN_MARGIN, gap: 10 },
+  sideColumn: { width: '48%', maxWidth: SIDE_PANEL_WIDTH - 2 * SCREEN_MARGIN, gap: 10 },
   header: { gap: 10 },
 });

@@ -34,7 +34,8 @@ export function AssistantScreen(): ReactElement {
   const isOnline = useIsOnline();
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const keyboardHeight = useKeyboardHeight();
-  const heightBelowScreen = useSafeAreaInsets().bottom + (useIsWideLayout() ? 0 : TAB_BAR_HEIGHT);
+  const isWide = useIsWideLayout();
+  const heightBelowScreen = useSafeAreaInsets().bottom + (isWide ? 0 : TAB_BAR_HEIGHT);
   const hasHeader = useWindowDimensions().height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
   const { messages, loadError } = history;
 
@@ -65,7 +66,7 @@ export function AssistantScreen(): ReactElement {
       <View style={styles.conversation}>{renderConversation()}</View>
       <View
         testID="assistant-footer"
-        style={[styles.footer, { marginBottom: Math.max(0, keyboardHeight - heightBelowScreen) }]}
+        style={[!isWide && styles.footerBar, { marginBottom: Math.max(0, keyboardHeight - heightBelowScreen) }]}
       >
         <View style={styles.footerColumn}>
           {!isOnline && <Notice icon={ICONS.offline} message="The assistant needs a connection." />}
@@ -96,6 +97,6 @@ export function AssistantScreen(): ReactElement {
 
 const useStyles = createStyles(({ colors }) => ({
   conversation: { flex: 1, overflow: 'hidden' },
-  footer: { borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  footerBar: { borderTopWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   footerColumn: { ...CHAT_COLUMN, paddingVertical: 8, gap: 6 },
 }));

@@ -33,6 +33,8 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // Avoids a last line of one short word.
+      lineBreakStrategyIOS="standard"
       style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}
       {...textProps}
     />

@@ -53,14 +53,20 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactElement {
+  const styles = useStyles();
   function handleConfirm(): void {
     onClose();
     onConfirm();
   }
   const footer = (
     <FieldRow>
-      <Button label={cancelLabel} variant="neutral" onPress={onClose} />
-      <Button label={confirmLabel} variant={isDestructive ? 'destructive' : 'primary'} onPress={handleConfirm} />
+      <Button label={cancelLabel} variant="neutral" onPress={onClose} style={styles.choice} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        onPress={handleConfirm}
+        style={styles.choice}
+      />
     </FieldRow>
   );
   return (
@@ -72,6 +78,7 @@ export function ConfirmDialog({
 
 const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1, padding: 12, alignItems: 'center', justifyContent: 'center' },
+  choice: { flexGrow: 1, paddingHorizontal: 6 },
   dialog: {
     width: '100%',
     flexShrink: 1,

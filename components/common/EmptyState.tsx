@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles } from '../../context/theme';
 import { getErrorText } from '../../src/data/error-text';
+import { useIsLowLayout } from '../../src/hooks/useIsLowLayout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -21,11 +22,14 @@ interface EmptyStateProps {
 /** Fills and centers in the space that is left. */
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const isLow = useIsLowLayout();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={styles.badge}>
-        <Icon path={icon} size={32} color="onPrimaryContainer" />
-      </View>
+      {!isLow && (
+        <View style={styles.badge}>
+          <Icon path={icon} size={32} color="onPrimaryContainer" />
+        </View>
+      )}
       <AppText variant="sheetTitle" role="heading" style={styles.text}>
         {title}
       </AppText>

@@ -26,7 +26,13 @@ export function FieldFrame({ label, error, isFocused, isLocked, style, children 
       <View style={[styles.frame, isLocked && styles.locked]}>
         {children}
         <View style={styles.labelRow} aria-hidden>
-          <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+          <AppText
+            variant="caption"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.15}
+            style={styles.label}
+          >
             {label}
           </AppText>
           {isLocked && <Icon path={ICONS.lock} size={13} color="secondaryText" />}

@@ -38,6 +38,7 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
         {isModal && (
           <Pressable
             accessible={false}
+            tabIndex={-1}
             onPress={onClose}
             style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SCREEN_MARGIN } from '../../context/theme';
+import { useIsLowLayout } from '../../src/hooks/useIsLowLayout';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { useProjectActions, useProjectState } from '../../src/hooks/useProject';
 import { AppText } from './AppText';
@@ -48,13 +49,14 @@ export function Screen({ isTab = false, children }: ScreenProps): ReactElement {
 /** The large title of a tab. `children` are its actions. */
 export function ScreenHeader({ title, children }: { title: string; children?: ReactNode }): ReactElement {
   const styles = useStyles();
+  const isLow = useIsLowLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLow && styles.lowHeader]}>
       <AppText
-        variant="screenTitle"
+        variant={isLow ? 'sheetTitle' : 'screenTitle'}
         role="heading"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={styles.screenTitle}
       >
         {title}
@@ -110,12 +112,13 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 8,
   },
+  lowHeader: { minHeight: 52, paddingTop: 4 },
   screenTitle: { flexGrow: 1, flexShrink: 0 },
   detailHeader: {
     minHeight: 56,
     paddingLeft: 4,
     paddingRight: 8,
-    paddingTop: 4,
+    paddingVertical: 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -24,7 +24,7 @@ export function PickerField({ label, valueText, onPress, error, children }: Pick
       <Touchable label={`${label}: ${valueText}`} onPress={onPress} style={styles.value}>
         <View style={styles.text}>
           {children ?? (
-            <AppText variant="fieldValue" numberOfLines={1}>
+            <AppText variant="fieldValue" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
               {valueText}
             </AppText>
           )}

@@ -66,6 +66,8 @@ export function Sheet({
         <BottomSheet
           ref={sheetRef}
           accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableOverDrag={false}

@@ -37,14 +37,15 @@ export interface SurfaceBodyProps {
 }
 
 export function SurfaceBody({ children, footer, isScrollable = true }: SurfaceBodyProps): ReactElement {
+  const contentStyle = [styles.content, Boolean(footer) && styles.contentAboveFooter];
   return (
     <>
       {isScrollable ? (
-        <FormScrollView style={styles.body} contentContainerStyle={styles.content}>
+        <FormScrollView style={styles.body} contentContainerStyle={contentStyle}>
           {children}
         </FormScrollView>
       ) : (
-        <View style={[styles.body, styles.content]}>{children}</View>
+        <View style={[styles.body, contentStyle]}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </>
@@ -60,8 +61,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: 6 },
   body: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12, gap: 12 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12, gap: 8 },
+  contentAboveFooter: { paddingBottom: 4 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12, gap: 8 },
 });

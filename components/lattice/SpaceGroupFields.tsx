@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CRYSTAL_SYSTEMS, type CrystalSystem } from '../../src/utils/symmetry/crystal-system';
 import { describeSetting, formatSystemName, searchSpaceGroups } from '../../src/utils/symmetry/space-group-text';
@@ -24,6 +24,19 @@ const SYSTEM_OPTIONS = [...CRYSTAL_SYSTEMS]
   .reverse()
   .map((system) => ({ value: system, label: formatSystemName(system) }));
 
+const ROW_HEIGHT = 50;
+const VISIBLE_ROW_COUNT = 8;
+
+function getRowLayout(_: unknown, index: number): { length: number; offset: number; index: number } {
+  return { length: ROW_HEIGHT, offset: ROW_HEIGHT * index, index };
+}
+
+/** Returns the first row to show, so that the row of `setting` is in the upper half of the list. */
+function findFirstVisibleIndex(rows: readonly SpaceGroupSetting[], setting: SpaceGroupSetting): number {
+  const selectedIndex = rows.findIndex(({ number }) => number === setting.number);
+  return Math.max(selectedIndex - 2, 0);
+}
+
 function SpaceGroupDialog({
   system,
   setting,
@@ -45,7 +58,10 @@ function SpaceGroupDialog({
         onSubmitEditing={() => query && matches[0] && selectSetting(matches[0])}
       />
       <FlatList
+        key={query}
         data={matches}
+        getItemLayout={query ? undefined : getRowLayout}
+        initialScrollIndex={query ? undefined : findFirstVisibleIndex(matches, setting)}
         keyExtractor={({ hallNumber }) => String(hallNumber)}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
@@ -55,14 +71,16 @@ function SpaceGroupDialog({
           </AppText>
         }
         renderItem={({ item }) => (
-          <ListRow
-            label={formatSpaceGroupLabel(item)}
-            description={query && formatSystemName(item.crystalSystem)}
-            isSelected={item.number === setting.number}
-            onPress={() => selectSetting(item)}
-          >
-            <SpaceGroupSymbol setting={item} />
-          </ListRow>
+          <View style={styles.row}>
+            <ListRow
+              label={formatSpaceGroupLabel(item)}
+              description={query && formatSystemName(item.crystalSystem)}
+              isSelected={item.number === setting.number}
+              onPress={() => selectSetting(item)}
+            >
+              <SpaceGroupSymbol setting={item} />
+            </ListRow>
+          </View>
         )}
       />
     </Dialog>
@@ -76,7 +94,7 @@ export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
   const settingOptions = listSettings(setting.number).map((value) => ({ value, label: describeSetting(value) }));
   return (
     <>
-      <FieldRow>
+      <FieldRow weights={[9, 10]}>
         <SelectField
           label="Crystal system"
           options={SYSTEM_OPTIONS}
@@ -100,6 +118,7 @@ export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { height: 400, flexGrow: 0, flexShrink: 1, marginHorizontal: -8 },
+  row: { minHeight: ROW_HEIGHT },
+  list: { height: ROW_HEIGHT * VISIBLE_ROW_COUNT, flexGrow: 0, flexShrink: 1, marginHorizontal: -8 },
   empty: { padding: 12 },
 });

@@ -29,13 +29,13 @@ function Reading({ label, value, unit }: { label: string; value: string; unit: s
   const styles = useStyles();
   return (
     <View accessible aria-label={`${label}: ${value} ${unit}`} style={styles.reading}>
-      <AppText variant="caption" numberOfLines={1}>
+      <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
       </AppText>
       <AppText variant="fieldValue" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
         {value}
       </AppText>
-      <AppText variant="tool" color="secondaryText" numberOfLines={1}>
+      <AppText variant="tool" color="secondaryText" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {unit}
       </AppText>
     </View>

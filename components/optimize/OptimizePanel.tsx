@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOptimization } from '../../src/hooks/useOptimization';
 import { Button } from '../common/Button';
-import { ICONS } from '../common/icons';
 import { Panel, type CoveredArea } from '../common/Panel';
 import { SwitchRow } from '../common/SwitchRow';
 import { EnergyCard } from './EnergyCard';
@@ -27,7 +26,6 @@ export function OptimizePanel({ onClose, onCoverChange }: OptimizePanelProps): R
     <View style={styles.actions}>
       <Button
         label="Optimise again"
-        icon={ICONS.optimize}
         variant="tonal"
         isDisabled={isRunning}
         onPress={() => startRun(releasesFramework)}

@@ -58,7 +58,7 @@ export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElem
               <View style={[styles.ring, isSelected && styles.selectedRing]}>
                 <PresetThumbnail preset={candidate} size={70} />
               </View>
-              <AppText variant="caption" color={isSelected ? 'primary' : 'text'}>
+              <AppText variant="caption" color={isSelected ? 'primary' : 'text'} maxFontSizeMultiplier={1.2}>
                 {candidate.label}
               </AppText>
             </Touchable>

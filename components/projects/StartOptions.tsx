@@ -32,7 +32,9 @@ export function StartOptions({ onSelect }: { onSelect: (id: StartOptionId) => vo
           <View style={styles.badge}>
             <Icon path={icon} size={21} color="onPrimaryContainer" />
           </View>
-          <AppText variant="strong">{label}</AppText>
+          <AppText variant="strong" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
           <AppText variant="secondary" style={styles.description}>
             {description}
           </AppText>

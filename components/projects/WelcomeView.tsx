@@ -24,7 +24,7 @@ export function WelcomeView({ onStart }: { onStart: (id: StartOptionId) => void 
           Everything you model stays on this device and works offline.
         </AppText>
       </View>
-      <View style={isWide && styles.column}>
+      <View style={isWide && [styles.column, styles.optionsColumn]}>
         <StartOptions onSelect={onStart} />
       </View>
     </ScrollView>
@@ -33,8 +33,9 @@ export function WelcomeView({ onStart }: { onStart: (id: StartOptionId) => void 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 20, justifyContent: 'center', gap: 22 },
-  wideContent: { flexDirection: 'row', alignItems: 'center', gap: 32 },
+  wideContent: { flexDirection: 'row', alignItems: 'center', gap: 24 },
   column: { flex: 1, maxWidth: 420 },
+  optionsColumn: { flex: 1.3 },
   introduction: { alignItems: 'center', gap: 6 },
   text: { maxWidth: 310, textAlign: 'center' },
 });

@@ -25,7 +25,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   const styles = useStyles();
   const isRail = useIsWideLayout();
   const barStyle = isRail
-    ? [styles.rail, { paddingTop: insets.top + 16, paddingLeft: insets.left + 8 }]
+    ? [styles.rail, { paddingTop: insets.top + 16, paddingLeft: Math.max(insets.left, 8) }]
     : [styles.bar, { paddingBottom: insets.bottom }];
   return (
     <View role="tablist" style={barStyle}>

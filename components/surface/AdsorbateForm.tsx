@@ -76,7 +76,7 @@ export function AdsorbateForm({
           />
         ))}
       </ChipRow>
-      <FieldRow>
+      <FieldRow weights={[4, 5, 4.4]}>
         {isAtom && (
           <ElementField symbol={adsorbate.anchor} recentSymbols={recentElements} isCompact onChange={chooseElement} />
         )}

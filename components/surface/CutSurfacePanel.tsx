@@ -135,7 +135,7 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
           onChange={(terminationId) => updateParameters({ terminationId })}
         />
       )}
-      <FieldRow>
+      <FieldRow weights={[3, 4, 4]}>
         {renderField('Layers', layerCount, SLAB_LIMITS.layerCount, (value) => ({ layerCount: value }))}
         {renderField(
           'Fixed layers',

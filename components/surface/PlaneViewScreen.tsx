@@ -48,7 +48,7 @@ function PlaneView({
 }): ReactElement {
   const styles = useStyles();
   const isWide = useIsWideLayout();
-  const { bottom: bottomInset } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const { playHapticTick } = useServices();
   const { commitEdit } = useProjectActions();
@@ -101,6 +101,17 @@ function PlaneView({
     return <SurfaceCanvas key={surface.side} surface={surface} kinds={shownKinds} onSiteTap={addAdsorbate} />;
   }
 
+  // The surface and the controls' color run under the system bars, for which the screen has left room.
+  const extension = {
+    marginLeft: -insets.left,
+    marginRight: -insets.right,
+    marginBottom: keyboardHeight - insets.bottom,
+  };
+  const controlsPadding = {
+    paddingLeft: SCREEN_MARGIN + (isWide ? 0 : insets.left),
+    paddingRight: SCREEN_MARGIN + insets.right,
+    paddingBottom: 8 + (keyboardHeight > 0 ? 0 : insets.bottom),
+  };
   return (
     <>
       <DetailHeader title={TITLE} subtitle={project.name}>
@@ -112,14 +123,11 @@ function PlaneView({
         />
         <Button label="Done" variant="plain" isCompact onPress={navigateBack} />
       </DetailHeader>
-      <View style={[styles.body, isWide && styles.wideBody, { marginBottom: keyboardHeight - bottomInset }]}>
+      <View style={[styles.body, isWide && styles.wideBody, extension]}>
         <View style={styles.body}>{renderSurface()}</View>
         <FormScrollView
-          style={isWide ? styles.sideControls : styles.controls}
-          contentContainerStyle={[
-            styles.controlsContent,
-            { paddingBottom: 8 + (keyboardHeight > 0 ? 0 : bottomInset) },
-          ]}
+          style={isWide ? [styles.sideControls, { width: SIDE_PANEL_WIDTH + insets.right }] : styles.controls}
+          contentContainerStyle={[styles.controlsContent, controlsPadding]}
         >
           <SiteFilter kinds={kinds} hiddenKinds={hiddenKinds} onChange={setHiddenKinds} />
           <AdsorbateForm choice={choice} onChange={setChoice} />
@@ -173,7 +181,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  sideControls: { flexGrow: 0, width: SIDE_PANEL_WIDTH, backgroundColor: colors.surface },
-  controlsContent: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 6, gap: 8 },
+  sideControls: { flexGrow: 0, backgroundColor: colors.surface },
+  controlsContent: { paddingTop: 6, gap: 8 },
   status: { minHeight: 36 },
 }));

@@ -13,6 +13,9 @@ import { AppText } from '../common/AppText';
 import { IconButton } from '../common/Button';
 import { ICONS } from '../common/icons';
 
+/** The greatest text scale at which a short formula, the site count and the selection count fit a narrow phone. */
+const STATUS_FONT_SCALE = 1.1;
+
 /** A long formula is cut short before the counts are. */
 function StatusBar({ structure: { lattice, sites } }: { structure: Structure }): ReactElement {
   const selectionCount = useWorkspaceState((state) => countSelection(state.selection));
@@ -24,10 +27,10 @@ function StatusBar({ structure: { lattice, sites } }: { structure: Structure }):
   const separator = formula && '\u00a0·\u00a0';
   return (
     <View accessible role="status" aria-label={formula ? `${formula} · ${counts}` : counts} style={styles.status}>
-      <AppText variant="secondary" numberOfLines={1} style={styles.formula}>
+      <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={STATUS_FONT_SCALE} style={styles.formula}>
         {formula}
       </AppText>
-      <AppText variant="secondary" numberOfLines={1} style={styles.counts}>
+      <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={STATUS_FONT_SCALE} style={styles.counts}>
         {separator + counts}
       </AppText>
     </View>
@@ -47,7 +50,7 @@ export function WorkspaceHeader({
   const { stepHistory, setPanel } = useWorkspaceActions();
   return (
     <View style={styles.header}>
-      <View style={styles.titles}>
+      <View style={[styles.titles, Boolean(children) && styles.titlesBesideActions]}>
         <AppText variant="heading" role="heading" numberOfLines={1}>
           {document.project.name}
         </AppText>
@@ -70,7 +73,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  titles: { flex: 1, minWidth: 150 },
+  titles: { flex: 1 },
+  titlesBesideActions: { minWidth: 150 },
   status: { flexDirection: 'row' },
   formula: { flexShrink: 1 },
   counts: { flexShrink: 0, maxWidth: '100%' },

@@ -22,7 +22,7 @@ export function WorkspaceScreen(): ReactElement {
     <Screen isTab>
       <ScreenHeader title="Workspace" />
       {isRestoring ? (
-        <LoadingState label="Opening your last project" />
+        <LoadingState label="Opening the last project…" />
       ) : (
         <EmptyState
           icon={ICONS.crystal}

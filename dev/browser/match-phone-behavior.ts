@@ -16,6 +16,9 @@ export function matchPhoneBehavior(): void {
       event.preventDefault();
   });
 
+  // iOS breaks the lines of an AppText so that the last one is not a single short word.
+  document.head.insertAdjacentHTML('beforeend', '<style>[dir="auto"] { text-wrap-style: pretty; }</style>');
+
   // A browser scrolls even a clipping view to reveal an element, such as a sheet that is still sliding in.
   const resetScroll = ({ target }: Event): void => {
     if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') target.scrollTop = 0;

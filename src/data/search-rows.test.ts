@@ -12,7 +12,7 @@ test('a formula that is the title gets subscripts, and is not repeated in the pr
 
 test('a charge and the digits of a name stay as they are', () => {
   const row = { id: '1117', title: 'Ion B12', preview: 'O4S-2 · 96.07', source: 'pubchem' };
-  expect(formatRowTexts(row)).toMatchObject({ title: 'Ion B12', preview: 'O₄S-2 · 96.07' });
+  expect(formatRowTexts(row)).toMatchObject({ title: 'Ion B12', preview: 'O₄S-2 · 96.07 g/mol' });
 });
 
 test('a material’s project is named with its ID', () => {

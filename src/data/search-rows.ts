@@ -25,7 +25,9 @@ function formatCredit({ id, source }: SearchRow): string {
 
 /** The preview starts with the formula. Its counts become subscripts, and a charge such as "-2" stays as it is. */
 export function formatRowTexts(row: SearchRow): RowTexts {
-  const [formula, ...details] = row.preview.split(PREVIEW_SEPARATOR);
+  const [formula, ...values] = row.preview.split(PREVIEW_SEPARATOR);
+  // PubChem's only detail is the molar mass.
+  const details = row.source === 'pubchem' ? values.map((molarMass) => `${molarMass} g/mol`) : values;
   const subscriptedFormula = formula.replace(/[A-Za-z)][\d.]+/g, convertToSubscripts);
   const credit = formatCredit(row);
   if (row.title === formula) return { title: subscriptedFormula, preview: details.join(PREVIEW_SEPARATOR), credit };

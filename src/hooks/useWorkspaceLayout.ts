@@ -1,11 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsLowLayout } from './useIsLowLayout';
 import { useIsWideLayout } from './useIsWideLayout';
 
 /** In points: the rail, a viewport wide enough for the toolbar, and the side panel. */
 const DOCK_MIN_WIDTH = 1000;
-/** In points. A lower window, a phone on its side, has no room for controls below the structure. */
-const STACK_MIN_HEIGHT = 500;
 
 export interface WorkspaceLayout {
   /** The Lattice and Display panels stay open beside the viewport. */
@@ -15,8 +14,8 @@ export interface WorkspaceLayout {
 }
 
 export function useWorkspaceLayout(): WorkspaceLayout {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
   const isWide = useIsWideLayout();
-  const isLow = height < STACK_MIN_HEIGHT && width > height;
+  const isLow = useIsLowLayout();
   return { hasDock: width >= DOCK_MIN_WIDTH && !isLow, hasControlsAtSide: isLow, hasActionsInHeader: isWide || isLow };
 }

@@ -6,7 +6,7 @@ import { createTestStore } from '../support/project-store';
 import { pressControl, renderApp, typeIntoField } from '../support/render-app';
 
 const OFFLINE_NOTICE = 'Search needs a connection; modelling still works.';
-const ASPIRIN_ROW = 'Aspirin, C₉H₈O₄ · 180.16, PubChem · CID 2244';
+const ASPIRIN_ROW = 'Aspirin, C₉H₈O₄ · 180.16 g/mol, PubChem · CID 2244';
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const listProjects = (connection) => createTestStore(connection).storage.listProjects();

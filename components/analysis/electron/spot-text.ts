@@ -31,5 +31,7 @@ export function describeSpots(view: SpotView): string | null {
   if (previousIndex === undefined) return description;
   const [latest, previous] = [view.spots[latestIndex], view.spots[previousIndex]];
   const angle = computeAngleDegrees([latest.x, latest.y, 0], [previous.x, previous.y, 0]);
-  return `${description} · ${angle.toFixed(2)}° to (${formatIndices(previous.indices[view.indexBasis])})`;
+  const angleText = `${angle.toFixed(2)}° to (${formatIndices(previous.indices[view.indexBasis])})`;
+  // No-break spaces keep a narrow card from wrapping inside the indices.
+  return `${description} · ${angleText.replaceAll(' ', '\u00a0')}`;
 }

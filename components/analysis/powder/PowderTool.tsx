@@ -109,7 +109,6 @@ export function PowderTool({ session }: { session: ToolSession<'xrd'> }): ReactE
         options={STYLE_OPTIONS}
         value={display.style}
         onChange={(style) => session.changeDisplay({ style })}
-        style={{ flexShrink: 1 }}
       />
     </>
   );

@@ -126,7 +126,7 @@ export function SymmetryPanel({ document: { structure }, onClose, onCoverChange 
           onChange={setToleranceAngstrom}
         />
       </FieldRow>
-      {state.status === 'running' && <LoadingState label="Finding symmetry" onCancel={cancelJob} />}
+      {state.status === 'running' && <LoadingState label="Finding symmetry…" onCancel={cancelJob} />}
       {state.status === 'cancelled' && <Notice message="The search was cancelled." action={retry} />}
       {state.status === 'failed' && <Notice tone="error" message={getErrorText(state.error)} action={retry} />}
       {state.status === 'done' && input && (

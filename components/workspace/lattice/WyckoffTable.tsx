@@ -8,28 +8,30 @@ import type { WyckoffSite } from '../../../src/utils/symmetry/symmetry-dataset';
 import { formatCount, formatNumber } from '../../../src/utils/text/number-text';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
+import { OverbarText } from '../../lattice/OverbarText';
 
 const MAX_ROW_COUNT = 60;
 const COLUMNS = [
-  { title: 'Site', weight: 2 },
-  { title: 'Wyckoff', weight: 2.3 },
-  { title: 'Symm.', weight: 2.2 },
-  { title: 'x, y, z', weight: 6.5 },
+  { title: 'Site', weight: 1.8 },
+  { title: 'Wyckoff', weight: 2.9 },
+  { title: 'Symm.', weight: 2.6, hasOverbars: true },
+  { title: 'x, y, z', weight: 6 },
 ];
 
 function Row({ cells, isHeader = false }: { cells: readonly string[]; isHeader?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View accessible aria-label={cells.join(', ')} style={[styles.row, isHeader && styles.header]}>
-      {COLUMNS.map(({ title, weight }, index) => (
-        <AppText
-          key={title}
-          variant={isHeader ? 'caption' : 'secondary'}
-          color={isHeader ? undefined : 'text'}
-          style={{ flex: weight }}
-        >
-          {cells[index]}
-        </AppText>
+      {COLUMNS.map(({ title, weight, hasOverbars }, index) => (
+        <View key={title} style={{ flex: weight }}>
+          {hasOverbars && !isHeader ? (
+            <OverbarText text={cells[index]} variant="secondary" />
+          ) : (
+            <AppText variant={isHeader ? 'caption' : 'secondary'} color={isHeader ? undefined : 'text'}>
+              {cells[index]}
+            </AppText>
+          )}
+        </View>
       ))}
     </View>
   );

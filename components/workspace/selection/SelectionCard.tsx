@@ -41,7 +41,7 @@ function Hint({ structure }: { structure: Structure }): ReactElement {
   if (isSelecting && !hasSeenGestures) {
     return (
       <>
-        <AppText variant="label" numberOfLines={2} style={styles.texts}>
+        <AppText variant="label" style={styles.texts}>
           Drag to rotate, pinch to zoom, and pan with two fingers.
         </AppText>
         <Button label="Got it" variant="plain" isCompact onPress={() => setHasSeenGestures(true)} />
@@ -49,7 +49,7 @@ function Hint({ structure }: { structure: Structure }): ReactElement {
     );
   }
   return (
-    <AppText variant="secondary" numberOfLines={2} style={styles.hint}>
+    <AppText variant="secondary" style={styles.hint}>
       {toolHint}
     </AppText>
   );

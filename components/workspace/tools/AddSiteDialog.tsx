@@ -6,7 +6,6 @@ import { useWorkspaceActions, useWorkspaceState } from '../../../src/hooks/useWo
 import { ZERO_VECTOR, type Vector3 } from '../../../src/utils/geometry/vector';
 import { addSites, listSitePositions } from '../../../src/utils/structure/edits/add-sites';
 import type { Structure } from '../../../src/utils/structure/types';
-import { formatSpaceGroupSymbol } from '../../../src/utils/symmetry/space-group-text';
 import { getSetting, P1_HALL_NUMBER } from '../../../src/utils/symmetry/space-groups';
 import { formatCount } from '../../../src/utils/text/number-text';
 import { AppText } from '../../common/AppText';
@@ -64,7 +63,7 @@ export function AddSiteDialog({ structure, onClose }: { structure: Structure; on
       {setting && (
         <SwitchRow
           label="Apply the space group"
-          description={`Multiplicity ${orbit.length} in ${formatSpaceGroupSymbol(setting)}`}
+          description={`Multiplicity ${orbit.length} in space group ${setting.number}`}
           isOn={appliesGroup}
           onChange={setAppliesGroup}
         />
