@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 
 import { createStyles, TOUCH_TARGET, useTheme } from '../../context/theme';
 import { getElementColor } from '../../src/utils/scene/colors';
@@ -67,6 +67,7 @@ export function ElementPicker({
 }: ElementPickerProps): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
+  const tableRef = useRef<ScrollView>(null);
   const matches = searchElements(query);
   const shortcuts = [...new Set([...recentSymbols, ...COMMON_SYMBOLS])].slice(0, COMMON_SYMBOLS.length).map(getElement);
 
@@ -74,6 +75,13 @@ export function ElementPicker({
     onClose();
     onSelect(symbol);
   }
+
+  function revealSelection({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!selectedSymbol) return;
+    const { column } = getTablePosition(getElement(selectedSymbol));
+    tableRef.current?.scrollTo({ x: (column + 1) * TILE_PITCH - layout.width / 2, animated: false });
+  }
+
   const renderTile = (element: ChemicalElement): ReactElement => (
     <ElementTile
       key={element.symbol}
@@ -94,7 +102,13 @@ export function ElementPicker({
       <View style={styles.tiles}>{(query ? matches : shortcuts).map(renderTile)}</View>
       {matches.length === 0 && <AppText color="secondaryText">No element matches. Try its symbol, such as Fe.</AppText>}
       {!query && (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.tableScroller}>
+        <ScrollView
+          ref={tableRef}
+          horizontal
+          onLayout={revealSelection}
+          keyboardShouldPersistTaps="handled"
+          style={styles.tableScroller}
+        >
           <View style={styles.table}>
             {ELEMENTS.map((element) => {
               const { row, column } = getTablePosition(element);
