@@ -1,6 +1,6 @@
 const ESBUILD_TRANSFORMER = '<rootDir>/tests/support/esbuild-transformer.js';
 const WASM_SETUP = '<rootDir>/tests/support/wasm-setup.ts';
-const CHEMISTRY_PACKAGES = 'openchemlib|@spglib|quickhull3d';
+const CHEMISTRY_PACKAGES = 'openchemlib|@spglib';
 const ES_MODULE_PACKAGES = `${CHEMISTRY_PACKAGES}|three|d3-[a-z-]+|internmap|p-queue|p-timeout`;
 const REACT_NATIVE_PACKAGES =
   '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@react-three';
