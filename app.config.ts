@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-font',
     'expo-asset',
+    './left-to-right.config.js',
     ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
     [
       'expo-speech-recognition',
