@@ -22,6 +22,8 @@ export function ComputeHost({ client }: { client: WebViewComputeClient }): React
     const timer = setTimeout(() => client.loadPage(), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [client]);
+  // Android can recreate its activity, and so this view, while the client lives on.
+  useEffect(() => () => client.handleTermination(), [client]);
   return (
     <View aria-hidden style={styles.host}>
       {loadCount > 0 && (

@@ -1,6 +1,11 @@
-import { act, fireEvent, renderHook, screen } from 'expo-router/testing-library';
+import { act, fireEvent, render, renderHook, screen } from 'expo-router/testing-library';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
+import { ComputeHost } from '../../components/shell/ComputeHost';
+import { ServicesProvider } from '../../context/services';
+import { ChunkedChannel } from '../../src/data/worker/chunked-channel';
+import { WebViewComputeClient } from '../../src/data/worker/webview-compute-client';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
 import { createPresetDraft } from '../support/presets';
 import { pressControl, renderApp } from '../support/render-app';
@@ -46,6 +51,42 @@ test('screen readers skip the screen behind a dialog until it closes', async () 
   expect(screen.queryByLabelText(/^Rock salt/)).toBeNull();
   await pressControl(/^Close Rename/);
   expect(screen.getByLabelText(/^Rock salt/)).toBeOnTheScreen();
+});
+
+/** Loses the frames that arrive before it has loaded, and then answers every job with its input. */
+function EchoPage({ onMessage, ref }) {
+  const channelRef = useRef(null);
+  const onMessageRef = useRef(onMessage);
+  useImperativeHandle(ref, () => ({ postMessage: (frame) => channelRef.current?.receiveFrame(frame) }), []);
+  useEffect(() => {
+    const channel = new ChunkedChannel(
+      (frame) => setTimeout(() => onMessageRef.current(frame)),
+      ({ jobId, payload }) => channel.send({ type: 'result', jobId, payload }),
+    );
+    const timer = setTimeout(() => {
+      channelRef.current = channel;
+      channel.send({ type: 'ready' });
+    }, 100);
+    return () => clearTimeout(timer);
+  }, []);
+  return null;
+}
+
+test('jobs still run after the root view has been recreated', async () => {
+  jest.useFakeTimers();
+  const client = new WebViewComputeClient();
+  const onResult = jest.fn();
+  for (const input of ['first', 'second']) {
+    const { unmount } = render(
+      <ServicesProvider services={{ WebViewHost: EchoPage }}>
+        <ComputeHost client={client} />
+      </ServicesProvider>,
+    );
+    await act(async () => void client.runJob('job', input).then(onResult));
+    await act(() => jest.advanceTimersByTimeAsync(200));
+    unmount();
+  }
+  expect(onResult.mock.calls).toEqual([['first'], ['second']]);
 });
 
 if (Platform.OS === 'android') {

@@ -70,10 +70,12 @@ export class WebViewComputeClient implements ComputeClient {
     this.channel.receiveFrame(frame);
   }
 
-  /** The system killed the page. Each job is resubmitted once, since the job itself may be what exhausts memory. */
+  /** The page was killed or unmounted. Each job is resubmitted once, since it may be what exhausts memory. */
   handleTermination(): void {
     clearTimeout(this.readyTimer);
     this.pageState = 'unloaded';
+    // The old channel may be waiting for an acknowledgement that will never come.
+    this.channel = this.createChannel();
     for (const [jobId, job] of this.jobs) {
       if (job.hasBeenResubmitted)
         this.rejectJob(
