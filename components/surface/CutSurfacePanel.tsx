@@ -7,8 +7,8 @@ import { useJobResult } from '../../src/hooks/useComputeJob';
 import { useCreateProject } from '../../src/hooks/useCreateProject';
 import { useLatestResult } from '../../src/hooks/useLatestResult';
 import { useWorkspaceActions } from '../../src/hooks/useWorkspace';
-import type { Limits } from '../../src/utils/geometry/cell-limits';
 import { AXES, mapVector } from '../../src/utils/geometry/vector';
+import type { Limits } from '../../src/utils/numbers';
 import { isCrystal } from '../../src/utils/structure/structure';
 import type { Crystal } from '../../src/utils/structure/types';
 import {

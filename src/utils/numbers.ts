@@ -1,3 +1,9 @@
+/** An inclusive range. */
+export interface Limits {
+  readonly minimum: number;
+  readonly maximum: number;
+}
+
 export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }

@@ -1,10 +1,6 @@
 /** The range of each numeric parameter, declared once for the fields and the jobs. */
 import { DomainError } from '../errors';
-
-export interface ParameterLimit {
-  readonly minimum: number;
-  readonly maximum: number;
-}
+import type { Limits } from '../numbers';
 
 export const PARAMETER_LIMITS = {
   wavelengthAngstrom: { minimum: 0.05, maximum: 20 },
@@ -20,7 +16,7 @@ export const PARAMETER_LIMITS = {
   timeStepFemtoseconds: { minimum: 0.001, maximum: 1e9 },
   measuredScale: { minimum: 0.001, maximum: 1000 },
   zeroShiftDegrees: { minimum: -5, maximum: 5 },
-} as const satisfies Record<string, ParameterLimit>;
+} as const satisfies Record<string, Limits>;
 
 export type ParameterName = keyof typeof PARAMETER_LIMITS;
 

@@ -1,9 +1,5 @@
+import type { Limits } from '../numbers';
 import type { CellParameterName } from '../symmetry/crystal-system';
-
-export interface Limits {
-  readonly minimum: number;
-  readonly maximum: number;
-}
 
 const LENGTH_LIMITS_ANGSTROM: Limits = { minimum: 0.5, maximum: 100 };
 const ANGLE_LIMITS_DEGREES: Limits = { minimum: 20, maximum: 160 };
