@@ -122,7 +122,12 @@ test.each(['gaussian', 'pseudoVoigt', 'lorentzian'])(
 test('the phase tables agree with the direct sum in a triclinic cell of several blocks', () => {
   const { lattice, sites } = createRandomCrystal(createCell(9, 11, 14, 72, 115, 98), 300);
   const reflections = buildReflectionList(lattice.vectors, listReflectionRows(lattice.vectors, 0.4));
-  const squaredFactors = computeSquaredStructureFactors(sites, reflections, () => () => 1, ignoreProgress);
+  const squaredFactors = computeSquaredStructureFactors(
+    sites,
+    reflections,
+    () => ({ a: [], b: [], c: 1 }),
+    ignoreProgress,
+  );
   expect(squaredFactors.length).toBeGreaterThan(100);
   squaredFactors.forEach((value, index) => {
     const phases = sites.map(

@@ -34,6 +34,7 @@ export function listReflectionRows(vectors: Matrix3, gMax: number): ReflectionRo
   const squaredCStar = computeDotProduct(cStar, cStar);
   const radius = gMax * (1 + LIMIT_TOLERANCE);
   const [hMax, kMax] = vectors.map((vector) => Math.floor(radius * computeLength(vector)));
+  // `| 0` keeps the indices small integers, never −0, so that the engine compiles the sums for one shape of row.
   const rows: ReflectionRow[] = [];
   for (let h = 0; h <= hMax; h++) {
     for (let k = h === 0 ? 0 : -kMax; k <= kMax; k++) {
@@ -45,7 +46,7 @@ export function listReflectionRows(vectors: Matrix3, gMax: number): ReflectionRo
       );
       const lMin = h === 0 && k === 0 ? 1 : Math.ceil(center - halfWidth);
       const lMax = Math.floor(center + halfWidth);
-      if (lMin <= lMax) rows.push({ h, k, lMin: lMin | 0, lMax: lMax | 0 });
+      if (lMin <= lMax) rows.push({ h: h | 0, k: k | 0, lMin: lMin | 0, lMax: lMax | 0 });
     }
   }
   return rows;

@@ -12,19 +12,17 @@ import xrayFormFactors from '../tables/xray-form-factors.json';
 
 export type Radiation = 'xray' | 'neutron' | 'electron';
 
-/** Returns the amplitude at s², in 1/Å². */
-export type FormFactor = (squaredS: number) => number;
-
-interface GaussianExpansion {
+/** Σ aᵢ exp(−bᵢ s²) + c. */
+export interface FormFactor {
   readonly a: readonly number[];
   readonly b: readonly number[];
-  readonly c?: number;
+  readonly c: number;
 }
 
 /** The X-ray and electron expansions hold for s ≤ 2 1/Å. */
 export const MAX_FORM_FACTOR_G = 4;
 
-const EXPANSIONS: Record<Radiation, Readonly<Record<string, GaussianExpansion | undefined>>> = {
+const EXPANSIONS: Record<Radiation, Readonly<Record<string, (Omit<FormFactor, 'c'> & { c?: number }) | undefined>>> = {
   xray: xrayFormFactors,
   electron: electronFormFactors,
   neutron: Object.fromEntries(Object.entries(neutronScatteringLengths).map(([key, c]) => [key, { a: [], b: [], c }])),
@@ -39,9 +37,12 @@ export function getFormFactor(radiation: Radiation, element: string): FormFactor
     });
   }
   const { a, b, c = 0 } = expansion;
-  return (squaredS) => {
-    let amplitude = c;
-    for (let term = 0; term < a.length; term++) amplitude += a[term] * Math.exp(-b[term] * squaredS);
-    return amplitude;
-  };
+  return { a, b, c };
+}
+
+/** Returns the amplitude at `squaredS`, in 1/Å². */
+export function evaluateFormFactor({ a, b, c }: FormFactor, squaredS: number): number {
+  let amplitude = c;
+  for (let term = 0; term < a.length; term++) amplitude += a[term] * Math.exp(-b[term] * squaredS);
+  return amplitude;
 }

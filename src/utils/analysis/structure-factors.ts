@@ -8,7 +8,7 @@ import { AXES, type Vector3 } from '../geometry/vector';
 import type { ProgressReporter } from '../jobs/types';
 import type { Site } from '../structure/types';
 import type { ReflectionList, ReflectionRow } from './reflections';
-import type { FormFactor } from './scattering';
+import { evaluateFormFactor, type FormFactor } from './scattering';
 
 interface Atom {
   readonly position: Vector3;
@@ -47,7 +47,7 @@ function findMaximumOrders(rows: readonly ReflectionRow[]): number[] {
   for (const { h, k, lMin, lMax } of rows) {
     orders[0] = Math.max(orders[0], h);
     orders[1] = Math.max(orders[1], Math.abs(k));
-    orders[2] = Math.max(orders[2], -lMin, lMax);
+    orders[2] = Math.max(orders[2], 0 - lMin, lMax);
   }
   return orders;
 }
@@ -97,8 +97,8 @@ function addRowSums(
   const { real, imaginary } = phases;
   const { real: cosZ, imaginary: sinZ } = tableZ;
   const atomCount = real.length;
-  const lastOrder = Math.max(lMax, -lMin);
-  for (let order = Math.max(0, lMin, -lMax); order <= lastOrder; order++) {
+  const lastOrder = Math.max(lMax, 0 - lMin);
+  for (let order = Math.max(0, lMin, 0 - lMax); order <= lastOrder; order++) {
     let realCosine = 0;
     let realSine = 0;
     let imaginaryCosine = 0;
@@ -115,7 +115,7 @@ function addRowSums(
       sums.real[zeroIndex + order] += realCosine - imaginarySine;
       sums.imaginary[zeroIndex + order] += imaginaryCosine + realSine;
     }
-    if (order > 0 && -order >= lMin) {
+    if (order > 0 && order + lMin <= 0) {
       sums.real[zeroIndex - order] += realCosine + imaginarySine;
       sums.imaginary[zeroIndex - order] += imaginaryCosine - realSine;
     }
@@ -141,7 +141,7 @@ function addElementAmplitudes(
   factors: ComplexArray,
 ): void {
   for (let index = 0; index < squaredLengths.length; index++) {
-    const amplitude = formFactor(squaredLengths[index] / 4);
+    const amplitude = evaluateFormFactor(formFactor, squaredLengths[index] / 4);
     factors.real[index] += amplitude * sums.real[index];
     factors.imaginary[index] += amplitude * sums.imaginary[index];
   }
@@ -180,7 +180,7 @@ export function computeSquaredStructureFactors(
       reportProgress({ fraction: summedAtomCount / atomCount });
     }
     addElementAmplitudes(formFactor, squaredLengths, sums, factors);
-    extinctionLimit += 1e-8 * atoms.length * formFactor(0) ** 2;
+    extinctionLimit += 1e-8 * atoms.length * evaluateFormFactor(formFactor, 0) ** 2;
   }
   return squareMagnitudes(factors, extinctionLimit);
 }
