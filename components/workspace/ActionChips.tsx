@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useServices } from '../../context/services';
 import type { ProjectDocument } from '../../src/data/projects/types';
@@ -16,11 +17,15 @@ export function ActionChips({ document, hasDock }: { document: ProjectDocument; 
   const actions = WORKSPACE_ACTIONS.filter(
     ({ isAvailable, isDocked }) => !(hasDock && isDocked) && (isAvailable?.(document) ?? true),
   );
+  // On Android, a touch on a transparent view without a gesture of its own also reaches the 3D view behind it.
+  const [scrollGesture] = useState(() => Gesture.Native());
   return (
-    <ChipRow>
-      {actions.map((action) => (
-        <ActionChip key={action.label} action={action} />
-      ))}
-    </ChipRow>
+    <GestureDetector gesture={scrollGesture} touchAction="pan-x">
+      <ChipRow>
+        {actions.map((action) => (
+          <ActionChip key={action.label} action={action} />
+        ))}
+      </ChipRow>
+    </GestureDetector>
   );
 }
