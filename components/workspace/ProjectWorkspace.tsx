@@ -9,6 +9,7 @@ import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { useWorkspaceActions, useWorkspaceState } from '../../src/hooks/useWorkspace';
 import { useWorkspaceLayout } from '../../src/hooks/useWorkspaceLayout';
 import { DomainError } from '../../src/utils/errors';
+import { isCrystal } from '../../src/utils/structure/structure';
 import type { CoveredArea } from '../common/Panel';
 import { TAB_BAR_HEIGHT } from '../shell/TabLayout';
 import type { ViewportHandle } from '../viewport/types';
@@ -35,7 +36,7 @@ function OpenPanel({ name, ...panelProps }: WorkspacePanelProps & { name: PanelN
 
 /** Lays out the header, the viewport with the controls over it, the dock and the open panel. */
 export function ProjectWorkspace({ document }: { document: ProjectDocument }): ReactElement {
-  const { hasDock, hasControlsAtSide, hasActionsInHeader } = useWorkspaceLayout();
+  const { hasDock, hasControlsAtSide, hasActionsInHeader } = useWorkspaceLayout(isCrystal(document.structure));
   const isWide = useIsWideLayout();
   const safeArea = useSafeAreaInsets();
   const panelName = useWorkspaceState((state) => state.panelName);

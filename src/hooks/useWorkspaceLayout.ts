@@ -13,9 +13,14 @@ export interface WorkspaceLayout {
   readonly hasActionsInHeader: boolean;
 }
 
-export function useWorkspaceLayout(): WorkspaceLayout {
+/** A molecule has more actions than fit beside its title, so they get their own row wherever there is the height. */
+export function useWorkspaceLayout(isCrystal: boolean): WorkspaceLayout {
   const { width } = useWindowDimensions();
   const isWide = useIsWideLayout();
   const isLow = useIsLowLayout();
-  return { hasDock: width >= DOCK_MIN_WIDTH && !isLow, hasControlsAtSide: isLow, hasActionsInHeader: isWide || isLow };
+  return {
+    hasDock: width >= DOCK_MIN_WIDTH && !isLow,
+    hasControlsAtSide: isLow,
+    hasActionsInHeader: isLow || (isWide && isCrystal),
+  };
 }
