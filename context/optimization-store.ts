@@ -12,7 +12,7 @@ import type { Structure } from '../src/utils/structure/types';
 import type { ProjectStore } from './project-store';
 
 /** `outdated`: the structure was edited, or another project was opened, during or after the run. */
-export type OptimizationStatus = 'running' | StopReason | 'cancelled' | 'outdated' | 'failed';
+type OptimizationStatus = 'running' | StopReason | 'cancelled' | 'outdated' | 'failed';
 
 export interface OptimizationState {
   readonly status: OptimizationStatus;
@@ -23,7 +23,7 @@ export interface OptimizationState {
   readonly error: unknown;
 }
 
-export interface RunOptions {
+interface RunOptions {
   readonly releasesFramework: boolean;
   /** Whether to animate a run that ended before it could be seen. */
   readonly isReplayed: boolean;

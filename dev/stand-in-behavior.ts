@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { PermissionStatus, RecognitionMode } from '../src/data/services/speech';
 
-export type ReplyBehavior = 'answer' | 'delay' | 'timeout' | 'error';
+type ReplyBehavior = 'answer' | 'delay' | 'timeout' | 'error';
 
 export interface StandInBehavior {
   readonly isWriteFailing: boolean;

@@ -11,7 +11,7 @@ export interface ReportTable {
 }
 
 /** A format that only one tool has. */
-export interface ReportFile {
+interface ReportFile {
   readonly label: string;
   readonly description: string;
   readonly buildFile: () => SharedFile;

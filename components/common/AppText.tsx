@@ -5,7 +5,7 @@ import { FONTS, useTheme, type ColorName } from '../../context/theme';
 
 export const MAX_FONT_SCALE = 1.6;
 
-export const TEXT_STYLES = StyleSheet.create({
+const TEXT_STYLES = StyleSheet.create({
   screenTitle: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38, letterSpacing: -0.6 },
   sheetTitle: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   heading: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },

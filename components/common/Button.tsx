@@ -15,7 +15,7 @@ const VARIANTS = {
   plain: { background: null, foreground: 'onPrimaryContainer' },
 } as const satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
 
-export type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof VARIANTS;
 
 interface ButtonProps {
   readonly label: string;

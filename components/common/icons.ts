@@ -39,7 +39,6 @@ export const ICONS = {
   rename: 'M4 20l1-4.5L16 4.5 19.5 8 8.5 19zM13.5 7l3.5 3.5',
   duplicate: 'M9 9h11v11H9zM15 6V4H4v11h2',
   retry: 'M19.5 12a7.5 7.5 0 1 1-2.3-5.4L20 9.3M20 4.5v4.8h-4.8',
-  ring: 'M12 3l7.8 4.5v9L12 21l-7.8-4.5v-9z',
   aromaticRing: 'M12 3l7.8 4.5v9L12 21l-7.8-4.5v-9zM12 7.5a4.5 4.5 0 1 0 0 9 4.5 4.5 0 0 0 0-9z',
   singleBond: 'M5 19L19 5',
   doubleBond: 'M3.5 17L17 3.5M7 20.5L20.5 7',

@@ -15,7 +15,7 @@ import { FieldRow } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
 import { SelectField } from '../common/SelectField';
 
-export interface AdsorbateChoice {
+interface AdsorbateChoice {
   readonly adsorbate: Adsorbate;
   readonly usesBondLength: boolean;
   readonly heightAngstrom: number;

@@ -4,5 +4,5 @@ export interface InputFile {
 }
 
 /** Adapts a file and the `--params` object to the functions that the worker calls, and their result to JSON. */
-export type JobCommand = (file: InputFile, params: Record<string, unknown>) => object;
+type JobCommand = (file: InputFile, params: Record<string, unknown>) => object;
 export type JobCommands = Record<string, JobCommand>;

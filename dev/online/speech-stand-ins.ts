@@ -2,7 +2,7 @@ import type { Services } from '../../src/data/services/services';
 import { DomainError } from '../../src/utils/errors';
 import type { BehaviorStore } from '../stand-in-behavior';
 
-export const STAND_IN_TRANSCRIPT = 'What is a Brillouin zone?';
+const STAND_IN_TRANSCRIPT = 'What is a Brillouin zone?';
 const LEVEL_INTERVAL_MS = 100;
 
 /** Neither opens the microphone. */

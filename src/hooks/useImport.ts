@@ -10,7 +10,7 @@ import { assertPlainText, BINARY_PROBE_LENGTH } from '../utils/formats/file-limi
 import type { ImportedProject } from '../utils/formats/import-project';
 import type { FileParts, ImportNotice, ImportSelection } from '../utils/formats/types';
 
-export type ImportStep =
+type ImportStep =
   | { readonly name: 'reading'; readonly fraction: number | null }
   | { readonly name: 'choosing'; readonly parts: FileParts }
   | { readonly name: 'failed'; readonly error: unknown; readonly selection: ImportSelection }

@@ -10,7 +10,7 @@ import { useStoredFlag } from './useStoredFlag';
 const LEVEL_HISTORY_LENGTH = 40;
 const SILENT_LEVELS: readonly number[] = new Array(LEVEL_HISTORY_LENGTH).fill(0);
 
-export type TalkPhase = 'idle' | 'notice' | 'listening' | 'transcribing';
+type TalkPhase = 'idle' | 'notice' | 'listening' | 'transcribing';
 
 export interface PushToTalk {
   /** False if the permission is denied or the device has no recognizer. */

@@ -22,7 +22,7 @@ function fireGesture(testId: string, events: object[]) {
   return act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
-export function tapViewport(point: ScreenPoint) {
+function tapViewport(point: ScreenPoint) {
   return fireGesture(
     'camera-tap',
     [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, ...point })),

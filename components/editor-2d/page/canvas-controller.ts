@@ -26,7 +26,7 @@ export interface CanvasFrame {
   readonly highlight: readonly Point[];
 }
 
-export interface CanvasHost {
+interface CanvasHost {
   sendMessage(message: PageMessage): void;
   renderFrame(frame: CanvasFrame): void;
   getSize(): CanvasSize;

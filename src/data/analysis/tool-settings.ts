@@ -15,7 +15,7 @@ import {
 import type { BrillouinZone } from '../../utils/analysis/zone/brillouin-zone';
 import type { CellParameters } from '../../utils/geometry/cell';
 
-export interface TrajectoryParameters extends RdfParameters {
+interface TrajectoryParameters extends RdfParameters {
   readonly view: 'frames' | 'rdf' | 'msd';
   readonly frameIndex: number;
   /** Whether the RDF is that of all frames. */

@@ -2,7 +2,7 @@
 import type { Vector3 } from '../../utils/geometry/vector';
 
 export const PRESET_CATEGORIES = ['Metals', 'Semiconductor', 'Ionic', 'Layered', 'Blank'] as const;
-export type PresetCategory = (typeof PRESET_CATEGORIES)[number];
+type PresetCategory = (typeof PRESET_CATEGORIES)[number];
 
 export interface PresetCompound {
   readonly a: number;

@@ -3,7 +3,7 @@ import { formatStructureFormula } from '../../utils/structure/composition';
 import { MAX_BUILT_SITE_COUNT } from '../../utils/structure/types';
 import type { ProjectDocument, ProjectDraft, ProjectSummary } from './types';
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 
 /** Returns one line of at most `maxLength` characters, which is empty if `name` is blank. */
 export function normalizeName(name: string, maxLength: number = MAX_NAME_LENGTH): string {

@@ -3,7 +3,7 @@ import type { Thumbnail } from '../../utils/scene/thumbnail';
 import type { Dataset, DatasetKind } from '../../utils/structure/dataset';
 import type { Structure } from '../../utils/structure/types';
 
-export type ProjectKind = 'crystal' | 'molecule';
+type ProjectKind = 'crystal' | 'molecule';
 export type ProjectSource =
   'blank' | 'preset' | 'library' | 'generator' | 'drawn' | 'pubchem' | 'materials' | 'import' | 'surface';
 

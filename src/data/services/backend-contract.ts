@@ -8,7 +8,7 @@ const MAX_FORMULA_LENGTH = 1000;
 const cellValueSchema = z.number().positive().max(100_000);
 
 /** Strict, so that nothing but the formula and the cell can leave the device with a question. */
-export const projectContextSchema = z.strictObject({
+const projectContextSchema = z.strictObject({
   formula: z
     .string()
     .max(MAX_FORMULA_LENGTH)
@@ -33,11 +33,11 @@ export const assistantRequestSchema = z.strictObject({
 });
 export const assistantReplySchema = z.object({ answer: z.string().min(1) });
 
-export const sourceSchema = z.enum(['pubchem', 'materials-project', 'cod']);
+const sourceSchema = z.enum(['pubchem', 'materials-project', 'cod']);
 
 /** POST /search/molecule and POST /search/material. The query is in the body, which proxies do not log. */
 export const searchRequestSchema = z.strictObject({ query: z.string().trim().min(1).max(MAX_QUERY_LENGTH) });
-export const searchRowSchema = z.object({
+const searchRowSchema = z.object({
   id: z.string(),
   title: z.string(),
   preview: z.string(),

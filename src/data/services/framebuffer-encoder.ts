@@ -1,7 +1,7 @@
 import { File } from 'expo-file-system';
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 
-export interface FramebufferImage {
+interface FramebufferImage {
   readonly gl: WebGL2RenderingContext;
   readonly framebuffer: WebGLFramebuffer;
   readonly width: number;

@@ -2,7 +2,7 @@ import { DomainError } from '../../utils/errors';
 import { RecognitionSession, type Recognizer } from './recognition-session';
 import type { RecognitionMode, Transcriber, TranscriptionOptions } from './speech';
 
-export interface SpeechDevice {
+interface SpeechDevice {
   readonly os: string;
   /** The API level on Android. */
   readonly osVersion: number | string;

@@ -4,7 +4,7 @@ import { clampValue } from '../../utils/numbers';
 
 export type Recognizer = typeof ExpoSpeechRecognitionModule;
 
-export interface RecognitionResult {
+interface RecognitionResult {
   readonly text: string;
   readonly errorCode: string | null;
 }

@@ -17,7 +17,7 @@ export const DEFAULT_ELECTRON_PARAMETERS: ElectronParameters = {
 };
 
 /** The side of the square detector that the pattern is drawn on. */
-export const DETECTOR_WIDTH_MM = 60;
+const DETECTOR_WIDTH_MM = 60;
 
 /** hc and the electron's rest energy; CODATA 2018. */
 const PLANCK_LIGHT_KEV_ANGSTROM = 12.39841984;

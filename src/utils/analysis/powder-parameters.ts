@@ -1,6 +1,6 @@
 import type { PowderRadiation } from './bragg';
 
-export const PEAK_SHAPES = ['gaussian', 'pseudoVoigt', 'lorentzian'] as const;
+const PEAK_SHAPES = ['gaussian', 'pseudoVoigt', 'lorentzian'] as const;
 export type PeakShape = (typeof PEAK_SHAPES)[number];
 
 export interface PowderParameters {

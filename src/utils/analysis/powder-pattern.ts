@@ -13,7 +13,7 @@ import { computePowderProfile, listAlpha2Lines, type PowderLine, type PowderProf
 import { reduceCrystal } from './reduced-crystal';
 import { listFamilies } from './reflection-families';
 
-export interface ReflectionFamily {
+interface ReflectionFamily {
   readonly indices: MillerIndices;
   readonly multiplicity: number;
 }

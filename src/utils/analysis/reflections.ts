@@ -62,7 +62,7 @@ export function restrictRowsToZone(rows: readonly ReflectionRow[], [u, v, w]: Ve
   });
 }
 
-export function countReflections(rows: readonly ReflectionRow[]): number {
+function countReflections(rows: readonly ReflectionRow[]): number {
   return rows.reduce((count, { lMin, lMax }) => count + lMax - lMin + 1, 0);
 }
 

@@ -14,7 +14,7 @@ import { clearObstacles, fitCamera, getScaleLimits, type FitContent } from './fi
 import { createObliqueRotation, interpolateRotations } from './orientation';
 
 /** Calls `callback` before the next frame is drawn, with the time in milliseconds. */
-export type FrameScheduler = (callback: (timeMs: number) => void) => void;
+type FrameScheduler = (callback: (timeMs: number) => void) => void;
 
 export const TRANSITION_DURATION_MS = 280;
 const INERTIA_TIME_CONSTANT_MS = 320;

@@ -7,7 +7,7 @@ import { estimateTextWidth, type FigureSize } from './figure';
 import type { Range } from './range';
 import { decimateSeries, type PlotSeries } from './series';
 
-export interface PlotAnnotation extends ScreenPoint {
+interface PlotAnnotation extends ScreenPoint {
   readonly text: string;
 }
 
@@ -31,7 +31,7 @@ export interface PlotSpec {
 
 export type Scale = ScaleLinear<number, number>;
 
-export interface LegendEntry extends ScreenPoint {
+interface LegendEntry extends ScreenPoint {
   readonly label: string;
   readonly seriesIndex: number;
 }

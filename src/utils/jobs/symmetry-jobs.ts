@@ -10,7 +10,7 @@ import {
   type SymmetryDataset,
 } from '../symmetry/symmetry-dataset';
 
-export interface SymmetryInput {
+interface SymmetryInput {
   readonly crystal: Crystal;
   /** 0.01 Å by default. */
   readonly toleranceAngstrom?: number;

@@ -5,16 +5,16 @@ import type { Structure } from '../structure/types';
 import { getElement } from '../tables/elements';
 import parametersByElement from '../tables/extended-huckel.json';
 
-export const MAX_HUCKEL_ATOM_COUNT = 150;
+const MAX_HUCKEL_ATOM_COUNT = 150;
 
-export interface SlaterShell {
+interface SlaterShell {
   /** Hᵢᵢ, in eV. */
   readonly energy: number;
   /** ζ, in 1/bohr. */
   readonly exponent: number;
 }
 
-export interface HuckelParameters {
+interface HuckelParameters {
   readonly principalQuantumNumber: number;
   readonly valenceElectronCount: number;
   readonly s: SlaterShell;

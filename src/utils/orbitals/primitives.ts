@@ -3,7 +3,7 @@ import { areVectorsEqual, type Vector3 } from '../geometry/vector';
 import { MONOMIAL_POWERS } from './angular';
 import { expandToMonomials, type Shell } from './basis';
 
-export interface PolynomialTerm {
+interface PolynomialTerm {
   readonly powers: Vector3;
   readonly weight: number;
 }

@@ -6,7 +6,7 @@ export const WHITE = 0xffffff;
 export const BLACK = 0x000000;
 export const SELECTION_COLOR = 0xffb020;
 
-export interface GuideColors {
+interface GuideColors {
   readonly cell: number;
   readonly grid: number;
   readonly vacancy: number;

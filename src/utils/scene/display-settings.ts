@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Structure } from '../structure/types';
 
 export const DISPLAY_MODES = ['ballStick', 'fusedStick', 'spaceFill', 'wireframe'] as const;
-export const LABEL_MODES = ['none', 'element', 'site'] as const;
+const LABEL_MODES = ['none', 'element', 'site'] as const;
 
 export const MAX_MILLER_INDEX = 12;
 export const MAX_FORM_COUNT = 32;
@@ -52,7 +52,6 @@ export const displaySettingsSchema = z.object({
 });
 
 export type CrystalForm = Readonly<z.infer<typeof crystalFormSchema>>;
-export type FormSymmetry = Readonly<z.infer<typeof formSymmetrySchema>>;
 export type DisplaySettings = Readonly<z.infer<typeof displaySettingsSchema>>;
 export type DisplayMode = DisplaySettings['mode'];
 export type LabelMode = DisplaySettings['labels'];

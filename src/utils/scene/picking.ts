@@ -10,7 +10,7 @@ import { getBondSegments, readAtomReference, readBondReference } from './referen
 import { ATOM_LAYOUT, SEGMENT_LAYOUT, type BondReference, type Scene } from './types';
 
 /** Half of a 44-point touch target. */
-export const PICK_TOLERANCE_POINTS = 22;
+const PICK_TOLERANCE_POINTS = 22;
 /** Anything thinner counts as touched within this distance of its center, as a wireframe joint or line does. */
 const MIN_HIT_RADIUS_POINTS = 5;
 /** Among near misses, an object 1 Å further to the front counts as this much nearer. */

@@ -3,7 +3,7 @@ import { ZERO_VECTOR } from '../geometry/vector';
 import { unpackOffset } from '../structure/bonding/packed-offset';
 
 /** Named unlike the x, y and z of a node: Hermes caches one object shape for each property name in a function. */
-export interface Translation {
+interface Translation {
   readonly dx: number;
   readonly dy: number;
   readonly dz: number;

@@ -30,7 +30,7 @@ export function selectSites(siteIds: readonly number[]): Selection {
   return { ...EMPTY_SELECTION, atoms: siteIds.map((siteId) => ({ siteId, imageOffset: ZERO_VECTOR })) };
 }
 
-export function areAtomsEqual(first: AtomReference, second: AtomReference): boolean {
+function areAtomsEqual(first: AtomReference, second: AtomReference): boolean {
   return first.siteId === second.siteId && areVectorsEqual(first.imageOffset, second.imageOffset);
 }
 

@@ -61,7 +61,7 @@ export function getNextId(items: readonly Identified[]): number {
 }
 
 /** Returns the index of the first item whose ID is at least `id`. */
-export function findInsertionIndex(items: readonly Identified[], id: number): number {
+function findInsertionIndex(items: readonly Identified[], id: number): number {
   let low = 0;
   let high = items.length;
   while (low < high) {

@@ -41,7 +41,7 @@ export interface SurfaceAtom {
 }
 
 /** Atoms farther than this from the plane have no part in its view. */
-export const SURFACE_RANGE_ANGSTROM = 6;
+const SURFACE_RANGE_ANGSTROM = 6;
 
 interface PlaneLattice {
   readonly normal: Vector3;

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-export type CsvCell = string | number;
+type CsvCell = string | number;
 
 export interface CsvTable {
   readonly columns: readonly string[];

@@ -6,7 +6,7 @@ import type { BrillouinZone } from '../zone/brillouin-zone';
 
 const POINTS_PER_SEGMENT = 40;
 
-export function writeKpoints({ bravaisType, points, path }: BrillouinZone): string {
+function writeKpoints({ bravaisType, points, path }: BrillouinZone): string {
   const linesByLabel = new Map(
     points.map(({ label, fractional }) => [
       label,

@@ -18,7 +18,7 @@ export const DEFAULT_MSD_DISPLAY: MsdDisplay = {
   fitEndFraction: 0.5,
 };
 
-export interface FittedCurve {
+interface FittedCurve {
   readonly label: string;
   readonly values: readonly number[];
   readonly fit: DiffusionFit;

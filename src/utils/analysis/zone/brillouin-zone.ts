@@ -37,7 +37,7 @@ export interface SpecialPoint {
   readonly cartesian: Vector3;
 }
 
-export interface ZoneFace {
+interface ZoneFace {
   readonly normal: Vector3;
   /** Counterclockwise when seen from outside. */
   readonly vertexIndices: readonly number[];

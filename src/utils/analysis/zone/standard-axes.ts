@@ -89,7 +89,7 @@ function findMonoclinicAxes(vectors: Matrix3, setting: SpaceGroupSetting): Matri
 }
 
 /** For each axis, the scalar product of the other two vectors. */
-export function computeCrossTerms([a, b, c]: Matrix3): Vector3 {
+function computeCrossTerms([a, b, c]: Matrix3): Vector3 {
   return [computeDotProduct(b, c), computeDotProduct(c, a), computeDotProduct(a, b)];
 }
 

@@ -46,7 +46,7 @@ function countHeaderLines(reader: LineReader): number {
   return HEADER_LINE_COUNT;
 }
 
-export function parseMolfile(text: string, recordIndex = 0): Molfile {
+function parseMolfile(text: string, recordIndex = 0): Molfile {
   const reader = createRecordReader(text, recordIndex);
   const header = Array.from({ length: countHeaderLines(createRecordReader(text, recordIndex)) }, () =>
     reader.advanceLine() ? reader.getLine() : '',

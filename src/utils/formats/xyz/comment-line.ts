@@ -5,7 +5,7 @@ import { readVector } from '../../geometry/vector';
 import { createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 
-export type ColumnRole = 'element' | 'position' | 'mobility' | 'ignored';
+type ColumnRole = 'element' | 'position' | 'mobility' | 'ignored';
 
 export interface FrameHeader {
   readonly vectors: Matrix3 | null;

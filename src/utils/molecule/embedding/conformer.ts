@@ -34,7 +34,7 @@ const MIN_CENTER_VOLUME = -1;
 const MAX_DOUBLE_BOND_TWIST_DEGREES = 70;
 
 /** Whether every stereocentre and double bond at `positions` has the stated configuration. */
-export function hasStereochemistry(specification: MoleculeSpecification, positions: Float64Array): boolean {
+function hasStereochemistry(specification: MoleculeSpecification, positions: Float64Array): boolean {
   return (
     specification.chiralConstraints.every(
       ({ atoms, minVolume }) => computeChiralVolume(positions, 3, atoms) > minVolume / 4,

@@ -1,7 +1,7 @@
 import { DomainError } from '../../errors';
 
 /** With hydrogens. Embedding time and memory grow with the square of the atom count. */
-export const MAX_EMBEDDED_ATOM_COUNT = 500;
+const MAX_EMBEDDED_ATOM_COUNT = 500;
 
 export function assertEmbeddableSize(atomCount: number): void {
   if (atomCount <= MAX_EMBEDDED_ATOM_COUNT) return;

@@ -46,7 +46,7 @@ const ALTERNATIVE_METAL_SHAPES: Readonly<Record<number, Shape>> = {
 const SQUARE_PLANAR_METALS = new Set(['Rh', 'Ir', 'Pd', 'Pt', 'Au']);
 
 /** Returns the directions of all electron domains, lone pairs last; undefined above seven domains. */
-export function getDomainShape(domainCount: number): Shape | undefined {
+function getDomainShape(domainCount: number): Shape | undefined {
   return SHAPE_BY_DOMAIN_COUNT[domainCount];
 }
 

@@ -30,7 +30,7 @@ interface FormPlane extends HalfSpace {
   readonly formIndex: number;
 }
 
-export interface FormFace {
+interface FormFace {
   readonly formIndex: number;
   readonly vertices: readonly Vector3[];
 }

@@ -24,7 +24,7 @@ export interface ElementPair {
 }
 
 /** What the distance rule makes of a contact. A bridged bond counts toward switching its pair off. */
-export type Derivation = 'none' | 'direct' | 'bridged';
+type Derivation = 'none' | 'direct' | 'bridged';
 
 /**
  * Two atoms that are close enough to bond, or that a stored bond joins. This and `Link` keep to five properties, which
