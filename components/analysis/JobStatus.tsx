@@ -5,6 +5,7 @@ import { getErrorText } from '../../src/data/error-text';
 import type { JobProgress } from '../../src/utils/jobs/types';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
+import { describeFailure, type ErrorStateProps } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { LoadingState } from '../common/LoadingState';
@@ -44,23 +45,8 @@ export function CardMessage({ icon = ICONS.info, title, message, action }: CardM
   );
 }
 
-export function FailureMessage({
-  title,
-  error,
-  onRetry,
-}: {
-  title: string;
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
-  return (
-    <CardMessage
-      icon={ICONS.warning}
-      title={title}
-      message={getErrorText(error)}
-      action={{ label: 'Try again', onPress: onRetry }}
-    />
-  );
+export function FailureMessage(props: ErrorStateProps): ReactElement {
+  return <CardMessage {...describeFailure(props)} />;
 }
 
 /** What a tool shows while it has no result. */

@@ -42,23 +42,18 @@ export function EmptyState({ icon, title, message, action, children }: EmptyStat
   );
 }
 
-export function ErrorState({
-  title,
-  error,
-  onRetry,
-}: {
-  title: string;
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
-  return (
-    <EmptyState
-      icon={ICONS.warning}
-      title={title}
-      message={getErrorText(error)}
-      action={{ label: 'Try again', onPress: onRetry }}
-    />
-  );
+export interface ErrorStateProps {
+  readonly title: string;
+  readonly error: unknown;
+  readonly onRetry: () => void;
+}
+
+export function describeFailure({ title, error, onRetry }: ErrorStateProps): Omit<EmptyStateProps, 'children'> {
+  return { icon: ICONS.warning, title, message: getErrorText(error), action: { label: 'Try again', onPress: onRetry } };
+}
+
+export function ErrorState(props: ErrorStateProps): ReactElement {
+  return <EmptyState {...describeFailure(props)} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

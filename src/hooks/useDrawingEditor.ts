@@ -2,7 +2,7 @@ import { useCallback, useEffect, useEffectEvent, useReducer, useRef, useState } 
 
 import { useServices } from '../../context/services';
 import { useTheme, type Theme } from '../../context/theme';
-import type { WebViewHandle } from '../data/webview/types';
+import { READY_TIMEOUT_MS, type WebViewHandle } from '../data/webview/types';
 import type { CanvasTheme, HostMessage, PageMessage } from '../utils/molecule/drawing/editor-protocol';
 import { INITIAL_HISTORY, reduceHistory, type DrawingHistory } from '../utils/molecule/drawing/history';
 import type { Tool } from '../utils/molecule/drawing/tools';
@@ -21,8 +21,6 @@ export interface DrawingEditor {
   readonly page: EditorPage;
   readonly runCommand: (command: 'undo' | 'redo' | 'clear' | 'tidy' | 'fit') => void;
 }
-
-const READY_TIMEOUT_MS = 15_000;
 
 function createCanvasTheme({ colorScheme, colors }: Theme): CanvasTheme {
   const { background, text, secondaryText, selection, error } = colors;

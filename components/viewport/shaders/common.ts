@@ -22,7 +22,7 @@ uniform float uFogStrength;
 uniform float uAmbientLight;
 uniform vec3 uGlowColor;
 
-// Android's depth buffer has 16 bits, so the range hugs the scene. The margin is for depth offsets in points.
+// Android's depth buffer has 16 bits, so the range is fitted to the scene. The margin is for depth offsets in points.
 float toDepth(float z) {
   return clamp(0.5 - 0.5 * z / (1.1 * uSceneRadiusPixels + 16.0 * uPixelsPerPoint), 0.001, 0.999);
 }

@@ -1,6 +1,9 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+/** A page that has sent no ready message by then has failed to load. */
+export const READY_TIMEOUT_MS = 15_000;
+
 export interface WebViewHandle {
   postMessage(text: string): void;
 }

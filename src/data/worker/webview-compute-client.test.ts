@@ -1,5 +1,6 @@
+import { READY_TIMEOUT_MS } from '../webview/types';
 import { ChunkedChannel } from './chunked-channel';
-import { READY_TIMEOUT_MS, WebViewComputeClient } from './webview-compute-client';
+import { WebViewComputeClient } from './webview-compute-client';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -2,11 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { DomainError } from '../../utils/errors';
 import type { InputOf, JobName, ProgressOf, ResultOf } from '../../utils/jobs/registry';
+import { READY_TIMEOUT_MS } from '../webview/types';
 import { ChunkedChannel } from './chunked-channel';
 import { createCancellationError, type ComputeClient, type JobOptions } from './compute-client';
 import { deserializeError, type Request, type Response, type RunRequest } from './protocol';
-
-export const READY_TIMEOUT_MS = 15_000;
 
 interface PendingJob extends JobOptions<never> {
   readonly request: RunRequest;

@@ -16,7 +16,7 @@ function describeAtoms(elements, bonds, orders, charges) {
   return elements.map((element, index) => `${element} ${valences[index]} ${charges[index]}`).sort();
 }
 
-function comparePerception(smiles, keepsHydrogens) {
+function expectPerceivedBonding(smiles, keepsHydrogens) {
   const molecule = embedSmiles(smiles);
   const sites = molecule.sites.filter((site) => keepsHydrogens || getMainElement(site) !== 'H');
   const bonds = molecule.bonds
@@ -51,14 +51,14 @@ test.each([
   ['carbon dioxide', 'O=C=O'],
   ['methanesulfonamide', 'CS(=O)(=O)N'],
   ['tetrafluoroborate', 'F[B-](F)(F)F'],
-])('the geometry of %s gives its Lewis structure', (_, smiles) => comparePerception(smiles, true));
+])('the geometry of %s gives its Lewis structure', (_, smiles) => expectPerceivedBonding(smiles, true));
 
 test.each([
   ['toluene', 'Cc1ccccc1'],
   ['cyclohexanone', 'O=C1CCCCC1'],
   ['N-methylacetamide', 'CC(=O)NC'],
   ['indole', 'c1ccc2[nH]ccc2c1'],
-])('%s needs no hydrogens', (_, smiles) => comparePerception(smiles, false));
+])('%s needs no hydrogens', (_, smiles) => expectPerceivedBonding(smiles, false));
 
 test('the two-atom cell of graphene has one double bond', () => {
   const vectors = [

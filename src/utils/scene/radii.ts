@@ -30,7 +30,7 @@ function getBallRadius(covalentRadius: number): number {
 }
 
 /**
- * Van der Waals spheres suit molecules, but those of metals would swallow every anion. A cation gets the room that its
+ * Van der Waals spheres suit molecules, but those of metals would enclose every anion. A cation gets the room that its
  * anions leave, which is near its ionic radius, and an atom of a metal touches its nearest neighbors.
  */
 function getSpaceFillingRadius({ node, anionCount, bondCount }: SiteLayout, isCrystal: boolean): number {
