@@ -13,12 +13,12 @@ async function loadPage(client) {
     (request) => requests.push(request),
   );
   client.attachPage((frame) => setTimeout(() => channel.receiveFrame(frame)));
-  const respond = async (response) => {
+  const sendResponse = async (response) => {
     channel.send(response);
     await jest.advanceTimersByTimeAsync(20);
   };
   await sendResponse({ type: 'ready' });
-  return { requests, respond };
+  return { requests, sendResponse };
 }
 
 const getOutcome = (job) => job.catch((error) => error);
@@ -26,7 +26,7 @@ const getOutcome = (job) => job.catch((error) => error);
 test('a job started before the page is ready runs once it is', async () => {
   const client = new WebViewComputeClient();
   const job = client.runJob('job', { value: 1 });
-  const { requests, respond } = await loadPage(client);
+  const { requests, sendResponse } = await loadPage(client);
   await sendResponse({ type: 'result', jobId: requests[0].jobId, payload: 42 });
   expect(await job).toBe(42);
 });
@@ -34,7 +34,7 @@ test('a job started before the page is ready runs once it is', async () => {
 test('an error keeps its code and details', async () => {
   const client = new WebViewComputeClient();
   const outcome = getOutcome(client.runJob('job', {}));
-  const { requests, respond } = await loadPage(client);
+  const { requests, sendResponse } = await loadPage(client);
   const error = { code: 'unknown-element', message: 'unknown element symbol "Xx"', details: { symbol: 'Xx' } };
   await sendResponse({ type: 'error', jobId: requests[0].jobId, error });
   expect(await outcome).toMatchObject(error);
@@ -55,7 +55,7 @@ test('a job is resubmitted after the WebView is killed', async () => {
   const job = client.runJob('job', { chunks: ['data'] });
   await loadPage(client);
   client.handleTermination();
-  const { requests, respond } = await loadPage(client);
+  const { requests, sendResponse } = await loadPage(client);
   await sendResponse({ type: 'result', jobId: requests[0].jobId, payload: requests[0].payload.chunks[0] });
   expect(await job).toBe('data');
 });
