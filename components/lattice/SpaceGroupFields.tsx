@@ -37,7 +37,7 @@ function findFirstVisibleIndex(rows: readonly SpaceGroupSetting[], setting: Spac
   return Math.max(selectedIndex - 2, 0);
 }
 
-function SpaceGroupDialog({
+function SpaceGroupPicker({
   system,
   setting,
   onSettingChange,
@@ -112,7 +112,7 @@ export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
       {settingOptions.length > 1 && (
         <SelectField label="Setting" options={settingOptions} value={setting} onChange={onSettingChange} />
       )}
-      {isDialogOpen && <SpaceGroupDialog {...props} onClose={() => setIsDialogOpen(false)} />}
+      {isDialogOpen && <SpaceGroupPicker {...props} onClose={() => setIsDialogOpen(false)} />}
     </>
   );
 }

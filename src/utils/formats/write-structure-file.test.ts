@@ -149,10 +149,15 @@ test('POSCAR keeps the cell, positions and fixed flags', () => {
   });
 });
 
-test('extXYZ keeps the cell, periodicity, positions and fixed flags', () => {
+test('extXYZ keeps the cell and its periodicity', () => {
   checkRoundTrip(crystal, 'extxyz', (original, imported) => {
     expectClose(imported.lattice.vectors.flat(), original.lattice.vectors.flat(), 7);
     expect(imported.lattice.periodicity).toEqual(original.lattice.periodicity);
+  });
+});
+
+test('extXYZ keeps the positions with their fixed flags', () => {
+  checkRoundTrip(crystal, 'extxyz', (original, imported) => {
     expect(listFixedFlags(matchSites(original, imported))).toEqual(listFixedFlags(original.sites));
   });
 });
@@ -164,12 +169,17 @@ test('XYZ keeps the elements and Cartesian positions', () => {
   });
 });
 
-test('MOL keeps bond orders, charges and the positions that carry the stereochemistry', () => {
+test('MOL keeps bond orders and charges', () => {
   checkRoundTrip(molecule, 'mol', (original, imported) => {
     expect(imported.bonds.map(({ siteA, siteB, order }) => [2 * siteA, 2 * siteB, order])).toEqual(
       original.bonds.map(({ siteA, siteB, order }) => [siteA, siteB, order]),
     );
     expect(imported.sites.map(({ charge }) => charge)).toEqual(original.sites.map(({ charge }) => charge));
+  });
+});
+
+test('MOL keeps the positions that carry the stereochemistry', () => {
+  checkRoundTrip(molecule, 'mol', (original, imported) => {
     expectClose(computeCartesianPositions(imported), computeCartesianPositions(original), 3);
   });
 });
