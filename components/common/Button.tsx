@@ -93,7 +93,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
-    paddingHorizontal: 18,
+    paddingHorizontal: 12,
     paddingVertical: 6,
     borderRadius: RADII.button,
     flexDirection: 'row',
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
-  compact: { minHeight: TOUCH_TARGET, paddingHorizontal: 14 },
+  compact: { minHeight: TOUCH_TARGET },
   label: { flexShrink: 1, textAlign: 'center' },
   iconButton: {
     width: TOUCH_TARGET,

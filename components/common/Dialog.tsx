@@ -78,7 +78,7 @@ export function ConfirmDialog({
 
 const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1, padding: 12, alignItems: 'center', justifyContent: 'center' },
-  choice: { flexGrow: 1, paddingHorizontal: 6 },
+  choice: { flexGrow: 1 },
   dialog: {
     width: '100%',
     flexShrink: 1,

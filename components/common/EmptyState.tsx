@@ -68,5 +68,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   text: { maxWidth: 340, textAlign: 'center' },
-  action: { marginTop: 12, minWidth: 180 },
+  action: { marginTop: 12, minWidth: 180, paddingHorizontal: 20 },
 }));

@@ -54,7 +54,7 @@ const useStyles = createStyles(({ colors, colorScheme }) => ({
     borderRadius: RADII.field,
     backgroundColor: colors.surfaceVariant,
   },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, paddingVertical: 3 },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, paddingVertical: 3 },
   segment: {
     flexGrow: 1,
     paddingHorizontal: 10,

@@ -78,7 +78,7 @@ function PlaneView({
       commitEdit(`Add ${formula}`, patch);
       playHapticTick();
       const distanceText = nearestAtom
-        ? ` Nearest ${getMainElement(nearestAtom.site)}: ${nearestAtom.distance.toFixed(2)}\u00a0Å.`
+        ? ` Nearest\u00a0${getMainElement(nearestAtom.site)}:\u00a0${nearestAtom.distance.toFixed(2)}\u00a0Å.`
         : '';
       setMessages([
         ...messages,

@@ -26,10 +26,9 @@ export async function applyDeviceConditions(page: Page, { fontScale, insets }: D
     document.documentElement.style.setProperty('--font-scale', String(scale));
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
       // The DOM does not receive maxFontSizeMultiplier, so it is read from the Text component.
-      const fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
-      const maximumScale = [fiber.return, fiber.return.return]
-        .map((parent) => parent.memoizedProps.maxFontSizeMultiplier)
-        .find(Boolean);
+      let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+      const maximumScale = fiber?.memoizedProps.maxFontSizeMultiplier;
       if (maximumScale < scale) element.style.setProperty('--font-scale', String(maximumScale));
     }
   }, fontScale);

@@ -31,7 +31,7 @@ export function ElementOptions({ structure }: { structure: Structure }): ReactEl
         variant="neutral"
         onPress={() => setDialog('element')}
       />
-      <Button label="Add site" variant="neutral" isCompact onPress={() => setDialog('site')} />
+      <Button label="Add site" variant="neutral" isCompact onPress={() => setDialog('site')} style={styles.addButton} />
       {dialog === 'element' && (
         <ElementPicker
           selectedSymbol={element}
@@ -45,4 +45,9 @@ export function ElementOptions({ structure }: { structure: Structure }): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 6 }, elements: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 6 },
+  elements: { flexGrow: 1 },
+  // It gives way first, so that each element keeps a full touch target.
+  addButton: { flexBasis: 88, flexShrink: 1, paddingHorizontal: 0 },
+});
