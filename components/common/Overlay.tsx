@@ -1,10 +1,11 @@
-import { useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useId, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { useTheme } from '../../context/theme';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
+import { ErrorCatcher } from './ErrorCatcher';
 import { ModalBackground, registerModal } from './ModalBackground';
 
 interface OverlayProps {
@@ -26,6 +27,9 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
     Keyboard.dismiss();
     return registerModal(overlayId);
   }, [isModal, overlayId]);
+  // The portal renders at the root, outside the error boundary of the route, so its errors are thrown again here.
+  const [error, setError] = useState<Error | null>(null);
+  if (error) throw error;
   return (
     <Portal>
       <ModalBackground
@@ -44,7 +48,7 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
           />
         )}
         <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { bottom: keyboardHeight }]}>
-          {children}
+          <ErrorCatcher onError={setError}>{children}</ErrorCatcher>
         </View>
       </ModalBackground>
     </Portal>

@@ -28,7 +28,8 @@ interface ProjectRowProps {
 /** A damaged thumbnail must not take the list down with it. */
 function parseThumbnail(thumbnailJson: string | null): Thumbnail | null {
   try {
-    return JSON.parse(thumbnailJson ?? 'null');
+    const thumbnail: Thumbnail | null = JSON.parse(thumbnailJson ?? 'null');
+    return thumbnail?.shapes.every(({ color }) => typeof color === 'string') ? thumbnail : null;
   } catch {
     return null;
   }

@@ -11,8 +11,8 @@ import type { ScreenRectangle } from '../../src/utils/camera/camera';
 import type { ToolHandlers } from '../../src/utils/camera/touch-interpreter';
 import { DomainError } from '../../src/utils/errors';
 import { EmptyState } from '../common/EmptyState';
+import { ErrorCatcher } from '../common/ErrorCatcher';
 import { ICONS } from '../common/icons';
-import { GraphicsErrorBoundary } from './GraphicsErrorBoundary';
 import { VIEWPORT_PALETTES } from './palette';
 import { SceneCanvas, type SceneCanvasHandle } from './SceneCanvas';
 import { attachSelectionBox, SelectionBox } from './SelectionBox';
@@ -76,7 +76,7 @@ export function Viewport(props: ViewportProps): ReactElement {
           <GestureDetector gesture={gesture}>
             <View accessible role="img" aria-label="3D view" collapsable={false} style={StyleSheet.absoluteFill}>
               {isFocused && (
-                <GraphicsErrorBoundary onError={setGraphicsError}>
+                <ErrorCatcher onError={setGraphicsError}>
                   <SceneCanvas
                     content={content}
                     palette={palette}
@@ -84,7 +84,7 @@ export function Viewport(props: ViewportProps): ReactElement {
                     onError={setGraphicsError}
                     handleRef={canvasRef}
                   />
-                </GraphicsErrorBoundary>
+                </ErrorCatcher>
               )}
             </View>
           </GestureDetector>

@@ -1,4 +1,8 @@
-import { displaySettingsSchema } from '../../utils/scene/display-settings';
+import {
+  DEFAULT_DISPLAY_SETTINGS,
+  displaySettingsSchema,
+  type DisplaySettings,
+} from '../../utils/scene/display-settings';
 import { summarizeProject } from '../projects/project';
 import type { Project, ProjectDocument, ProjectSummary } from '../projects/types';
 import type { SqlConnection } from './connection';
@@ -30,6 +34,15 @@ export function readProjectSummaries(sql: SqlConnection): Promise<ProjectSummary
   );
 }
 
+/** Damaged settings are no reason to withhold the structure. */
+function parseDisplaySettings(json: string): DisplaySettings {
+  try {
+    return displaySettingsSchema.parse(JSON.parse(json));
+  } catch {
+    return DEFAULT_DISPLAY_SETTINGS;
+  }
+}
+
 export async function readProjectDocument(sql: SqlConnection, projectId: string): Promise<ProjectDocument> {
   const [row] = await sql.getAllAsync<ProjectRow>(
     `SELECT id, name, kind, source, created_at AS createdAt, updated_at AS updatedAt, display,
@@ -40,7 +53,7 @@ export async function readProjectDocument(sql: SqlConnection, projectId: string)
   if (!row) throw new Error(`no project has id ${projectId}`);
   const { display, thumbnailJson, isThumbnailStale, ...project } = row;
   return {
-    project: { ...project, display: displaySettingsSchema.parse(JSON.parse(display)) },
+    project: { ...project, display: parseDisplaySettings(display) },
     structure: await readStructure(sql, projectId),
     basis: await readBasis(sql, projectId),
     datasets: await readDatasetHeaders(sql, projectId),

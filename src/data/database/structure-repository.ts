@@ -1,5 +1,6 @@
 import type { StructurePatch } from '../../utils/structure/patch';
 import type { Bond, Lattice, Plane, Site, Structure } from '../../utils/structure/types';
+import { assertValidStructure } from '../../utils/structure/validation';
 import { patchCollection, readCollection, type CollectionTable } from './collection-table';
 import type { SqlConnection } from './connection';
 
@@ -78,11 +79,19 @@ export async function replaceStructure(sql: SqlConnection, projectId: string, st
   });
 }
 
+/** Returns null for a damaged basis too: only "Keep edits" off needs it, and the project still opens. */
 export async function readBasis(sql: SqlConnection, projectId: string): Promise<Structure | null> {
   const [row] = await sql.getAllAsync<{ structure: string }>('SELECT structure FROM bases WHERE project_id = ?', [
     projectId,
   ]);
-  return row ? JSON.parse(row.structure) : null;
+  if (!row) return null;
+  try {
+    const basis: Structure = JSON.parse(row.structure);
+    assertValidStructure(basis, true);
+    return basis;
+  } catch {
+    return null;
+  }
 }
 
 export async function writeBasis(sql: SqlConnection, projectId: string, basis: Structure): Promise<void> {

@@ -28,6 +28,8 @@ export class ProjectStorage {
   private readonly queue = new TaskQueue();
   private readonly unsavedDocuments = new Map<string, ProjectDocument>();
   private readonly unsavedChunksByDatasetId = new Map<string, readonly string[]>();
+  /** A save that was queued behind the deletion must not bring back a part of the project. */
+  private readonly deletedProjectIds = new Set<string>();
   private openProjectId: string | null = null;
 
   constructor(database: Database) {
@@ -98,6 +100,7 @@ export class ProjectStorage {
   deleteProject(projectId: string): Promise<void> {
     return this.queue.add(async () => {
       await this.database.write((sql) => deleteProjectRow(sql, projectId));
+      this.deletedProjectIds.add(projectId);
       this.releaseDocument(this.unsavedDocuments.get(projectId));
     });
   }
@@ -116,6 +119,7 @@ export class ProjectStorage {
 
   private async writeDocument(document: ProjectDocument, patch?: StructurePatch): Promise<boolean> {
     const { id } = document.project;
+    if (this.deletedProjectIds.has(id)) return true;
     try {
       await this.database.write(async (sql) => {
         await writeProjectRow(sql, document);

@@ -1,12 +1,12 @@
 import { Component, type ReactNode } from 'react';
 
-interface GraphicsErrorBoundaryProps {
+interface ErrorCatcherProps {
   readonly onError: (error: Error) => void;
   readonly children: ReactNode;
 }
 
-/** Reports a GL context that could not be created, so that the rest of the screen stays usable. */
-export class GraphicsErrorBoundary extends Component<GraphicsErrorBoundaryProps, { hasFailed: boolean }> {
+/** Reports a render error of its children and then renders nothing, so that its parent decides what to show. */
+export class ErrorCatcher extends Component<ErrorCatcherProps, { hasFailed: boolean }> {
   override state = { hasFailed: false };
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
