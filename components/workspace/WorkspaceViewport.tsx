@@ -3,17 +3,20 @@ import { useLayoutEffect, useMemo, type ReactElement, type Ref } from 'react';
 import { useServices } from '../../context/services';
 import { handleDragStart, handleTap } from '../../context/workspace-tools';
 import type { ProjectDocument } from '../../src/data/projects/types';
+import { useDrawnModel } from '../../src/hooks/useDrawnModel';
 import { useProjectState } from '../../src/hooks/useProject';
 import { useScene } from '../../src/hooks/useScene';
 import { useWorkspaceActions, useWorkspaceState } from '../../src/hooks/useWorkspace';
 import type { Camera, ScreenPoint } from '../../src/utils/camera/camera';
 import { DomainError } from '../../src/utils/errors';
+import type { SceneModel } from '../../src/utils/scene/build-scene';
 import { buildHighlight } from '../../src/utils/scene/highlight';
 import { listSelectedSiteIds } from '../../src/utils/structure/selection';
 import { showErrorToast } from '../common/toast';
 import { useStereoBadges } from '../optimize/useStereoBadges';
 import type { ViewportHandle, ViewportInsets } from '../viewport/types';
 import { Viewport } from '../viewport/Viewport';
+import { DrawingIndicator } from './DrawingIndicator';
 
 interface WorkspaceViewportProps {
   readonly document: ProjectDocument;
@@ -21,26 +24,29 @@ interface WorkspaceViewportProps {
   readonly ref: Ref<ViewportHandle>;
 }
 
-/** The only part of the Workspace that renders for each frame of a drag or an optimization. */
-export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportProps): ReactElement {
+interface ModelViewportProps extends WorkspaceViewportProps {
+  readonly model: SceneModel;
+  /** False while `model` is a preview or out of date, and so can show sites that the structure does not have. */
+  readonly isEditable: boolean;
+}
+
+function ModelViewport({ document, model, isEditable, insets, ref }: ModelViewportProps): ReactElement {
   const services = useServices();
   const { setScene } = useWorkspaceActions();
-  const preview = useProjectState((state) => state.preview);
   const selection = useWorkspaceState((state) => state.selection);
   const showsStereoLabels = useWorkspaceState((state) => state.showsStereoLabels);
   const stereoLabels = useStereoBadges(document.structure, showsStereoLabels);
-  const scene = useScene(preview ?? document.structure, document.project.display);
+  const scene = useScene(model.structure, model.display);
   const highlight = useMemo(
     () => buildHighlight(scene, { ...selection, siteIds: listSelectedSiteIds(selection) }),
     [scene, selection],
   );
   useLayoutEffect(() => {
-    if (!preview) setScene(scene);
-  }, [preview, scene, setScene]);
+    if (isEditable) setScene(scene);
+  }, [isEditable, scene, setScene]);
 
   function tapViewport(point: ScreenPoint, camera: Camera): boolean {
-    // A preview can show sites that the structure does not have.
-    if (preview) return false;
+    if (!isEditable) return false;
     try {
       const isUsed = handleTap(services, { scene, camera, point });
       if (isUsed) services.playHapticTick();
@@ -60,7 +66,20 @@ export function WorkspaceViewport({ document, insets, ref }: WorkspaceViewportPr
       siteBadges={stereoLabels}
       insets={insets}
       onTap={tapViewport}
-      onDragStart={(point, camera) => (preview ? null : handleDragStart(services, { scene, camera, point }))}
+      onDragStart={(point, camera) => (isEditable ? handleDragStart(services, { scene, camera, point }) : null)}
     />
+  );
+}
+
+/** The only part of the Workspace that renders for each frame of a drag or an optimization. */
+export function WorkspaceViewport(props: WorkspaceViewportProps): ReactElement {
+  const { structure, project } = props.document;
+  const preview = useProjectState((state) => state.preview);
+  const { model, isPending } = useDrawnModel(preview ?? structure, project.display, preview !== null);
+  return (
+    <>
+      {model && <ModelViewport {...props} model={model} isEditable={!preview && !isPending} />}
+      {isPending && <DrawingIndicator atomCount={structure.sites.length} insets={props.insets} />}
+    </>
   );
 }

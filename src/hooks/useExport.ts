@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useServices } from '../../context/services';
 import { getTargetFileName, type ExportTarget } from '../data/export-options';
 import { writeStructureFile } from '../utils/formats/write-structure-file';
-import type { Structure } from '../utils/structure/types';
+import { MAX_BUILT_SITE_COUNT, type Structure } from '../utils/structure/types';
 
 export interface ExportState {
   readonly isSharing: boolean;
@@ -31,6 +31,8 @@ export function useExport(
     isSharingRef.current = true;
     setIsSharing(true);
     setError(null);
+    // Writing 50,000 sites takes 0.3 s on Hermes, so the busy button has to reach the screen first.
+    if (structure.sites.length > MAX_BUILT_SITE_COUNT) await new Promise(requestAnimationFrame);
     try {
       await files.shareFile({
         name: getTargetFileName(projectName, target),

@@ -1,4 +1,4 @@
-import { BondGraph } from '../structure/bonding/bond-graph';
+import { BondGraph, findLocalChange } from '../structure/bonding/bond-graph';
 import type { BondNode } from '../structure/bonding/types';
 import type { Structure } from '../structure/types';
 import { buildAtomLabels, buildLegend } from './annotations';
@@ -15,9 +15,12 @@ import { buildOcclusionField } from './occlusion';
 import { createTranslationLookup } from './translations';
 import type { ColorScheme, Scene } from './types';
 
-interface SceneInput {
+export interface SceneModel {
   readonly structure: Structure;
   readonly display: DisplaySettings;
+}
+
+interface SceneInput extends SceneModel {
   readonly colorScheme: ColorScheme;
 }
 
@@ -34,6 +37,8 @@ interface BuilderState {
 }
 
 const NO_INSTANCES = new Float32Array(0);
+/** Building the whole scene of more sites takes over 100 ms on Hermes. */
+const MAX_QUICK_SITE_COUNT = 2_000;
 const SITE_SETTINGS = ['mode', 'showImages', 'showPolyhedra', 'polyhedronCenters', 'bondPairs'] as const;
 const GUIDE_SETTINGS = ['showGrid', 'showRegions', 'forms', 'formSymmetry'] as const;
 
@@ -95,6 +100,16 @@ function assembleScene({ input, graph, siteState, latticeGuides }: BuilderState)
     planes,
     bonding: summarizeBonding(graph.listPairs(), siteState.context.layout),
   };
+}
+
+/** Whether a builder that last drew `previous` has to build all of a large scene to draw `next`. */
+export function isSlowToDraw(previous: SceneModel | null, next: SceneModel): boolean {
+  if (next.structure.sites.length <= MAX_QUICK_SITE_COUNT) return false;
+  return (
+    !previous ||
+    SITE_SETTINGS.some((key) => previous.display[key] !== next.display[key]) ||
+    !findLocalChange(previous.structure, next.structure)
+  );
 }
 
 /** Builds the scenes of a structure as it is edited, redoing only what each edit or change of settings affects. */

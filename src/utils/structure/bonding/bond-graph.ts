@@ -21,6 +21,13 @@ function areCellsEqual(first: Lattice | null, second: Lattice | null): boolean {
   );
 }
 
+/** Returns the IDs of the sites that an edit changed, or null if the bonds have to be searched for anew. */
+export function findLocalChange(previous: Structure, next: Structure): Set<number> | null {
+  if (!areCellsEqual(previous.lattice, next.lattice)) return null;
+  const changedIds = findChangedSiteIds(previous, next);
+  return changedIds.size <= MAX_CHANGED_SITE_COUNT ? changedIds : null;
+}
+
 /**
  * The effective bonds of a structure, which a small edit updates locally. A crystal derives its bonds by the distance
  * rule and applies the stored ones over them; a molecule has only its stored bonds.
@@ -51,13 +58,9 @@ export class BondGraph {
   update(structure: Structure, switches: PairSwitches): Set<BondNode> | null {
     const previous = this.structure;
     this.structure = structure;
-    if (!this.hasOverlappingAtoms && areCellsEqual(previous.lattice, structure.lattice)) {
-      const changedIds = findChangedSiteIds(previous, structure);
-      if (changedIds.size <= MAX_CHANGED_SITE_COUNT) {
-        const changedNodes = this.replaceNodes(previous, changedIds, switches);
-        if (changedNodes) return changedNodes;
-      }
-    }
+    const changedIds = this.hasOverlappingAtoms ? null : findLocalChange(previous, structure);
+    const changedNodes = changedIds && this.replaceNodes(previous, changedIds, switches);
+    if (changedNodes) return changedNodes;
     this.rebuild(switches);
     return null;
   }
