@@ -86,7 +86,10 @@ function computeRowPhases({ h, k }: ReflectionRow, tables: readonly ComplexArray
   }
 }
 
-/** Adds the phase sums of one row to `sums`, where the row's reflection l has index `zeroIndex` + l. */
+/**
+ * Adds the phase sums of one row to `sums`, where the row's reflection l has index `zeroIndex` + l. Each pass over the
+ * atoms serves two orders, whose additions are independent and so overlap in the processor.
+ */
 function addRowSums(
   { lMin, lMax }: ReflectionRow,
   phases: ComplexArray,
@@ -97,34 +100,44 @@ function addRowSums(
   const { real, imaginary } = phases;
   const { real: cosZ, imaginary: sinZ } = tableZ;
   const atomCount = real.length;
+  const addSum = (l: number, realSum: number, imaginarySum: number): void => {
+    if (l < lMin || l > lMax) return;
+    sums.real[zeroIndex + l] += realSum;
+    sums.imaginary[zeroIndex + l] += imaginarySum;
+  };
   const lastOrder = Math.max(lMax, 0 - lMin);
-  for (let order = Math.max(0, lMin, 0 - lMax); order <= lastOrder; order++) {
+  for (let order = Math.max(0, lMin, 0 - lMax); order <= lastOrder; order += 2) {
     let realCosine = 0;
     let realSine = 0;
     let imaginaryCosine = 0;
     let imaginarySine = 0;
+    let nextRealCosine = 0;
+    let nextRealSine = 0;
+    let nextImaginaryCosine = 0;
+    let nextImaginarySine = 0;
     for (let atom = 0, entry = order * atomCount; atom < atomCount; atom++, entry++) {
-      const cosine = cosZ[entry];
-      const sine = sinZ[entry];
-      realCosine += real[atom] * cosine;
-      realSine += real[atom] * sine;
-      imaginaryCosine += imaginary[atom] * cosine;
-      imaginarySine += imaginary[atom] * sine;
+      const realPhase = real[atom];
+      const imaginaryPhase = imaginary[atom];
+      realCosine += realPhase * cosZ[entry];
+      realSine += realPhase * sinZ[entry];
+      imaginaryCosine += imaginaryPhase * cosZ[entry];
+      imaginarySine += imaginaryPhase * sinZ[entry];
+      nextRealCosine += realPhase * cosZ[entry + atomCount];
+      nextRealSine += realPhase * sinZ[entry + atomCount];
+      nextImaginaryCosine += imaginaryPhase * cosZ[entry + atomCount];
+      nextImaginarySine += imaginaryPhase * sinZ[entry + atomCount];
     }
-    if (order <= lMax) {
-      sums.real[zeroIndex + order] += realCosine - imaginarySine;
-      sums.imaginary[zeroIndex + order] += imaginaryCosine + realSine;
-    }
-    if (order > 0 && order + lMin <= 0) {
-      sums.real[zeroIndex - order] += realCosine + imaginarySine;
-      sums.imaginary[zeroIndex - order] += imaginaryCosine - realSine;
-    }
+    addSum(order, realCosine - imaginarySine, imaginaryCosine + realSine);
+    if (order > 0) addSum(-order, realCosine + imaginarySine, imaginaryCosine - realSine);
+    addSum(order + 1, nextRealCosine - nextImaginarySine, nextImaginaryCosine + nextRealSine);
+    addSum(-order - 1, nextRealCosine + nextImaginarySine, nextImaginaryCosine - nextRealSine);
   }
 }
 
 function addBlockSums(atoms: readonly Atom[], rows: readonly ReflectionRow[], sums: ComplexArray): void {
   const maximumOrders = findMaximumOrders(rows);
-  const tables = AXES.map((axis) => buildPhaseTable(atoms, axis, maximumOrders[axis]));
+  // The last pass of a row can read one order past its end.
+  const tables = AXES.map((axis) => buildPhaseTable(atoms, axis, maximumOrders[axis] + 1));
   const phases = createComplexArray(atoms.length);
   let rowStart = 0;
   for (const row of rows) {

@@ -57,7 +57,7 @@ function addPrimitive(values: Float64Array, grid: BoxGrid, primitive: Primitive,
   const [, yCount, zCount] = grid.dimensions;
   const powerCount = xTable.factors.length;
   /** The weights of yʲ zᵏ in the current x plane, at k * powerCount + j. */
-  const planeWeights = new Float64Array(powerCount * powerCount);
+  const planeWeights = new Float64Array((powerCount + 1) * powerCount);
 
   for (let x = findStartIndex(xTable, radius), xEnd = findEndIndex(xTable, radius); x < xEnd; x++) {
     planeWeights.fill(0);
@@ -70,11 +70,19 @@ function addPrimitive(values: Float64Array, grid: BoxGrid, primitive: Primitive,
       const zStart = findStartIndex(zTable, rowRadius);
       const zEnd = findEndIndex(zTable, rowRadius);
       const rowOffset = (x * yCount + y) * zCount;
-      for (let k = 0; k < powerCount; k++) {
-        let rowWeight = 0;
-        for (let j = 0; j + k < powerCount; j++) rowWeight += planeWeights[k * powerCount + j] * yTable.factors[j][y];
+      // Two powers of z share each pass over the row. An odd count leaves the second weight of the last pass at 0.
+      for (let k = 0; k < powerCount; k += 2) {
+        let weight = 0;
+        let nextWeight = 0;
+        for (let j = 0; j + k < powerCount; j++) {
+          weight += planeWeights[k * powerCount + j] * yTable.factors[j][y];
+          nextWeight += planeWeights[(k + 1) * powerCount + j] * yTable.factors[j][y];
+        }
         const zFactors = zTable.factors[k];
-        for (let z = zStart; z < zEnd; z++) values[rowOffset + z] += rowWeight * zFactors[z];
+        // zᵏ⁺¹ is zᵏ times the distance, which grows by one step at each point.
+        const weightStep = nextWeight * zTable.step;
+        weight += nextWeight * zTable.offset + weightStep * zStart;
+        for (let z = zStart; z < zEnd; z++, weight += weightStep) values[rowOffset + z] += weight * zFactors[z];
       }
     }
   }
