@@ -99,3 +99,9 @@ export function transformOperation({ rotation, translation }: SymmetryOperation,
     translation: multiplyMatrixVector(toNewColumn, translation),
   };
 }
+
+/** Sorts `rows`, which are coefficients of `vectors`, by the length of the lattice vector that each gives. */
+export function sortByLength(rows: readonly Vector3[], vectors: Matrix3): Vector3[] {
+  const getLength = (row: Vector3): number => computeLength(multiplyVectorMatrix(row, vectors));
+  return [...rows].sort((first, second) => getLength(first) - getLength(second));
+}

@@ -10,19 +10,12 @@ import {
   invertMatrix,
   mapRows,
   multiplyMatrices,
-  multiplyVectorMatrix,
   transposeMatrix,
   type Matrix3,
 } from '../../geometry/matrix';
-import {
-  addVectors,
-  computeDotProduct,
-  computeLength,
-  scaleVector,
-  subtractVectors,
-  type Vector3,
-} from '../../geometry/vector';
-import { findReducedBasis } from '../../symmetry/lattice-basis';
+import { computeDotProduct, computeLength, scaleVector, type Vector3 } from '../../geometry/vector';
+import { findReducedBasis, sortByLength } from '../../symmetry/lattice-basis';
+import { findShortestMonoclinicAxes } from '../../symmetry/monoclinic-cell';
 import type { SpaceGroupSetting } from '../../symmetry/space-groups';
 
 /** Orthorhombic groups by the axis permutations that keep their symbol. */
@@ -38,9 +31,6 @@ const CYCLIC_ORDERS = [
 ];
 const ALL_ORDERS = [...CYCLIC_ORDERS, [1, 0, 2], [0, 2, 1], [2, 1, 0]];
 
-/** Pc, P2/c and P2₁/c, whose glide direction fixes c. */
-const PRIMITIVE_GLIDE_GROUPS = [7, 13, 14];
-
 /** A product of reciprocal vectors, in 1/Å², below which their angle counts as obtuse. */
 const RIGHT_ANGLE_TOLERANCE = 1e-10;
 
@@ -50,11 +40,6 @@ function makeRightHanded(matrix: Matrix3): Matrix3 {
 
 function permuteRows(matrix: Matrix3, order: readonly number[]): Matrix3 {
   return mapRows(matrix, (_, index) => matrix[order[index]]);
-}
-
-function sortByLength(rows: readonly Vector3[], vectors: Matrix3): Vector3[] {
-  const getLength = (row: Vector3): number => computeLength(multiplyVectorMatrix(row, vectors));
-  return [...rows].sort((first, second) => getLength(first) - getLength(second));
 }
 
 function listAllowedOrders(groupNumber: number): number[][] {
@@ -74,17 +59,7 @@ function findOrthorhombicAxes(vectors: Matrix3, groupNumber: number): Matrix3 {
 
 /** Unique axis b, β > 90°, and the shortest a and c that keep the centering or the glide direction. */
 function findMonoclinicAxes(vectors: Matrix3, setting: SpaceGroupSetting): Matrix3 {
-  // The shortest vector of each of the three parity classes of the ac net.
-  const [u, , v] = findReducedBasis(vectors);
-  const candidates = sortByLength([u, v, addVectors(u, v), subtractVectors(u, v)], vectors).slice(0, 3);
-  const chooseAlong = (axis: number): [Vector3, Vector3] => {
-    const index = candidates.findIndex((row) => row[2 - axis] % 2 === 0);
-    return [candidates[index], candidates[index === 0 ? 1 : 0]];
-  };
-  let [a, c] = candidates;
-  if (setting.centering.length > 1) [a, c] = chooseAlong(0);
-  else if (PRIMITIVE_GLIDE_GROUPS.includes(setting.number)) [c, a] = chooseAlong(2);
-  const isBetaAcute = computeDotProduct(multiplyVectorMatrix(a, vectors), multiplyVectorMatrix(c, vectors)) > 0;
+  const { a, c, isBetaAcute } = findShortestMonoclinicAxes(vectors, setting);
   return makeRightHanded([isBetaAcute ? scaleVector(a, -1) : a, [0, 1, 0], c]);
 }
 
