@@ -4,7 +4,6 @@ import { displaceSites } from '../../src/utils/force-field/optimization-frame';
 import { optimizeGeometry } from '../../src/utils/force-field/optimize';
 import { buildStructureSystem } from '../../src/utils/force-field/structure-system';
 import { buildCellVectors } from '../../src/utils/geometry/cell';
-import { invertMatrix, multiplyVectorMatrix } from '../../src/utils/geometry/matrix';
 import {
   addVectors,
   computeAngleDegrees,
@@ -14,13 +13,16 @@ import {
 } from '../../src/utils/geometry/vector';
 import { createRandomGenerator } from '../../src/utils/random';
 import { buildSupercell } from '../../src/utils/structure/edits/supercell';
-import { convertToCartesian, createCrystal, createLattice, createSite } from '../../src/utils/structure/structure';
+import {
+  convertFromCartesian,
+  convertToCartesian,
+  createCrystal,
+  createLattice,
+  createSite,
+} from '../../src/utils/structure/structure';
 import { createCell } from './crystals';
 
 export const getPosition = (structure, index) => convertToCartesian(structure, structure.sites[index].position);
-
-const convertFromCartesian = ({ lattice }, vector) =>
-  lattice ? multiplyVectorMatrix(vector, invertMatrix(lattice.vectors)) : vector;
 
 export const measureDistance = (structure, first, second) =>
   computeDistance(getPosition(structure, first), getPosition(structure, second));

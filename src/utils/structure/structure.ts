@@ -1,6 +1,6 @@
 /** Constructors and accessors for `Structure`. */
 import { FULL_PERIODICITY } from '../geometry/cell';
-import { IDENTITY_MATRIX, multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
+import { IDENTITY_MATRIX, invertMatrix, multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
 import { addVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import type { AtomReference, Bond, BondOrder, Crystal, Lattice, Site, Species, Structure } from './types';
 
@@ -88,6 +88,11 @@ export function getSite(structure: Structure, siteId: number): Site {
 /** Converts a position in the structure's own coordinates to Cartesian Å. */
 export function convertToCartesian({ lattice }: Structure, position: Vector3): Vector3 {
   return lattice ? multiplyVectorMatrix(position, lattice.vectors) : position;
+}
+
+/** Converts Cartesian Å to the structure's own coordinates. */
+export function convertFromCartesian({ lattice }: Structure, position: Vector3): Vector3 {
+  return lattice ? multiplyVectorMatrix(position, invertMatrix(lattice.vectors)) : position;
 }
 
 /** Returns the Cartesian position of one image of a site. */

@@ -13,11 +13,19 @@ import { getSetting, listOperations } from '../../symmetry/space-groups';
 import { snapToSpecialPosition } from '../../symmetry/special-position';
 import { getElement } from '../../tables/elements';
 import type { StructurePatch } from '../patch';
-import { convertToCartesian, createBond, createSite, getMainElement, getNextId, getSite } from '../structure';
+import {
+  convertFromCartesian,
+  convertToCartesian,
+  createBond,
+  createSite,
+  getMainElement,
+  getNextId,
+  getSite,
+} from '../structure';
 import { MAX_IMPORTED_SITE_COUNT, type AtomReference, type Site, type Structure } from '../types';
 import { updateSymmetry } from './broken-symmetry';
 import { findOpenDirection } from './open-direction';
-import { convertFromCartesian, listNearbyAtoms } from './surroundings';
+import { listNearbyAtoms } from './surroundings';
 
 /** Below the shortest bond, 0.74 Å in H₂. */
 const MINIMUM_SEPARATION_ANGSTROM = 0.4;

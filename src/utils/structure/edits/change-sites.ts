@@ -1,11 +1,10 @@
 import { addVectors, areVectorsEqual, subtractVectors, ZERO_VECTOR, type Vector3 } from '../../geometry/vector';
 import { sumOccupancies } from '../composition';
 import type { StructurePatch } from '../patch';
-import { getMainElement, getPureSpecies, getSite } from '../structure';
+import { convertFromCartesian, getMainElement, getPureSpecies, getSite } from '../structure';
 import type { AtomReference, Plane, Site, Species, Structure } from '../types';
 import { updateSymmetry } from './broken-symmetry';
 import { OCCUPANCY_RESOLUTION } from './species';
-import { convertFromCartesian } from './surroundings';
 
 export type SiteChanges = Partial<Omit<Site, 'id'>>;
 

@@ -1,6 +1,6 @@
 /** What lies around one point, for placing a new atom there. One pass over the sites, with no index to build. */
 import { computeCellHeights } from '../../geometry/cell';
-import { IDENTITY_MATRIX, invertMatrix, multiplyVectorMatrix } from '../../geometry/matrix';
+import { IDENTITY_MATRIX, multiplyVectorMatrix } from '../../geometry/matrix';
 import { computeLength, type Vector3 } from '../../geometry/vector';
 import type { Site, Structure } from '../types';
 
@@ -9,11 +9,6 @@ export interface NearbyAtom {
   /** From the center to the atom, in Å. */
   readonly vector: Vector3;
   readonly distance: number;
-}
-
-/** Converts Cartesian Å to the structure's own coordinates. */
-export function convertFromCartesian({ lattice }: Structure, position: Vector3): Vector3 {
-  return lattice ? multiplyVectorMatrix(position, invertMatrix(lattice.vectors)) : position;
 }
 
 /** Lists the atoms, periodic images included, within `radiusAngstrom` of `center` (the structure's own coordinates). */
