@@ -2,7 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { buildSupercell } from '../../src/utils/structure/edits/supercell';
 import { createCrystal, createLattice } from '../../src/utils/structure/structure';
-import { ALUMINUM, WATER } from '../support/crystals';
+import { SPACE_GROUP_SETTINGS } from '../../src/utils/symmetry/space-groups';
+import { ALUMINUM, createCell, expandCrystal, WATER } from '../support/crystals';
 import { createPresetDraft } from '../support/presets';
 import { createTestStore } from '../support/project-store';
 import { pressControl, renderApp, typeIntoField } from '../support/render-app';
@@ -89,6 +90,18 @@ test('a molecule has labels and no crystal options', async () => {
 test('a supercell in P1 gets the forms of its conventional cell', async () => {
   await openForms();
   expect((await readScene()).guideLabels.map((label) => label.text)).toEqual(['{111}', '{100}']);
+});
+
+test('a crystal in Pbnm gets forms with the indices of Pbnm', async () => {
+  const setting = SPACE_GROUP_SETTINGS.find(({ hmSetting }) => hmSetting === 'P b n m');
+  const structure = expandCrystal(setting, createCell(4.756, 10.207, 5.98), [
+    ['Mg', [0.9915, 0.2774, 0.25]],
+    ['Si', [0.4262, 0.094, 0.25]],
+  ]);
+  await openDisplay({ name: 'Olivine cations', source: 'import', structure });
+  await pressControl('Crystal-form regions');
+  await act(() => jest.advanceTimersByTimeAsync(50));
+  expect((await readScene()).guideLabels[0].text).toBe('{010}');
 });
 
 test('"Select atoms outside" leaves the atoms within the typed distances', async () => {
