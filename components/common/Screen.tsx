@@ -36,7 +36,7 @@ export function Screen({ isTab = false, children }: ScreenProps): ReactElement {
       {hasUnsavedChanges && (
         <Notice
           tone="error"
-          message="Your changes are kept until the app closes. Free up storage, then retry."
+          message="Changes are kept until the app closes. Free up storage."
           action={{ label: 'Retry', onPress: retrySave }}
           style={styles.notice}
         />

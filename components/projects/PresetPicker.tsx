@@ -10,6 +10,9 @@ import { Chip, ChipRow } from '../common/Chip';
 import { Touchable } from '../common/Touchable';
 import { StructureThumbnail } from '../thumbnail/StructureThumbnail';
 
+/** Part of a fifth tile shows on the narrowest phone, as a sign that the row scrolls. */
+const TILE_SIZE = 64;
+
 interface PresetPickerProps {
   readonly preset: Preset;
   readonly onChange: (preset: Preset) => void;
@@ -56,7 +59,7 @@ export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElem
               style={styles.tile}
             >
               <View style={[styles.ring, isSelected && styles.selectedRing]}>
-                <PresetThumbnail preset={candidate} size={70} />
+                <PresetThumbnail preset={candidate} size={TILE_SIZE} />
               </View>
               <AppText variant="caption" color={isSelected ? 'primary' : 'text'} maxFontSizeMultiplier={1.2}>
                 {candidate.label}
