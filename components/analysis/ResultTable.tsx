@@ -44,7 +44,7 @@ function Cells({
       variant={variant}
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={1.15}
+      maxFontSizeMultiplier={1.1}
       style={{ flex: weight, textAlign: index === 0 ? 'left' : 'right' }}
     >
       {cells[index]}
@@ -141,7 +141,7 @@ export function ResultTable({ table, header }: ResultTableProps): ReactElement {
 
 const useStyles = createStyles(({ colors }) => {
   const cells = {
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
