@@ -1,7 +1,6 @@
 import type { PowderRadiation } from './bragg';
 
-const PEAK_SHAPES = ['gaussian', 'pseudoVoigt', 'lorentzian'] as const;
-export type PeakShape = (typeof PEAK_SHAPES)[number];
+export type PeakShape = 'gaussian' | 'pseudoVoigt' | 'lorentzian';
 
 export interface PowderParameters {
   readonly radiation: PowderRadiation;
