@@ -3,7 +3,7 @@ import type { ElementPair } from '../structure/bonding/types';
 import { sortByConvention } from '../structure/composition';
 import { ELEMENTS, getElement } from '../tables/elements';
 import { BOND_STYLES } from './layout/bond-styles';
-import { canBeCenter } from './layout/polyhedron-centers';
+import { canBeCenter, MIN_LIGAND_COUNT } from './layout/polyhedron-centers';
 import type { SceneLayout } from './layout/scene-layout';
 
 export interface PairSummary extends Pick<ElementPair, 'key' | 'elements' | 'bondCount' | 'isEnabled'> {
@@ -26,11 +26,14 @@ export interface BondingSummary {
 export function summarizeBonding(pairs: readonly ElementPair[], layout: SceneLayout): BondingSummary {
   const { sites, centerFlags, bondStyles } = layout;
   const [isCandidate, isActive, isHidden] = [0, 1, 2].map(() => new Uint8Array(ELEMENTS.length + 1));
-  for (let index = 0; index < sites.length; index++) {
-    const { number } = sites[index].node.element;
-    if (isCandidate[number] === 0 && canBeCenter(sites[index])) isCandidate[number] = 1;
+  const { hidden } = BOND_STYLES;
+  for (const site of sites) {
+    if (site.bondCount < MIN_LIGAND_COUNT) continue;
+    const { index, element } = site.node;
+    const { number } = element;
+    if (isCandidate[number] === 0 && canBeCenter(site)) isCandidate[number] = 1;
     if (centerFlags[index] === 1) isActive[number] = 1;
-    else if (bondStyles[index] === BOND_STYLES.hidden) isHidden[number] = 1;
+    else if (bondStyles[index] === hidden) isHidden[number] = 1;
   }
   const candidates = ELEMENTS.filter(({ number }) => isCandidate[number] === 1);
   return {

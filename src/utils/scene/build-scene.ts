@@ -5,7 +5,7 @@ import { buildAtomLabels, buildLegend } from './annotations';
 import { summarizeBonding } from './bonding-summary';
 import { computeBounds } from './bounds';
 import { listElementColors } from './colors';
-import type { DisplaySettings } from './display-settings';
+import type { DisplaySettings, LabelMode } from './display-settings';
 import { addPlaneGuides, buildLatticeGuides, type Guides } from './guides/guides';
 import { listPlanePolygons } from './guides/plane-polygons';
 import { writeSiteInstances, type SiteInstances } from './instances/site-instances';
@@ -13,7 +13,7 @@ import type { WriterContext } from './instances/types';
 import { buildSceneLayout } from './layout/scene-layout';
 import { buildOcclusionField } from './occlusion';
 import { createTranslationLookup } from './translations';
-import type { ColorScheme, Scene } from './types';
+import type { ColorScheme, Scene, SceneLabel } from './types';
 
 export interface SceneModel {
   readonly structure: Structure;
@@ -34,6 +34,7 @@ interface BuilderState {
   readonly graph: BondGraph;
   readonly siteState: SiteState;
   readonly latticeGuides: Guides;
+  readonly atomLabels: readonly SceneLabel[];
 }
 
 const NO_INSTANCES = new Float32Array(0);
@@ -73,18 +74,28 @@ function updateSiteState(
   return { context, instances: writeSiteInstances(context, previous.instances) };
 }
 
-function assembleScene({ input, graph, siteState, latticeGuides }: BuilderState): Scene {
+function updateAtomLabels(
+  siteState: SiteState,
+  labelMode: LabelMode,
+  previous: BuilderState | null,
+): readonly SceneLabel[] {
+  const { context, instances } = siteState;
+  if (previous?.input.display.labels !== labelMode) return buildAtomLabels(context.layout, instances, labelMode, null);
+  if (previous.siteState === siteState) return previous.atomLabels;
+  const history = { labels: previous.atomLabels, images: previous.siteState.context.layout.images };
+  return buildAtomLabels(context.layout, instances, labelMode, history);
+}
+
+function assembleScene({ input, graph, siteState, latticeGuides, atomLabels }: BuilderState): Scene {
   const { structure, display, colorScheme } = input;
   const { buffers } = siteState.instances;
   const planes = listPlanePolygons(structure);
   const guides = addPlaneGuides(latticeGuides, planes, colorScheme);
-  const atoms = buffers.atoms.getValues();
-  const atomReferences = buffers.atomReferences.getValues();
   const isWireframe = display.mode === 'wireframe';
   const latticeVectors = structure.lattice?.vectors ?? null;
   return {
-    atoms,
-    atomReferences,
+    atoms: buffers.atoms.getValues(),
+    atomReferences: buffers.atomReferences.getValues(),
     bonds: isWireframe ? NO_INSTANCES : buffers.bonds.getValues(),
     bondLines: isWireframe ? buffers.bonds.getValues() : NO_INSTANCES,
     bondReferences: buffers.bondReferences.getValues(),
@@ -92,9 +103,9 @@ function assembleScene({ input, graph, siteState, latticeGuides }: BuilderState)
     polyhedronFaces: buffers.faces.getValues(),
     guideLines: guides.lines.getValues(),
     guideFaces: guides.faces.getValues(),
-    atomLabels: buildAtomLabels(structure, { atoms, atomReferences }, display.labels),
+    atomLabels,
     guideLabels: guides.labels,
-    legend: buildLegend(structure.sites, colorScheme),
+    legend: buildLegend(graph.nodes, colorScheme),
     bounds: computeBounds(buffers.atomCenters.getValues(), buffers.maximumRadius, latticeVectors, guides.corners),
     latticeVectors,
     planes,
@@ -138,7 +149,9 @@ export class SceneBuilder {
         ? previous.latticeGuides
         : buildLatticeGuides(structure.lattice, display, colorScheme);
 
-    this.state = { input, graph, siteState, latticeGuides };
+    const atomLabels = updateAtomLabels(siteState, display.labels, previous);
+
+    this.state = { input, graph, siteState, latticeGuides, atomLabels };
     return assembleScene(this.state);
   }
 }

@@ -7,7 +7,7 @@ import {
 } from '../geometry/vector';
 import { listNearbyAtoms, type NearbyAtom } from './edits/surroundings';
 import { findIndexById, getAtomPosition, getMainElement, getSite } from './structure';
-import type { AtomReference, Structure } from './types';
+import type { AtomReference, Site, Structure } from './types';
 
 export interface Measurement {
   readonly kind: 'distance' | 'angle' | 'dihedral';
@@ -40,6 +40,9 @@ export function findNearestAtom(
 
 /** Returns the site's label, or else its element and its number in the structure, such as "Sr5". */
 export function getSiteName(structure: Structure, siteId: number): string {
-  const site = getSite(structure, siteId);
-  return site.label ?? `${getMainElement(site)}${findIndexById(structure.sites, siteId) + 1}`;
+  return formatSiteName(getSite(structure, siteId), findIndexById(structure.sites, siteId));
+}
+
+export function formatSiteName(site: Site, siteIndex: number): string {
+  return site.label ?? `${getMainElement(site)}${siteIndex + 1}`;
 }

@@ -29,7 +29,7 @@ function applyCollectionPatch<Item extends Identified>(
   if (!patch) return { items };
   const previousItems: Item[] = [];
   const insertedItems: Item[] = [];
-  const slots: (Item | null)[] = items.slice();
+  const slots: (Item | null)[] = items.concat();
   for (const item of patch.upserts ?? []) {
     const index = findIndexById(items, item.id);
     if (index < 0) {

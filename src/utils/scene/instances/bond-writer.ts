@@ -14,17 +14,19 @@ export function createBondWriter(context: WriterContext, { bonds, bondReferences
   const origin = getTranslation(0);
 
   return (siteIndex) => {
-    const { node } = sites[siteIndex];
+    const { node, forwardBondCount } = sites[siteIndex];
+    if (forwardBondCount === 0) return;
     const { x, y, z, element } = node;
     const offsets = images[siteIndex];
     const color = colors[element.number];
     const siteStyle = bondStyles[siteIndex];
     const siteId = node.site.id;
 
-    for (let link = node.firstLink; link; link = link.next) {
+    for (let link = node.firstLink, remainingCount = forwardBondCount; link && remainingCount > 0; link = link.next) {
       if (!link.isForward) continue;
       const { neighbor, contact } = link;
       if (contact.order === 0) continue;
+      remainingCount--;
       const style = getBondStyle(siteStyle, bondStyles[neighbor.index], contact);
       if (style < 0) continue;
       const neighborOffsets = images[neighbor.index];

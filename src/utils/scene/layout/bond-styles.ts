@@ -17,8 +17,9 @@ const MAX_UNCROWDED_BOND_COUNT = 8;
 export function chooseBondStyles(sites: readonly SiteLayout[], centerFlags: Uint8Array): Uint8Array {
   const styles = new Uint8Array(sites.length);
   const hasPolyhedra = centerFlags.includes(1);
-  for (let index = 0; index < sites.length; index++) {
-    const site = sites[index];
+  let index = -1;
+  for (const site of sites) {
+    index++;
     if (site.bondCount > MAX_UNCROWDED_BOND_COUNT) {
       const isHidden = hasPolyhedra && centerFlags[index] === 0 && site.anionCount > MAX_UNCROWDED_BOND_COUNT;
       styles[index] = isHidden ? BOND_STYLES.hidden : BOND_STYLES.thin;

@@ -29,19 +29,23 @@ function findSingleTranslation(fragment: Fragment, layouts: readonly SiteLayout[
  * does not count: one oxygen atom would otherwise bring in a whole phosphate. Hydrogen does, as it has no other bond.
  */
 function listTouchingTranslations(fragment: Fragment, layouts: readonly SiteLayout[]): number[] {
-  const translations = new Set<number>();
-  const skipsTerminalAtoms = fragment.isLigandGroup && fragment.siteIndices.length > 2;
-  fragment.siteIndices.forEach((siteIndex, member) => {
-    const { node, cellOffsets, covalentBondCount } = layouts[siteIndex];
-    if (skipsTerminalAtoms && covalentBondCount === 1 && node.element.number !== 1) return;
-    for (const offset of cellOffsets) translations.add(offset - fragment.offsets[member]);
-  });
-  return [...translations];
+  const translations: number[] = [];
+  const { siteIndices, offsets, isLigandGroup } = fragment;
+  const skipsTerminalAtoms = isLigandGroup && siteIndices.length > 2;
+  for (let member = 0; member < siteIndices.length; member++) {
+    const { node, cellOffsets, covalentBondCount } = layouts[siteIndices[member]];
+    if (skipsTerminalAtoms && covalentBondCount === 1 && node.element.number !== 1) continue;
+    for (const offset of cellOffsets) {
+      const translation = offset - offsets[member];
+      if (!hasOffset(translations, translation)) translations.push(translation);
+    }
+  }
+  return translations;
 }
 
 /** On Hermes, a loop over these few values is several times faster than `includes`. */
 export function hasOffset(offsets: readonly number[], offset: number): boolean {
-  for (let index = 0; index < offsets.length; index++) if (offsets[index] === offset) return true;
+  for (let index = offsets.length - 1; index >= 0; index--) if (offsets[index] === offset) return true;
   return false;
 }
 
@@ -63,14 +67,21 @@ export function listPrimaryImages(
     const isLarge = siteIndices.length > MAX_REPEATED_MOLECULE_SIZE;
     if (isLarge || (!showImages && !isLigandGroup)) {
       const translation = findSingleTranslation(fragment, layouts, lattice);
-      siteIndices.forEach((siteIndex, member) => (images[siteIndex] = [translation + offsets[member]]));
+      for (let member = 0; member < siteIndices.length; member++)
+        images[siteIndices[member]] = [translation + offsets[member]];
     } else if (showImages) {
       for (const translation of listTouchingTranslations(fragment, layouts)) {
-        siteIndices.forEach((siteIndex, member) => addImage(images, siteIndex, translation + offsets[member]));
+        for (let member = 0; member < siteIndices.length; member++)
+          addImage(images, siteIndices[member], translation + offsets[member]);
       }
     }
   }
   return images;
+}
+
+function isAnySiteMoved(primaryImages: ImageLists): boolean {
+  for (const offsets of primaryImages) if (offsets !== ORIGINAL_ONLY && offsets[0] !== 0) return true;
+  return false;
 }
 
 /** Returns `primaryImages` followed by the ligands that complete the polyhedron of each primary image of a center. */
@@ -79,16 +90,17 @@ export function addLigandImages(
   primaryImages: ImageLists,
   centerFlags: Uint8Array,
 ): ImageLists {
-  const images = primaryImages.slice();
-  const hasMovedSites = primaryImages.some((offsets) => offsets[0] !== 0);
-  for (let siteIndex = 0; siteIndex < layouts.length; siteIndex++) {
+  if (!centerFlags.includes(1)) return primaryImages;
+  const images = primaryImages.concat();
+  const hasMovedSites = isAnySiteMoved(primaryImages);
+  for (let siteIndex = 0, siteCount = layouts.length; siteIndex < siteCount; siteIndex++) {
     if (centerFlags[siteIndex] === 0) continue;
     const centerOffsets = primaryImages[siteIndex];
     if (!hasMovedSites && centerOffsets === ORIGINAL_ONLY && !layouts[siteIndex].touchesBoundary) continue;
-    for (const { neighbor, offset } of listLigandLinks(layouts[siteIndex])) {
-      for (let index = 0; index < centerOffsets.length; index++) {
-        const ligandOffset = centerOffsets[index] + offset;
-        if (ligandOffset !== 0 || hasMovedSites) addImage(images, neighbor.index, ligandOffset);
+    for (const link of listLigandLinks(layouts[siteIndex])) {
+      for (const centerOffset of centerOffsets) {
+        const ligandOffset = centerOffset + link.offset;
+        if (ligandOffset !== 0 || hasMovedSites) addImage(images, link.neighbor.index, ligandOffset);
       }
     }
   }

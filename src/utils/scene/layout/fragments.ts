@@ -52,8 +52,8 @@ function collectFragment({ layouts, states, offsets, skipsMetals }: SearchState,
 
 function isBondedToNetwork({ layouts, states, skipsMetals }: SearchState, siteIndex: number): boolean {
   for (let link = layouts[siteIndex].node.firstLink; link; link = link.next) {
-    const { neighbor, contact } = link;
-    if (states[neighbor.index] === INFINITE && contact.order > 0 && !(skipsMetals && neighbor.isMetal)) {
+    const { neighbor } = link;
+    if (states[neighbor.index] === INFINITE && link.contact.order > 0 && !(skipsMetals && neighbor.isMetal)) {
       return true;
     }
   }
@@ -78,9 +78,9 @@ export function findBoundaryFragments(layouts: readonly SiteLayout[]): Fragment[
     return { layouts, states: new Uint8Array(layouts.length), offsets: new Float64Array(layouts.length), skipsMetals };
   });
   const fragments: Fragment[] = [];
-  for (let index = 0; index < layouts.length; index++) {
-    const layout = layouts[index];
+  for (const layout of layouts) {
     if (!layout.touchesBoundary || layout.bondCount === 0) continue;
+    const { index } = layout.node;
     searchFrom(allBonds, index, fragments);
     if (layout.covalentBondCount > 0 && allBonds.states[index] === INFINITE)
       searchFrom(covalentBonds, index, fragments);

@@ -5,7 +5,7 @@ import { isAnionOf, type SiteLayout } from './site-layout';
 const MIN_DEFAULT_LIGAND_COUNT = 4;
 const PREFERRED_MAX_LIGAND_COUNT = 6;
 const FALLBACK_MAX_LIGAND_COUNT = 8;
-const MIN_CHOSEN_LIGAND_COUNT = 3;
+export const MIN_LIGAND_COUNT = 3;
 export const MAX_LIGAND_COUNT = 24;
 
 export type CenterRule = (layout: SiteLayout) => boolean;
@@ -17,21 +17,22 @@ function createDefaultRule(maximumCount: number): CenterRule {
 
 /** A center that the user chose may lack anions, as in a metal; all its bonded neighbors are then ligands. */
 export function canBeCenter({ anionCount, bondCount }: SiteLayout): boolean {
-  const ligandCount = anionCount >= MIN_CHOSEN_LIGAND_COUNT ? anionCount : bondCount;
-  return ligandCount >= MIN_CHOSEN_LIGAND_COUNT && ligandCount <= MAX_LIGAND_COUNT;
+  const ligandCount = anionCount >= MIN_LIGAND_COUNT ? anionCount : bondCount;
+  return ligandCount >= MIN_LIGAND_COUNT && ligandCount <= MAX_LIGAND_COUNT;
 }
 
 /** Without `chosenElements`: non-carbon sites with 4–6 anion ligands or, where there are none, with up to 8. */
 export function createCenterRule(layouts: readonly SiteLayout[], chosenElements: readonly string[] | null): CenterRule {
   if (chosenElements) return (layout) => chosenElements.includes(layout.node.element.symbol) && canBeCenter(layout);
   const preferredRule = createDefaultRule(PREFERRED_MAX_LIGAND_COUNT);
-  return layouts.some(preferredRule) ? preferredRule : createDefaultRule(FALLBACK_MAX_LIGAND_COUNT);
+  for (const layout of layouts) if (layout.anionCount > 0 && preferredRule(layout)) return preferredRule;
+  return createDefaultRule(FALLBACK_MAX_LIGAND_COUNT);
 }
 
 export function listLigandLinks(layout: SiteLayout): readonly Link[] {
   if (layout.ligandLinks) return layout.ligandLinks;
   const { node, anionCount, bondCount } = layout;
-  const takesAllBonds = anionCount === bondCount || anionCount < MIN_CHOSEN_LIGAND_COUNT;
+  const takesAllBonds = anionCount === bondCount || anionCount < MIN_LIGAND_COUNT;
   const links = new Array<Link>(takesAllBonds ? bondCount : anionCount);
   let count = 0;
   for (let link = node.firstLink; link && count < links.length; link = link.next) {

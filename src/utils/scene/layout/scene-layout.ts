@@ -5,7 +5,7 @@ import type { Lattice } from '../../structure/types';
 import type { DisplaySettings } from '../display-settings';
 import { chooseBondStyles } from './bond-styles';
 import { addLigandImages, listPrimaryImages, type ImageLists } from './drawn-images';
-import { createCenterRule } from './polyhedron-centers';
+import { createCenterRule, MIN_LIGAND_COUNT } from './polyhedron-centers';
 import { createSiteLayout, type SiteLayout } from './site-layout';
 
 /** Each list is parallel to the sites. */
@@ -27,14 +27,24 @@ export interface LayoutHistory {
   readonly changedNodes: ReadonlySet<BondNode>;
 }
 
-/** Returns, for each node, the index of the same node in the previous layout, or −1. */
-function matchNodes(nodes: readonly BondNode[], previousSites: readonly SiteLayout[]): Int32Array {
-  const indices = new Int32Array(nodes.length).fill(-1);
-  for (let index = 0; index < previousSites.length; index++) {
-    const { node } = previousSites[index];
-    if (nodes[node.index] === node) indices[node.index] = index;
+/** Returns the layouts of the nodes that the previous layout has too, and the index of each node there, or −1. */
+function matchNodes(
+  nodes: readonly BondNode[],
+  previousSites: readonly SiteLayout[],
+): { sites: SiteLayout[]; previousIndices: Int32Array } {
+  const sites = previousSites.concat();
+  sites.length = nodes.length;
+  const previousIndices = new Int32Array(nodes.length).fill(-1);
+  let previousIndex = -1;
+  for (const site of previousSites) {
+    previousIndex++;
+    const { node } = site;
+    const { index } = node;
+    if (nodes[index] !== node) continue;
+    previousIndices[index] = previousIndex;
+    if (index !== previousIndex) sites[index] = site;
   }
-  return indices;
+  return { sites, previousIndices };
 }
 
 function areListsEqual(first: readonly number[], second: readonly number[]): boolean {
@@ -50,18 +60,22 @@ function findReusedIndices(
 ): Int32Array {
   const reusedIndices = previousIndices.slice();
   const { sites, images, primaryImages, centerFlags, bondStyles } = layout;
-  for (let index = 0; index < sites.length; index++) {
+  const { images: oldImages, primaryImages: oldPrimaryImages, centerFlags: oldFlags, bondStyles: oldStyles } = previous;
+  for (let index = 0, siteCount = sites.length; index < siteCount; index++) {
     const previousIndex = previousIndices[index];
     if (previousIndex < 0) continue;
-    const previousImages = previous.images[previousIndex];
-    const affectsNeighbors =
-      (images[index] !== previousImages && !areListsEqual(images[index], previousImages)) ||
-      bondStyles[index] !== previous.bondStyles[previousIndex];
-    if (affectsNeighbors) for (const { neighbor } of listLinks(sites[index].node)) reusedIndices[neighbor.index] = -1;
+    const offsets = images[index];
+    const oldOffsets = oldImages[previousIndex];
     if (
-      affectsNeighbors ||
-      centerFlags[index] !== previous.centerFlags[previousIndex] ||
-      primaryImages[index].length !== previous.primaryImages[previousIndex].length
+      (offsets !== oldOffsets && !areListsEqual(offsets, oldOffsets)) ||
+      bondStyles[index] !== oldStyles[previousIndex]
+    ) {
+      reusedIndices[index] = -1;
+      for (const { neighbor } of listLinks(sites[index].node)) reusedIndices[neighbor.index] = -1;
+    } else if (
+      centerFlags[index] !== oldFlags[previousIndex] ||
+      // A single image is always a primary one.
+      (offsets.length > 1 && primaryImages[index].length !== oldPrimaryImages[previousIndex].length)
     ) {
       reusedIndices[index] = -1;
     }
@@ -77,18 +91,16 @@ export function buildSceneLayout(
   history: LayoutHistory | null,
 ): SceneLayout {
   const imageLattice = display.showImages ? lattice : null;
-  const previousSites = history?.layout.sites ?? [];
-  const previousIndices = matchNodes(nodes, previousSites);
-  const sites = nodes.map((node, index) =>
-    previousIndices[index] < 0 ? createSiteLayout(node, imageLattice) : previousSites[previousIndices[index]],
-  );
-  history?.changedNodes.forEach((node) => (sites[node.index] = createSiteLayout(node, imageLattice)));
+  const { sites, previousIndices } = matchNodes(nodes, history?.layout.sites ?? []);
+  // The changed nodes include the new ones.
+  for (const node of history?.changedNodes ?? nodes) sites[node.index] = createSiteLayout(node, imageLattice);
 
   const centerFlags = new Uint8Array(nodes.length);
   // Space-filling spheres would hide the polyhedra.
   if (display.showPolyhedra && display.mode !== 'spaceFill') {
     const isCenter = createCenterRule(sites, display.polyhedronCenters);
-    for (let index = 0; index < sites.length; index++) if (isCenter(sites[index])) centerFlags[index] = 1;
+    for (const site of sites)
+      if (site.bondCount >= MIN_LIGAND_COUNT && isCenter(site)) centerFlags[site.node.index] = 1;
   }
   const primaryImages = listPrimaryImages(sites, lattice, display.showImages);
   const images = lattice ? addLigandImages(sites, primaryImages, centerFlags) : primaryImages;

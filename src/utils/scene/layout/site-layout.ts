@@ -6,6 +6,8 @@ import type { Lattice } from '../../structure/types';
 export interface SiteLayout {
   readonly node: BondNode;
   readonly bondCount: number;
+  /** The bonds on forward links, which this site draws. */
+  readonly forwardBondCount: number;
   readonly anionCount: number;
   /** Bonds between two non-metals. */
   readonly covalentBondCount: number;
@@ -25,14 +27,17 @@ export const ORIGINAL_ONLY: readonly number[] = [0];
 
 const UNIT_OFFSETS = [packOffset(1, 0, 0), packOffset(0, 1, 0), packOffset(0, 0, 1)];
 
+function addShiftedOffsets(offsets: readonly number[], step: number): number[] {
+  return offsets.concat(offsets.map((offset) => offset + step));
+}
+
 function listCellOffsets({ site: { position } }: BondNode, { periodicity }: Lattice): readonly number[] {
   let offsets = ORIGINAL_ONLY;
   for (let axis = 0; axis < 3; axis++) {
     const value = position[axis];
     if (value > BOUNDARY_TOLERANCE && value < 1 - BOUNDARY_TOLERANCE) continue;
     if (value < -BOUNDARY_TOLERANCE || value > 1 + BOUNDARY_TOLERANCE || !periodicity[axis]) continue;
-    const step = value < 0.5 ? UNIT_OFFSETS[axis] : -UNIT_OFFSETS[axis];
-    offsets = offsets.concat(offsets.map((offset) => offset + step));
+    offsets = addShiftedOffsets(offsets, value < 0.5 ? UNIT_OFFSETS[axis] : -UNIT_OFFSETS[axis]);
   }
   return offsets;
 }
@@ -52,16 +57,29 @@ export function createSiteLayout(node: BondNode, imageLattice: Lattice | null): 
   const { isMetal } = node;
   const hasNonMetalLinks = node.nonMetalLinkCount > 0;
   let bondCount = 0;
+  let forwardBondCount = 0;
   let anionCount = 0;
   let nonMetalCount = 0;
   for (let link = node.firstLink; link; link = link.next) {
     if (link.contact.order === 0) continue;
     bondCount++;
+    if (link.isForward) forwardBondCount++;
     if (link.offset !== 0) touchesBoundary = true;
-    if (!hasNonMetalLinks || link.neighbor.isMetal) continue;
+    if (!hasNonMetalLinks) continue;
+    const { neighbor } = link;
+    if (neighbor.isMetal) continue;
     nonMetalCount++;
-    if ((isMetal && link.neighbor.isLigand) || isAnionOf(node, link.neighbor)) anionCount++;
+    if ((isMetal && neighbor.isLigand) || isAnionOf(node, neighbor)) anionCount++;
   }
   const covalentBondCount = isMetal ? 0 : nonMetalCount;
-  return { node, bondCount, anionCount, covalentBondCount, cellOffsets, touchesBoundary, ligandLinks: null };
+  return {
+    node,
+    bondCount,
+    forwardBondCount,
+    anionCount,
+    covalentBondCount,
+    cellOffsets,
+    touchesBoundary,
+    ligandLinks: null,
+  };
 }

@@ -28,6 +28,20 @@ export function findLocalChange(previous: Structure, next: Structure): Set<numbe
   return changedIds.size <= MAX_CHANGED_SITE_COUNT ? changedIds : null;
 }
 
+/** Returns `nodes` without `oldNodes` and with `newNodes`, both in index order, and renumbers the nodes that shift. */
+function spliceNodes(nodes: readonly BondNode[], oldNodes: BondNode[], newNodes: BondNode[]): BondNode[] {
+  const result = nodes.concat();
+  if (oldNodes.length === newNodes.length && oldNodes.every((node, rank) => node.index === newNodes[rank].index)) {
+    for (const node of newNodes) result[node.index] = node;
+    return result;
+  }
+  oldNodes.forEach((node, removedCount) => result.splice(node.index - removedCount, 1));
+  for (const node of newNodes) result.splice(node.index, 0, node);
+  const firstIndex = Math.min(...[...oldNodes, ...newNodes].map((node) => node.index));
+  for (let index = firstIndex; index < result.length; index++) result[index].index = index;
+  return result;
+}
+
 /**
  * The effective bonds of a structure, which a small edit updates locally. A crystal derives its bonds by the distance
  * rule and applies the stored ones over them; a molecule has only its stored bonds.
@@ -83,8 +97,8 @@ export class BondGraph {
     for (const node of nodes) node.isUnlinked = false;
     const scope = { nodes, changedNodes: null };
     if (this.derivesBonds) {
-      nodes.forEach(updateMetalCutoffs);
-      nodes.forEach(updateFallbackCutoff);
+      for (const node of nodes) updateMetalCutoffs(node);
+      for (const node of nodes) updateFallbackCutoff(node);
       classifyDistances(scope);
       if (this.pairTable.hasBridgeablePairs()) classifyBridges(scope);
     }
@@ -95,20 +109,15 @@ export class BondGraph {
   /** Returns null if the edit made atoms overlap, which needs a rebuild. */
   private replaceNodes(previous: Structure, changedIds: Set<number>, switches: PairSwitches): Set<BondNode> | null {
     const { structure } = this;
-    const nodes = this.nodes.slice();
     const sortedIds = [...changedIds].sort((first, second) => first - second);
-    const oldNodes = sortedIds.flatMap((id) => nodes[findIndexById(previous.sites, id)] ?? []);
+    const oldNodes = sortedIds.flatMap((id) => this.nodes[findIndexById(previous.sites, id)] ?? []);
     const formerNeighbors = addNeighbors(oldNodes).filter((node) => !changedIds.has(node.site.id));
-    for (const node of oldNodes.reverse()) {
-      unlinkNode(node);
-      nodes.splice(node.index, 1);
-    }
+    oldNodes.forEach(unlinkNode);
     const newNodes = sortedIds
       .map((id) => findIndexById(structure.sites, id))
       .filter((index) => index >= 0)
       .map((index) => createNode(structure, structure.sites[index], index));
-    for (const node of newNodes) nodes.splice(node.index, 0, node);
-    for (let index = 0; index < nodes.length; index++) nodes[index].index = index;
+    const nodes = spliceNodes(this.nodes, oldNodes, newNodes);
     this.nodes = nodes;
 
     const { lattice } = structure;

@@ -19,6 +19,7 @@ export function classifyDistances({ nodes, changedNodes }: Scope): void {
     if (!changedNodes && node.fallbackCutoff === 0 && !node.hasLongShellContact) continue;
     for (let link = node.firstLink; link; link = link.next) {
       const { neighbor, contact } = link;
+      if (!changedNodes && contact.derivation !== 'none') continue;
       const isDerived = isDistanceBond(node, neighbor, contact);
       if (isDerived === (contact.derivation !== 'none')) continue;
       const { pair } = contact;
@@ -39,8 +40,9 @@ export function classifyBridges({ nodes, changedNodes }: Scope): void {
     // In a new graph, only a bond from a metal with a non-metal neighbor has anything to change.
     if (!changedNodes && (!node.isMetal || node.nonMetalLinkCount === 0)) continue;
     for (let link = node.firstLink; link; link = link.next) {
-      const { neighbor, contact } = link;
+      const { neighbor } = link;
       if (!changedNodes && (neighbor.nonMetalLinkCount === 0 || (!link.isForward && neighbor.isMetal))) continue;
+      const { contact } = link;
       if (contact.derivation === 'none') continue;
       const isBridged =
         node.nonMetalLinkCount <= neighbor.nonMetalLinkCount

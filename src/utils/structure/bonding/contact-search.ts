@@ -54,12 +54,13 @@ function searchContacts(
 ): void {
   const positions = new Float64Array(3 * nodes.length);
   const radii = new Float64Array(nodes.length);
-  nodes.forEach((node, index) => {
+  for (let index = 0; index < nodes.length; index++) {
+    const node = nodes[index];
     positions[3 * index] = node.x;
     positions[3 * index + 1] = node.y;
     positions[3 * index + 2] = node.z;
     radii[index] = node.element.covalentRadius;
-  });
+  }
   const { sqrt } = Math;
   let remainingCount = MAX_CONTACTS_PER_ATOM * nodes.length + CONTACT_ALLOWANCE;
   findNeighbors(positions, cell, cutoffAngstrom, (firstIndex, secondIndex, squaredDistance, a, b, c) => {
@@ -114,30 +115,30 @@ export function linkContacts(nodes: readonly BondNode[], cell: PeriodicCell | nu
   }
 }
 
+/** Returns the candidates whose distance from `center` across the lattice planes of `axis` allows a contact. */
+function selectSlab(candidates: readonly BondNode[], center: BondNode, cell: PeriodicCell, axis: number): BondNode[] {
+  const slab: BondNode[] = [];
+  const { round } = Math;
+  const centerFraction = center.site.position[axis];
+  const centerRadius = center.element.covalentRadius;
+  const isPeriodic = cell.periodicity[axis];
+  const scale = computeCellHeights(cell.vectors)[axis] / CONTACT_FACTOR;
+  for (const node of candidates) {
+    let difference = node.site.position[axis] - centerFraction;
+    if (isPeriodic && (difference > 0.5 || difference < -0.5)) difference -= round(difference);
+    const separation = (difference < 0 ? -difference : difference) * scale;
+    if (separation < node.element.covalentRadius + centerRadius) slab.push(node);
+  }
+  return slab;
+}
+
 /** Returns the nodes of a crystal that may be in contact with one of `centers`, the centers included. */
 export function selectNearbyNodes(
   nodes: readonly BondNode[],
   centers: readonly BondNode[],
-  { vectors, periodicity }: PeriodicCell,
+  cell: PeriodicCell,
 ): BondNode[] {
-  const heights = computeCellHeights(vectors);
-  const { round } = Math;
-  const selectedNodes = new Set<BondNode>();
-  for (const { site, element } of centers) {
-    const selectSlab = (candidates: readonly BondNode[], axis: number): BondNode[] => {
-      const slab: BondNode[] = [];
-      const center = site.position[axis];
-      const isPeriodic = periodicity[axis];
-      const scale = heights[axis] / CONTACT_FACTOR;
-      for (const node of candidates) {
-        const difference = node.site.position[axis] - center;
-        const separation = (isPeriodic ? difference - round(difference) : difference) * scale;
-        const range = node.element.covalentRadius + element.covalentRadius;
-        if (separation < range && separation > -range) slab.push(node);
-      }
-      return slab;
-    };
-    for (const node of AXES.reduce<readonly BondNode[]>(selectSlab, nodes)) selectedNodes.add(node);
-  }
-  return [...selectedNodes];
+  const selectAround = (center: BondNode): readonly BondNode[] =>
+    AXES.reduce((candidates, axis) => selectSlab(candidates, center, cell, axis), nodes);
+  return [...new Set(centers.flatMap(selectAround))];
 }

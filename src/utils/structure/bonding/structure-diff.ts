@@ -7,7 +7,9 @@ function listChangedItems<Item extends Identified>(previous: readonly Item[], ne
   if (previous === next) return changedItems;
   let previousIndex = 0;
   let nextIndex = 0;
-  while (previousIndex < previous.length && nextIndex < next.length) {
+  const previousCount = previous.length;
+  const nextCount = next.length;
+  while (previousIndex < previousCount && nextIndex < nextCount) {
     if (previous[previousIndex] === next[nextIndex]) {
       previousIndex++;
       nextIndex++;
