@@ -47,7 +47,12 @@ function haveEqualSettings(first: SceneInput, second: SceneInput, keys: readonly
   return first.colorScheme === second.colorScheme && keys.every((key) => first.display[key] === second.display[key]);
 }
 
-function buildSiteState({ structure: { lattice }, display, colorScheme }: SceneInput, graph: BondGraph): SiteState {
+function hasChosenBonds({ bonds }: Structure, { bondPairs }: DisplaySettings): boolean {
+  return bonds.length > 0 || Object.values(bondPairs).includes(true);
+}
+
+function buildSiteState({ structure, display, colorScheme }: SceneInput, graph: BondGraph): SiteState {
+  const { lattice } = structure;
   const layout = buildSceneLayout(graph.nodes, lattice, display, null);
   const getTranslation = createTranslationLookup(lattice?.vectors);
   const context: WriterContext = {
@@ -55,6 +60,7 @@ function buildSiteState({ structure: { lattice }, display, colorScheme }: SceneI
     mode: display.mode,
     colorScheme,
     isCrystal: lattice !== null,
+    hasChosenBonds: hasChosenBonds(structure, display),
     colors: listElementColors(colorScheme, display.mode === 'wireframe'),
     getTranslation,
     getOcclusion: display.mode === 'spaceFill' ? buildOcclusionField(layout, getTranslation) : null,
@@ -70,7 +76,8 @@ function updateSiteState(
   changedNodes: ReadonlySet<BondNode>,
 ): SiteState {
   const history = { layout: previous.context.layout, changedNodes };
-  const context = { ...previous.context, layout: buildSceneLayout(graph.nodes, structure.lattice, display, history) };
+  const layout = buildSceneLayout(graph.nodes, structure.lattice, display, history);
+  const context = { ...previous.context, layout, hasChosenBonds: hasChosenBonds(structure, display) };
   return { context, instances: writeSiteInstances(context, previous.instances) };
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { computeHull } from './hull';
+import { computeHull, isHullOf } from './hull';
 
 function countParts(points) {
   const { triangles, edges } = computeHull(Float64Array.from(points.flat()), points.length);
@@ -40,4 +40,13 @@ test('a distorted octahedron keeps 8 faces and 12 edges', () => {
     expect(countParts(points)).toEqual([8, 12]);
   });
   fc.assert(property, { seed: 1 });
+});
+
+test.each([
+  ['holds after a small shift', [0.1, 0, 2.1], true],
+  ['fails once a corner lies inside', [0, 0, -1], false],
+  ['fails once faces merge', [0, 0, 0], false],
+])('the hull of an octahedron %s', (_, apex, expected) => {
+  const createPoints = (corner) => Float64Array.from([...SQUARE, corner, [0, 0, -2]].flat());
+  expect(isHullOf(computeHull(createPoints([0, 0, 2]), 6), createPoints(apex), 6)).toBe(expected);
 });

@@ -34,7 +34,7 @@ function sortFace(points: Float64Array, face: number[], normalX: number, normalY
   return face.sort((first, second) => getAngle(first) - getAngle(second));
 }
 
-/** Returns the face through points i < j < k, counterclockwise, or null if their plane has points on both sides. */
+/** Returns the face through points i, j and k, counterclockwise, or null if their plane has points on both sides. */
 function findFace(points: Float64Array, pointCount: number, i: number, j: number, k: number): number[] | null {
   const x = points[3 * i];
   const y = points[3 * i + 1];
@@ -108,4 +108,16 @@ export function computeHull(points: Float64Array, pointCount: number): Hull {
     }
   }
   return { triangles, edges };
+}
+
+/** Whether `hull`, which has `pointCount` points and was computed for other ones, is also the hull of `points`. */
+export function isHullOf({ triangles, edges }: Hull, points: Float64Array, pointCount: number): boolean {
+  // By Euler's formula, this many edges mean that every point is a corner and every face a triangle.
+  if (edges.length !== 2 * (3 * pointCount - 6) || triangles.length !== 3 * (2 * pointCount - 4)) return false;
+  for (let corner = 0; corner < triangles.length; corner += 3) {
+    const second = triangles[corner + 1];
+    const face = findFace(points, pointCount, triangles[corner], second, triangles[corner + 2]);
+    if (face?.length !== 3 || face[1] !== second) return false;
+  }
+  return true;
 }

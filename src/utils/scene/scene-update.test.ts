@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 
 import { DRY_ICE, FLUORITE, TRIPHYLITE } from '../../../tests/support/bonding-structures';
-import { ALUMINUM, PEROVSKITE, QUARTZ, SILICON, WATER } from '../../../tests/support/crystals';
+import { ALUMINUM, PEROVSKITE, QUARTZ, ROCK_SALT, SILICON, WATER } from '../../../tests/support/crystals';
 import { createPatch, editSequences } from '../../../tests/support/edit-sequences';
 import { readAtoms, readBonds, readEdges, readFaces } from '../../../tests/support/scene-instances';
-import { moveAtoms } from '../structure/edits/change-sites';
+import { deleteSites, moveAtoms } from '../structure/edits/change-sites';
 import { buildSupercell } from '../structure/edits/supercell';
 import { applyPatch } from '../structure/patch';
+import { getMainElement } from '../structure/structure';
 import { buildScene, SceneBuilder } from './build-scene';
 import { DEFAULT_DISPLAY_SETTINGS, DISPLAY_MODES } from './display-settings';
 import { getBondKey, readBondReference } from './references';
@@ -82,6 +83,16 @@ test('switching a pair updates the scene as a rebuild would', () => {
   expect(describeScene(builder.update(PEROVSKITE, display, 'dark'))).toEqual(
     describeScene(buildScene(PEROVSKITE, display, 'dark')),
   );
+});
+
+test('metals that lose their last anion bond to each other, as in a rebuild', () => {
+  const builder = new SceneBuilder();
+  builder.update(ROCK_SALT, DEFAULT_DISPLAY_SETTINGS, 'dark');
+  const chlorineIds = ROCK_SALT.sites.filter((site) => getMainElement(site) === 'Cl').map((site) => site.id);
+  const { structure } = applyPatch(ROCK_SALT, deleteSites(ROCK_SALT, chlorineIds));
+  const scene = builder.update(structure, DEFAULT_DISPLAY_SETTINGS, 'dark');
+  expect(scene.bonding.pairs).toMatchObject([{ key: 'Na-Na', bondCount: 24 }]);
+  expect(describeScene(scene)).toEqual(describeScene(buildScene(structure, DEFAULT_DISPLAY_SETTINGS, 'dark')));
 });
 
 test('an edit leaves the buffers of the previous scene unchanged', () => {

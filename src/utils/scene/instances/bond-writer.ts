@@ -1,11 +1,11 @@
-import { getBondStyle } from '../layout/bond-styles';
+import { BOND_STYLES, getBondStyle } from '../layout/bond-styles';
 import { hasOffset } from '../layout/drawn-images';
 import { BALL_RADIUS_FACTOR, BOND_SIZES } from '../radii';
 import type { SiteBuffers, SiteWriter, WriterContext } from './types';
 
 /** A bond belongs to the site of its forward link, and is drawn wherever both of its atoms are. */
 export function createBondWriter(context: WriterContext, { bonds, bondReferences }: SiteBuffers): SiteWriter {
-  const { mode, colors, getTranslation } = context;
+  const { mode, colors, hasChosenBonds, getTranslation } = context;
   if (mode === 'spaceFill') return () => {};
   const { sites, images, bondStyles } = context.layout;
   const sizes = BOND_SIZES[mode];
@@ -15,11 +15,11 @@ export function createBondWriter(context: WriterContext, { bonds, bondReferences
 
   return (siteIndex) => {
     const { node, forwardBondCount } = sites[siteIndex];
-    if (forwardBondCount === 0) return;
+    const siteStyle = bondStyles[siteIndex];
+    if (forwardBondCount === 0 || (siteStyle === BOND_STYLES.hidden && !hasChosenBonds)) return;
     const { x, y, z, element } = node;
     const offsets = images[siteIndex];
     const color = colors[element.number];
-    const siteStyle = bondStyles[siteIndex];
     const siteId = node.site.id;
 
     for (let link = node.firstLink, remainingCount = forwardBondCount; link && remainingCount > 0; link = link.next) {

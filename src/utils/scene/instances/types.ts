@@ -23,6 +23,8 @@ export interface WriterContext {
   readonly mode: DisplayMode;
   readonly colorScheme: ColorScheme;
   readonly isCrystal: boolean;
+  /** Whether any bond is stored or any pair is switched on. Only those are drawn at a site whose bonds are hidden. */
+  readonly hasChosenBonds: boolean;
   /** 0xRRGGBB by atomic number. */
   readonly colors: readonly number[];
   readonly getTranslation: TranslationLookup;

@@ -97,8 +97,9 @@ export function addLigandImages(
     if (centerFlags[siteIndex] === 0) continue;
     const centerOffsets = primaryImages[siteIndex];
     if (!hasMovedSites && centerOffsets === ORIGINAL_ONLY && !layouts[siteIndex].touchesBoundary) continue;
-    for (const link of listLigandLinks(layouts[siteIndex])) {
-      for (const centerOffset of centerOffsets) {
+    const links = listLigandLinks(layouts[siteIndex]);
+    for (const centerOffset of centerOffsets) {
+      for (const link of links) {
         const ligandOffset = centerOffset + link.offset;
         if (ligandOffset !== 0 || hasMovedSites) addImage(images, link.neighbor.index, ligandOffset);
       }

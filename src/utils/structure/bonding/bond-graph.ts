@@ -5,7 +5,7 @@ import { assignOrders, classifyBridges, classifyDistances } from './classificati
 import { linkContacts, selectNearbyNodes } from './contact-search';
 import { addNeighbors, createNode, linkStoredBonds, unlinkNode } from './links';
 import { isUniformPair, PairTable } from './pair-table';
-import { updateFallbackCutoff, updateMetalCutoffs } from './rules';
+import { hasShortContact, updateFallbackCutoff, updateMetalCutoffs } from './rules';
 import { findChangedSiteIds } from './structure-diff';
 import type { BondNode, ElementPair, PairSwitches } from './types';
 
@@ -73,7 +73,8 @@ export class BondGraph {
     const previous = this.structure;
     this.structure = structure;
     const changedIds = this.hasOverlappingAtoms ? null : findLocalChange(previous, structure);
-    const changedNodes = changedIds && this.replaceNodes(previous, changedIds, switches);
+    const changedNodes =
+      changedIds && this.replaceNodes(previous, this.findIdsToRelink(previous, changedIds), switches);
     if (changedNodes) return changedNodes;
     this.rebuild(switches);
     return null;
@@ -106,11 +107,24 @@ export class BondGraph {
     if (this.structure.bonds.length > 0 || !this.pairTable.pairs.every(isUniformPair)) assignOrders(scope);
   }
 
+  /** Adds the metals that may lose their last short contact: the search may have omitted their long ones. */
+  private findIdsToRelink(previous: Structure, changedIds: Set<number>): Set<number> {
+    if (!previous.lattice) return changedIds;
+    const exposedMetals = addNeighbors(this.findNodes(previous, [...changedIds])).filter(
+      (node) => node.isMetal && hasShortContact(node) && !hasShortContact(node, changedIds),
+    );
+    return new Set([...changedIds, ...exposedMetals.map((node) => node.site.id)]);
+  }
+
+  private findNodes(previous: Structure, siteIds: readonly number[]): BondNode[] {
+    return siteIds.flatMap((id) => this.nodes[findIndexById(previous.sites, id)] ?? []);
+  }
+
   /** Returns null if the edit made atoms overlap, which needs a rebuild. */
   private replaceNodes(previous: Structure, changedIds: Set<number>, switches: PairSwitches): Set<BondNode> | null {
     const { structure } = this;
     const sortedIds = [...changedIds].sort((first, second) => first - second);
-    const oldNodes = sortedIds.flatMap((id) => this.nodes[findIndexById(previous.sites, id)] ?? []);
+    const oldNodes = this.findNodes(previous, sortedIds);
     const formerNeighbors = addNeighbors(oldNodes).filter((node) => !changedIds.has(node.site.id));
     oldNodes.forEach(unlinkNode);
     const newNodes = sortedIds

@@ -5,7 +5,7 @@ import { AXES } from '../../geometry/vector';
 import { linkNodes } from './links';
 import { packOffset } from './packed-offset';
 import type { PairTable } from './pair-table';
-import { CONTACT_FACTOR } from './rules';
+import { BOND_FACTOR, CONTACT_FACTOR, hasShortContact } from './rules';
 import type { BondNode } from './types';
 
 /** Real matter has under 20 contacts an atom. A cell that is being typed can have thousands. */
@@ -45,11 +45,20 @@ function isSplitSite(first: BondNode, second: BondNode): boolean {
   return first.site.species[0].occupancy < 1 && second.site.species[0].occupancy < 1;
 }
 
-/** Skips the pairs in which both radii exceed `radiusLimit`. */
+interface SearchRange {
+  /** The largest radius sum of a pair. */
+  readonly radiusSum: number;
+  /** A pair is linked if its distance is from `minFactor` to below `maxFactor` times its radius sum. */
+  readonly minFactor: number;
+  readonly maxFactor: number;
+  /** The pairs in which both radii exceed this are skipped. */
+  readonly radiusLimit: number;
+}
+
 function searchContacts(
   nodes: readonly BondNode[],
   cell: PeriodicCell | null,
-  { cutoffAngstrom, radiusLimit }: { cutoffAngstrom: number; radiusLimit: number },
+  { radiusSum: maxRadiusSum, minFactor, maxFactor, radiusLimit }: SearchRange,
   pairTable: PairTable,
 ): void {
   const positions = new Float64Array(3 * nodes.length);
@@ -63,16 +72,20 @@ function searchContacts(
   }
   const { sqrt } = Math;
   let remainingCount = MAX_CONTACTS_PER_ATOM * nodes.length + CONTACT_ALLOWANCE;
+  const cutoffAngstrom = maxFactor * maxRadiusSum;
   findNeighbors(positions, cell, cutoffAngstrom, (firstIndex, secondIndex, squaredDistance, a, b, c) => {
     const firstRadius = radii[firstIndex];
     const secondRadius = radii[secondIndex];
-    const range = CONTACT_FACTOR * (firstRadius + secondRadius);
+    const radiusSum = firstRadius + secondRadius;
+    const range = maxFactor * radiusSum;
     if (squaredDistance >= range * range || (firstRadius > radiusLimit && secondRadius > radiusLimit)) return;
+    const minRange = minFactor * radiusSum;
+    if (squaredDistance < minRange * minRange) return;
     if (--remainingCount < 0) throw new ContactLimitError();
     const first = nodes[firstIndex];
     const second = nodes[secondIndex];
     const distance = sqrt(squaredDistance);
-    if (distance < SPLIT_SITE_FACTOR * (firstRadius + secondRadius)) {
+    if (distance < SPLIT_SITE_FACTOR * radiusSum) {
       if (distance < COINCIDENT_DISTANCE_ANGSTROM || isSplitSite(first, second)) return;
     }
     if (!first.isUnlinked && !second.isUnlinked) return;
@@ -95,19 +108,23 @@ function searchContacts(
 }
 
 /**
- * Links each contact among `nodes` that involves an unlinked node. Stops and returns false if the atoms overlap too
- * much to have meaningful bonds.
+ * Links each contact among `nodes` that involves an unlinked node. It may omit a long contact between two metals that
+ * both have a short one, which no rule makes a bond. Stops and returns false if the atoms overlap too much to have
+ * meaningful bonds.
  */
 export function linkContacts(nodes: readonly BondNode[], cell: PeriodicCell | null, pairTable: PairTable): boolean {
   if (nodes.length === 0) return true;
   const { largeRadius, smallRadius } = divideByRadius(nodes);
   const largeNodes = nodes.filter((node) => node.element.covalentRadius > smallRadius);
-  const mixedRange = { cutoffAngstrom: CONTACT_FACTOR * (largeRadius + smallRadius), radiusLimit: smallRadius };
-  const largeRange = { cutoffAngstrom: CONTACT_FACTOR * 2 * largeRadius, radiusLimit: Infinity };
+  const contactRange = { radiusSum: 2 * largeRadius, minFactor: 0, maxFactor: CONTACT_FACTOR, radiusLimit: Infinity };
+  const mixedRange = { ...contactRange, radiusSum: largeRadius + smallRadius, radiusLimit: smallRadius };
   try {
     // In this order the links to small atoms, which the rules look for, come first in each list.
-    searchContacts(largeNodes, cell, largeRange, pairTable);
+    searchContacts(largeNodes, cell, { ...contactRange, maxFactor: BOND_FACTOR }, pairTable);
     searchContacts(nodes, cell, mixedRange, pairTable);
+    if (largeNodes.some((node) => !node.isMetal || !hasShortContact(node))) {
+      searchContacts(largeNodes, cell, { ...contactRange, minFactor: BOND_FACTOR }, pairTable);
+    }
     return true;
   } catch (error) {
     if (error instanceof ContactLimitError) return false;

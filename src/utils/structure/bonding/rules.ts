@@ -14,6 +14,15 @@ export function isLigandElement({ symbol, group, isMetal }: ChemicalElement): bo
   return symbol === 'N' || (!isMetal && (group === 16 || group === 17));
 }
 
+/** Whether `node` is always bonded to some site outside `excludedIds`, so that it has no fallback cutoff. */
+export function hasShortContact(node: BondNode, excludedIds?: ReadonlySet<number>): boolean {
+  for (let link = node.firstLink; link; link = link.next) {
+    const { distance, pair } = link.contact;
+    if (distance < pair.bondCutoff && !excludedIds?.has(link.neighbor.site.id)) return true;
+  }
+  return false;
+}
+
 /** Depends on the contacts of `node` alone. */
 export function updateMetalCutoffs(node: BondNode): void {
   if (!node.isMetal) return;
@@ -72,17 +81,18 @@ export function isDistanceBond(first: BondNode, second: BondNode, { distance, pa
  * non-metal of a third element, which is the most electronegative of the three unless both atoms are metals.
  */
 export function isBondBridged(first: BondNode, second: BondNode, offset: number, distance: number): boolean {
+  const areBothMetals = first.isMetal && second.isMetal;
   if (!first.isMetal && !second.isMetal) return false;
-  const minimumElectronegativity =
-    first.isMetal && second.isMetal
-      ? -1
-      : Math.max(first.element.electronegativity ?? 0, second.element.electronegativity ?? 0);
+  const minimumElectronegativity = areBothMetals
+    ? -1
+    : Math.max(first.element.electronegativity ?? 0, second.element.electronegativity ?? 0);
   for (let link = first.firstLink; link; link = link.next) {
-    if (link.neighbor.isMetal || !isShorterBond(link, distance)) continue;
+    const { neighbor } = link;
+    if (neighbor.isMetal) continue;
     // This also rules out the elements of the bond itself.
-    if ((link.neighbor.element.electronegativity ?? 0) <= minimumElectronegativity) continue;
-    const bridge = findLink(link.neighbor, second, offset - link.offset);
-    if (bridge && isShorterBond(bridge, distance)) return true;
+    if (!areBothMetals && (neighbor.element.electronegativity ?? 0) <= minimumElectronegativity) continue;
+    const bridge = findLink(neighbor, second, offset - link.offset);
+    if (bridge && isShorterBond(bridge, distance) && isShorterBond(link, distance)) return true;
   }
   return false;
 }
