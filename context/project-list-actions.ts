@@ -1,4 +1,4 @@
-import { createCopyName, createProjectDocument, normalizeName, summarizeProject } from '../src/data/projects/project';
+import { createCopyName, createProjectDocument, normalizeName } from '../src/data/projects/project';
 import type { ProjectDocument } from '../src/data/projects/types';
 import { buildThumbnail } from '../src/utils/scene/thumbnail';
 import { CLOSED_PROJECT_STATE, type ListActions } from './project-state';
@@ -65,9 +65,12 @@ export function createListActions(context: ActionContext): ListActions {
       const datasets = draft.dataset ? [stageDataset(draft.dataset)] : [];
       const document = { ...createProjectDocument(generateId(), draft), datasets };
       showDocument(document);
-      store.setState(({ summaries }) => ({ summaries: summaries && [summarizeProject(document), ...summaries] }));
       void saveDocument(document);
       void storage.saveOpenProjectId(document.project.id);
+      // A project is listed only once it is written. Until then an empty list is loading, and no longer empty.
+      if (store.getState().summaries?.length !== 0) return;
+      store.setState({ summaries: null });
+      void refreshProjects();
     },
 
     async renameProject(projectId, name) {

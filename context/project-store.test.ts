@@ -38,6 +38,13 @@ describe('saving', () => {
     expect((await readStoredProject()).structure).toEqual(structure);
   });
 
+  test('a new project stays out of the list until it is written', async () => {
+    const { store, actions } = createTestStore();
+    await actions.refreshProjects();
+    actions.createProject({ ...createPresetDraft('FCC'), dataset });
+    expect(store.getState().summaries).toBeNull();
+  });
+
   test('a restart reopens the project that was open, not the newest', async () => {
     const { store, actions, connection } = createTestStore();
     actions.createProject(createPresetDraft('FCC'));

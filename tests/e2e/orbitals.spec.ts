@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, getControl, tapControl, test } from '../support/app-page';
+import { expect, getControl, restartApp, tapControl, test } from '../support/app-page';
 import {
   measureDrawnLobes,
   measureLobeAreas,
@@ -59,7 +59,7 @@ test("the library's benzene gives its HOMO, which is still there after a restart
   await expect(page.getByText(/qualitative method/)).toBeVisible();
   await expectBothLobes(page);
 
-  await page.reload();
+  await restartApp(page);
   await waitForSurfaces(page);
   await expectBothLobes(page);
 });

@@ -1,4 +1,4 @@
-import { createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
+import { createPresetProject, expect, getControl, restartApp, tapControl, test } from '../support/app-page';
 import { findAtomPoint } from '../support/atom-points';
 import { dragFinger, moveFingers, pinchViewport, readViewport, tapAtom, tapEmptySpace } from '../support/viewport-page';
 import { closePanel, expectStatus, openLattice } from '../support/workspace-page';
@@ -80,10 +80,9 @@ test('the worker finds the primitive cell, which a restart keeps', async ({ page
   await tapControl(page, 'Primitive cell');
   await expectStatus(page, 'Al · 1 site');
   await closePanel(page, 'Symmetry');
-  // The list is read from the database, after the writes that are queued.
   await tapControl(page, 'Projects');
   await expect(getControl(page, /^Aluminium, Al · 1 atom/)).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await tapControl(page, 'Workspace');
   await expectStatus(page, 'Al · 1 site');
 });

@@ -1,10 +1,27 @@
 import { expect, test as base, type Page } from '@playwright/test';
 
+/** Runs in the page, whose only worker is SQLite's. That worker answers each request once. */
+function countPendingWorkerRequests() {
+  globalThis.pendingRequestCount = 0;
+  globalThis.Worker = class extends Worker {
+    constructor(...parameters) {
+      super(...parameters);
+      this.addEventListener('message', () => globalThis.pendingRequestCount--);
+    }
+
+    postMessage(...parameters) {
+      globalThis.pendingRequestCount++;
+      super.postMessage(...parameters);
+    }
+  };
+}
+
 /** Playwright's `test`, with the app open on a fresh install. An uncaught error in the page fails the test. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
+    await page.addInitScript(countPendingWorkerRequests);
     await page.goto('/');
     await expect(page.getByText('Build your first structure')).toBeVisible();
     await runTest(page);
@@ -44,4 +61,10 @@ export async function createPresetProject(page: Page, preset = 'FCC', category =
 
 export async function setStandInBehavior(page: Page, behavior: object) {
   await page.evaluate((value) => globalThis.setStandInBehavior(value), behavior);
+}
+
+/** Reloads the page once the queued writes have finished. */
+export async function restartApp(page: Page) {
+  await page.waitForFunction(() => globalThis.pendingRequestCount === 0);
+  await page.reload();
 }
