@@ -18,6 +18,8 @@ export async function captureScreen(page: Page, name: string) {
   const { conditions } = test.info().project.metadata;
   if (conditions) await applyDeviceConditions(page, conditions);
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  // The safe areas can change the layout and so mount new text.
+  if (conditions) await applyDeviceConditions(page, conditions);
   await waitForFrames(page);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
   expect.soft(await findControlFaults(page), name).toEqual([]);
