@@ -21,6 +21,8 @@ export interface NeighborGrid {
 
 const MAX_BINS_PER_AXIS = 128;
 const TARGET_POINTS_PER_BIN = 4;
+/** Of the width that holds that many points. It bounds the number of bins where the cutoff is short. */
+const MIN_WIDTH_FRACTION = 0.8;
 /** Bins along c are consecutive in memory, so narrower ones cost nothing and fit the cutoff more closely. */
 const BIN_SUBDIVISIONS = [1, 1, 4];
 
@@ -67,7 +69,7 @@ function normalizeAxis(fractions: Float64Array): number {
 function chooseBinWidth(projections: readonly AxisProjection[], pointCount: number, cutoffAngstrom: number): number {
   const volume = projections.reduce((product, { widthAngstrom }) => product * Math.max(widthAngstrom, 1), 1);
   const densityWidth = Math.cbrt((TARGET_POINTS_PER_BIN * volume) / pointCount);
-  if (densityWidth > cutoffAngstrom / 1.5) return Math.max(densityWidth, cutoffAngstrom);
+  if (densityWidth > cutoffAngstrom / 1.5) return Math.max(MIN_WIDTH_FRACTION * densityWidth, cutoffAngstrom);
   return cutoffAngstrom / Math.round(cutoffAngstrom / densityWidth);
 }
 

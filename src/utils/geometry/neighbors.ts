@@ -23,7 +23,7 @@ function visitColumnPairs(
   squaredCutoff: number,
   visitPair: PairVisitor,
 ): void {
-  const { binStarts, entryBins, pointIndices, wrapOffsets } = grid;
+  const { binStarts, entryBins, pointIndices } = grid;
   const [xs, ys, zs] = grid.coordinates;
   const [countA, countB, countC] = grid.binCounts;
   const [isPeriodicA, isPeriodicB, isPeriodicC] = cell.periodicity;
@@ -66,23 +66,25 @@ function visitColumnPairs(
             const dz = zs[other] - z;
             const squaredDistance = dx * dx + dy * dy + dz * dz;
             if (squaredDistance >= squaredCutoff) continue;
-            const first = pointIndices[entry];
-            const second = pointIndices[other];
-            let offsetA = imageA;
-            let offsetB = imageB;
-            let offsetC = imageC;
-            if (wrapOffsets) {
-              // The offsets apply to the points as given, not as wrapped.
-              offsetA += wrapOffsets[3 * first] - wrapOffsets[3 * second];
-              offsetB += wrapOffsets[3 * first + 1] - wrapOffsets[3 * second + 1];
-              offsetC += wrapOffsets[3 * first + 2] - wrapOffsets[3 * second + 2];
-            }
-            visitPair(first, second, squaredDistance, offsetA, offsetB, offsetC);
+            visitPair(pointIndices[entry], pointIndices[other], squaredDistance, imageA, imageB, imageC);
           }
         }
       }
     }
   }
+}
+
+/** Returns a visitor that converts offsets between wrapped points to offsets between the points as given. */
+function unwrapOffsets(wrapOffsets: Int32Array, visitPair: PairVisitor): PairVisitor {
+  return (first, second, squaredDistance, offsetA, offsetB, offsetC) =>
+    visitPair(
+      first,
+      second,
+      squaredDistance,
+      offsetA + wrapOffsets[3 * first] - wrapOffsets[3 * second],
+      offsetB + wrapOffsets[3 * first + 1] - wrapOffsets[3 * second + 1],
+      offsetC + wrapOffsets[3 * first + 2] - wrapOffsets[3 * second + 2],
+    );
 }
 
 /**
@@ -99,10 +101,11 @@ export function findNeighbors(
   const searchCell = cell ?? OPEN_SPACE;
   const grid = buildNeighborGrid(positions, searchCell, cutoffAngstrom);
   const [rangeA, rangeB] = grid.binRanges;
+  const visitWrappedPair = grid.wrapOffsets ? unwrapOffsets(grid.wrapOffsets, visitPair) : visitPair;
   // Steps that are lexicographically at least zero reach each unordered pair of columns once.
   for (let stepA = 0; stepA <= rangeA; stepA++) {
     for (let stepB = stepA === 0 ? 0 : -rangeB; stepB <= rangeB; stepB++) {
-      visitColumnPairs(grid, searchCell, [stepA, stepB], cutoffAngstrom ** 2, visitPair);
+      visitColumnPairs(grid, searchCell, [stepA, stepB], cutoffAngstrom ** 2, visitWrappedPair);
     }
   }
 }

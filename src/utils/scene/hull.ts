@@ -56,7 +56,8 @@ function findFace(points: Float64Array, pointCount: number, i: number, j: number
   let face: number[] | null = null;
   for (let point = 0; point < pointCount; point++) {
     if (point === i || point === j || point === k) continue;
-    const height = nx * (points[3 * point] - x) + ny * (points[3 * point + 1] - y) + nz * (points[3 * point + 2] - z);
+    const start = 3 * point;
+    const height = nx * (points[start] - x) + ny * (points[start + 1] - y) + nz * (points[start + 2] - z);
     if (height * height <= squaredTolerance) face = (face ?? [i, j, k]).concat(point);
     else if (side * height < 0) return null;
     else side = height;

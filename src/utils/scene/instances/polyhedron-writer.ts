@@ -83,14 +83,14 @@ export function createPolyhedronWriter(context: WriterContext, { faces, edges }:
   const { getTranslation } = context;
   const { sites, primaryImages, centerFlags } = context.layout;
   const getShellShape = createShellShapeLookup(getTranslation);
-  const styles = new Map<ChemicalElement, PolyhedronStyle>();
+  /** By atomic number. */
+  const styles: PolyhedronStyle[] = [];
 
   return (siteIndex) => {
     if (centerFlags[siteIndex] === 0) return;
     const { node } = sites[siteIndex];
     const shape = getShellShape(sites[siteIndex]);
-    const style = styles.get(node.element) ?? createStyle(node.element, context);
-    styles.set(node.element, style);
+    const style = (styles[node.element.number] ??= createStyle(node.element, context));
     for (const offset of primaryImages[siteIndex]) {
       const translation = getTranslation(offset);
       const x = node.x + translation.dx;

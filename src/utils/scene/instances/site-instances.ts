@@ -3,6 +3,7 @@
  * a memory copy plus the sites around it, and takes the same code path as a rebuild.
  */
 import { createSegmentBuffer, createTriangleBuffer, InstanceBuffer } from '../instance-buffer';
+import { BOND_STYLES } from '../layout/bond-styles';
 import type { SceneLayout } from '../layout/scene-layout';
 import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT } from '../types';
 import { createAtomWriter } from './atom-writer';
@@ -30,12 +31,12 @@ interface InstanceCounts {
 }
 
 /** Growing a buffer costs more than this estimate, which takes every polyhedron to have only triangular faces. */
-function estimateCounts({ sites, images, primaryImages, centerFlags }: SceneLayout): InstanceCounts {
+function estimateCounts({ sites, images, primaryImages, centerFlags, bondStyles }: SceneLayout): InstanceCounts {
   let [atoms, bondEnds, corners] = [0, 0, 0];
   for (let index = 0; index < sites.length; index++) {
     const imageCount = primaryImages[index].length;
     atoms += images[index].length;
-    bondEnds += imageCount * sites[index].bondCount;
+    if (bondStyles[index] !== BOND_STYLES.hidden) bondEnds += imageCount * sites[index].bondCount;
     if (centerFlags[index] === 1) corners += imageCount * (sites[index].bondCount - 2);
   }
   return { atoms, bonds: Math.ceil(0.55 * bondEnds), faces: 2 * corners, edges: 3 * corners };

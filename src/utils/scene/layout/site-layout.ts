@@ -53,33 +53,26 @@ export function isAnionOf(center: BondNode, neighbor: BondNode): boolean {
 /** `imageLattice` is null for a molecule and while images are off. */
 export function createSiteLayout(node: BondNode, imageLattice: Lattice | null): SiteLayout {
   const cellOffsets = imageLattice ? listCellOffsets(node, imageLattice) : ORIGINAL_ONLY;
-  let touchesBoundary = cellOffsets.length > 1;
+  const layout = {
+    bondCount: 0,
+    forwardBondCount: 0,
+    anionCount: 0,
+    covalentBondCount: 0,
+    ligandLinks: null,
+    touchesBoundary: cellOffsets.length > 1,
+    node,
+    cellOffsets,
+  };
   const { isMetal } = node;
   const hasNonMetalLinks = node.nonMetalLinkCount > 0;
-  let bondCount = 0;
-  let forwardBondCount = 0;
-  let anionCount = 0;
-  let nonMetalCount = 0;
   for (let link = node.firstLink; link; link = link.next) {
     if (link.contact.order === 0) continue;
-    bondCount++;
-    if (link.isForward) forwardBondCount++;
-    if (link.offset !== 0) touchesBoundary = true;
-    if (!hasNonMetalLinks) continue;
-    const { neighbor } = link;
-    if (neighbor.isMetal) continue;
-    nonMetalCount++;
-    if ((isMetal && neighbor.isLigand) || isAnionOf(node, neighbor)) anionCount++;
+    layout.bondCount++;
+    if (link.isForward) layout.forwardBondCount++;
+    if (link.offset !== 0) layout.touchesBoundary = true;
+    if (!hasNonMetalLinks || link.neighbor.isMetal) continue;
+    if (!isMetal) layout.covalentBondCount++;
+    if ((isMetal && link.neighbor.isLigand) || isAnionOf(node, link.neighbor)) layout.anionCount++;
   }
-  const covalentBondCount = isMetal ? 0 : nonMetalCount;
-  return {
-    node,
-    bondCount,
-    forwardBondCount,
-    anionCount,
-    covalentBondCount,
-    cellOffsets,
-    touchesBoundary,
-    ligandLinks: null,
-  };
+  return layout;
 }

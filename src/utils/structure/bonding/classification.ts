@@ -1,7 +1,7 @@
 /** Applies the rules to the contacts of some nodes, in the order in which they depend on each other. */
 import { getEffectiveOrder } from './pair-table';
 import { isBondBridged, isDistanceBond } from './rules';
-import type { BondNode } from './types';
+import type { BondNode, Link } from './types';
 
 /**
  * The nodes whose contacts to classify. In a whole graph the forward links reach every contact. In a part of one, all
@@ -12,46 +12,51 @@ export interface Scope {
   readonly changedNodes: Set<BondNode> | null;
 }
 
+function classifyDistance(node: BondNode, { neighbor, contact }: Link, changedNodes: Set<BondNode> | null): void {
+  const isDerived = isDistanceBond(node, neighbor, contact);
+  if (isDerived === (contact.derivation !== 'none')) return;
+  const { pair } = contact;
+  const change = isDerived ? 1 : -1;
+  pair.derivedCount += change;
+  if (contact.storedOrder === null) pair.bondCount += change;
+  if (contact.derivation === 'bridged') pair.bridgedCount--;
+  contact.derivation = isDerived ? 'direct' : 'none';
+  contact.order = getEffectiveOrder(contact);
+  changedNodes?.add(node).add(neighbor);
+}
+
 /** Decides which contacts are bonds. It needs the cutoffs of the nodes. */
 export function classifyDistances({ nodes, changedNodes }: Scope): void {
   for (const node of nodes) {
     // In a new graph the search has settled the short contacts, and a long one is a bond only by a cutoff of its atoms.
     if (!changedNodes && node.fallbackCutoff === 0 && !node.hasLongShellContact) continue;
     for (let link = node.firstLink; link; link = link.next) {
-      const { neighbor, contact } = link;
-      if (!changedNodes && contact.derivation !== 'none') continue;
-      const isDerived = isDistanceBond(node, neighbor, contact);
-      if (isDerived === (contact.derivation !== 'none')) continue;
-      const { pair } = contact;
-      const change = isDerived ? 1 : -1;
-      pair.derivedCount += change;
-      if (contact.storedOrder === null) pair.bondCount += change;
-      if (contact.derivation === 'bridged') pair.bridgedCount--;
-      contact.derivation = isDerived ? 'direct' : 'none';
-      contact.order = getEffectiveOrder(contact);
-      changedNodes?.add(node).add(neighbor);
+      if (changedNodes || link.contact.derivation === 'none') classifyDistance(node, link, changedNodes);
     }
   }
 }
 
+function classifyBridge(node: BondNode, { neighbor, contact, offset }: Link, isNewGraph: boolean): void {
+  if (contact.derivation === 'none') return;
+  const isBridged =
+    node.nonMetalLinkCount <= neighbor.nonMetalLinkCount
+      ? isBondBridged(node, neighbor, offset, contact.distance)
+      : isBondBridged(neighbor, node, -offset, contact.distance);
+  if (isBridged === (contact.derivation === 'bridged')) return;
+  contact.derivation = isBridged ? 'bridged' : 'direct';
+  contact.pair.bridgedCount += isBridged ? 1 : -1;
+  if (isNewGraph) contact.order = 0;
+}
+
 /** Decides which bonds are bridged. It needs the bonds of the nodes and of their neighbors. */
 export function classifyBridges({ nodes, changedNodes }: Scope): void {
+  const isNewGraph = !changedNodes;
   for (const node of nodes) {
     // In a new graph, only a bond from a metal with a non-metal neighbor has anything to change.
-    if (!changedNodes && (!node.isMetal || node.nonMetalLinkCount === 0)) continue;
+    if (isNewGraph && (!node.isMetal || node.nonMetalLinkCount === 0)) continue;
     for (let link = node.firstLink; link; link = link.next) {
-      const { neighbor } = link;
-      if (!changedNodes && (neighbor.nonMetalLinkCount === 0 || (!link.isForward && neighbor.isMetal))) continue;
-      const { contact } = link;
-      if (contact.derivation === 'none') continue;
-      const isBridged =
-        node.nonMetalLinkCount <= neighbor.nonMetalLinkCount
-          ? isBondBridged(node, neighbor, link.offset, contact.distance)
-          : isBondBridged(neighbor, node, -link.offset, contact.distance);
-      if (isBridged === (contact.derivation === 'bridged')) continue;
-      contact.derivation = isBridged ? 'bridged' : 'direct';
-      contact.pair.bridgedCount += isBridged ? 1 : -1;
-      if (!changedNodes) contact.order = 0;
+      if (isNewGraph && (link.neighbor.nonMetalLinkCount === 0 || (!link.isForward && link.neighbor.isMetal))) continue;
+      classifyBridge(node, link, isNewGraph);
     }
   }
 }

@@ -76,9 +76,10 @@ function searchContacts(
   findNeighbors(positions, cell, cutoffAngstrom, (firstIndex, secondIndex, squaredDistance, a, b, c) => {
     const firstRadius = radii[firstIndex];
     const secondRadius = radii[secondIndex];
+    if (firstRadius > radiusLimit && secondRadius > radiusLimit) return;
     const radiusSum = firstRadius + secondRadius;
     const range = maxFactor * radiusSum;
-    if (squaredDistance >= range * range || (firstRadius > radiusLimit && secondRadius > radiusLimit)) return;
+    if (squaredDistance >= range * range) return;
     const minRange = minFactor * radiusSum;
     if (squaredDistance < minRange * minRange) return;
     if (--remainingCount < 0) throw new ContactLimitError();

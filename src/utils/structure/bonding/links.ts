@@ -17,7 +17,15 @@ export function createNode({ lattice }: Structure, site: Site, index: number): B
   const u = site.position[0];
   const v = site.position[1];
   const w = site.position[2];
+  // With the constants first, Hermes creates the object in one step.
   return {
+    firstLink: null,
+    nonMetalLinkCount: 0,
+    isUnlinked: true,
+    ligandCutoff: 0,
+    hydrogenCutoff: 0,
+    hasLongShellContact: false,
+    fallbackCutoff: 0,
     site,
     element,
     isMetal: element.isMetal,
@@ -26,13 +34,6 @@ export function createNode({ lattice }: Structure, site: Site, index: number): B
     y: u * a[1] + v * b[1] + w * c[1],
     z: u * a[2] + v * b[2] + w * c[2],
     index,
-    firstLink: null,
-    nonMetalLinkCount: 0,
-    isUnlinked: true,
-    ligandCutoff: 0,
-    hydrogenCutoff: 0,
-    hasLongShellContact: false,
-    fallbackCutoff: 0,
   };
 }
 

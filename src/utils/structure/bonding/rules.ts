@@ -23,26 +23,29 @@ export function hasShortContact(node: BondNode, excludedIds?: ReadonlySet<number
   return false;
 }
 
+/** Returns the cutoff of a metal's shell of ligands or of hydrogen, or 0 without one, and notes any long contact. */
+function measureShell(metal: BondNode, isHydrogenShell: boolean): number {
+  let nearest = Infinity;
+  for (let link = metal.firstLink, count = metal.nonMetalLinkCount; link && count > 0; link = link.next) {
+    if (link.neighbor.isMetal) continue;
+    count--;
+    if (isHydrogenShell ? link.neighbor.element.number !== 1 : !link.neighbor.isLigand) continue;
+    const { distance } = link.contact;
+    if (distance >= link.contact.pair.bondCutoff) {
+      if (distance >= link.contact.pair.contactCutoff) continue;
+      metal.hasLongShellContact = true;
+    }
+    if (distance < nearest) nearest = distance;
+  }
+  return nearest < Infinity ? SHELL_FACTOR * nearest : 0;
+}
+
 /** Depends on the contacts of `node` alone. */
 export function updateMetalCutoffs(node: BondNode): void {
   if (!node.isMetal) return;
   node.hasLongShellContact = false;
-  let nearestLigand = Infinity;
-  let nearestHydrogen = Infinity;
-  for (let link = node.firstLink, count = node.nonMetalLinkCount; link && count > 0; link = link.next) {
-    const { neighbor } = link;
-    if (neighbor.isMetal) continue;
-    count--;
-    if (!neighbor.isLigand && neighbor.element.number !== 1) continue;
-    const { distance, pair } = link.contact;
-    if (distance >= pair.contactCutoff) continue;
-    if (distance >= pair.bondCutoff) node.hasLongShellContact = true;
-    if (!neighbor.isLigand) nearestHydrogen = Math.min(distance, nearestHydrogen);
-    else if (distance < nearestLigand) nearestLigand = distance;
-  }
-  const hasLigand = nearestLigand < Infinity;
-  node.ligandCutoff = hasLigand ? SHELL_FACTOR * nearestLigand : 0;
-  node.hydrogenCutoff = !hasLigand && nearestHydrogen < Infinity ? SHELL_FACTOR * nearestHydrogen : 0;
+  node.ligandCutoff = measureShell(node, false);
+  node.hydrogenCutoff = node.ligandCutoff > 0 ? 0 : measureShell(node, true);
 }
 
 function isInMetalShell(metal: BondNode, ligand: BondNode, distance: number): boolean {
@@ -87,11 +90,10 @@ export function isBondBridged(first: BondNode, second: BondNode, offset: number,
     ? -1
     : Math.max(first.element.electronegativity ?? 0, second.element.electronegativity ?? 0);
   for (let link = first.firstLink; link; link = link.next) {
-    const { neighbor } = link;
-    if (neighbor.isMetal) continue;
+    if (link.neighbor.isMetal) continue;
     // This also rules out the elements of the bond itself.
-    if (!areBothMetals && (neighbor.element.electronegativity ?? 0) <= minimumElectronegativity) continue;
-    const bridge = findLink(neighbor, second, offset - link.offset);
+    if (!areBothMetals && (link.neighbor.element.electronegativity ?? 0) <= minimumElectronegativity) continue;
+    const bridge = findLink(link.neighbor, second, offset - link.offset);
     if (bridge && isShorterBond(bridge, distance) && isShorterBond(link, distance)) return true;
   }
   return false;
@@ -102,7 +104,8 @@ function isShorterBond({ contact }: Link, distance: number): boolean {
 }
 
 export function findLink(node: BondNode, neighbor: BondNode, offset: number): Link | null {
-  let link = node.firstLink;
-  while (link && (link.neighbor !== neighbor || link.offset !== offset)) link = link.next;
-  return link;
+  for (let link = node.firstLink; link; link = link.next) {
+    if (link.neighbor === neighbor && link.offset === offset) return link;
+  }
+  return null;
 }
