@@ -15,8 +15,16 @@ export interface NeighborGrid {
   readonly entryBins: Int32Array;
   /** The Cartesian x, y and z of each entry, wrapped into the cell. */
   readonly coordinates: readonly Float64Array[];
-  /** By point index: the lattice translation that wrapping subtracted. Null if every point lies in the cell. */
-  readonly wrapOffsets: Int32Array | null;
+  /** Null if every point lies in the cell. */
+  readonly wrapping: Wrapping | null;
+}
+
+/** Both are by point index. */
+export interface Wrapping {
+  /** 1 for a point outside the cell. */
+  readonly flags: Uint8Array;
+  /** The lattice translation that wrapping subtracted. */
+  readonly offsets: Int32Array;
 }
 
 const MAX_BINS_PER_AXIS = 128;
@@ -114,13 +122,13 @@ export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, c
   const coordinates = AXES.map(() => new Float64Array(pointCount));
   const [xs, ys, zs] = coordinates;
   const [[ax, ay, az], [bx, by, bz], [cx, cy, cz]] = cell.vectors;
-  let hasWrappedPoints = false;
+  const wrapFlags = new Uint8Array(pointCount);
   for (let index = 0, start = 0; index < pointCount; index++, start += 3) {
     const entry = nextEntries[binIndices[index]]++;
     const a = wrapOffsets[start];
     const b = wrapOffsets[start + 1];
     const c = wrapOffsets[start + 2];
-    if (a !== 0 || b !== 0 || c !== 0) hasWrappedPoints = true;
+    if (a !== 0 || b !== 0 || c !== 0) wrapFlags[index] = 1;
     pointIndices[entry] = index;
     entryBins[entry] = binIndices[index] % binCounts[2];
     xs[entry] = positions[start] - a * ax - b * bx - c * cx;
@@ -134,6 +142,6 @@ export function buildNeighborGrid(positions: Float64Array, cell: PeriodicCell, c
     pointIndices,
     entryBins,
     coordinates,
-    wrapOffsets: hasWrappedPoints ? wrapOffsets : null,
+    wrapping: wrapFlags.includes(1) ? { flags: wrapFlags, offsets: wrapOffsets } : null,
   };
 }

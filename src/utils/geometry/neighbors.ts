@@ -1,7 +1,7 @@
 /** The cell-list pair search. It is exact for skewed cells and for cutoffs larger than the cell. */
 import type { PeriodicCell } from './cell';
 import { IDENTITY_MATRIX } from './matrix';
-import { buildNeighborGrid, type NeighborGrid } from './neighbor-grid';
+import { buildNeighborGrid, type NeighborGrid, type Wrapping } from './neighbor-grid';
 
 /** Receives one pair: point `second`, translated by (offsetA, offsetB, offsetC) lattice vectors, is near point `first`. */
 export type PairVisitor = (
@@ -75,16 +75,15 @@ function visitColumnPairs(
 }
 
 /** Returns a visitor that converts offsets between wrapped points to offsets between the points as given. */
-function unwrapOffsets(wrapOffsets: Int32Array, visitPair: PairVisitor): PairVisitor {
-  return (first, second, squaredDistance, offsetA, offsetB, offsetC) =>
-    visitPair(
-      first,
-      second,
-      squaredDistance,
-      offsetA + wrapOffsets[3 * first] - wrapOffsets[3 * second],
-      offsetB + wrapOffsets[3 * first + 1] - wrapOffsets[3 * second + 1],
-      offsetC + wrapOffsets[3 * first + 2] - wrapOffsets[3 * second + 2],
-    );
+function unwrapOffsets({ flags, offsets }: Wrapping, visitPair: PairVisitor): PairVisitor {
+  return (first, second, squaredDistance, offsetA, offsetB, offsetC) => {
+    if (flags[first] === 1 || flags[second] === 1) {
+      offsetA += offsets[3 * first] - offsets[3 * second];
+      offsetB += offsets[3 * first + 1] - offsets[3 * second + 1];
+      offsetC += offsets[3 * first + 2] - offsets[3 * second + 2];
+    }
+    visitPair(first, second, squaredDistance, offsetA, offsetB, offsetC);
+  };
 }
 
 /**
@@ -101,7 +100,7 @@ export function findNeighbors(
   const searchCell = cell ?? OPEN_SPACE;
   const grid = buildNeighborGrid(positions, searchCell, cutoffAngstrom);
   const [rangeA, rangeB] = grid.binRanges;
-  const visitWrappedPair = grid.wrapOffsets ? unwrapOffsets(grid.wrapOffsets, visitPair) : visitPair;
+  const visitWrappedPair = grid.wrapping ? unwrapOffsets(grid.wrapping, visitPair) : visitPair;
   // Steps that are lexicographically at least zero reach each unordered pair of columns once.
   for (let stepA = 0; stepA <= rangeA; stepA++) {
     for (let stepB = stepA === 0 ? 0 : -rangeB; stepB <= rangeB; stepB++) {

@@ -14,7 +14,7 @@ import { getBondKey, readBondReference } from './references';
 
 const structures = fc.constantFrom(
   ...[ALUMINUM, PEROVSKITE, DRY_ICE].map((crystal) => buildSupercell(crystal, [3, 2, 2])),
-  ...[ALUMINUM, PEROVSKITE, QUARTZ, SILICON, TRIPHYLITE, FLUORITE, DRY_ICE, WATER],
+  ...[ALUMINUM, PEROVSKITE, QUARTZ, SILICON, TRIPHYLITE, FLUORITE, ROCK_SALT, DRY_ICE, WATER],
 );
 
 const displays = fc
