@@ -1,7 +1,7 @@
 /** Prototype structures, with customary room-temperature lattice constants in Å. */
 import type { Vector3 } from '../../utils/geometry/vector';
 
-export const PRESET_CATEGORIES = ['Metals', 'Semiconductor', 'Ionic', 'Layered', 'Blank'] as const;
+export const PRESET_CATEGORIES = ['Metals', 'Semiconductors', 'Ionic', 'Layered', 'Blank'] as const;
 type PresetCategory = (typeof PRESET_CATEGORIES)[number];
 
 export interface PresetCompound {
@@ -54,18 +54,18 @@ export const PRESETS: readonly Preset[] = [
     },
   },
   {
-    label: 'Diamond', category: 'Semiconductor', setting: 'F d -3 m:1', positions: [[ORIGIN]],
+    label: 'Diamond', category: 'Semiconductors', setting: 'F d -3 m:1', positions: [[ORIGIN]],
     compounds: { Si: { a: 5.431 }, C: { a: 3.567, name: 'Diamond' }, Ge: { a: 5.658 }, Sn: { a: 6.489, name: 'Grey tin' } },
   },
   {
-    label: 'Zinc blende', category: 'Semiconductor', setting: 'F -4 3 m', positions: [[ORIGIN], [TETRAHEDRAL_HOLE]],
+    label: 'Zinc blende', category: 'Semiconductors', setting: 'F -4 3 m', positions: [[ORIGIN], [TETRAHEDRAL_HOLE]],
     compounds: {
       'Ga As': { a: 5.653, name: 'Gallium arsenide' }, 'Ga P': { a: 5.451 }, 'In P': { a: 5.869 }, 'In As': { a: 6.058 },
       'Zn S': { a: 5.41 }, 'Zn Se': { a: 5.668 }, 'Cd Te': { a: 6.482 }, 'Si C': { a: 4.36 },
     },
   },
   {
-    label: 'Wurtzite', category: 'Semiconductor', setting: 'P 63 m c',
+    label: 'Wurtzite', category: 'Semiconductors', setting: 'P 63 m c',
     positions: [[createAxialPosition(0)], [createAxialPosition(0.377)]],
     compounds: { 'Ga N': { a: 3.189, c: 5.185, name: 'Gallium nitride' }, 'Al N': { a: 3.112, c: 4.982 }, 'Zn O': { a: 3.25, c: 5.207 } },
   },
