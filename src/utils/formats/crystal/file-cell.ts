@@ -55,11 +55,11 @@ function computeExtent(positions: Float64Array, direction: Vector3): number {
 
 /**
  * ASE writes slabs and wires with zero vectors. Each becomes a non-periodic axis, perpendicular to the others, as long
- * as the atoms' extent plus 15 Å. Returns null if no axis is periodic, as for a molecule in a box.
+ * as the atoms' extent plus 15 Å. Returns null if all three are zero.
  */
 export function completeCell(vectors: Matrix3, periodicity: Periodicity, positions: Float64Array): PeriodicCell | null {
   const isZero = vectors.map((vector) => computeLength(vector) === 0);
-  if (AXES.every((axis) => isZero[axis] || !periodicity[axis])) return null;
+  if (isZero.every(Boolean)) return null;
   const rows = [...vectors];
   for (const axis of AXES.filter((index) => isZero[index])) {
     const others = [rows[(axis + 1) % 3], rows[(axis + 2) % 3]].filter((vector) => computeLength(vector) > 0);
