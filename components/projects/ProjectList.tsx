@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../context/services';
@@ -29,7 +29,9 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
   const [dialog, setDialog] = useState<{ action: ProjectAction; summary: ProjectSummary } | null>(null);
   const [busyId, setBusyId] = useState<string | null>(null);
   const isBusyRef = useRef(false);
-  const matches = useMemo(() => filterProjects(summaries, query), [summaries, query]);
+  // Drawing the new rows yields to the next keystroke.
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(() => filterProjects(summaries, deferredQuery), [summaries, deferredQuery]);
   const { width } = useWindowDimensions();
   const columnCount = useIsWideLayout() ? Math.floor(width / GRID_COLUMN_WIDTH) : 1;
 
