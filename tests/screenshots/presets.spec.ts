@@ -3,7 +3,7 @@ import { captureScreen } from './capture';
 
 const PRESETS_BY_CATEGORY = {
   Metals: ['BCC', 'FCC', 'HCP'],
-  Semiconductor: ['Diamond', 'Wurtzite'],
+  Semiconductors: ['Diamond', 'Wurtzite'],
   Ionic: ['Rock salt', 'Fluorite', 'Rutile'],
   Layered: ['Graphite', 'Graphene', 'MoS₂'],
 };
