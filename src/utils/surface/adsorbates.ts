@@ -2,7 +2,7 @@
 import { DomainError } from '../errors';
 import { wrapPosition } from '../geometry/cell';
 import { addVectors, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
-import { addSites } from '../structure/edits/add-sites';
+import { assertPositionFree, assertSiteCapacity } from '../structure/edits/add-sites';
 import { updateSymmetry } from '../structure/edits/broken-symmetry';
 import { listNearbyAtoms, type NearbyAtom } from '../structure/edits/surroundings';
 import type { StructurePatch } from '../structure/patch';
@@ -95,8 +95,8 @@ export function placeAdsorbate(
       createSite(anchorSiteId + 1 + index, element, addVectors(convertOffset(position), wrapShift)),
     ),
   ];
-  // Throws if an atom would land on another, or the project is full.
-  for (const { species, position } of sites) addSites(structure, species[0].element, [position]);
+  assertSiteCapacity(structure, sites.length);
+  for (const { position } of sites) assertPositionFree(structure, position);
   const bonds = adsorbate.ligands.map(({ order }, index) =>
     createBond(getNextId(structure.bonds) + index, anchorSiteId, anchorSiteId + 1 + index, order),
   );

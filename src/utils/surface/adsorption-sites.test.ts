@@ -168,3 +168,9 @@ test('water in a trough of rutile leaves the sites of the surface as they are', 
 test('rutile(110), which is not close-packed, has no fcc or hcp hollow', () => {
   expect(Object.keys(countSites(mapTopPlane(rutile110)))).toEqual(['top', 'bridge', 'hollow']);
 });
+
+test('a molecule is refused when only its first atom fits under the site limit', () => {
+  const { frame, sites } = mapTopPlane(aluminum111);
+  const crowded = { ...aluminum111, sites: Array.from({ length: 49_999 }, (_, id) => createSite(id, 'Al', [0, 0, 0])) };
+  expect(() => placeAdsorbate(crowded, frame, sites.find(isFcc), MOLECULAR_ADSORBATES[0], 2)).toThrow('50000 sites');
+});

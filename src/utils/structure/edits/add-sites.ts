@@ -34,19 +34,28 @@ const OBSTACLE_RANGE_ANGSTROM = 2.5;
 const TETRAHEDRAL_GROUPS = [14, 15, 16];
 const CELL_CENTER: Vector3 = [0.5, 0.5, 0.5];
 
-/** `positions` are in the structure's own coordinates and equivalent by symmetry, so one check covers them all. */
-export function addSites(structure: Structure, element: string, positions: readonly Vector3[]): StructurePatch {
-  if (structure.sites.length + positions.length > MAX_IMPORTED_SITE_COUNT) {
+export function assertSiteCapacity(structure: Structure, addedSiteCount: number): void {
+  if (structure.sites.length + addedSiteCount > MAX_IMPORTED_SITE_COUNT) {
     throw new DomainError('project-full', `structure would exceed ${MAX_IMPORTED_SITE_COUNT} sites`, {
       maxSiteCount: MAX_IMPORTED_SITE_COUNT,
     });
   }
-  const [obstacle] = listNearbyAtoms(structure, positions[0], MINIMUM_SEPARATION_ANGSTROM);
+}
+
+/** `position` is in the structure's own coordinates. */
+export function assertPositionFree(structure: Structure, position: Vector3): void {
+  const [obstacle] = listNearbyAtoms(structure, position, MINIMUM_SEPARATION_ANGSTROM);
   if (obstacle) {
     throw new DomainError('position-occupied', `site ${obstacle.site.id} is ${obstacle.distance} Å from the position`, {
       element: getMainElement(obstacle.site),
     });
   }
+}
+
+/** `positions` are in the structure's own coordinates and equivalent by symmetry, so one check covers them all. */
+export function addSites(structure: Structure, element: string, positions: readonly Vector3[]): StructurePatch {
+  assertSiteCapacity(structure, positions.length);
+  assertPositionFree(structure, positions[0]);
   const firstId = getNextId(structure.sites);
   const upserts = positions.map((position, index) => createSite(firstId + index, element, position));
   return updateSymmetry(structure, { sites: { upserts } });
