@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { readText } from '../../../tests/support/file-samples';
 import { decodeField, readOrbitalFixture } from '../../../tests/support/orbital-fixtures';
 import { DomainError } from '../errors';
 import { readCube } from './cube';
@@ -45,6 +46,10 @@ describe('geometry', () => {
     const { structure, dataset } = readCube(CUBE_TEXT.replace('2    1.0', '-2    1.0'));
     expect(structure.sites[1].position).toEqual([0, 1.4, -0.9]);
     expect(dataset.metadata.geometry).toMatchObject({ origin: [-1, -2, -3], dimensions: [2, 1, 3] });
+  });
+
+  it.each(['\n', '\n\n'])('skips the blank lines %j before the comments', (blankLines) => {
+    expect(readText(blankLines + CUBE_TEXT).dataset).toEqual(readCube(CUBE_TEXT).dataset);
   });
 
   it('reads atoms without the charge column', () => {

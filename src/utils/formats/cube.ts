@@ -21,6 +21,7 @@ const MAX_DESCRIPTION_LENGTH = 200;
 const POINTS_PER_PROGRESS_REPORT = 65_536;
 /** A digit and a separator. */
 const MIN_VALUE_LENGTH = 2;
+const COUNT_LINE_PATTERN = /^\s*-?\d+\s+[-+.\d]/;
 
 interface CubeHeader {
   readonly description: string;
@@ -34,6 +35,18 @@ interface CubeHeader {
 function readComment(reader: LineReader): string {
   reader.requireLine('a comment line');
   return reader.getLine().trim();
+}
+
+/** Either comment may be blank, so blank lines before them are counted only where the atom count comes late. */
+function readComments(reader: LineReader): string[] {
+  const comments = [readComment(reader), readComment(reader)];
+  reader.requireContentLine('an atom count');
+  while (comments.includes('') && !COUNT_LINE_PATTERN.test(reader.getLine())) {
+    comments.splice(comments.indexOf(''), 1);
+    comments.push(reader.getLine().trim());
+    reader.requireContentLine('an atom count');
+  }
+  return comments;
 }
 
 function readAxis(reader: LineReader): { signedCount: number; step: Vector3 } {
@@ -50,8 +63,7 @@ function assertIndependentAxes(reader: LineReader, axes: Matrix3): void {
 }
 
 function readHeader(reader: LineReader): CubeHeader {
-  const comments = [readComment(reader), readComment(reader)];
-  reader.requireContentLine('an atom count');
+  const comments = readComments(reader);
   const signedAtomCount = reader.readInteger('an atom count');
   const origin = reader.readVector('a coordinate of the origin');
   const valuesPerPoint = reader.hasToken() ? Math.max(1, reader.readInteger('the number of values per point')) : 1;

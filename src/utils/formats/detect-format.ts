@@ -58,13 +58,15 @@ function isPoscar(lines: readonly string[]): boolean {
   );
 }
 
-/** Two titles, an origin, three axes and an atom, each of which starts with an integer. */
+/** After two titles and any blank lines: an origin, three axes and an atom, each of which starts with an integer. */
 function isCube(lines: readonly string[]): boolean {
-  const headerLines = lines.slice(2, 7);
-  return (
-    /^[45],4,4,4,5$/.test(headerLines.map(countLeadingNumbers).join()) &&
-    headerLines.every((line) => /^-?\d+\s/.test(line))
-  );
+  return [2, 3, 4].some((index) => {
+    const headerLines = lines.slice(index, index + 5);
+    return (
+      /^[45],4,4,4,5$/.test(headerLines.map(countLeadingNumbers).join()) &&
+      headerLines.every((line) => /^-?\d+\s/.test(line))
+    );
+  });
 }
 
 /** A count, a comment and an atom. */

@@ -40,6 +40,11 @@ export class BlockReader {
     return text === '?' || text === '.' ? '' : text.trim();
   }
 
+  /** Whether the value is ".", which CIF defines as not applicable or the default. "?" means unknown. */
+  isDefault({ firstToken, stride }: CifColumn, row: number): boolean {
+    return this.document.getTokenText(firstToken + row * stride) === '.';
+  }
+
   /** Returns the first of the tags' values that is not missing. */
   findText(...tags: string[]): string | undefined {
     return tags.map((tag) => this.getText(this.block.columns.get(tag))).find(Boolean);

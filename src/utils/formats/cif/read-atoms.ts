@@ -34,6 +34,20 @@ export function readPosition(reader: BlockReader, columns: CoordinateColumns, ro
   return Number.isNaN(x + y + z) ? null : [x, y, z];
 }
 
+/** Older ICSD files write zero as ".". Three dots without a Wyckoff letter are an atom that was not located. */
+function readAbbreviatedPosition(
+  reader: BlockReader,
+  columns: CoordinateColumns,
+  row: number,
+  hasWyckoffLetter: boolean,
+): Vector3 | null {
+  if (!hasWyckoffLetter && columns.every((column) => reader.isDefault(column, row))) return null;
+  const [x, y, z] = columns.map((column) =>
+    reader.isDefault(column, row) ? 0 : reader.getNumber(column, row, 'a coordinate'),
+  );
+  return Number.isNaN(x + y + z) ? null : [x, y, z];
+}
+
 function listTexts(reader: BlockReader, column: CifColumn | undefined): string[] {
   const rowCount = column ? Math.floor(column.loop.tokenCount / column.stride) : 0;
   return Array.from({ length: rowCount }, (_, row) => reader.getText(column, row));
@@ -78,6 +92,7 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
   const typeColumn = reader.findColumn('_atom_site_type_symbol');
   const labelColumn = reader.findColumn('_atom_site_label');
   const occupancyColumn = reader.findColumn('_atom_site_occupancy');
+  const wyckoffColumn = reader.findColumn('_atom_site_wyckoff_symbol');
   const flagColumn = reader.findColumn('_atom_site_calc_flag');
   const multiplicityColumn = reader.findColumn(
     '_atom_site_symmetry_multiplicity',
@@ -91,7 +106,9 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
   const rows: number[] = [];
   for (let row = 0; row < rowCount; row++) {
     const label = reader.getText(labelColumn, row);
-    const position = readPosition(reader, columns, row);
+    const position =
+      readPosition(reader, columns, row) ??
+      readAbbreviatedPosition(reader, columns, row, reader.getText(wyckoffColumn, row) !== '');
     const occupancy = reader.getNumber(occupancyColumn, row, 'an occupancy');
     if (!position || occupancy <= 0 || reader.getText(flagColumn, row).toLowerCase() === 'dum') continue;
     const element = readElement(row);

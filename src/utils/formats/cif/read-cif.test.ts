@@ -202,3 +202,26 @@ C CA . SER 1 1 2 3 1\nO OG A SER 1 2 2 3 1\nO OG B SER 1 1 3 3 1\nN N . SER 1 4 
     expect(readText(ligand).structure).toMatchObject({ lattice: null, bonds: [{ order: 2 }] });
   });
 });
+
+describe('a dot as a coordinate', () => {
+  const createPerovskite = (rows) => `data_a\n_cell_length_a 4\n_cell_length_b 4\n_cell_length_c 4
+_symmetry_space_group_name_H-M 'P m -3 m'\nloop_\n_atom_site_label\n_atom_site_Wyckoff_symbol
+_atom_site_fract_x\n_atom_site_fract_y\n_atom_site_fract_z\nSr1 b .5 .5 .5\n${rows}\n`;
+
+  test('is zero, as ICSD writes it', () => {
+    expect(readComposition(createPerovskite('Ti1 a . . .\nO1 d .5 . .'))).toEqual({ Sr: 1, Ti: 1, O: 3 });
+  });
+
+  test('leaves out an atom that has no coordinate and no Wyckoff letter', () => {
+    expect(readComposition(createPerovskite('H1 . . . .\nH2 a ? ? ?'))).toEqual({ Sr: 1 });
+  });
+});
+
+test.each([
+  ['Cs Cl', []],
+  ['Cs Cl3', ['formula-mismatch']],
+])('one caesium and one chlorine with the formula %s get the notices %j', (formula, expectedCodes) => {
+  const header = `_chemical_formula_sum '${formula}'\n_space_group_IT_number 221`;
+  const rows = ['Cs1 0 0 0', 'Cl1 0.5 0.5 0.5'];
+  expect(listNoticeCodes(createCif({ cell: '4 4 4 90 90 90', header, rows }))).toEqual(expectedCodes);
+});

@@ -3,6 +3,7 @@ import { DomainError } from '../../errors';
 import { buildCellVectors, type CellParameters } from '../../geometry/cell';
 import { multiplyMatrices, transposeMatrix, type Matrix3 } from '../../geometry/matrix';
 import { AXES, computeLength } from '../../geometry/vector';
+import { computeComposition, convertToSubscripts, formatFormula, type Composition } from '../../structure/composition';
 import { createCrystal, createLattice } from '../../structure/structure';
 import type { Crystal, Lattice } from '../../structure/types';
 import { getSettingConstraints, satisfiesConstraints } from '../../symmetry/crystal-system';
@@ -33,6 +34,9 @@ export interface AsymmetricUnit {
 }
 
 const MAX_RELATIVE_METRIC_CHANGE = 0.01;
+/** Formulas are rounded and can count solvent that has no atoms. A wrong origin changes a count by half or more. */
+const MAX_FORMULA_RATIO = 1.4;
+const MIN_COMPARED_COUNT = 0.25;
 
 /** A symmetry operation keeps every length and angle of its cell. */
 function doOperationsFitCell(operations: readonly SymmetryOperation[], vectors: Matrix3): boolean {
@@ -49,6 +53,14 @@ function doOperationsFitCell(operations: readonly SymmetryOperation[], vectors: 
       ),
     );
   });
+}
+
+/** Hydrogen and trace elements are not compared, and the reader has its own notice for an element without atoms. */
+function fitsFormula(composition: Composition, formula: Composition): boolean {
+  const ratios = Object.keys(composition)
+    .filter((element) => element !== 'H' && formula[element] >= MIN_COMPARED_COUNT)
+    .map((element) => composition[element] / formula[element]);
+  return Math.max(...ratios) <= MAX_FORMULA_RATIO * Math.min(...ratios);
 }
 
 function fitsCell(setting: SpaceGroupSetting, cell: CellParameters): boolean {
@@ -129,6 +141,10 @@ export function buildCrystal(unit: AsymmetricUnit): { structure: Crystal; notice
   }
   if (!doOperationsFitCell(operations, vectors)) notices.push({ code: 'symmetry-misfit' });
   if (overfilledCount > 0) notices.push({ code: 'occupancies-scaled', details: { count: overfilledCount } });
+  const formula = unit.contents?.formula;
+  if (formula && !fitsFormula(computeComposition(sites), formula)) {
+    notices.push({ code: 'formula-mismatch', details: { formula: convertToSubscripts(formatFormula(formula)) } });
+  }
 
   // Operations in a setting that the tables lack leave the label at P1, for the symmetry search to improve.
   const lattice: Lattice =

@@ -3,7 +3,12 @@ import { SPACE_GROUP_SETTINGS, type SpaceGroupSetting } from '../../symmetry/spa
 
 /** ICSD's suffixes S and Z are the origin choices 1 and 2. */
 const CHOICES_BY_SUFFIX: Readonly<Record<string, string>> = { s: '1', z: '2', h: 'H', r: 'R' };
-const SUFFIX_PATTERNS = [/:\s*([12hr])\w*$/, /\(?\s*(?:origin|setting|o)\D*([12])\s*\)?$/, /\s*([szhr])r?$/];
+const SUFFIX_PATTERNS = [
+  /\s*[({[]\s*([hr])(?:exagonal|hombohedral)[a-z ]*[)}\]]$/,
+  /:\s*([12hr])\w*$/,
+  /[({]?\s*(?:origin|setting|o)\D*([12])\s*[)}]?$/,
+  /\s*([szhr])r?$/,
+];
 const MAX_SYMBOL_LENGTH = 80;
 
 let settingsBySpelling: Map<string, SpaceGroupSetting[]> | undefined;

@@ -35,6 +35,8 @@ test.each([
   ['P 4/n m m (origin choice 2)', 'P 4/n m m:2'],
   ['H 3 2', 'R 3 2:H'],
   ['R -3 m HR', 'R -3 m:H'],
+  ['R 3 c {hexagonal axes}', 'R 3 c:H'],
+  ['P 4/n m m {origin 2}', 'P 4/n m m:2'],
   ['P 1-', 'P -1'],
 ])('%s means %s', (symbol, expected) => {
   expect(findSettingsBySymbol(symbol)[0].hmSetting).toBe(expected);
