@@ -48,6 +48,7 @@ const LOSS_TEXTS: Record<ExportLoss, (structure: Structure) => string> = {
   cell: () => 'has no cell',
   periodicity: () => 'is periodic along all three axes',
   'fixed-atoms': () => 'does not mark fixed atoms',
+  'oblique-constraints': () => 'fixes atoms only along x, y and z, so those fixed along other directions will be free',
 };
 
 /** The formats that apply come first. */

@@ -16,12 +16,14 @@ const NOTICE_TEXTS: ErrorTexts = {
   'atoms-skipped': ({ count }) =>
     `Left out: ${formatCount(Number(count), 'row')} of dummy atoms, or of atoms without coordinates or occupancy.`,
   'elements-missing': ({ elements }) => `The file’s formula has ${elements}, but it lists no such atoms.`,
+  'formula-mismatch': ({ formula }) =>
+    `The atoms in the cell do not add up to the file’s formula, ${formula}. Check its coordinates, occupancies and origin.`,
   'alternate-locations': ({ count }) =>
     `Atoms with several locations are in their first. Left out: ${formatCount(Number(count), 'other location')}.`,
   'noncrystallographic-copies': () =>
     'The file describes further copies of its molecule by MTRIX records. They were not generated.',
-  'partly-fixed-atoms': ({ count }) =>
-    `An atom is either fixed or free here. ${formatCount(Number(count), 'atom')} fixed along only some axes will be free.`,
+  'oblique-constraints': ({ count }) =>
+    `In a crystal, atoms can be fixed along the cell’s axes only. ${formatCount(Number(count), 'atom')} fixed along other directions will be free.`,
   'no-bonds': () => 'No atoms are close enough to bond. The coordinates were read as ångströms, but may be in bohr.',
   'trailing-text': ({ line }) => `The text from line ${line} on is not an XYZ frame and was not read.`,
   'lammps-atom-types': () =>

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { screen, waitFor } from 'expo-router/testing-library';
 
+import { readStructure } from '../../src/data/database/structure-repository';
 import { decodeFrame } from '../../src/utils/formats/trajectory';
 import { computeComposition } from '../../src/utils/structure/composition';
 import { createTestStore } from '../support/project-store';
@@ -32,6 +33,15 @@ describe('a version 1 database', () => {
     expect(structure.sites[0]).toMatchObject({ label: 'Na1', charge: 1, isFixed: true });
     expect(structure.bonds).toMatchObject([{ order: 2, imageOffset: [0, -1, 0] }, { isRemoved: true }]);
     expect([structure.planes.length, basis.sites.length, project.display.mode]).toEqual([1, 8, 'fusedStick']);
+  });
+
+  test('stores the fixed axes of a site once it is migrated', async () => {
+    const { connection, actions, document } = await openStoredProject('Aluminium');
+    const site = { ...document.structure.sites[1], fixedAxes: [true, false, true] };
+    actions.commitEdit('Fix atoms', { sites: { upserts: [site] } });
+    await actions.refreshProjects();
+    const { sites } = await readStructure(connection, document.project.id);
+    expect(sites).toStrictEqual(document.structure.sites.with(1, site));
   });
 
   test('keeps the bond orders of a molecule', async () => {

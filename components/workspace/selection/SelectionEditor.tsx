@@ -103,9 +103,13 @@ function SiteForm({ structure, sites }: { structure: Structure; sites: readonly 
       </FieldRow>
       <SwitchRow
         label="Fixed"
-        description="Optimise leaves a fixed atom in position"
+        description={
+          sites.some(({ fixedAxes }) => fixedAxes)
+            ? 'Now fixed along some axes. Switch on and off to release.'
+            : 'Optimise leaves a fixed atom in position'
+        }
         isOn={sites.every((site) => site.isFixed)}
-        onChange={(isFixed) => changeSites(isFixed ? 'Fix atoms' : 'Release atoms', { isFixed })}
+        onChange={(isFixed) => changeSites(isFixed ? 'Fix atoms' : 'Release atoms', { isFixed, fixedAxes: undefined })}
       />
       {hasSameSpecies && structure.lattice && (
         <Button

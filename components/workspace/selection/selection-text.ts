@@ -30,7 +30,9 @@ function joinNames(structure: Structure, atoms: readonly AtomReference[]): strin
   return atoms.map(({ siteId }) => getSiteName(structure, siteId)).join('–');
 }
 
-function describeSite(structure: Structure, { id, species, position, charge, isFixed, label }: Site): SelectionText {
+function describeSite(structure: Structure, site: Site): SelectionText {
+  const { id, species, position, charge, isFixed, fixedAxes, label } = site;
+  const axisNames = structure.lattice ? ['a', 'b', 'c'] : ['x', 'y', 'z'];
   const isPure = species.length === 1 && species[0].occupancy === 1;
   const speciesText = species
     .map(({ element, occupancy }) => (isPure ? element : `${element} ${formatNumber(occupancy, 3)}`))
@@ -40,6 +42,7 @@ function describeSite(structure: Structure, { id, species, position, charge, isF
     (label !== null || !isPure) && speciesText,
     charge !== 0 && `${Math.abs(charge)}${charge > 0 ? '+' : '−'}`,
     isFixed && 'fixed',
+    fixedAxes && `fixed along ${axisNames.filter((_, axis) => fixedAxes[axis]).join(', ')}`,
   ];
   const coordinates = position.map((value) => formatDecimal(value, 3)).join(', ');
   return {

@@ -6,7 +6,8 @@ import type { CollectionPatch } from '../../utils/structure/patch';
 import type { Identified } from '../../utils/structure/structure';
 import type { SqlConnection } from './connection';
 
-type ColumnType = 'scalar' | 'boolean' | 'json';
+/** An optional column holds JSON, or NULL where the item lacks the property. */
+type ColumnType = 'scalar' | 'boolean' | 'json' | 'optional';
 
 export interface CollectionTable<Item> {
   readonly name: string;
@@ -20,6 +21,7 @@ const JSON_EXPRESSIONS: Record<ColumnType, (column: string) => string> = {
   scalar: (column) => column,
   boolean: (column) => `json(iif(${column}, 'true', 'false'))`,
   json: (column) => `json(${column})`,
+  optional: (column) => `json(${column})`,
 };
 
 function listColumns<Item>(table: CollectionTable<Item>): { key: string; name: string; type: ColumnType }[] {
@@ -30,14 +32,24 @@ function listColumns<Item>(table: CollectionTable<Item>): { key: string; name: s
   }));
 }
 
+/** json_patch leaves out the properties that are null. */
+function buildItemExpression<Item>(table: CollectionTable<Item>): string {
+  const [required, optional] = [false, true].map((isOptional) =>
+    listColumns(table)
+      .filter(({ type }) => (type === 'optional') === isOptional)
+      .map(({ key, name, type }) => `'${key}', ${JSON_EXPRESSIONS[type](name)}`)
+      .join(),
+  );
+  return optional ? `json_patch(json_object(${required}), json_object(${optional}))` : `json_object(${required})`;
+}
+
 export async function readCollection<Item extends Identified>(
   sql: SqlConnection,
   table: CollectionTable<Item>,
   projectId: string,
 ): Promise<Item[]> {
-  const properties = listColumns(table).map(({ key, name, type }) => `'${key}', ${JSON_EXPRESSIONS[type](name)}`);
   const query = `
-    SELECT json_group_array(json_object(${properties.join()})) AS batch
+    SELECT json_group_array(${buildItemExpression(table)}) AS batch
     FROM (SELECT * FROM ${table.name} WHERE project_id = ? AND id > ? ORDER BY id LIMIT ${BATCH_ROW_COUNT})`;
   const items: Item[] = [];
   let batch: Item[];
@@ -60,7 +72,9 @@ export async function patchCollection<Item>(
     await sql.runAsync(deletion, [projectId, JSON.stringify(removedIds)]);
   }
   const columns = listColumns(table);
-  const values = columns.map(({ key, type }) => `value ${type === 'json' ? '->' : '->>'} '$.${key}'`);
+  const values = columns.map(
+    ({ key, type }) => `value ${type === 'json' || type === 'optional' ? '->' : '->>'} '$.${key}'`,
+  );
   const insertion = `
     INSERT OR REPLACE INTO ${table.name} (project_id, ${columns.map(({ name }) => name).join()})
     SELECT ?, ${values.join()} FROM json_each(?)`;

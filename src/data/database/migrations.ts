@@ -94,8 +94,10 @@ const SCHEMA_VERSION_1 = `
   );
 `;
 
+const SCHEMA_VERSION_2 = 'ALTER TABLE sites ADD COLUMN fixed_axes TEXT';
+
 /** Migration n takes the database from version n to n + 1. Append to this list; never edit a released entry. */
-const MIGRATIONS = [SCHEMA_VERSION_1];
+const MIGRATIONS = [SCHEMA_VERSION_1, SCHEMA_VERSION_2];
 
 export async function migrateDatabase(sql: SqlConnection): Promise<void> {
   const [{ user_version: storedVersion }] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

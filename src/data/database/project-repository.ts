@@ -13,7 +13,7 @@ import { readBasis, readStructure } from './structure-repository';
 const PROJECT_TABLES = {
   lattices: 'system, hall_number, vectors, periodicity, supercell_matrix',
   bases: 'structure',
-  sites: 'id, species, position, charge, label, is_fixed',
+  sites: 'id, species, position, charge, label, is_fixed, fixed_axes',
   bonds: 'id, site_a, site_b, image_offset, bond_order, is_removed',
   planes: 'id, atoms',
   datasets: 'kind, id, metadata, chunk_count',

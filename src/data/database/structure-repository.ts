@@ -13,6 +13,7 @@ const SITES: CollectionTable<Site> = {
     charge: ['charge', 'scalar'],
     label: ['label', 'scalar'],
     isFixed: ['is_fixed', 'boolean'],
+    fixedAxes: ['fixed_axes', 'optional'],
   },
 };
 

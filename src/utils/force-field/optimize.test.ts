@@ -69,6 +69,17 @@ test('a fixed atom keeps its exact position', () => {
   expect(relaxStructure(input).structure.sites[1]).toBe(input.sites[1]);
 });
 
+test.each([
+  ['molecule', ETHANE, [true, true, false]],
+  ['molecule', ETHANE, [false, true, false]],
+  ['hexagonal crystal', QUARTZ, [true, false, true]],
+  ['hexagonal crystal', QUARTZ, [true, false, false]],
+])('an atom of a %s moves only along its free axes (%#)', (_, structure, fixedAxes) => {
+  const input = changeSite(displaceRandomly(structure, structure.lattice ? 0.01 : 0.3), 1, { fixedAxes });
+  const { position } = relaxStructure(input).structure.sites[1];
+  expect(position.map((value, axis) => Math.abs(value - input.sites[1].position[axis]) < 1e-7)).toEqual(fixedAxes);
+});
+
 test('exactly linear water bends', () => {
   const { structure } = relaxStructure(movePositions(WATER, ([x]) => [1.3 * x, 0, 0]));
   expect(measureAngle(structure, 1, 0, 2)).toBeCloseTo(104.5, 0);

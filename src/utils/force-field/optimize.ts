@@ -5,6 +5,12 @@ import { AXES } from '../geometry/vector';
 import type { JobProgress, ProgressReporter } from '../jobs/types';
 import { createRandomGenerator } from '../random';
 import type { Structure } from '../structure/types';
+import {
+  constrainObjective,
+  listAxisConstraints,
+  removeConstrainedComponents,
+  type AxisConstraint,
+} from './axis-constraints';
 import { createForceField } from './force-field';
 import type { FrameworkKind } from './framework';
 import { minimizeObjective, type MinimizerOptions, type MinimizerState, type StopReason } from './minimizer';
@@ -52,11 +58,14 @@ const JITTER_ANGSTROM = 0.02;
 /** A minimum whose coordinates a file rounded to four decimals has a smaller RMS gradient, in kcal/mol/Å. */
 const ROUNDING_RMS_GRADIENT = 0.1;
 
-function addJitter(positions: Float64Array, atoms: readonly number[]): void {
+function addJitter(positions: Float64Array, atoms: readonly number[], constraints: readonly AxisConstraint[]): void {
   const getRandom = createRandomGenerator(1);
+  const shifts = new Float64Array(positions.length);
   for (const atom of new Set(atoms)) {
-    for (const axis of AXES) positions[3 * atom + axis] += JITTER_ANGSTROM * (2 * getRandom() - 1);
+    for (const axis of AXES) shifts[3 * atom + axis] = JITTER_ANGSTROM * (2 * getRandom() - 1);
   }
+  removeConstrainedComponents(shifts, constraints);
+  shifts.forEach((shift, index) => (positions[index] += shift));
 }
 
 /** The share of the way, in decades of RMS gradient, from `initial` to convergence. */
@@ -75,8 +84,10 @@ export function optimizeGeometry(
     throw new DomainError('too-large-to-optimize', message, { limit: MAX_SITE_COUNT });
   }
   const { system, positions: initialPositions, ...framework } = buildStructureSystem(structure, options);
-  const forceField = createForceField(system, initialPositions);
-  const scope = { ...framework, freeAtomCount: forceField.freeCoordinateCount / 3 };
+  const constraints = listAxisConstraints(structure, system.fixedFlags);
+  const forceField = constrainObjective(createForceField(system, initialPositions), constraints);
+  const freeAtoms = system.fixedFlags.flatMap((isFixed, atom) => (isFixed ? [] : [atom]));
+  const scope = { ...framework, freeAtomCount: freeAtoms.length };
   const positions = initialPositions.slice();
   const displacements = new Float32Array(positions.length);
 
@@ -110,9 +121,8 @@ export function optimizeGeometry(
   }
 
   // Coincident atoms, and a molecule that is exactly linear, flat or eclipsed, have no force that breaks their symmetry.
-  const freeAtoms = system.fixedFlags.flatMap((isFixed, atom) => (isFixed ? [] : [atom]));
   const keepsSymmetry = structure.lattice !== null || initialState.rmsGradient < ROUNDING_RMS_GRADIENT;
-  addJitter(positions, keepsSymmetry ? overlappingAtoms : freeAtoms);
+  addJitter(positions, keepsSymmetry ? overlappingAtoms : freeAtoms, constraints);
   const finalState = minimizeObjective(forceField, positions, { ...UFF_MINIMIZER_OPTIONS, onStep: recordStep });
   energies[finalState.stepCount] = finalState.energy;
   return { scope, frame: captureFrame(finalState), energies, stopReason: finalState.stopReason, replayFrames };

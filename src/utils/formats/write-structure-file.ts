@@ -1,5 +1,6 @@
 /** The export formats, what each can hold, and the file that a structure gives in each. */
 import { DomainError } from '../errors';
+import { getFixedAxes } from '../structure/fixed-axes';
 import { isCrystal } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { writeCif } from './cif/write-cif';
@@ -7,13 +8,13 @@ import { MAX_V2000_COUNT } from './mol/molfile';
 import { writeMol } from './mol/write-mol';
 import { writePoscar } from './poscar/write-poscar';
 import { convertToSingleLine } from './text/format';
-import { writeExtendedXyz, writeXyz } from './xyz/write-xyz';
+import { findCartesianFixedAxes, writeExtendedXyz, writeXyz } from './xyz/write-xyz';
 
 export const EXPORT_FORMATS = ['cif', 'poscar', 'extxyz', 'xyz', 'mol'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
 export type ExportRestriction = 'no-atoms' | 'crystals-only' | 'molecules-only' | 'too-many-atoms';
-export type ExportLoss = 'occupancies' | 'cell' | 'periodicity' | 'fixed-atoms';
+export type ExportLoss = 'occupancies' | 'cell' | 'periodicity' | 'fixed-atoms' | 'oblique-constraints';
 
 export const MAX_MOL_ATOM_COUNT = MAX_V2000_COUNT;
 
@@ -36,14 +37,20 @@ export function findExportRestriction(structure: Structure, format: ExportFormat
 }
 
 /** Returns what `structure` has that `format` does not store. */
-export function listExportLosses({ lattice, sites }: Structure, format: ExportFormat): ExportLoss[] {
+export function listExportLosses(structure: Structure, format: ExportFormat): ExportLoss[] {
+  const { lattice, sites } = structure;
   const losses: ExportLoss[] = [];
   if (format !== 'cif' && sites.some(({ species }) => species.length > 1 || species[0].occupancy !== 1)) {
     losses.push('occupancies');
   }
   if (lattice && format === 'xyz') losses.push('cell');
   if (lattice?.periodicity.includes(false) && (format === 'cif' || format === 'poscar')) losses.push('periodicity');
-  if (format !== 'poscar' && format !== 'extxyz' && sites.some(({ isFixed }) => isFixed)) losses.push('fixed-atoms');
+  if (format !== 'poscar' && format !== 'extxyz' && sites.some((site) => getFixedAxes(site).includes(true))) {
+    losses.push('fixed-atoms');
+  }
+  if (format === 'extxyz' && sites.some((site) => !findCartesianFixedAxes(structure, site))) {
+    losses.push('oblique-constraints');
+  }
   return losses;
 }
 

@@ -12,6 +12,9 @@ export interface Species {
   readonly occupancy: number;
 }
 
+/** For a, b and c in a crystal, and for x, y and z in a molecule. */
+export type AxisFlags = readonly [boolean, boolean, boolean];
+
 export interface Site {
   readonly id: number;
   /** Never empty, in order of decreasing occupancy. */
@@ -21,6 +24,8 @@ export interface Site {
   readonly charge: number;
   readonly label: string | null;
   readonly isFixed: boolean;
+  /** The coordinates that are fixed, where one or two of the three are. */
+  readonly fixedAxes?: AxisFlags;
 }
 
 /** One drawn copy of a site: its position plus `imageOffset` lattice vectors. */

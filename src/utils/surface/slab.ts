@@ -30,7 +30,9 @@ function listColumnSites(
   const freePlaneCount =
     fixedLayerCount === 0 ? planes.length : (layerCount - fixedLayerCount) * countPlanesPerLayer(stack);
   return planes
-    .flatMap(({ sites }, index) => sites.map((site) => ({ ...site, isFixed: index < planes.length - freePlaneCount })))
+    .flatMap(({ sites }, index) =>
+      sites.map((site) => ({ ...site, isFixed: index < planes.length - freePlaneCount, fixedAxes: undefined })),
+    )
     .sort((first, second) => first.position[2] - second.position[2]);
 }
 

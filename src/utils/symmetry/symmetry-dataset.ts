@@ -82,7 +82,7 @@ export function getCenteringMatrix({ hmShort }: SpaceGroupSetting): Matrix3 {
   return CENTERING_MATRICES[hmShort[0]];
 }
 
-/** Fills the cell `matrix` · the conventional cell. It has no stored bonds or planes. */
+/** Fills the cell `matrix` · the conventional cell. It has no stored bonds or planes, and no partly fixed sites. */
 export function buildStandardCell(crystal: Crystal, dataset: SymmetryDataset, matrix: Matrix3): Crystal {
   const setting = getSetting(dataset.hallNumber);
   const conventionalSupercellMatrix = multiplyMatrices(dataset.conventionalMatrix, crystal.lattice.supercellMatrix);
@@ -98,7 +98,7 @@ export function buildStandardCell(crystal: Crystal, dataset: SymmetryDataset, ma
   for (const { siteId, position } of dataset.wyckoffSites) {
     const site = getSite(crystal, siteId);
     for (const image of computeOrbit(multiplyVectorMatrix(position, fromConventional), operations, lattice)) {
-      sites.push({ ...site, id: sites.length, position: image });
+      sites.push({ ...site, id: sites.length, position: image, fixedAxes: undefined });
     }
   }
   return createCrystal(lattice, sites);

@@ -19,9 +19,9 @@ import {
   scaleVector,
   type Vector3,
 } from '../../geometry/vector';
+import { applyFixedAxes } from '../../structure/fixed-axes';
 import { createCrystal, createLattice, createMolecule, createSite } from '../../structure/structure';
-import type { Site, Structure } from '../../structure/types';
-import type { ImportNotice } from '../types';
+import type { AxisFlags, Site, Structure } from '../../structure/types';
 
 const VACUUM_ANGSTROM = 15;
 /** No real crystal comes near these bounds, and a neighbor search beyond them would not finish. */
@@ -79,15 +79,16 @@ export interface AtomList {
   /** Cartesian x, y, z in Å. */
   readonly positions: Float64Array;
   readonly cell: PeriodicCell | null;
-  /** By atom: how many of its three coordinates are fixed. Empty if the file fixes none. */
-  readonly fixedAxisCounts: readonly number[];
+  /** By atom: its fixed coordinates. Null, or past the end, where the file gives none. */
+  readonly fixedAxes: readonly (AxisFlags | null)[];
 }
 
-export function buildStructure({ elements, positions, cell, fixedAxisCounts }: AtomList): Structure {
+export function buildStructure({ elements, positions, cell, fixedAxes }: AtomList): Structure {
   const buildSites = (convertPosition: (position: Vector3) => Vector3): Site[] =>
     elements.map((element, index) => {
       const site = createSite(index, element, convertPosition(readVector(positions, index)));
-      return fixedAxisCounts[index] === 3 ? { ...site, isFixed: true } : site;
+      const flags = fixedAxes[index];
+      return flags ? applyFixedAxes(site, flags) : site;
     });
   if (!cell) {
     return createMolecule(
@@ -101,9 +102,4 @@ export function buildStructure({ elements, positions, cell, fixedAxisCounts }: A
     { ...createLattice(cell.vectors), periodicity: cell.periodicity },
     buildSites((position) => wrapPosition(multiplyVectorMatrix(position, inverse), cell.periodicity)),
   );
-}
-
-export function listConstraintNotices({ fixedAxisCounts }: AtomList): ImportNotice[] {
-  const count = fixedAxisCounts.filter((axisCount) => axisCount === 1 || axisCount === 2).length;
-  return count > 0 ? [{ code: 'partly-fixed-atoms', details: { count } }] : [];
 }

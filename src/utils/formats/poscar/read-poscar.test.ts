@@ -1,10 +1,5 @@
 import { matchError } from '../../../../tests/support/error-matcher';
-import {
-  listNoticeCodes,
-  readComposition,
-  readText,
-  SILICON_CARBIDE_POSCAR,
-} from '../../../../tests/support/file-samples';
+import { readComposition, readText, SILICON_CARBIDE_POSCAR } from '../../../../tests/support/file-samples';
 import { decodeFrame } from '../trajectory';
 
 const UNIT_VECTORS = '1 0 0\n0 1 0\n0 0 1';
@@ -49,8 +44,9 @@ test('selective dynamics fixes atoms', () => {
   expect(readText(SILICON_CARBIDE_POSCAR).structure.sites.map(({ isFixed }) => isFixed)).toEqual([true, false]);
 });
 
-test('an atom that is fixed along only some axes gets a notice', () => {
-  expect(listNoticeCodes(SILICON_CARBIDE_POSCAR.replace('T T T', 'F F T'))).toEqual(['partly-fixed-atoms']);
+test('an atom can be fixed along some axes', () => {
+  const { sites } = readText(SILICON_CARBIDE_POSCAR.replace('T T T', 'F F T')).structure;
+  expect(sites[1]).toMatchObject({ isFixed: false, fixedAxes: [true, true, false] });
 });
 
 describe('XDATCAR', () => {

@@ -2,7 +2,8 @@
 import { computeCellVolume, FULL_PERIODICITY } from '../../geometry/cell';
 import { IDENTITY_MATRIX, mapRows, multiplyMatrices, type Matrix3 } from '../../geometry/matrix';
 import { sumValues } from '../../numbers';
-import { assertCellUsable, buildStructure, listConstraintNotices, type AtomList } from '../crystal/file-cell';
+import type { AxisFlags } from '../../structure/types';
+import { assertCellUsable, buildStructure, type AtomList } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
 import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
@@ -115,7 +116,7 @@ function readPositions(reader: LineReader, header: Header, isSelective: boolean)
   const isCartesian = /^\s*[ck]/i.test(reader.getLine());
   const [[ax, ay, az], [bx, by, bz], [cx, cy, cz]] = isCartesian ? header.scaling : header.vectors;
   const positions = new Float64Array(3 * header.atomCount);
-  const fixedAxisCounts: number[] = [];
+  const fixedAxes: (AxisFlags | null)[] = [];
   const trailingElements: string[] = [];
   for (let index = 0; index < header.atomCount; index++) {
     reader.requireContentLine(`the positions of ${header.atomCount} atoms`);
@@ -126,13 +127,14 @@ function readPositions(reader: LineReader, header: Header, isSelective: boolean)
     positions[3 * index + 1] = u * ay + v * by + w * cy;
     positions[3 * index + 2] = u * az + v * bz + w * cz;
     if (isSelective) {
-      const flags = [reader.readToken(), reader.readToken(), reader.readToken()];
-      fixedAxisCounts.push(flags[2] === '' ? 0 : flags.filter((flag) => !isTrueFlag(flag)).length);
+      // The flags refer to the lattice vectors, also where the positions are Cartesian.
+      const [a, b, c] = [reader.readToken(), reader.readToken(), reader.readToken()];
+      fixedAxes.push(c === '' ? null : [!isTrueFlag(a), !isTrueFlag(b), !isTrueFlag(c)]);
     }
     if (!header.elements) trailingElements.push(readTrailingElement(reader));
   }
   const cell = { vectors: header.vectors, periodicity: FULL_PERIODICITY };
-  return { elements: header.elements ?? trailingElements, positions, cell, fixedAxisCounts };
+  return { elements: header.elements ?? trailingElements, positions, cell, fixedAxes };
 }
 
 /** An XDATCAR of a changing cell repeats the header before each frame. */
@@ -177,6 +179,5 @@ export function readPoscar(text: string, options: ReadOptions = {}): FileContent
     structure: buildStructure(firstFrame),
     title: header.title === 'unknown system' ? '' : header.title,
     dataset: encoder && encoder.frameCount > 1 ? encoder.buildDataset() : undefined,
-    notices: listConstraintNotices(firstFrame),
   };
 }

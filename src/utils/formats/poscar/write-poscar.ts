@@ -1,12 +1,13 @@
+import { getFixedAxes } from '../../structure/fixed-axes';
 import { getMainElement } from '../../structure/structure';
 import type { Crystal } from '../../structure/types';
-import { convertToSingleLine, formatColumns, formatFlag, joinLines } from '../text/format';
+import { convertToSingleLine, formatColumns, formatMobility, joinLines } from '../text/format';
 
 /** Writes VASP 5 with direct coordinates. Sites are grouped by element, in the order of first appearance. */
 export function writePoscar({ lattice, sites }: Crystal, title: string): string {
   const elements = [...new Set(sites.map(getMainElement))];
   const groups = elements.map((element) => sites.filter((site) => getMainElement(site) === element));
-  const isSelective = sites.some(({ isFixed }) => isFixed);
+  const isSelective = sites.some((site) => getFixedAxes(site).includes(true));
   return joinLines([
     convertToSingleLine(title) || elements.join(' '),
     '1.0',
@@ -17,9 +18,6 @@ export function writePoscar({ lattice, sites }: Crystal, title: string): string 
     'Direct',
     ...groups
       .flat()
-      .map(
-        ({ position, isFixed }) =>
-          formatColumns(position, 12) + (isSelective ? ` ${formatFlag(!isFixed)}`.repeat(3) : ''),
-      ),
+      .map((site) => formatColumns(site.position, 12) + (isSelective ? formatMobility(getFixedAxes(site)) : '')),
   ]);
 }

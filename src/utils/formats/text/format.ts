@@ -18,3 +18,8 @@ export function joinLines(lines: readonly string[]): string {
 export function formatFlag(value: boolean): string {
   return value ? 'T' : 'F';
 }
+
+/** Writes, each after a space, T for a coordinate that may move and F for a fixed one. */
+export function formatMobility(fixedFlags: readonly boolean[]): string {
+  return fixedFlags.map((isFixed) => ` ${formatFlag(!isFixed)}`).join('');
+}

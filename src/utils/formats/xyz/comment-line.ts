@@ -12,12 +12,15 @@ export interface FrameHeader {
   readonly periodicity: Periodicity;
   /** What to read from an atom line, in order. A position takes three tokens and every other role one. */
   readonly columns: readonly ColumnRole[];
+  /** `move_mask` refers to x, y and z, and `selective_dynamics` to the lattice vectors. */
+  readonly isMobilityCartesian: boolean;
 }
 
 export const PLAIN_HEADER: FrameHeader = {
   vectors: null,
   periodicity: FULL_PERIODICITY,
   columns: ['element', 'position'],
+  isMobilityCartesian: true,
 };
 const MAX_PROPERTY_WIDTH = 10_000;
 /** The lengths are bounded, so that unclosed brackets cannot make the search quadratic. */
@@ -31,6 +34,8 @@ const PAIR_PATTERN = new RegExp(
   `(?:^|\\s)"?(lattice|properties|pbc)"?\\s*=\\s*(${VALUE_PATTERNS.map(({ source }) => source).join('|')})`,
   'gi',
 );
+/** Chargemol writes the cell as a Jmol command. */
+const JMOL_CELL_PATTERN = /^jmolscript:.{0,200}unitcell\s*(\[\s*\{[^\]]{0,500}\])/i;
 
 function splitArray(value: string): string[] {
   return value.split(/[\s,"'[\]{}]+/).filter(Boolean);
@@ -77,6 +82,8 @@ function parseColumns(reader: LineReader, value: string): ColumnRole[] {
 /** Parses the reader's current line. A plain comment gives no cell and the plain columns. */
 export function parseCommentLine(reader: LineReader): FrameHeader {
   const line = reader.getLine();
+  const jmolCell = JMOL_CELL_PATTERN.exec(line)?.[1];
+  if (jmolCell) return { ...PLAIN_HEADER, vectors: parseVectors(reader, jmolCell) };
   if (!line.includes('=')) return PLAIN_HEADER;
   let { vectors, periodicity, columns } = PLAIN_HEADER;
   for (const [, key, value] of line.matchAll(PAIR_PATTERN)) {
@@ -86,5 +93,5 @@ export function parseCommentLine(reader: LineReader): FrameHeader {
     else if (name === 'properties' && value.includes(':')) columns = parseColumns(reader, value);
     else if (name === 'pbc') periodicity = parsePeriodicity(value);
   }
-  return { vectors, periodicity, columns };
+  return { vectors, periodicity, columns, isMobilityCartesian: !/selective_dynamics:/i.test(line) };
 }

@@ -78,3 +78,8 @@ test.each([
 ])('%s is refused', (_, text) => {
   expect(() => readText(text)).toThrow(matchError('file-atom-count-mismatch'));
 });
+
+test('the Jmol command of a Chargemol file gives the cell', () => {
+  const comment = 'jmolscript: load "" {1 1 1} spacegroup "x,y,z" unitcell [{ 4 0 0 }, { 0 5 0 }, { 0 0 6 }]';
+  expect(readText(`1\n${comment}\nNa 2 0 3 0.84\n`).structure.sites[0].position).toEqual([0.5, 0, 0.5]);
+});

@@ -1,5 +1,8 @@
 /** XYZ and extended XYZ, with any number of frames. */
-import { buildStructure, completeCell, listConstraintNotices, type AtomList } from '../crystal/file-cell';
+import { IDENTITY_MATRIX } from '../../geometry/matrix';
+import { convertFixedAxes } from '../../structure/fixed-axes';
+import type { AxisFlags } from '../../structure/types';
+import { buildStructure, completeCell, type AtomList } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
 import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
@@ -34,8 +37,7 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
   const { columns } = header;
   const elements = new Array<string>(atomCount);
   const positions = new Float64Array(3 * atomCount);
-  const mobilityCount = columns.filter((role) => role === 'mobility').length;
-  const fixedAxisCounts = new Array<number>(mobilityCount > 0 ? atomCount : 0).fill(0);
+  const fixedFlags = columns.includes('mobility') ? Array.from({ length: atomCount }, (): boolean[] => []) : [];
   for (let index = 0; index < atomCount; index++) {
     if (!reader.advanceToContentLine()) throw createCountError(reader, atomCount);
     for (let column = 0; column < columns.length; column++) {
@@ -48,13 +50,19 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
         positions[3 * index + 2] = reader.readNumber('a z coordinate');
       } else if (role === 'ignored') {
         reader.skipToken();
-      } else if (!isTrueFlag(reader.readToken())) {
-        fixedAxisCounts[index] += 3 / mobilityCount;
+      } else {
+        fixedFlags[index].push(!isTrueFlag(reader.readToken()));
       }
     }
   }
   const cell = header.vectors && completeCell(header.vectors, header.periodicity, positions);
-  return { elements, positions, cell, fixedAxisCounts };
+  // One flag stands for all three coordinates.
+  const fixedAxes = fixedFlags.map(([x, y = x, z = x]): AxisFlags | null =>
+    cell && header.isMobilityCartesian && (x !== y || x !== z)
+      ? convertFixedAxes([x, y, z], IDENTITY_MATRIX, cell.vectors)
+      : [x, y, z],
+  );
+  return { elements, positions, cell, fixedAxes };
 }
 
 /** The reader is on the frame's count line. */
@@ -66,8 +74,8 @@ function readFrame(reader: LineReader): Frame {
   assertSiteCount(atomCount);
   reader.requireLine('a comment line');
   const comment = reader.getLine().trim();
-  const { elements, positions, cell, fixedAxisCounts } = readAtoms(reader, atomCount, parseCommentLine(reader));
-  return { elements, positions, cell, fixedAxisCounts, comment };
+  const { elements, positions, cell, fixedAxes } = readAtoms(reader, atomCount, parseCommentLine(reader));
+  return { elements, positions, cell, fixedAxes, comment };
 }
 
 /** Coordinates copied from a paper have no count and no comment. */
@@ -103,7 +111,7 @@ function haveSameAtoms(first: Frame, second: Frame): boolean {
 }
 
 function getTitle({ comment }: Frame): string {
-  return /\S=/.test(comment) ? '' : comment;
+  return /\S=|^jmolscript:/.test(comment) ? '' : comment;
 }
 
 export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOptions = {}): FileContent {
@@ -131,11 +139,13 @@ export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOpt
 
   // LAMMPS writes atom types, which look like atomic numbers, unless its dump is told the elements.
   if (/^\s*\d+\s+Atoms\. Timestep:.*\s+\d+\s/.test(text.slice(0, 200))) notices.push({ code: 'lammps-atom-types' });
+  const obliqueCount = selectedFrame.fixedAxes.filter((flags) => flags === null).length;
+  if (obliqueCount > 0) notices.push({ code: 'oblique-constraints', details: { count: obliqueCount } });
   return {
     structure: buildStructure(selectedFrame),
     title: getTitle(selectedFrame),
     dataset: encoder && encoder.frameCount > 1 ? encoder.buildDataset() : undefined,
     parts: encoder ? undefined : { kind: 'structure', titles },
-    notices: [...notices, ...listConstraintNotices(selectedFrame)],
+    notices,
   };
 }

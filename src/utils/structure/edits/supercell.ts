@@ -87,13 +87,14 @@ export function buildSupercell(crystal: Crystal, repeats: Vector3): Crystal {
   const bonds: Bond[] = [];
   for (let cellIndex = 0; cellIndex < nx * ny * nz; cellIndex++) {
     const offset: Vector3 = [Math.floor(cellIndex / (ny * nz)), Math.floor(cellIndex / nz) % ny, cellIndex % nz];
-    for (const { species, position, charge, label, isFixed } of crystal.sites) {
+    for (const { species, position, charge, label, isFixed, fixedAxes } of crystal.sites) {
       const scaledPosition: Vector3 = [
         (position[0] + offset[0]) / nx,
         (position[1] + offset[1]) / ny,
         (position[2] + offset[2]) / nz,
       ];
-      sites.push({ id: sites.length, species, position: scaledPosition, charge, label, isFixed });
+      const site = { id: sites.length, species, position: scaledPosition, charge, label, isFixed };
+      sites.push(fixedAxes ? { ...site, fixedAxes } : site);
     }
     for (const bond of crystal.bonds) {
       const siteA = locateAtom(bond.siteA, offset).siteId;
