@@ -11,7 +11,7 @@ export function DrawingIndicator({ atomCount, insets }: { atomCount: number; ins
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View pointerEvents="none" style={[StyleSheet.absoluteFill, styles.area, insets]}>
+    <View testID="busy-indicator" pointerEvents="none" style={[StyleSheet.absoluteFill, styles.area, insets]}>
       <View style={styles.card}>
         <ActivityIndicator aria-hidden color={colors.primary} />
         <AppText variant="label" role="status">{`Drawing ${formatCount(atomCount, 'atom')}…`}</AppText>

@@ -1,5 +1,3 @@
-import { writeFile } from 'node:fs/promises';
-
 import { chooseStartOption, createPresetProject, getControl, tapControl, test } from '../support/app-page';
 import { createRockSaltText } from '../support/display-page';
 import { createTrajectoryText } from '../support/file-page';
@@ -8,22 +6,9 @@ import { fillCutSurface } from '../support/surface-page';
 import { tapEmptySpace } from '../support/viewport-page';
 import { closePanel, openLattice } from '../support/workspace-page';
 import { copyProjectRow, measureStep, skipDrawCalls } from './measure';
+import { formatNumber, getEnabledControl, getStatus, getText, measureImport } from './steps';
 
 const MEGABYTE = 1_000_000;
-
-const formatNumber = (value) => value.toLocaleString('en-GB');
-const getStatus = (page, count) => getControl(page, new RegExp(` · ${formatNumber(count)} (sites|atoms)$`));
-const getEnabledControl = (page, label) => getControl(page, label).and(page.locator(':not([aria-disabled="true"])'));
-const getText = (page, text) => page.getByText(text).filter({ visible: true });
-
-/** From a path, since Playwright passes no buffer of 50 MB. */
-async function measureImport(page, name, text, siteCount) {
-  const path = test.info().outputPath('sample.extxyz');
-  await writeFile(path, text);
-  const fileChooser = page.waitForEvent('filechooser');
-  await chooseStartOption(page, 'Import file');
-  await measureStep(page, name, async () => (await fileChooser).setFiles(path), getStatus(page, siteCount));
-}
 
 function measureExport(page, suffix) {
   const shareFile = () => Promise.all([page.waitForEvent('download'), tapControl(page, 'Share CIF')]);

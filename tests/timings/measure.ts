@@ -1,53 +1,98 @@
-import type { Locator, Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
+
+import { test, type Locator, type Page } from '@playwright/test';
 
 const NAME_WIDTH = 58;
 const TIME_WIDTH = 6;
+/** A script may occupy the screen's thread for longer only behind a progress indicator. */
+const MAX_BLOCK_MS = 100;
 
-/** Starts a record in the page of the last touch or typed text, and of the animation frames that scripts delay. */
+/** Starts a record in the page of the last input, of the scripts that delay a frame, and of the progress indicators. */
 function startRecording() {
   globalThis.stopRecording?.();
   const controller = new AbortController();
-  const record = { inputTime: performance.now(), scripts: [] };
+  const record = { inputTime: performance.now(), longFrames: [], paints: [] };
   for (const type of ['pointerup', 'input', 'change']) {
     addEventListener(type, () => (record.inputTime = performance.now()), { capture: true, signal: controller.signal });
   }
-  const readFrames = (frames) => record.scripts.push(...frames.flatMap(({ scripts }) => scripts));
-  const observer = new PerformanceObserver((list) => readFrames(list.getEntries()));
+  const observer = new PerformanceObserver((list) => record.longFrames.push(...list.getEntries()));
   observer.observe({ type: 'long-animation-frame' });
+  const isShown = (indicator) => indicator.checkVisibility() && !indicator.matches('[aria-hidden="true"] *');
+  const recordPaint = () => {
+    const showsProgress = [...document.querySelectorAll('[role="progressbar"]')].some(isShown);
+    record.paints.push({ time: performance.now(), showsProgress });
+    if (!controller.signal.aborted) requestAnimationFrame(recordPaint);
+  };
+  recordPaint();
   globalThis.stopRecording = () => {
-    readFrames(observer.takeRecords());
+    record.longFrames.push(...observer.takeRecords());
     observer.disconnect();
     controller.abort();
     return record;
   };
 }
 
+/** Runs in the page once the result is on screen. It includes the database writes that follow. */
+async function finishRecording() {
+  const endTime = performance.now();
+  for (let frame = 0; frame < 6 || globalThis.pendingRequestCount > 0; frame++)
+    await new Promise(requestAnimationFrame);
+  const { inputTime, longFrames, paints } = globalThis.stopRecording();
+  const scripts = longFrames.flatMap((frame) =>
+    frame.scripts
+      // The test's own scripts have no source, and those of the worker's page have a thread of their own on a phone.
+      .filter(({ sourceURL, windowAttribution }) => sourceURL !== '' && windowAttribution === 'self')
+      .map(({ duration }) => ({
+        duration,
+        showsProgress: paints.findLast(({ time }) => time < frame.startTime)?.showsProgress,
+      })),
+  );
+  const findLongest = (list) => Math.max(0, ...list.map(({ duration }) => duration));
+  return {
+    elapsedMs: endTime - inputTime,
+    longestScriptMs: findLongest(scripts),
+    longestBlockMs: findLongest(scripts.filter(({ showsProgress }) => !showsProgress)),
+  };
+}
+
+/** With PROFILE_DIRECTORY set, starts a CPU profile of the screen's thread. Returns the function that writes it. */
+async function startProfile(page: Page, name: string) {
+  const directory = process.env.PROFILE_DIRECTORY;
+  if (!directory) return () => undefined;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Profiler.enable');
+  await session.send('Profiler.start');
+  return async () => {
+    const { profile } = await session.send('Profiler.stop');
+    await writeFile(`${directory}/${name} (${test.info().project.name}).cpuprofile`, JSON.stringify(profile));
+    await session.detach();
+  };
+}
+
 /**
- * Prints the time from the last input of `performStep` until `result` is in the page and drawn, and the longest script that ran
- * on the screen's thread meanwhile. Chromium reports a script only in a frame of 50 ms or more.
+ * Prints the time from the last input of `performStep` until `result` is in the page and drawn, the longest script that
+ * ran on the screen's thread meanwhile, and the longest with no progress indicator on screen. Chromium reports a script
+ * only in a frame of 50 ms or more.
  */
 export async function measureStep(page: Page, name: string, performStep: () => Promise<unknown>, result: Locator) {
+  const writeProfile = await startProfile(page, name);
   await page.evaluate(startRecording);
   await performStep();
   // Unlike an assertion, whose polling slows to once a second, this checks on every animation frame.
-  const drawingIndicator = page.getByText(/^Drawing .* atoms…$/).and(page.locator(':not([aria-hidden="true"] *)'));
-  while ((await result.count()) === 0 || (await drawingIndicator.count()) > 0) {
+  const indicator = page.getByTestId('busy-indicator').and(page.locator(':not([aria-hidden="true"] *)'));
+  while ((await result.count()) === 0 || (await indicator.count()) > 0) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
-  const { elapsedMs, longestScriptMs } = await page.evaluate(async () => {
-    const endTime = performance.now();
-    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
-    const { inputTime, scripts } = globalThis.stopRecording();
-    // Earlier scripts are the test's own, such as its search for a point to tap.
-    const ownScripts = scripts.filter(({ startTime, duration }) => startTime + duration >= inputTime);
-    return {
-      elapsedMs: endTime - inputTime,
-      longestScriptMs: Math.max(0, ...ownScripts.map(({ duration }) => duration)),
-    };
-  });
+  const { elapsedMs, longestScriptMs, longestBlockMs } = await page.evaluate(finishRecording);
+  await writeProfile();
   const formatTime = (timeMs) => `${timeMs.toFixed(0).padStart(TIME_WIDTH)} ms`;
-  const script = longestScriptMs > 0 ? `   longest script ${formatTime(longestScriptMs)}` : '';
-  console.log(name.padEnd(NAME_WIDTH) + formatTime(elapsedMs) + script);
+  const columns = [
+    name.padEnd(NAME_WIDTH) + formatTime(elapsedMs),
+    longestScriptMs > 0 && `longest script ${formatTime(longestScriptMs)}`,
+    longestBlockMs > 0 && `without progress ${formatTime(longestBlockMs)}`,
+    longestBlockMs > MAX_BLOCK_MS && 'MISSED',
+  ];
+  console.log(columns.filter(Boolean).join('   '));
 }
 
 /** Leaves the GPU's work out of the timings. Without a GPU, Chromium would take seconds for each large frame. */

@@ -2,6 +2,10 @@ import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../../playwright.config';
 
+const { launchOptions } = baseConfig.use;
+/** V8 without its compilers interprets bytecode, as Hermes does. WebAssembly is unaffected. */
+const INTERPRETER_FLAG = '--js-flags=--no-sparkplug --no-maglev --no-turbofan';
+
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
@@ -10,5 +14,12 @@ export default defineConfig({
   expect: { timeout: 120_000 },
   workers: 1,
   reporter: 'line',
-  use: { ...baseConfig.use, actionTimeout: 120_000 },
+  use: { ...baseConfig.use, actionTimeout: 30_000 },
+  projects: [
+    { name: 'compiled' },
+    {
+      name: 'interpreted',
+      use: { launchOptions: { ...launchOptions, args: [...launchOptions.args, INTERPRETER_FLAG] } },
+    },
+  ],
 });
