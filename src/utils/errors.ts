@@ -23,3 +23,13 @@ export function hasErrorCode(error: unknown, code: string): error is DomainError
 export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
+
+/** Returns the result of `run`, or the `DomainError` that it throws. Any other error propagates. */
+export function captureDomainError<Result>(run: () => Result): Result | DomainError {
+  try {
+    return run();
+  } catch (error) {
+    if (error instanceof DomainError) return error;
+    throw error;
+  }
+}

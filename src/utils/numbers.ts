@@ -16,3 +16,17 @@ export function sumValues(values: readonly number[]): number {
 export function computeGreatestCommonDivisor(first: number, second: number): number {
   return second === 0 ? Math.abs(first) : computeGreatestCommonDivisor(second, first % second);
 }
+
+export function isNearInteger(value: number, tolerance: number): boolean {
+  return Math.abs(value - Math.round(value)) < tolerance;
+}
+
+export function roundToDecimals(value: number, decimalCount: number): number {
+  return Number(value.toFixed(decimalCount));
+}
+
+/** Returns the first of the items with the lowest cost. `items` is not empty. */
+export function findMinimumBy<Item>(items: readonly Item[], getCost: (item: Item) => number): Item {
+  const costs = items.map(getCost);
+  return items[costs.indexOf(Math.min(...costs))];
+}

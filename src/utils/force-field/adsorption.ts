@@ -6,12 +6,12 @@ import type { PeriodicCell } from '../geometry/cell';
 import { findNeighbors } from '../geometry/neighbors';
 import { findComponents, type GraphBond, type MolecularGraph } from '../molecule/topology/graph';
 import { CONTACT_FACTOR } from '../structure/bonding/rules';
+import { NOBLE_GAS_GROUP } from '../tables/elements';
 
 /** A molecule binds through the contacts within this factor of its closest one. */
 const SHELL_FACTOR = 1.15;
 /** Reaches a small atom at the Plane view's default height of 2 Å above a hollow site. */
 const MIN_RANGE_ANGSTROM = 2.9;
-const NOBLE_GAS_GROUP = 18;
 
 interface Contact {
   readonly bond: GraphBond;
@@ -28,7 +28,7 @@ export function findAdsorptionBonds(
   if (!metalFlags.includes(true)) return [];
   const { elements, edges } = graph;
   const canBind = (atom: number): boolean =>
-    elements[atom].group !== NOBLE_GAS_GROUP && edges[atom].length < (elements[atom].number === 1 ? 1 : 4);
+    elements[atom].group !== NOBLE_GAS_GROUP && edges[atom].length < (elements[atom].symbol === 'H' ? 1 : 4);
   // The atoms of one molecule share a list. Saturated atoms cannot bind and have none.
   const contactsByAtom = new Map<number, Contact[]>();
   for (const { atoms, isPeriodic } of findComponents(graph)) {

@@ -14,7 +14,8 @@ export interface AngleForm {
 
 const TETRAHEDRAL_DEGREES = 109.47;
 const MIN_TETRAHEDRAL_DEGREES = 105;
-/** 1 − cos 3θ has a false minimum at θ = 0, so the form is continued as a wall below 80°. */
+const MAX_LINEAR_COSINE = -0.999;
+/** 1 − cos 3θ has a false minimum at θ = 0, so the form is continued along its tangent below 80°. */
 const TRIGONAL_MAX_COSINE = Math.cos(80 * RADIANS_PER_DEGREE);
 /** The angles inside and outside a three- or four-membered ring at an sp² atom. */
 const SMALL_RING_DEGREES: Readonly<Record<number, readonly [number, number]>> = { 3: [60, 150], 4: [90, 135] };
@@ -22,17 +23,17 @@ const SMALL_RING_DEGREES: Readonly<Record<number, readonly [number, number]>> = 
 /** 1 + cos θ */
 export const LINEAR_FORM: AngleForm = { restCosine: -1, coefficients: [1, 1, 0, 0, 0], maxCosine: 1 };
 
-/** cos θ / 2. Summed over a surface atom's neighbours, it is least along the surface normal. */
+/** cos θ / 2. Summed over a surface atom's neighbors, it is least along the surface normal. */
 export const OUTWARD_FORM: AngleForm = { restCosine: -1, coefficients: [0, 0.5, 0, 0, 0], maxCosine: 1 };
 
-/** weight (1 + cos θ)⁴ / 4, which spreads any number of ligands evenly around their centre. */
+/** weight (1 + cos θ)⁴ / 4, which spreads any number of ligands evenly around their center. */
 export function createRepulsionForm(weight: number): AngleForm {
   return { restCosine: 0, coefficients: [weight / 4, weight, 1.5 * weight, weight, weight / 4], maxCosine: 1 };
 }
 
 /** (cos θ − cos θ₀)² / (2 sin²θ₀), or the linear form at θ₀ = 180°. */
 export function createGeneralForm(restCosine: number): AngleForm {
-  if (restCosine < -0.999) return LINEAR_FORM;
+  if (restCosine < MAX_LINEAR_COSINE) return LINEAR_FORM;
   const scale = 0.5 / (1 - restCosine * restCosine);
   const coefficients = [scale * restCosine * restCosine, -2 * scale * restCosine, scale, 0, 0] as const;
   return { restCosine, coefficients, maxCosine: 1 };

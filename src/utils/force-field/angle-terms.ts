@@ -1,8 +1,9 @@
 /** Chooses the form of every bond angle: by UFF type, by coordination shape, or by the rule for adsorbates. */
 import { computeDotProduct } from '../geometry/vector';
 import { assignLigands, isCoordinationCenter, listCoordinationShapes } from '../molecule/topology/coordination-shapes';
-import { filterBonds, findComponents, getBondIndex, getSourceAtom, listNeighbors } from '../molecule/topology/graph';
-import { SP2, type Topology } from '../molecule/topology/hybridization';
+import { getBondIndex, listNeighbors } from '../molecule/topology/graph';
+import { SP3, type Topology } from '../molecule/topology/hybridization';
+import { groupHapticAtoms, isSamePiLigand } from '../molecule/topology/pi-ligands';
 import {
   createGeneralForm,
   createRepulsionForm,
@@ -13,27 +14,14 @@ import {
 } from './angle-forms';
 import { computeAngleStiffness } from './atom-types';
 import type { BondVectors } from './bond-vectors';
-import type { AngleTerm, TypedSystem } from './types';
+import { isEdgeFixed, type TypedSystem } from './typed-system';
+import type { AngleTerm } from './types';
 
 /** Returns null for a pair without an angle term. */
 type FormSelector = (firstEdge: number, secondEdge: number) => AngleForm | null;
 
 /** An adsorbate with one covalent bond and this many surface bonds stands along the normal of a hollow site. */
 const HOLLOW_SITE_BOND_COUNT = 3;
-
-/** Returns an ID for each atom; the adjacent atoms of one π ligand share theirs. */
-export function groupHapticAtoms({ graph, hapticFlags }: Topology): number[] {
-  const isHaptic = (atom: number): boolean =>
-    !graph.elements[atom].isMetal && graph.edges[atom].some((edge) => hapticFlags[getBondIndex(edge)]);
-  const groupIds = graph.edges.map((_, atom) => atom);
-  if (!hapticFlags.includes(true)) return groupIds;
-  for (const { atoms } of findComponents(
-    filterBonds(graph, (bond) => isHaptic(bond.indexA) && isHaptic(bond.indexB)),
-  )) {
-    for (const atom of atoms) groupIds[atom] = atoms[0];
-  }
-  return groupIds;
-}
 
 /** Each ligand keeps the vertex that is nearest to its initial direction, so cis stays cis and axial stays axial. */
 function createCoordinationSelector(
@@ -42,8 +30,7 @@ function createCoordinationSelector(
   vectors: BondVectors,
   groupIds: readonly number[],
 ): FormSelector {
-  const { edges: edgesByAtom, targets } = topology.graph;
-  const edges = edgesByAtom[atom];
+  const edges = topology.graph.edges[atom];
   const shapes = listCoordinationShapes(topology, atom);
   if (shapes.length > 0) {
     const directions = assignLigands(
@@ -53,8 +40,7 @@ function createCoordinationSelector(
     return (first, second) =>
       createGeneralForm(computeDotProduct(directions[edges.indexOf(first)], directions[edges.indexOf(second)]));
   }
-  const isSameLigand = (first: number, second: number): boolean =>
-    topology.hapticFlags[getBondIndex(first)] && groupIds[targets[first]] === groupIds[targets[second]];
+  const isSameLigand = (first: number, second: number): boolean => isSamePiLigand(topology, groupIds, first, second);
   const getHapticity = (edge: number): number => Math.max(edges.filter((other) => isSameLigand(edge, other)).length, 1);
   return (first, second) =>
     isSameLigand(first, second) ? null : createRepulsionForm(1 / Math.sqrt(getHapticity(first) * getHapticity(second)));
@@ -65,7 +51,7 @@ function createAdsorbateSelector(topology: Topology, atom: number, selectValence
   const covalentEdges = topology.covalentGraph.edges[atom];
   const surfaceBondCount = topology.graph.edges[atom].length - covalentEdges.length;
   const isPiBound =
-    covalentEdges.length >= Math.min(topology.domainCounts[atom], SP2 + 1) ||
+    covalentEdges.length >= Math.min(topology.domainCounts[atom], SP3) ||
     topology.graph.edges[atom].some((edge) => topology.hapticFlags[getBondIndex(edge)]);
   return (first, second) => {
     const covalentCount = Number(covalentEdges.includes(first)) + Number(covalentEdges.includes(second));
@@ -77,8 +63,8 @@ function createAdsorbateSelector(topology: Topology, atom: number, selectValence
 }
 
 /**
- * A metal of a held framework has no valence geometry, whose angles would push an adsorbate off its site. It only turns
- * a top or bridge bond away from its other neighbours, toward the vacuum; otherwise the adsorbate would tilt over.
+ * A metal of a fixed framework has no valence geometry, whose angles would push an adsorbate off its site. It only turns
+ * a top or bridge bond away from its other neighbors, toward the vacuum; otherwise the adsorbate would tilt over.
  */
 function createSurfaceMetalSelector({ topology, fixedFlags }: TypedSystem): FormSelector {
   const { graph, frameworkMetalFlags } = topology;
@@ -110,12 +96,10 @@ export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): Angl
   const { topology, types, fixedFlags } = system;
   const { graph, covalentGraph, frameworkMetalFlags } = topology;
   const groupIds = groupHapticAtoms(topology);
-  const isEdgeFixed = (edge: number): boolean =>
-    fixedFlags[graph.targets[edge]] && fixedFlags[getSourceAtom(graph, edge)];
 
   function createSelector(atom: number): FormSelector {
-    const touchesHeldAtom = fixedFlags[atom] || graph.edges[atom].some((edge) => fixedFlags[graph.targets[edge]]);
-    if (frameworkMetalFlags[atom] && touchesHeldAtom) return createSurfaceMetalSelector(system);
+    const touchesFixedAtom = fixedFlags[atom] || graph.edges[atom].some((edge) => fixedFlags[graph.targets[edge]]);
+    if (frameworkMetalFlags[atom] && touchesFixedAtom) return createSurfaceMetalSelector(system);
     if (isCoordinationCenter(topology, atom)) return createCoordinationSelector(topology, atom, vectors, groupIds);
     const selectValenceForm = createValenceFormSelector(topology, atom, types[atom]);
     const hasOnlyCovalentBonds = covalentGraph.edges[atom].length === graph.edges[atom].length;
@@ -124,11 +108,11 @@ export function buildAngleTerms(system: TypedSystem, vectors: BondVectors): Angl
 
   const terms: AngleTerm[] = [];
   graph.edges.forEach((edges, atom) => {
-    if (edges.length < 2 || edges.every(isEdgeFixed)) return;
+    if (edges.length < 2 || edges.every((edge) => isEdgeFixed(system, edge))) return;
     const selectForm = createSelector(atom);
     for (let first = 0; first < edges.length; first++) {
       for (let second = first + 1; second < edges.length; second++) {
-        if (isEdgeFixed(edges[first]) && isEdgeFixed(edges[second])) continue;
+        if (isEdgeFixed(system, edges[first]) && isEdgeFixed(system, edges[second])) continue;
         const form = selectForm(edges[first], edges[second]);
         if (form) terms.push(createAngleTerm(system, edges[first], edges[second], form));
       }

@@ -67,7 +67,7 @@ function chooseTypeName(topology: Topology, atom: number, isPeriodic: boolean): 
   return METAL_TYPE_NAMES[symbol]?.[graph.edges[atom].length <= 4 ? 0 : 1] ?? TYPE_NAMES_BY_ELEMENT.get(symbol);
 }
 
-export function assignAtomTypes(topology: Topology, isPeriodic = false): AtomType[] {
+export function assignAtomTypes(topology: Topology, isPeriodic: boolean): AtomType[] {
   return topology.graph.elements.map(({ symbol }, atom) => {
     const type = TYPES_BY_NAME.get(chooseTypeName(topology, atom, isPeriodic) ?? '');
     if (!type) throw new DomainError('no-force-field-type', `UFF has no atom type for element ${symbol}`, { symbol });

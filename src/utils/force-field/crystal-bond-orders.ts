@@ -1,6 +1,6 @@
 /** A crystal derives its bonds from distances, all single. The force field needs their orders to type the atoms. */
 import { readVector, scaleVector } from '../geometry/vector';
-import { perceiveBondOrders } from '../molecule/bond-orders';
+import { perceiveBondOrders } from '../molecule/bond-orders/perceive-bond-orders';
 import { createMolecularGraph, type MolecularGraph } from '../molecule/topology/graph';
 import type { BondVectors } from './bond-vectors';
 

@@ -132,7 +132,7 @@ test.each([
   expect(computeEnergy(buildSupercell(cell, [2, 3, 1]), options) / 6).toBeCloseTo(computeEnergy(cell, options), 6);
 });
 
-test('the neighbour list follows atoms that move far', () => {
+test('the neighbor list follows atoms that move far', () => {
   const crystal = buildSupercell(SILICON, [2, 2, 2]);
   const { system, positions } = buildStructureSystem(crystal);
   const gradient = new Float64Array(positions.length);

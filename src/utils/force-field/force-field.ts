@@ -1,24 +1,15 @@
 /** The Universal Force Field: bond, angle, torsion, inversion and van der Waals terms, without electrostatics. */
-import type { PeriodicCell } from '../geometry/cell';
-import type { Topology } from '../molecule/topology/hybridization';
 import { buildAngleTerms } from './angle-terms';
-import { assignAtomTypes, computeBondStiffness, computeRestLengths } from './atom-types';
+import { computeBondStiffness } from './atom-types';
 import { BondVectors } from './bond-vectors';
 import { accumulateBondedEnergy } from './bonded-energy';
+import { buildInversionTerms } from './inversion-terms';
 import type { Objective } from './minimizer';
 import { createPreconditioner } from './preconditioner';
-import { buildInversionTerms, buildTorsionTerms } from './torsion-terms';
-import type { BondedTerms, BondTerm, TypedSystem } from './types';
+import { buildTorsionTerms } from './torsion-terms';
+import type { TypedSystem } from './typed-system';
+import type { BondedTerms, BondTerm } from './types';
 import { createVanDerWaalsTerm } from './van-der-waals';
-
-export function createTypedSystem(
-  topology: Topology,
-  cell: PeriodicCell | null = null,
-  fixedFlags: readonly boolean[] = topology.domainCounts.map(() => false),
-): TypedSystem {
-  const types = assignAtomTypes(topology, cell !== null);
-  return { topology, cell, types, restLengths: computeRestLengths(topology, types), fixedFlags };
-}
 
 function buildBondTerms({ topology, types, restLengths, fixedFlags }: TypedSystem): BondTerm[] {
   const terms: BondTerm[] = [];
@@ -30,7 +21,7 @@ function buildBondTerms({ topology, types, restLengths, fixedFlags }: TypedSyste
   return terms;
 }
 
-/** `vectors` holds the initial geometry, from which coordination centres take their shape. */
+/** `vectors` holds the initial geometry, from which coordination centers take their shape. */
 export function buildBondedTerms(system: TypedSystem, vectors: BondVectors): BondedTerms {
   return {
     bonds: buildBondTerms(system),

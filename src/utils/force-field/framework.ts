@@ -1,6 +1,6 @@
 /**
  * Finds the metallic or ionic framework of a solid, slab or large cluster. UFF has no electrostatics and no metallic
- * bonding, so it pulls such a framework apart; Optimise holds it and relaxes what sits on it.
+ * bonding, so it pulls such a framework apart; Optimise fixes it and relaxes only the adsorbates.
  */
 import type { PeriodicCell } from '../geometry/cell';
 import { multiplyVectorMatrix } from '../geometry/matrix';
@@ -91,20 +91,19 @@ function findAnions(graph: MolecularGraph, cations: readonly number[]): number[]
     const bindsElement = (cation: number): boolean =>
       listNeighbors(graph, cation).some((neighbor) => graph.elements[neighbor] === element);
     if (!cationGroups.some((group) => group.filter(bindsElement).length > group.length / 2)) return [];
-    const medianCount = atoms.map((atom) => cationCounts[atom]).sort((first, second) => first - second)[
-      atoms.length >> 1
-    ];
+    const sortedCounts = atoms.map((atom) => cationCounts[atom]).sort((first, second) => first - second);
+    const medianCount = sortedCounts[atoms.length >> 1];
     return atoms.filter((atom) => cationCounts[atom] >= medianCount / 2);
   });
 }
 
-/** Adds the centres of carbonate, phosphate and silicate groups, then the oxygen atoms that bridge two of them. */
+/** Adds the centers of carbonate, phosphate and silicate groups, then the oxygen atoms that bridge two of them. */
 function addPolyanions(graph: MolecularGraph, memberFlags: boolean[]): void {
   for (let pass = 0; pass < 2; pass++) {
     const isEnclosed = (atom: number): boolean => {
       const neighbors = listNeighbors(graph, atom).filter((neighbor) => !graph.elements[neighbor].isMetal);
       const memberCount = neighbors.filter((neighbor) => memberFlags[neighbor]).length;
-      return graph.elements[atom].number > 1 && memberCount >= Math.max(2, neighbors.length / 2);
+      return graph.elements[atom].symbol !== 'H' && memberCount >= Math.max(2, neighbors.length / 2);
     };
     const enclosedFlags = graph.elements.map((element, atom) => !element.isMetal && isEnclosed(atom));
     enclosedFlags.forEach((isAtomEnclosed, atom) => (memberFlags[atom] ||= isAtomEnclosed));
@@ -125,7 +124,7 @@ function findAdatoms(
   });
   if (bondDirections.size === 0) return new Set();
 
-  function dropIfCovered(atom: number, toNeighbor: Vector3): void {
+  function excludeCoveredAtom(atom: number, toNeighbor: Vector3): void {
     const direction = bondDirections.get(atom);
     if (direction && computeAngleDegrees(direction, toNeighbor) > MIN_COVERING_ANGLE_DEGREES)
       bondDirections.delete(atom);
@@ -136,8 +135,8 @@ function findAdatoms(
       addVectors(readVector(positions, second), translation),
       readVector(positions, first),
     );
-    dropIfCovered(first, separation);
-    dropIfCovered(second, scaleVector(separation, -1));
+    excludeCoveredAtom(first, separation);
+    excludeCoveredAtom(second, scaleVector(separation, -1));
   });
   return new Set(bondDirections.keys());
 }

@@ -1,8 +1,8 @@
 /**
  * Steepest descent, then Polak–Ribière conjugate gradient, both preconditioned, with a strong Wolfe line search.
- * Nocedal and Wright, Numerical Optimization, 2nd edition (2006), chapters 3 and 5.
+ * Nocedal and Wright, Numerical Optimization, 2nd edition (2006), chapter 5.
  */
-import { clampValue } from '../numbers';
+import { searchLine, type LinePoint } from './line-search';
 
 export interface Preconditioner {
   /** Rebuilds the approximate Hessian P at `coordinates`. */
@@ -41,63 +41,13 @@ export interface MinimizerResult extends MinimizerState {
   readonly stopReason: StopReason;
 }
 
-interface LinePoint {
-  readonly stepLength: number;
-  readonly energy: number;
-  readonly slope: number;
-}
-
 const STEEPEST_DESCENT_STEP_COUNT = 5;
 const PRECONDITIONER_UPDATE_INTERVAL = 8;
-const SUFFICIENT_DECREASE = 1e-4;
-const SLOPE_REDUCTION = 0.3;
-const MAX_TRIAL_COUNT = 20;
 
 export function computeInnerProduct(first: Float64Array, second: Float64Array): number {
   let sum = 0;
   for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
   return sum;
-}
-
-/** Returns the minimum of the cubic through two points, kept away from both. */
-function interpolateStepLength(low: LinePoint, high: LinePoint): number {
-  const width = high.stepLength - low.stepLength;
-  const d1 = low.slope + high.slope - (3 * (high.energy - low.energy)) / width;
-  const d2 = Math.sign(width) * Math.sqrt(d1 * d1 - low.slope * high.slope);
-  const fraction = 1 - (high.slope + d2 - d1) / (high.slope - low.slope + 2 * d2);
-  return low.stepLength + width * (Number.isFinite(fraction) ? clampValue(fraction, 0.05, 0.95) : 0.5);
-}
-
-/** Returns the accepted point, at which `evaluateAt` was called last. Its step length is 0 if nothing was lower. */
-function searchLine(
-  evaluateAt: (stepLength: number) => LinePoint,
-  origin: LinePoint,
-  firstStepLength: number,
-  maxStepLength: number,
-): LinePoint {
-  let low = origin;
-  let high: LinePoint | null = null;
-  let stepLength = Math.min(firstStepLength, maxStepLength);
-  for (let trial = 0; trial < MAX_TRIAL_COUNT; trial++) {
-    const point = evaluateAt(stepLength);
-    const isLower =
-      point.energy <= origin.energy + SUFFICIENT_DECREASE * stepLength * origin.slope && point.energy < low.energy;
-    if (!isLower) {
-      high = point;
-    } else {
-      if (Math.abs(point.slope) <= -SLOPE_REDUCTION * origin.slope) return point;
-      if (point.slope * (stepLength - low.stepLength) > 0) high = low;
-      else if (stepLength === maxStepLength) return point;
-      low = point;
-    }
-    if (high) {
-      stepLength = interpolateStepLength(low, high);
-    } else {
-      const secantFactor = low.slope > origin.slope ? origin.slope / (origin.slope - low.slope) : Infinity;
-      stepLength = Math.min(stepLength * Math.min(secantFactor, 5), maxStepLength);
-    }
-  }
-  return evaluateAt(low.stepLength);
 }
 
 /** Sets `direction` to β `direction` − `descent` and returns its largest absolute component. */

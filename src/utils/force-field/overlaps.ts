@@ -7,7 +7,7 @@ import { encodeImageOffset, type GraphBond, type MolecularGraph } from '../molec
 const OVERLAP_ANGSTROM = 0.5;
 const MAX_OVERLAP_COUNT = 20_000;
 
-/** `pairCount` grows with the square of the density, and would exhaust the memory for atoms that are heaped together. */
+/** `pairCount` grows with the square of the density, and would exhaust the memory for atoms that nearly coincide. */
 export function assertPairCount(pairCount: number, limit: number): void {
   if (pairCount > limit) throw new DomainError('atoms-too-dense', `atom pair count exceeds ${limit}`);
 }
@@ -23,7 +23,7 @@ export function findOverlaps(positions: Float64Array, cell: PeriodicCell | null)
 }
 
 /**
- * In a crystal, overlapping atoms derive bonds to the same neighbours but none to each other. That would exempt them
+ * In a crystal, overlapping atoms derive bonds to the same neighbors but none to each other. That would exempt them
  * from the van der Waals term and hold them together, so they get the bond that they have when slightly apart.
  */
 export function listOverlapBonds(graph: MolecularGraph, positions: Float64Array, cell: PeriodicCell): GraphBond[] {

@@ -4,7 +4,7 @@ import { findNeighbors } from '../geometry/neighbors';
 import { ZERO_VECTOR } from '../geometry/vector';
 import { encodeImageOffset, type MolecularGraph } from '../molecule/topology/graph';
 import { assertPairCount } from './overlaps';
-import type { TypedSystem } from './types';
+import type { TypedSystem } from './typed-system';
 
 /** Pairs are stored in runs that share their first atom and their lattice translation. */
 export interface PairList {
@@ -63,7 +63,7 @@ export function listAllPairs({ topology: { graph }, fixedFlags }: TypedSystem): 
   return { runs: runs.toArray(), partners: partners.toArray(), translations: new Float64Array(3) };
 }
 
-/** No excluded pair is farther apart than twice `maxBondLength`, which spares most pairs the exclusion test. */
+/** No excluded pair is farther apart than twice `maxBondLength`, so most pairs skip the exclusion test. */
 export function listNearbyPairs(
   { topology: { graph }, cell, fixedFlags }: TypedSystem,
   positions: Float64Array,

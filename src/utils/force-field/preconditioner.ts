@@ -23,15 +23,20 @@ import {
 import type { BondVectors } from './bond-vectors';
 import type { Preconditioner } from './minimizer';
 import { SkylineMatrix } from './skyline-matrix';
-import type { AngleTerm, BondedTerms, TorsionTerm, TypedSystem } from './types';
+import type { TypedSystem } from './typed-system';
+import type { AngleTerm, BondedTerms, TorsionTerm } from './types';
 
 /** μ, in kcal/mol/Å²: stands for the non-bonded contacts, and keeps rigid motions finite. */
 const DIAGONAL_STIFFNESS = 2;
-/** Beyond this mean squared row width the factorisation costs more than it saves. Networks, which are stiff in every direction, exceed it. */
+/** Beyond this the factorization takes longer than the steps that it saves. Three-dimensional networks exceed it. */
 const MAX_MEAN_SQUARED_ROW_WIDTH = 150 ** 2;
 /** An angle with a smaller sine counts as linear. */
 const MIN_SINE = 0.2;
+/** Keeps the derivatives of overlapping atoms bounded. */
+const MIN_LENGTH_ANGSTROM = 0.5;
 const FIXED_ROW = -1;
+/** The gradient of one internal coordinate spans at most five atoms. */
+const MAX_COMPONENT_COUNT = 15;
 
 /** Returns the first of the three rows of each atom. Reverse breadth-first order keeps the rows narrow. */
 function orderRows({ topology, fixedFlags }: TypedSystem): Int32Array {
@@ -63,9 +68,9 @@ function findFirstColumns(graph: MolecularGraph, terms: BondedTerms, atomRows: I
 
 class BondedPreconditioner implements Preconditioner {
   private readonly orderedVector: Float64Array;
-  // The sparse gradient ∇q of one internal coordinate, which spans at most five atoms.
-  private readonly rows = new Int32Array(15);
-  private readonly components = new Float64Array(15);
+  // The sparse gradient ∇q of the current internal coordinate.
+  private readonly rows = new Int32Array(MAX_COMPONENT_COUNT);
+  private readonly components = new Float64Array(MAX_COMPONENT_COUNT);
   private componentCount = 0;
 
   constructor(
@@ -133,9 +138,8 @@ class BondedPreconditioner implements Preconditioner {
     this.componentCount = 0;
   }
 
-  /** Keeps the derivatives of overlapping atoms bounded. */
   private getInverseLength(edge: number): number {
-    return 1 / Math.max(this.vectors.lengths[getBondIndex(edge)], 0.5);
+    return 1 / Math.max(this.vectors.lengths[getBondIndex(edge)], MIN_LENGTH_ANGSTROM);
   }
 
   private addAngle({ firstEdge, secondEdge, stiffness }: AngleTerm): void {
@@ -171,7 +175,7 @@ class BondedPreconditioner implements Preconditioner {
   }
 }
 
-/** Returns null for a structure whose matrix is too wide to factorise in time proportional to its size. */
+/** Returns null for a structure whose matrix is too wide to factorize in time proportional to its size. */
 export function createPreconditioner(
   system: TypedSystem,
   terms: BondedTerms,

@@ -1,7 +1,6 @@
 /** Turns a `Structure` into the typed system that the force field evaluates. */
-import { createMolecularGraph, listGraphAtoms } from '../molecule/topology/graph';
+import { createMolecularGraph, createStructureGraph } from '../molecule/topology/graph';
 import { perceiveTopology } from '../molecule/topology/hybridization';
-import { listEffectiveBonds } from '../structure/bonding/bonds';
 import { getPairKey } from '../structure/bonding/pair-table';
 import type { PairSwitches } from '../structure/bonding/types';
 import { computeCartesianPositions } from '../structure/structure';
@@ -9,10 +8,9 @@ import type { Structure } from '../structure/types';
 import { findAdsorptionBonds } from './adsorption';
 import { BondVectors } from './bond-vectors';
 import { perceiveCrystalBonding } from './crystal-bond-orders';
-import { createTypedSystem } from './force-field';
 import { findFramework, type FrameworkKind } from './framework';
 import { listOverlapBonds } from './overlaps';
-import type { TypedSystem } from './types';
+import { createTypedSystem, type TypedSystem } from './typed-system';
 
 export interface SystemOptions {
   /** The element pairs that the user switched on or off in Display. */
@@ -32,7 +30,7 @@ export function buildStructureSystem(structure: Structure, options: SystemOption
   const { lattice, sites } = structure;
   const { bondPairs = {}, releasesFramework = false } = options;
   const positions = computeCartesianPositions(structure);
-  const drawnGraph = createMolecularGraph(listGraphAtoms(sites), listEffectiveBonds(structure, bondPairs));
+  const drawnGraph = createStructureGraph(structure, bondPairs);
   const vectors = new BondVectors(drawnGraph, lattice);
   vectors.update(positions);
   const { kind, metalFlags, memberFlags } = findFramework(drawnGraph, { cell: lattice, positions, vectors });

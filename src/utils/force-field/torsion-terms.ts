@@ -1,19 +1,20 @@
-/** The torsion and inversion terms of UFF, which apply to sp² and sp³ atoms. */
-import { RADIANS_PER_DEGREE } from '../geometry/vector';
+/**
+ * The torsion terms of UFF about bonds between sp² and sp³ atoms, with barriers in kcal/mol. The barrier is √(Vⱼ Vₖ)
+ * between sp³ atoms and 5 √(Uⱼ Uₖ) (1 + 4.18 ln n) for a π bond of order n; chalcogens and sp²–sp³ bonds have their own.
+ */
 import { isCoordinationCenter } from '../molecule/topology/coordination-shapes';
-import { getBondIndex, getEdgeOrder, getSourceAtom, listNeighbors, reverseEdge } from '../molecule/topology/graph';
+import { getBondIndex, getEdgeOrder, getSourceAtom, reverseEdge } from '../molecule/topology/graph';
 import { SP, SP2, SP3 } from '../molecule/topology/hybridization';
-import type { InversionTerm, TorsionTerm, TypedSystem } from './types';
+import { isEdgeFixed, type TypedSystem } from './typed-system';
+import type { TorsionTerm } from './types';
 
 type TorsionForm = Pick<TorsionTerm, 'barrier' | 'multiplicity' | 'phaseSign'>;
 
-/** ω₀ of the hydrides, in degrees. */
-const PNICTOGEN_INVERSION_DEGREES: Readonly<Record<string, number>> = { P: 84.4339, As: 86.9735, Sb: 87.7047, Bi: 90 };
-const PNICTOGEN_INVERSION_BARRIER = 22;
 /** As for the double bond of ethylene. */
 const CUMULENE_BARRIER = 39;
-const CARBONYL_INVERSION_CONSTANT = 50;
-const PLANAR_INVERSION_CONSTANT = 6;
+/** For the single bonds of peroxides and disulfides. */
+const OXYGEN_BARRIER = 2;
+const HEAVY_CHALCOGEN_BARRIER = 6.8;
 
 function chooseTorsionForm({ topology, types }: TypedSystem, axisEdge: number, hasSp2End: boolean): TorsionForm {
   const { graph, domainCounts, bondOrders } = topology;
@@ -24,7 +25,8 @@ function chooseTorsionForm({ topology, types }: TypedSystem, axisEdge: number, h
 
   if (domainCounts[j] === SP3 && domainCounts[k] === SP3) {
     if (bondOrder === 1 && isChalcogen(j) && isChalcogen(k)) {
-      const getBarrier = (atom: number): number => (graph.elements[atom].symbol === 'O' ? 2 : 6.8);
+      const getBarrier = (atom: number): number =>
+        graph.elements[atom].symbol === 'O' ? OXYGEN_BARRIER : HEAVY_CHALCOGEN_BARRIER;
       return { barrier: Math.sqrt(getBarrier(j) * getBarrier(k)), multiplicity: 2, phaseSign: -1 };
     }
     return { barrier: Math.sqrt(types[j].V * types[k].V), multiplicity: 3, phaseSign: -1 };
@@ -88,14 +90,12 @@ function buildCumuleneTorsions({ topology }: TypedSystem, axisEdge: number): Tor
 }
 
 export function buildTorsionTerms(system: TypedSystem): TorsionTerm[] {
-  const { topology, fixedFlags } = system;
+  const { topology } = system;
   const { covalentGraph: graph, domainCounts } = topology;
   const isAxisAtom = (atom: number): boolean =>
     graph.edges[atom].length > 1 &&
     (domainCounts[atom] === SP2 || domainCounts[atom] === SP3) &&
     !isCoordinationCenter(topology, atom);
-  const isEdgeFixed = (edge: number): boolean =>
-    fixedFlags[graph.targets[edge]] && fixedFlags[getSourceAtom(graph, edge)];
 
   const terms: TorsionTerm[] = [];
   graph.edges.forEach((edges, atom) => {
@@ -105,40 +105,9 @@ export function buildTorsionTerms(system: TypedSystem): TorsionTerm[] {
       const isCumulene = domainCounts[atom] === SP2 && domainCounts[target] === SP;
       if (!isCumulene && (edge > reverseEdge(edge) || !isAxisAtom(target))) continue;
       for (const term of isCumulene ? buildCumuleneTorsions(system, edge) : buildBondTorsions(system, edge)) {
-        if (!isEdgeFixed(term.firstEdge) || !isEdgeFixed(term.lastEdge)) terms.push(term);
+        if (!isEdgeFixed(system, term.firstEdge) || !isEdgeFixed(system, term.lastEdge)) terms.push(term);
       }
     }
   });
   return terms;
-}
-
-/** Returns the coefficients of cos⁰ω, cos ω and cos²ω, or null if the atom has no inversion term. */
-function chooseInversionForm({ topology }: TypedSystem, atom: number): readonly [number, number, number] | null {
-  const { covalentGraph: graph, domainCounts } = topology;
-  const { symbol } = graph.elements[atom];
-  if (symbol in PNICTOGEN_INVERSION_DEGREES && domainCounts[atom] === SP3) {
-    const restCosine = Math.cos(PNICTOGEN_INVERSION_DEGREES[symbol] * RADIANS_PER_DEGREE);
-    const scale = PNICTOGEN_INVERSION_BARRIER / (1 - restCosine) ** 2;
-    return [scale * restCosine * restCosine, -2 * scale * restCosine, scale];
-  }
-  if (domainCounts[atom] !== SP2 || !['C', 'N', 'O'].includes(symbol)) return null;
-  const isSp2Oxygen = (other: number): boolean => graph.elements[other].symbol === 'O' && domainCounts[other] === SP2;
-  const isCarbonyl = symbol === 'C' && listNeighbors(graph, atom).some(isSp2Oxygen);
-  const constant = isCarbonyl ? CARBONYL_INVERSION_CONSTANT : PLANAR_INVERSION_CONSTANT;
-  return [constant, -constant, 0];
-}
-
-/** The energy of a centre is the mean over its three out-of-plane angles. */
-export function buildInversionTerms(system: TypedSystem): InversionTerm[] {
-  const { covalentGraph: graph } = system.topology;
-  return graph.edges.flatMap((edges, atom) => {
-    if (edges.length !== 3 || [atom, ...listNeighbors(graph, atom)].every((other) => system.fixedFlags[other]))
-      return [];
-    const form = chooseInversionForm(system, atom);
-    if (!form) return [];
-    const [c0, c1, c2] = form.map((coefficient) => coefficient / 3);
-    return edges.map((apexEdge, index) => {
-      return { firstEdge: edges[(index + 1) % 3], secondEdge: edges[(index + 2) % 3], apexEdge, c0, c1, c2 };
-    });
-  });
 }

@@ -1,18 +1,4 @@
 /** The terms of the force field. They name directed edges of the bond graph (see molecule/topology/graph.ts). */
-import type { PeriodicCell } from '../geometry/cell';
-import type { Topology } from '../molecule/topology/hybridization';
-import type { AtomType } from './atom-types';
-
-/** What the term builders read. */
-export interface TypedSystem {
-  readonly topology: Topology;
-  readonly cell: PeriodicCell | null;
-  readonly types: readonly AtomType[];
-  /** By bond, in Å. */
-  readonly restLengths: readonly number[];
-  /** By atom. Terms between fixed atoms alone are constant and are left out. */
-  readonly fixedFlags: readonly boolean[];
-}
 
 /** E = stiffness (r − restLength)² / 2 */
 export interface BondTerm {

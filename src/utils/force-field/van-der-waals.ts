@@ -5,13 +5,14 @@
 import type { BondVectors } from './bond-vectors';
 import { isNeighborListStale } from './neighbor-skin';
 import { listAllPairs, listNearbyPairs, type PairList } from './pair-list';
-import type { EnergyAccumulator, TypedSystem } from './types';
+import type { TypedSystem } from './typed-system';
+import type { EnergyAccumulator } from './types';
 
 /** Larger molecules, and all crystals, use the cutoff. */
 const MAX_ALL_PAIRS_ATOM_COUNT = 500;
 const CUTOFF_ANGSTROM = 10;
 const SWITCH_START_ANGSTROM = 8;
-/** The neighbour list reaches this far beyond the cutoff, and is valid until an atom has moved half as far. */
+/** The neighbor list reaches this far beyond the cutoff, and is valid until an atom has moved half as far. */
 const SKIN_ANGSTROM = 1;
 
 const CORE_RATIO = 0.3;

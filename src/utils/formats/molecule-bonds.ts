@@ -1,7 +1,7 @@
 /** Completes a molecule whose file lists no bonds, or only some. */
 import { findNeighbors } from '../geometry/neighbors';
 import { subtractVectors } from '../geometry/vector';
-import { perceiveBondOrders } from '../molecule/bond-orders';
+import { perceiveBondOrders } from '../molecule/bond-orders/perceive-bond-orders';
 import { findDefaultBonds } from '../structure/bonding/bonds';
 import { computeCartesianPositions, createBond, createMolecule, getMainElement } from '../structure/structure';
 import type { BondOrder, Structure } from '../structure/types';

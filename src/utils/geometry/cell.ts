@@ -103,6 +103,11 @@ export function wrapPosition(position: Vector3, periodicity: Periodicity = FULL_
   return mapVector(position, (value, axis) => (periodicity[axis] ? wrapCoordinate(value) : value));
 }
 
+/** Reduces a difference of fractional positions by lattice translations, so that each component is within ±1/2. */
+export function wrapDifference(difference: Vector3): Vector3 {
+  return mapVector(difference, (value) => value - Math.round(value));
+}
+
 /** Distance in Å between fractional positions modulo translations; exact below half the smallest cell height. */
 export function computeWrappedDistance(
   first: Vector3,

@@ -1,4 +1,4 @@
-import { computeCrossProduct, computeDotProduct, scaleVector, type Vector3 } from './vector';
+import { computeCrossProduct, computeDotProduct, readVector, scaleVector, type Vector3 } from './vector';
 
 /** Three rows. */
 export type Matrix3 = readonly [Vector3, Vector3, Vector3];
@@ -11,6 +11,15 @@ export const IDENTITY_MATRIX: Matrix3 = [
 
 export function mapRows(matrix: Matrix3, transform: (row: Vector3, rowIndex: number) => Vector3): Matrix3 {
   return [transform(matrix[0], 0), transform(matrix[1], 1), transform(matrix[2], 2)];
+}
+
+export function scaleMatrix(matrix: Matrix3, factor: number): Matrix3 {
+  return mapRows(matrix, (row) => scaleVector(row, factor));
+}
+
+/** Reads the first nine of `values`, row by row. */
+export function readMatrix(values: ArrayLike<number>): Matrix3 {
+  return [readVector(values, 0), readVector(values, 1), readVector(values, 2)];
 }
 
 /** Returns matrix · vector, with `vector` as a column. */
@@ -53,6 +62,5 @@ export function computeDeterminant([a, b, c]: Matrix3): number {
 export function invertMatrix(matrix: Matrix3): Matrix3 {
   const [a, b, c] = matrix;
   const cofactors: Matrix3 = [computeCrossProduct(b, c), computeCrossProduct(c, a), computeCrossProduct(a, b)];
-  const determinant = computeDeterminant(matrix);
-  return transposeMatrix(mapRows(cofactors, (row) => scaleVector(row, 1 / determinant)));
+  return transposeMatrix(scaleMatrix(cofactors, 1 / computeDeterminant(matrix)));
 }

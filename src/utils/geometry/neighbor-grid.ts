@@ -73,7 +73,7 @@ function normalizeAxis(fractions: Float64Array): number {
   return extent;
 }
 
-/** Bins narrower than the cutoff test fewer distant pairs, which pays only where they still hold several points. */
+/** Bins narrower than the cutoff test fewer distant pairs, which is faster only where they still hold several points. */
 function chooseBinWidth(projections: readonly AxisProjection[], pointCount: number, cutoffAngstrom: number): number {
   const volume = projections.reduce((product, { widthAngstrom }) => product * Math.max(widthAngstrom, 1), 1);
   const densityWidth = Math.cbrt((TARGET_POINTS_PER_BIN * volume) / pointCount);

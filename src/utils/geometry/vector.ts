@@ -20,6 +20,11 @@ export function scaleVector(vector: Vector3, factor: number): Vector3 {
   return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
 
+/** `fraction` runs from 0 at `start` to 1 at `end`. */
+export function interpolateVectors(start: Vector3, end: Vector3, fraction: number): Vector3 {
+  return addVectors(start, scaleVector(subtractVectors(end, start), fraction));
+}
+
 export function areVectorsEqual(u: Vector3, v: Vector3): boolean {
   return u[0] === v[0] && u[1] === v[1] && u[2] === v[2];
 }
@@ -46,6 +51,11 @@ export function normalizeVector(vector: Vector3): Vector3 {
 
 export function computeCentroid(points: readonly Vector3[]): Vector3 {
   return scaleVector(points.reduce(addVectors, ZERO_VECTOR), 1 / points.length);
+}
+
+/** Returns the part of `vector` that is perpendicular to `unitAxis`. */
+export function removeComponent(vector: Vector3, unitAxis: Vector3): Vector3 {
+  return subtractVectors(vector, scaleVector(unitAxis, computeDotProduct(vector, unitAxis)));
 }
 
 /** Returns a unit vector perpendicular to `vector`. */

@@ -1,6 +1,6 @@
 /** Fills the open valences of a molecule's non-metal atoms with hydrogen, at ideal lengths and angles. */
 import { getNaturalAngleDegrees } from '../force-field/angle-forms';
-import { createTypedSystem } from '../force-field/force-field';
+import { createTypedSystem } from '../force-field/typed-system';
 import {
   addVectors,
   computeCrossProduct,
@@ -9,12 +9,13 @@ import {
   findPerpendicular,
   normalizeVector,
   RADIANS_PER_DEGREE,
+  removeComponent,
   scaleVector,
   subtractVectors,
   ZERO_VECTOR,
   type Vector3,
 } from '../geometry/vector';
-import { clampValue } from '../numbers';
+import { clampValue, findMinimumBy } from '../numbers';
 import { listEffectiveBonds } from '../structure/bonding/bonds';
 import type { StructurePatch } from '../structure/patch';
 import { createBond, createSite, getNextId } from '../structure/structure';
@@ -25,6 +26,8 @@ import { countOpenValences } from './topology/valence';
 
 /** Vectors shorter than this, in units of a bond direction, define no direction. */
 const MIN_LENGTH = 1e-3;
+/** A hydrogen on a pyramidal atom is at least 45° out of the plane of the other two bonds. */
+const MAX_TILT_COSINE = 0.7;
 const FIRST_DIRECTION: Vector3 = [0, 0, 1];
 
 function normalizeWithFallback(vector: Vector3, fallback: Vector3): Vector3 {
@@ -38,7 +41,7 @@ function tiltVector(axis: Vector3, side: Vector3, radians: number): Vector3 {
 
 /**
  * Returns the direction of the next bond, at `angleRadians` from the unit vectors `bonds`. A second bond is anti to
- * `neighborBond`, a bond of the first neighbour, which staggers sp³ atoms and keeps double bonds flat.
+ * `neighborBond`, a bond of the first neighbor, which staggers sp³ atoms and keeps double bonds flat.
  */
 function findNextDirection(
   bonds: readonly Vector3[],
@@ -49,7 +52,7 @@ function findNextDirection(
   if (bonds.length === 0) return FIRST_DIRECTION;
   const [first, second] = bonds;
   if (bonds.length === 1) {
-    const antiSide = subtractVectors(scaleVector(first, computeDotProduct(first, neighborBond)), neighborBond);
+    const antiSide = scaleVector(removeComponent(neighborBond, first), -1);
     return tiltVector(first, normalizeWithFallback(antiSide, findPerpendicular(first)), angleRadians);
   }
   const normal = normalizeWithFallback(computeCrossProduct(first, second), findPerpendicular(first));
@@ -59,7 +62,7 @@ function findNextDirection(
     bonds.length === 2 ? computeCrossProduct(first, normal) : normal,
   );
   if (bonds.length > 2 || isPlanar) return outward;
-  const tiltCosine = clampValue(Math.cos(angleRadians) / computeDotProduct(outward, first), 0, 0.7);
+  const tiltCosine = clampValue(Math.cos(angleRadians) / computeDotProduct(outward, first), 0, MAX_TILT_COSINE);
   return tiltVector(outward, normal, Math.acos(tiltCosine || 0));
 }
 
@@ -92,8 +95,8 @@ export function addHydrogens(molecule: Structure): StructurePatch {
   function findNeighborBond(atom: number, edge: number): Vector3 {
     const neighbor = graph.targets[edge];
     const edges = listPlacedEdges(neighbor).filter((other) => graph.targets[other] !== atom);
-    const [reference] = edges.sort((first, second) => getEdgeOrder(graph, first) - getEdgeOrder(graph, second));
-    if (reference === undefined) return ZERO_VECTOR;
+    if (edges.length === 0) return ZERO_VECTOR;
+    const reference = findMinimumBy(edges, (other) => getEdgeOrder(graph, other));
     const direction = getDirection(neighbor, reference);
     // Each sp atom of an allene turns the plane of the substituents by 90°.
     const isLinear = topology.domainCounts[neighbor] === SP && edges.length === 1;

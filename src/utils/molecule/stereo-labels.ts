@@ -1,10 +1,9 @@
-/** The R/S labels of a molecule's stereocentres, read from its 3D coordinates. */
+/** The R/S labels of a molecule's stereocenters, read from its 3D coordinates. */
 import { computeDeterminant } from '../geometry/matrix';
 import { normalizeVector, subtractVectors } from '../geometry/vector';
-import { listEffectiveBonds } from '../structure/bonding/bonds';
 import type { Structure } from '../structure/types';
 import { createSubstituentComparator } from './topology/cip-priority';
-import { createMolecularGraph, listGraphAtoms, listNeighbors, type MolecularGraph } from './topology/graph';
+import { createStructureGraph, listNeighbors, type MolecularGraph } from './topology/graph';
 import { perceiveTopology, SP3, type Topology } from './topology/hybridization';
 import { countLigands, countOpenValences } from './topology/valence';
 
@@ -16,7 +15,7 @@ export interface StereoLabel {
 /** The determinant of three unit bond vectors is 0.77 at a tetrahedral atom and 0 at a flat one. */
 const MIN_DETERMINANT = 0.1;
 
-/** The oxygen atoms of a phosphate or sulfonate trade their charge and protons, and do not make a stereocentre. */
+/** The oxygen atoms of a phosphate or sulfonate exchange their charge and protons, and do not make a stereocenter. */
 function hasEquivalentOxygens(graph: MolecularGraph, atom: number): boolean {
   const isTerminalOxygen = (neighbor: number): boolean =>
     graph.elements[neighbor].symbol === 'O' &&
@@ -28,15 +27,15 @@ function hasEquivalentOxygens(graph: MolecularGraph, atom: number): boolean {
 function canBeStereocenter({ covalentGraph: graph, domainCounts }: Topology, atom: number): boolean {
   const { isMetal, period } = graph.elements[atom];
   if (isMetal || domainCounts[atom] !== SP3 || graph.edges[atom].length < 3) return false;
-  const hydrogenCount = listNeighbors(graph, atom).filter((neighbor) => graph.elements[neighbor].number === 1).length;
+  const hydrogenCount = listNeighbors(graph, atom).filter((neighbor) => graph.elements[neighbor].symbol === 'H').length;
   if (hydrogenCount + countOpenValences(graph, atom) > 1 || hasEquivalentOxygens(graph, atom)) return false;
   return countLigands(graph, atom) === 4 || period > 2;
 }
 
-/** Centres whose substituents differ only in their own stereochemistry, such as the r and s centres, get no label. */
+/** Centers whose substituents differ only in their own stereochemistry, such as the r and s centers, get no label. */
 export function findStereoLabels(structure: Structure): StereoLabel[] {
   const { sites } = structure;
-  const topology = perceiveTopology(createMolecularGraph(listGraphAtoms(sites), listEffectiveBonds(structure)));
+  const topology = perceiveTopology(createStructureGraph(structure));
   const graph = topology.covalentGraph;
   const compareSubstituents = createSubstituentComparator(graph);
 

@@ -21,6 +21,8 @@ export interface ChemicalElement {
   readonly period: number;
 }
 
+export const NOBLE_GAS_GROUP = 18;
+
 /** For the heavy elements that the sources omit: values typical of the actinides. */
 const DEFAULT_COVALENT_RADIUS = 1.7;
 const DEFAULT_VAN_DER_WAALS_RADIUS = 2.5;

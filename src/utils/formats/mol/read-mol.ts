@@ -1,5 +1,5 @@
 /** MDL molfiles, V2000 and V3000, and SD files of several. */
-import { kekulizeBonds } from '../../molecule/bond-orders-kekulize';
+import { kekulizeBonds } from '../../molecule/bond-orders/kekulize';
 import { createBond, createMolecule, createSite } from '../../structure/structure';
 import type { BondOrder, Structure } from '../../structure/types';
 import { createNoAtomsError, createTruncationError } from '../text/file-error';

@@ -18,6 +18,11 @@ const SUBSCRIPT_DROP = 0.2 * LABEL_FONT_SIZE;
 const SUPERSCRIPT_RISE = 0.42 * LABEL_FONT_SIZE;
 const LINE_HEIGHT = 0.92 * LABEL_FONT_SIZE;
 const BOND_CLEARANCE = 4.5;
+/** A bond within about 45° of a direction obstructs text there. */
+const OBSTRUCTING_COSINE = 0.7;
+const VERTICAL_SINE = 0.9;
+/** Hydrogens follow the symbol unless the left is clearly freer. */
+const RIGHT_SIDE_BIAS = 0.1;
 /** Elements whose hydrides are written with the hydrogen first, as in H₂O and HCl. */
 const HYDROGEN_FIRST_ELEMENTS = ['O', 'S', 'Se', 'Te', 'F', 'Cl', 'Br', 'I'];
 
@@ -47,11 +52,11 @@ function selectHydrogenSide(element: string, bondAngles: readonly number[]): Sid
     Math.max(...bondAngles.map((angle) => Math.cos(angle - direction)));
   const [right, below, left, above] = [0, 1, 2, 3].map((quadrant) => measureObstruction((quadrant * Math.PI) / 2));
   const horizontal = Math.min(right, left);
-  if (horizontal > 0.7 && Math.min(above, below) < horizontal) return above < below ? 'above' : 'below';
-  return right <= left + 0.1 ? 'right' : 'left';
+  if (horizontal > OBSTRUCTING_COSINE && Math.min(above, below) < horizontal) return above < below ? 'above' : 'below';
+  return right <= left + RIGHT_SIDE_BIAS ? 'right' : 'left';
 }
 
-/** Centres the element symbol on the atom and sets the hydrogens, isotope and charge around it, clear of the bonds. */
+/** Centers the element symbol on the atom and sets the hydrogens, isotope and charge around it, clear of the bonds. */
 export function layOutLabel(atom: LabeledAtom, bondAngles: readonly number[]): TextRun[] {
   const { element, hydrogenCount } = atom;
   const baseline = atom.y + (CAP_HEIGHT * LABEL_FONT_SIZE) / 2;
@@ -80,8 +85,9 @@ export function layOutLabel(atom: LabeledAtom, bondAngles: readonly number[]): T
   }
 
   const superscript = formatCharge(atom.charge) + (atom.isRadical ? '•' : '');
-  const isCornerBonded = bondAngles.some((angle) => Math.cos(angle + Math.PI / 4) > 0.7);
-  const isTopFree = bondAngles.every((angle) => Math.sin(angle) > -0.9) && (hydrogenCount === 0 || side !== 'above');
+  const isCornerBonded = bondAngles.some((angle) => Math.cos(angle + Math.PI / 4) > OBSTRUCTING_COSINE);
+  const isTopFree =
+    bondAngles.every((angle) => Math.sin(angle) > -VERTICAL_SINE) && (hydrogenCount === 0 || side !== 'above');
   if (isCornerBonded && isTopFree) {
     addRun(
       superscript,

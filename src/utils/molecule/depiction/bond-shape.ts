@@ -6,7 +6,7 @@ import { getSideOfLine, measureAngle, measureDistance, offsetPoint, type Point }
 export interface BondEnd extends Point {
   /** The length that the atom's label covers; 0 if it has none. */
   readonly clearance: number;
-  /** The atom's other neighbours. */
+  /** The atom's other neighbors. */
   readonly neighbors: readonly Point[];
 }
 
@@ -19,6 +19,7 @@ export interface BondGeometry extends BondStyle {
 export type Polyline = readonly Point[];
 
 const LINE_SPACING = 0.18 * BOND_LENGTH;
+const TRIPLE_LINE_SPACING = 0.8 * LINE_SPACING;
 const WEDGE_HALF_WIDTH = 0.085 * BOND_LENGTH;
 const HASH_SPACING = 0.11 * BOND_LENGTH;
 
@@ -49,7 +50,7 @@ function createParallelLine(bond: BondGeometry, across: number, angleFraction: n
   return [locatePoint(bond, startInset, across), locatePoint(bond, length - endInset, across)];
 }
 
-/** The side of a double bond's second line: inside the ring or the bend, or 0 for two centred lines. */
+/** The side of a double bond's second line: inside the ring or the bend, or 0 for two centered lines. */
 function selectSecondLineSide({ from, to, ringCenter }: BondGeometry): number {
   if (ringCenter) return getSideOfLine(from, to, ringCenter);
   const isSymmetric = (end: BondEnd): boolean => end.neighbors.length !== 1 || end.clearance > 0;
@@ -80,7 +81,7 @@ export function createBondLines(bond: BondGeometry): Polyline[] {
   const axis = createParallelLine(bond, 0, 1);
   if (bond.order === 1) return [axis];
   if (bond.order === 3)
-    return [axis, ...[-1, 1].map((side) => createParallelLine(bond, 0.8 * side * LINE_SPACING, 0.5))];
+    return [axis, ...[-1, 1].map((side) => createParallelLine(bond, side * TRIPLE_LINE_SPACING, 0.5))];
   const side = selectSecondLineSide(bond);
   if (side !== 0) return [axis, createParallelLine(bond, side * LINE_SPACING, 0.5)];
   return [-1, 1].map((lineSide) => createParallelLine(bond, (lineSide * LINE_SPACING) / 2, 1));

@@ -18,7 +18,7 @@ function needsLabel(drawing: Drawing, atomIndex: number, atom: LabeledAtom): boo
   return neighbors.length < 2 && neighbors.every((neighbor) => listNeighbors(drawing, neighbor).length === 1);
 }
 
-/** Bond index → the centre of the ring that holds its second line: an aromatic ring if it has one, six-membered first. */
+/** Bond index → the center of the ring that holds its second line: an aromatic ring if it has one, six-membered first. */
 function mapRingCenters(molecule: Molecule, { atoms }: Drawing): Map<number, Point> {
   const rings = molecule.getRingSet();
   const getPriority = (ring: number): number =>

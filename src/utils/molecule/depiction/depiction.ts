@@ -3,11 +3,11 @@ import type { Bounds, Point } from '../drawing/point';
 export const BOND_STROKE_WIDTH = 2;
 export const LABEL_FONT_SIZE = 21;
 
-/** `x` is the centre of the text and `y` is its baseline. */
+/** `x` is the center of the text and `y` is its baseline. */
 export interface TextRun extends Point {
   readonly text: string;
   readonly fontSize: number;
-  /** Selects the colour. */
+  /** Selects the color. */
   readonly element: string;
 }
 

@@ -11,7 +11,7 @@ const LABEL_COLORS: Readonly<Record<string, readonly [string, string]>> = {
   I: ['#8A2BB0', '#DDA2F5'],
 };
 
-/** Returns undefined for the elements that take the colour of the bonds. */
+/** Returns undefined for the elements that take the color of the bonds. */
 export function findLabelColor(element: string, isDark: boolean): string | undefined {
   return LABEL_COLORS[element]?.[isDark ? 1 : 0];
 }

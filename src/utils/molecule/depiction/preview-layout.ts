@@ -1,5 +1,6 @@
 import type { Molecule } from 'openchemlib';
 
+import { findMinimumBy } from '../../numbers';
 import { convertToDrawing, layOutMolecule } from '../drawing/chemistry';
 import { BOND_LENGTH, listNeighbors, type Drawing } from '../drawing/drawing';
 import { computeBounds, measureAngle, measureDistance, offsetPoint, type Point } from '../drawing/point';
@@ -7,6 +8,8 @@ import { computeBounds, measureAngle, measureDistance, offsetPoint, type Point }
 const ORIGIN: Point = { x: 0, y: 0 };
 /** Turning by 60° keeps the vertical bonds of rings vertical. */
 const ALTERNATIVE_ROTATIONS = [Math.PI / 3, -Math.PI / 3];
+/** Height over width. */
+const MIN_PORTRAIT_RATIO = 1.3;
 
 /** Two atoms side by side, or the ligands of an achiral AXₙ species at equal angles. Null for any other molecule. */
 function spreadLigands(drawing: Drawing): Point[] | null {
@@ -24,10 +27,11 @@ function spreadLigands(drawing: Drawing): Point[] | null {
 
 function rotateToLandscape(points: readonly Point[]): readonly Point[] {
   const measureHeight = (candidate: readonly Point[]): number => computeBounds(candidate, 0).height;
-  if (measureHeight(points) < 1.3 * computeBounds(points, 0).width) return points;
-  return ALTERNATIVE_ROTATIONS.map((rotation): readonly Point[] =>
+  if (measureHeight(points) < MIN_PORTRAIT_RATIO * computeBounds(points, 0).width) return points;
+  const rotatedLayouts = ALTERNATIVE_ROTATIONS.map((rotation) =>
     points.map((point) => offsetPoint(ORIGIN, measureAngle(ORIGIN, point) + rotation, measureDistance(ORIGIN, point))),
-  ).reduce((best, rotated) => (measureHeight(rotated) < measureHeight(best) ? rotated : best), points);
+  );
+  return findMinimumBy([points, ...rotatedLayouts], measureHeight);
 }
 
 /** Gives `molecule` the 2D coordinates that suit a wide card. */

@@ -24,7 +24,7 @@ function isPlainSingle({ order, stereo }: BondStyle): boolean {
 function restyleBond(drawing: Drawing, bond: DrawnBond, style: BondStyle): DrawnBond {
   const { from, to } = bond;
   if (style.stereo !== 'none') {
-    // A second tap reverses a wedge. The first puts its narrow end on the likelier stereocentre.
+    // A second tap reverses a wedge. The first puts its narrow end on the likelier stereocenter.
     const isReversed =
       bond.stereo === 'none'
         ? listNeighbors(drawing, to).length > listNeighbors(drawing, from).length

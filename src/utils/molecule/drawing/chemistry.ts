@@ -8,7 +8,7 @@ import { BOND_LENGTH, type BondStereo, type Drawing, type DrawnAtom, type DrawnB
 
 export interface MoleculeSummary extends Formula {
   readonly valenceErrorCount: number;
-  /** The stereocentres whose wedges are missing or contradict each other. */
+  /** The stereocenters whose wedges are missing or contradict each other. */
   readonly undefinedCenterCount: number;
 }
 
@@ -65,7 +65,7 @@ export function convertToDrawing(molecule: Molecule): Drawing {
   return { atoms, bonds };
 }
 
-/** Gives `molecule` standard 2D coordinates, and wedges for its stereocentres. */
+/** Gives `molecule` standard 2D coordinates, and wedges for its stereocenters. */
 export function layOutMolecule(molecule: Molecule): void {
   molecule.inventCoordinates({ keepHydrogens: true });
   molecule.scaleCoords(BOND_LENGTH / (molecule.getAllBonds() > 0 ? molecule.getAverageBondLength(false) : 1));

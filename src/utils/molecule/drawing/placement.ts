@@ -1,4 +1,5 @@
 /** Where new atoms go, by the conventions of structure diagrams: zigzag chains, straight triple bonds, 30° steps. */
+import { findMinimumBy } from '../../numbers';
 import type { BondOrder } from '../../structure/types';
 import { BOND_LENGTH, listAtomBonds, listNeighbors, updateAtom, type Drawing } from './drawing';
 import { measureAngle, measureDistance, offsetPoint, type Point } from './point';
@@ -6,6 +7,9 @@ import { measureAngle, measureDistance, offsetPoint, type Point } from './point'
 const SNAP_ANGLE = Math.PI / 6;
 const FIRST_BOND_ANGLE = -Math.PI / 6;
 const CHAIN_ANGLE = (2 * Math.PI) / 3;
+
+/** Of the widest gap between bonds. Crowding decides among the gaps that are at least this wide. */
+const WIDE_GAP_FRACTION = 0.75;
 
 export function snapAngle(angle: number): number {
   return Math.round(angle / SNAP_ANGLE) * SNAP_ANGLE;
@@ -16,7 +20,7 @@ export function measureCrowding({ atoms }: Drawing, point: Point): number {
   return atoms.reduce((sum, atom) => sum + 1 / (1 + measureDistance(atom, point) ** 2), 0);
 }
 
-/** Whether an atom with these two bonds is sp-hybridised. */
+/** Whether an atom with these two bonds is sp-hybridized. */
 function isLinear(firstOrder: BondOrder, secondOrder: BondOrder): boolean {
   return firstOrder + secondOrder >= 4;
 }
@@ -24,7 +28,7 @@ function isLinear(firstOrder: BondOrder, secondOrder: BondOrder): boolean {
 function listWidestGapBisectors(angles: readonly number[]): number[] {
   const sortedAngles = [...angles].sort((first, second) => first - second);
   const gaps = sortedAngles.map((angle, index) => (sortedAngles[index + 1] ?? sortedAngles[0] + 2 * Math.PI) - angle);
-  const minimumGap = 0.75 * Math.max(...gaps);
+  const minimumGap = WIDE_GAP_FRACTION * Math.max(...gaps);
   return gaps.flatMap((gap, index) => (gap >= minimumGap ? [sortedAngles[index] + gap / 2] : []));
 }
 
@@ -35,8 +39,7 @@ function listBondAngles(drawing: Drawing, atomIndex: number): number[] {
 
 function selectLeastCrowdedAngle(drawing: Drawing, atomIndex: number, angles: readonly number[]): number {
   const atom = drawing.atoms[atomIndex];
-  const crowding = angles.map((angle) => measureCrowding(drawing, offsetPoint(atom, angle, BOND_LENGTH)));
-  return angles[crowding.indexOf(Math.min(...crowding))];
+  return findMinimumBy(angles, (angle) => measureCrowding(drawing, offsetPoint(atom, angle, BOND_LENGTH)));
 }
 
 /** The direction that points away from the atom's bonds. */
@@ -58,7 +61,7 @@ export function findNextBondAngle(drawing: Drawing, atomIndex: number, order: Bo
   return selectLeastCrowdedAngle(drawing, atomIndex, [first, second]);
 }
 
-/** If the atom is sp-hybridised and has a terminal neighbour, swings that neighbour into line. */
+/** If the atom is sp-hybridized and has a terminal neighbor, rotates that neighbor into line. */
 export function straightenLinearAtom(drawing: Drawing, atomIndex: number): Drawing {
   const bonds = listAtomBonds(drawing, atomIndex);
   if (bonds.length !== 2 || !isLinear(bonds[0].order, bonds[1].order)) return drawing;

@@ -30,7 +30,7 @@ export function computeMeanPoint(points: readonly Point[]): Point {
   };
 }
 
-/** Returns 1 if `point` is clockwise of the direction from `from` to `to`, −1 if anticlockwise and 0 if in line. */
+/** Returns 1 if `point` is clockwise of the direction from `from` to `to`, −1 if counterclockwise and 0 if in line. */
 export function getSideOfLine(from: Point, to: Point, point: Point): number {
   const sine = Math.sin(measureAngle(from, point) - measureAngle(from, to));
   return Math.abs(sine) < 1e-3 ? 0 : Math.sign(sine);

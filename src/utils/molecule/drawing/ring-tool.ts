@@ -1,4 +1,5 @@
-import { getStandardValence } from '../standard-valence';
+import { findMinimumBy } from '../../numbers';
+import { getStandardValence } from '../topology/valence';
 import {
   BOND_LENGTH,
   ensureAtom,
@@ -36,15 +37,15 @@ function canTakeDoubleBond(drawing: Drawing, atomIndex: number): boolean {
 /** Of the Kekulé structures that start at each bond of the ring, returns the one with the most double bonds. */
 function addDoubleBonds(drawing: Drawing, ring: readonly number[]): Drawing {
   const countDoubleBonds = ({ bonds }: Drawing): number => bonds.filter(({ order }) => order === 2).length;
-  const alternatives = ring.map((_, firstPosition) =>
+  const alternatives = ring.map((_, firstIndex) =>
     ring.reduce((current, __, step) => {
-      const from = ring[(firstPosition + step) % ring.length];
-      const to = ring[(firstPosition + step + 1) % ring.length];
+      const from = ring[(firstIndex + step) % ring.length];
+      const to = ring[(firstIndex + step + 1) % ring.length];
       const isAllowed = canTakeDoubleBond(current, from) && canTakeDoubleBond(current, to);
       return isAllowed ? setBond(current, { from, to, order: 2, stereo: 'none' }) : current;
     }, drawing),
   );
-  return alternatives.reduce((best, other) => (countDoubleBonds(other) > countDoubleBonds(best) ? other : best));
+  return findMinimumBy(alternatives, (alternative) => -countDoubleBonds(alternative));
 }
 
 /** Adds the regular polygon about `center` that has a corner at `vertex`, sharing the atoms and bonds that it meets. */
@@ -55,8 +56,8 @@ function addPolygon(drawing: Drawing, center: Point, vertex: Point, { size, isAr
     const angle = measureAngle(center, vertex) + (2 * Math.PI * step) / size;
     [result, ring[step]] = ensureAtom(result, offsetPoint(center, angle, measureDistance(center, vertex)), 'C');
   }
-  ring.forEach((from, position) => {
-    const to = ring[(position + 1) % size];
+  ring.forEach((from, index) => {
+    const to = ring[(index + 1) % size];
     if (findBondIndex(result, from, to) < 0) result = setBond(result, { ...SINGLE_BOND, from, to });
   });
   return isAromatic ? addDoubleBonds(result, ring) : result;
@@ -71,15 +72,11 @@ function addFreeRing(drawing: Drawing, center: Point, template: RingTemplate): D
 function fuseRing(drawing: Drawing, bondIndex: number, template: RingTemplate): Drawing {
   const [from, to] = [drawing.bonds[bondIndex].from, drawing.bonds[bondIndex].to].map((index) => drawing.atoms[index]);
   const apothem = measureDistance(from, to) / (2 * Math.tan(Math.PI / template.size));
-  const [left, right] = [-1, 1].map((side) =>
+  const centers = [1, -1].map((side) =>
     offsetPoint(computeMeanPoint([from, to]), measureAngle(from, to) + (side * Math.PI) / 2, apothem),
   );
-  return addPolygon(
-    drawing,
-    measureCrowding(drawing, left) < measureCrowding(drawing, right) ? left : right,
-    from,
-    template,
-  );
+  const center = findMinimumBy(centers, (candidate) => measureCrowding(drawing, candidate));
+  return addPolygon(drawing, center, from, template);
 }
 
 /** The atom becomes a member of the ring if it has the valence for that; otherwise a single bond joins the two. */

@@ -13,8 +13,8 @@ export interface Target {
   readonly index: number;
 }
 
-/** The share of a bond's length, at each end, that belongs to the atom. */
-const ATOM_SHARE = 0.32;
+/** The fraction of a bond's length, at each end, that belongs to the atom. */
+const ATOM_FRACTION = 0.32;
 
 export function isTap({ points }: Stroke): boolean {
   return points.length === 1;
@@ -24,10 +24,10 @@ export function getEndPoint({ points }: Stroke): Point {
   return points[points.length - 1];
 }
 
-/** An atom wins near the ends of a bond and the bond wins in its middle, so both can be hit at any zoom. */
+/** An atom has priority near the ends of a bond and the bond in its middle, so both can be hit at any zoom. */
 export function findTarget(drawing: Drawing, point: Point, hitRadius: number): Target | null {
   const { atoms, bonds } = drawing;
-  const atomIndex = findNearestAtomIndex(drawing, point, Math.max(hitRadius, ATOM_SHARE * BOND_LENGTH));
+  const atomIndex = findNearestAtomIndex(drawing, point, Math.max(hitRadius, ATOM_FRACTION * BOND_LENGTH));
   const atom: Target | null = atomIndex >= 0 ? { kind: 'atom', index: atomIndex } : null;
 
   const distances = bonds.map(({ from, to }) => measureDistanceToSegment(point, atoms[from], atoms[to]));
@@ -39,7 +39,7 @@ export function findTarget(drawing: Drawing, point: Point, hitRadius: number): T
   const [fromDistance, toDistance] = [bonds[bondIndex].from, bonds[bondIndex].to].map((index) =>
     Math.sqrt(Math.max(0, measureDistance(point, atoms[index]) ** 2 - distances[bondIndex] ** 2)),
   );
-  const isNearEnd = Math.min(fromDistance, toDistance) < ATOM_SHARE * (fromDistance + toDistance);
+  const isNearEnd = Math.min(fromDistance, toDistance) < ATOM_FRACTION * (fromDistance + toDistance);
   return isNearEnd || measureDistance(point, atoms[atomIndex]) < distances[bondIndex] ? atom : bond;
 }
 

@@ -1,5 +1,6 @@
 import { Molecule } from 'openchemlib';
 
+import { findMinimumBy } from '../../numbers';
 import { convertToDrawing, convertToMolecule, layOutMolecule } from './chemistry';
 import type { BondStereo, Drawing } from './drawing';
 import { snapAngle } from './placement';
@@ -18,13 +19,13 @@ function flipDrawing({ atoms, bonds }: Drawing): Drawing {
 /** The least-squares superposition of atom i on `targets[i]`, with the rotation rounded to 30°. */
 function superposeDrawing(drawing: Drawing, targets: readonly Point[]): Drawing {
   const [center, targetCenter] = [computeMeanPoint(drawing.atoms), computeMeanPoint(targets)];
-  let weightedTurn: Point = { x: 0, y: 0 };
+  let rotationSum: Point = { x: 0, y: 0 };
   drawing.atoms.forEach((atom, index) => {
-    const turn = measureAngle(targetCenter, targets[index]) - measureAngle(center, atom);
+    const angle = measureAngle(targetCenter, targets[index]) - measureAngle(center, atom);
     const weight = measureDistance(targetCenter, targets[index]) * measureDistance(center, atom);
-    weightedTurn = offsetPoint(weightedTurn, turn, weight);
+    rotationSum = offsetPoint(rotationSum, angle, weight);
   });
-  const rotation = snapAngle(Math.atan2(weightedTurn.y, weightedTurn.x));
+  const rotation = snapAngle(Math.atan2(rotationSum.y, rotationSum.x));
   const atoms = drawing.atoms.map((atom) => ({
     ...atom,
     ...offsetPoint(targetCenter, measureAngle(center, atom) + rotation, measureDistance(center, atom)),
@@ -43,6 +44,6 @@ export function tidyDrawing(drawing: Drawing): Drawing {
   const targets = layout.atoms.map((_, index) => drawing.atoms[molecule.getAtomMapNo(index) - 1]);
   const measureDeviation = ({ atoms }: Drawing): number =>
     atoms.reduce((sum, atom, index) => sum + measureDistance(atom, targets[index]) ** 2, 0);
-  const [front, back] = [layout, flipDrawing(layout)].map((view) => superposeDrawing(view, targets));
-  return measureDeviation(front) <= measureDeviation(back) ? front : back;
+  const alternatives = [layout, flipDrawing(layout)].map((view) => superposeDrawing(view, targets));
+  return findMinimumBy(alternatives, measureDeviation);
 }

@@ -75,7 +75,7 @@ describe('bond tools', () => {
     expect([ethene, ethyne, tapBond(ethyne, SINGLE, 0)].map(({ bonds }) => bonds[0].order)).toEqual([2, 3, 1]);
   });
 
-  test('a triple bond is drawn in line with its neighbour', () => {
+  test('a triple bond is drawn in line with its neighbor', () => {
     expect(getBondDegrees(tapAtom(ethane, TRIPLE, -1, 'N'))).toEqual([-30, -30]);
   });
 
@@ -93,12 +93,12 @@ describe('bond tools', () => {
 });
 
 describe('stereochemistry', () => {
-  // With F towards the viewer, H is behind, and Br → Cl → F runs anticlockwise: S.
+  // With F towards the viewer, H is behind, and Br → Cl → F runs counterclockwise: S.
   test('a wedge gives (S)-bromochlorofluoromethane', () => expectMolecule(drawHalomethane(WEDGE), 'F[C@@H](Cl)Br'));
 
   test('a hash gives the (R) enantiomer', () => expectMolecule(drawHalomethane(HASH), 'F[C@H](Cl)Br'));
 
-  test('a stereocentre without a wedge is reported', () => {
+  test('a stereocenter without a wedge is reported', () => {
     const counts = [SINGLE, WEDGE].map((tool) => summarizeDrawing(drawHalomethane(tool)).undefinedCenterCount);
     expect(counts).toEqual([1, 0]);
   });

@@ -59,10 +59,10 @@ function eraseTargets(drawing: Drawing, { points, hitRadius }: Stroke): Drawing 
   const bondIndices = listIndices('bond');
   const unbonded = { ...drawing, bonds: drawing.bonds.filter((_, index) => !bondIndices.includes(index)) };
   // A carbon is drawn as the end of its bonds, so it goes with the last of them.
-  const bareCarbonIndices = bondIndices
+  const isolatedCarbonIndices = bondIndices
     .flatMap((index) => [drawing.bonds[index].from, drawing.bonds[index].to])
     .filter((index) => drawing.atoms[index].element === 'C' && listNeighbors(unbonded, index).length === 0);
-  return removeAtoms(unbonded, [...listIndices('atom'), ...bareCarbonIndices]);
+  return removeAtoms(unbonded, [...listIndices('atom'), ...isolatedCarbonIndices]);
 }
 
 /** Returns the drawing after `stroke`, which also serves as its preview while the finger is down. */

@@ -2,11 +2,12 @@
  * Chair conformations. Distances hardly tell a chair from a twist-boat, but the signs of the six ring dihedrals do:
  * they alternate only in a chair. Each sign is that of a chiral volume, so a chair is six chiral constraints.
  */
-import { filterBonds, getBondIndex, reverseEdge } from '../topology/graph';
+import { sumValues } from '../../numbers';
+import { getBondIndex, listForwardEdges, removeTerminalBonds, reverseEdge } from '../topology/graph';
 import { SP3, type Topology } from '../topology/hybridization';
 import { findAngleRingSize, findRing } from '../topology/rings';
-import { computeChiralVolume, DIMENSION } from './restraint-energy';
-import type { ChiralConstraint } from './types';
+import { computeChiralVolume } from './chiral-volume';
+import { DIMENSION, type ChiralConstraint } from './types';
 
 const RING_SIZE = 6;
 const MIN_SP3_COUNT = 4;
@@ -28,17 +29,14 @@ export function canFormChair({ covalentGraph, domainCounts, bondOrders }: Topolo
 
 /** Returns the atoms of each ring that can be a chair. A 1,4-bridge, as in bicyclo[2.2.2]octane, forces boats. */
 export function findChairRings(topology: Topology): number[][] {
-  const { edges, targets } = topology.covalentGraph;
-  const graph = filterBonds(
-    topology.covalentGraph,
-    ({ indexA, indexB }) => edges[indexA].length > 1 && edges[indexB].length > 1,
-  );
+  const graph = removeTerminalBonds(topology.covalentGraph);
   const ringsByKey = new Map<string, number[]>();
-  for (const edge of graph.edges.flat().filter((candidate) => candidate < reverseEdge(candidate))) {
+  for (const edge of listForwardEdges(graph)) {
     findRing(graph, edge, RING_SIZE, (ring) => {
-      const atoms = ring.map((ringEdge) => targets[ringEdge]);
+      const atoms = ring.map((ringEdge) => graph.targets[ringEdge]);
       const key = [...atoms].sort().join();
       if (!ringsByKey.has(key) && canFormChair(topology, ring)) ringsByKey.set(key, atoms);
+      // Rejecting every ring makes the search visit them all.
       return false;
     });
   }
@@ -61,5 +59,5 @@ export function isNearerFlippedChair(ring: readonly number[], coordinates: Float
   const volumes = listChairConstraints(ring, true).map(({ atoms }) =>
     computeChiralVolume(coordinates, DIMENSION, atoms),
   );
-  return volumes.reduce((sum, volume) => sum + volume) > 0;
+  return sumValues(volumes) > 0;
 }

@@ -1,16 +1,16 @@
 /** Finds a low-energy conformer of one connected molecule that has the stated stereochemistry. */
 import { DomainError } from '../../errors';
-import { createForceField, createTypedSystem } from '../../force-field/force-field';
+import { createForceField } from '../../force-field/force-field';
 import { minimizeObjective, type Objective } from '../../force-field/minimizer';
 import { UFF_MINIMIZER_OPTIONS } from '../../force-field/optimize';
-import type { TypedSystem } from '../../force-field/types';
+import { createTypedSystem, type TypedSystem } from '../../force-field/typed-system';
 import { computeDihedralDegrees, computeDistance, readVector } from '../../geometry/vector';
 import { clampValue } from '../../numbers';
 import { createRandomGenerator } from '../../random';
 import { createMolecularGraph } from '../topology/graph';
 import { perceiveTopology } from '../topology/hybridization';
+import { computeChiralVolume } from './chiral-volume';
 import { createConformerSampler } from './distance-geometry';
-import { computeChiralVolume } from './restraint-energy';
 import type { MoleculeSpecification } from './types';
 
 interface Conformer {
@@ -28,16 +28,18 @@ const MAX_ATTEMPT_COUNT = 30;
 const RANKING_GRADIENT_TOLERANCE = 0.5;
 /** A bond that is longer than its rest length by this factor passes through a ring or spans an impossible geometry. */
 const MAX_BOND_STRETCH = 1.2;
-/** In Å³, of a centre with three neighbours: 2 if tetrahedral, and down to −0.5 in fused small rings. */
+/** In Å³, of a center with three neighbors: 2 if tetrahedral, and down to −0.5 in fused small rings. */
 const MIN_CENTER_VOLUME = -1;
-/** Leaves room for the twist of trans-cyclooctene. */
+/** Of a constraint's `minVolume`, which a strained center does not reach. */
+const MIN_VOLUME_FRACTION = 0.25;
+/** Allows the twist of trans-cyclooctene. */
 const MAX_DOUBLE_BOND_TWIST_DEGREES = 70;
 
-/** Whether every stereocentre and double bond at `positions` has the stated configuration. */
+/** Whether every stereocenter and double bond at `positions` has the stated configuration. */
 function hasStereochemistry(specification: MoleculeSpecification, positions: Float64Array): boolean {
   return (
     specification.chiralConstraints.every(
-      ({ atoms, minVolume }) => computeChiralVolume(positions, 3, atoms) > minVolume / 4,
+      ({ atoms, minVolume }) => computeChiralVolume(positions, 3, atoms) > MIN_VOLUME_FRACTION * minVolume,
     ) &&
     specification.doubleBondConstraints.every(({ atoms, isCis }) => {
       const [first, second, third, fourth] = atoms.map((atom) => readVector(positions, atom));
@@ -48,8 +50,8 @@ function hasStereochemistry(specification: MoleculeSpecification, positions: Flo
 }
 
 /**
- * A bridgehead that is forced the wrong way folds until its four neighbours lie to one side of it. They can then still
- * span a volume of the stated sign, although the centre has another configuration or none.
+ * A bridgehead that is forced the wrong way folds until its four neighbors lie to one side of it. They can then still
+ * span a volume of the stated sign, although the center has another configuration or none.
  */
 function hasUnfoldedCenters({ chiralConstraints }: MoleculeSpecification, positions: Float64Array): boolean {
   return chiralConstraints.every(

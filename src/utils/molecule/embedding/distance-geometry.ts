@@ -1,19 +1,14 @@
 /** Generates rough conformers of one connected molecule. */
 import { minimizeObjective, type MinimizerOptions } from '../../force-field/minimizer';
-import type { TypedSystem } from '../../force-field/types';
+import type { TypedSystem } from '../../force-field/typed-system';
 import { findChairRings, isNearerFlippedChair, listChairConstraints } from './chairs';
+import { accumulateChiralError } from './chiral-volume';
 import { computePathLengths, sampleCoordinates } from './initial-coordinates';
-import {
-  accumulateChiralError,
-  accumulateFourthDimensionError,
-  accumulateRestraintError,
-  createContactTerm,
-  DIMENSION,
-} from './restraint-energy';
+import { accumulateFourthDimensionError, accumulateRestraintError, createContactTerm } from './restraint-energy';
 import { listDistanceRestraints } from './restraints';
-import type { MoleculeSpecification } from './types';
+import { DIMENSION, type MoleculeSpecification } from './types';
 
-/** The weight of the fourth coordinate rises in stages, which squeezes the molecule into three dimensions. */
+/** The weight of the fourth coordinate rises in stages, which forces the molecule into three dimensions. */
 const LOOSE_WEIGHT = 0.002;
 const MEDIUM_WEIGHT = 0.2;
 const TIGHT_WEIGHT = 1;

@@ -85,7 +85,7 @@ describe('stereochemistry', () => {
     ['(S)-methyl phenyl sulfoxide', 'C[S@](=O)c1ccccc1', 'S'],
     ['cholesterol', CHOLESTEROL, 'RRSRSSRS'],
     ['morphine', 'CN1CC[C@]23[C@@H]4[C@H]1CC5=C2C(=C(C=C5)O)O[C@H]3[C@H](C=C4)O', 'SRRRS'],
-  ])('keeps the centres of %s', (_, smiles, expectedLabels) => {
+  ])('keeps the centers of %s', (_, smiles, expectedLabels) => {
     expect(joinLabels(embedSmiles(smiles))).toBe(expectedLabels);
   });
 
@@ -98,7 +98,7 @@ describe('stereochemistry', () => {
     expect(Math.abs(Math.abs(measureDihedral(embedSmiles(smiles), [0, 1, 2, 3])) - expectedDegrees)).toBeLessThan(10);
   });
 
-  // OpenSMILES: seen from the first substituent, the other three run anticlockwise for @.
+  // OpenSMILES: seen from the first substituent, the other three run counterclockwise for @.
   test.each([
     ['NC(Br)=[C@]=C(O)C', -1],
     ['NC(Br)=[C@@]=C(O)C', 1],

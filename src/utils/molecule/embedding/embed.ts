@@ -14,7 +14,7 @@ import { dockFragment, splitFragments, type PositionedAtom } from './fragments';
 import { readSpecification } from './specification';
 import type { MoleculeSpecification } from './types';
 
-const NITROGEN = 7;
+const NITROGEN_NUMBER = 7;
 
 function computePositions(specification: MoleculeSpecification): Vector3[] {
   const fragments = splitFragments(specification);
@@ -57,14 +57,14 @@ export function embedSmiles(smiles: string): Structure {
   return embedMolecule(parseSmiles(smiles));
 }
 
-/** Takes the configuration of stereocentres from the wedges, and that of double bonds from the drawing. */
+/** Takes the configuration of stereocenters from the wedges, and that of double bonds from the drawing. */
 export function embedMolfile(molfile: string): Structure {
   const molecule = Molecule.fromMolfile(molfile);
   if (molecule.getAllAtoms() === 0) throw new DomainError('embedding-failed', 'molfile has no readable atoms');
   // OpenChemLib sees the configuration of an imine, C=N–H, only if its hydrogen is an isotope.
   molecule.ensureHelperArrays(Molecule.cHelperNeighbours);
   for (let atom = molecule.getAtoms(); atom < molecule.getAllAtoms(); atom++) {
-    if (molecule.getAtomicNo(molecule.getConnAtom(atom, 0)) === NITROGEN) molecule.setAtomMass(atom, 1);
+    if (molecule.getAtomicNo(molecule.getConnAtom(atom, 0)) === NITROGEN_NUMBER) molecule.setAtomMass(atom, 1);
   }
   molecule.ensureHelperArrays(Molecule.cHelperParities);
   return embedMolecule(molecule);

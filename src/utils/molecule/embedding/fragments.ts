@@ -30,8 +30,8 @@ const APPROACH_DIRECTIONS = GRID_STEPS.flatMap((x) =>
 );
 
 /** Returns the connected parts, the largest first. */
-export function splitFragments(whole: MoleculeSpecification): Fragment[] {
-  const components = findComponents(createMolecularGraph(whole.atoms, whole.bonds));
+export function splitFragments(molecule: MoleculeSpecification): Fragment[] {
+  const components = findComponents(createMolecularGraph(molecule.atoms, molecule.bonds));
   return components
     .map(({ atoms }) => [...atoms].sort((first, second) => first - second))
     .sort((first, second) => second.length - first.length)
@@ -43,21 +43,21 @@ export function splitFragments(whole: MoleculeSpecification): Fragment[] {
           .filter(({ atoms }) => localIndices.has(atoms[0]))
           .map((item) => ({ ...item, atoms: item.atoms.map(getLocalIndex) }));
       const specification = {
-        atoms: atomIndices.map((atom) => whole.atoms[atom]),
-        bonds: whole.bonds
+        atoms: atomIndices.map((atom) => molecule.atoms[atom]),
+        bonds: molecule.bonds
           .filter(({ indexA }) => localIndices.has(indexA))
           .map((bond) => ({ ...bond, indexA: getLocalIndex(bond.indexA), indexB: getLocalIndex(bond.indexB) })),
-        chiralConstraints: selectConstraints(whole.chiralConstraints).map((constraint) => ({
+        chiralConstraints: selectConstraints(molecule.chiralConstraints).map((constraint) => ({
           ...constraint,
           center: constraint.center === undefined ? undefined : getLocalIndex(constraint.center),
         })),
-        doubleBondConstraints: selectConstraints(whole.doubleBondConstraints),
+        doubleBondConstraints: selectConstraints(molecule.doubleBondConstraints),
       };
       return { atomIndices, specification };
     });
 }
 
-/** Returns how far `movingPoints` must go along `direction` to be clear of `fixedPoints` for good. */
+/** Returns how far `movingPoints` must go along `direction` until no later position overlaps `fixedPoints`. */
 function computeClearance(
   fixedPoints: readonly Vector3[],
   movingPoints: readonly Vector3[],

@@ -1,16 +1,17 @@
 /** The bond angles that distance geometry aims for. */
 import { getNaturalAngleDegrees } from '../../force-field/angle-forms';
-import { groupHapticAtoms } from '../../force-field/angle-terms';
-import type { TypedSystem } from '../../force-field/types';
+import type { TypedSystem } from '../../force-field/typed-system';
 import { computeAngleDegrees } from '../../geometry/vector';
+import { sumValues } from '../../numbers';
 import {
   assignLigands,
   isCoordinationCenter,
   listCoordinationShapes,
   type Shape,
 } from '../topology/coordination-shapes';
-import { getBondIndex, getSourceAtom } from '../topology/graph';
+import { getSourceAtom } from '../topology/graph';
 import { SP2, SP3, type Topology } from '../topology/hybridization';
+import { groupHapticAtoms, isSamePiLigand } from '../topology/pi-ligands';
 import { findAngleRingSize } from '../topology/rings';
 import { isPBlockElement } from '../topology/valence';
 
@@ -27,6 +28,12 @@ const MIN_RIGID_CHELATE_COUNT = 3;
 const CHELATE_COST = 100;
 /** Between a π ligand and another ligand, by the number of ligands at the metal. */
 const PI_LIGAND_DEGREES: Readonly<Record<number, number>> = { 2: 145, 3: 118 };
+const DEFAULT_LIGAND_DEGREES = 105;
+const MAX_TRANS_COSINE = -0.99;
+/** Exceeds the sum of any two electronegativities, so that no cost is negative. */
+const MAX_ELECTRONEGATIVITY_SUM = 8;
+const MAX_STRAINED_RING_SIZE = 5;
+const MAX_EXOCYCLIC_SP2_DEGREES = 150;
 
 /**
  * The two ends of a chelate go cis. Otherwise the most electronegative ligands of a main-group atom go trans, which makes
@@ -44,15 +51,17 @@ function chooseLigandDirections({ graph }: Topology, atom: number, shapes: reado
     chelateCount >= MIN_RIGID_CHELATE_COUNT ? shapes : shapes.slice(0, 1),
     (first, second, cosine) => {
       if (chelateFlags[first][second]) return CHELATE_COST * cosine * cosine;
-      if (cosine > -0.99) return 0;
-      if (isMainGroup) return 8 - (ligands[first].electronegativity ?? 0) - (ligands[second].electronegativity ?? 0);
-      return Number(ligands[first] === ligands[second]);
+      if (cosine > MAX_TRANS_COSINE) return 0;
+      if (!isMainGroup) return Number(ligands[first] === ligands[second]);
+      return (
+        MAX_ELECTRONEGATIVITY_SUM - (ligands[first].electronegativity ?? 0) - (ligands[second].electronegativity ?? 0)
+      );
     },
   );
 }
 
 function createCoordinationLookup(topology: Topology, atom: number): AngleLookup {
-  const { graph, hapticFlags } = topology;
+  const { graph } = topology;
   const edges = graph.edges[atom];
   const shapes = listCoordinationShapes(topology, atom);
   if (shapes.length > 0) {
@@ -62,30 +71,29 @@ function createCoordinationLookup(topology: Topology, atom: number): AngleLookup
   // One obtuse target for every pair cannot be met, and the compromise spreads the ligands evenly.
   const groupIds = groupHapticAtoms(topology);
   const ligandCount = new Set(edges.map((edge) => groupIds[graph.targets[edge]])).size;
-  return (first, second) => {
-    const isSameLigand =
-      hapticFlags[getBondIndex(first)] && groupIds[graph.targets[first]] === groupIds[graph.targets[second]];
-    return isSameLigand ? null : (PI_LIGAND_DEGREES[ligandCount] ?? 105);
-  };
+  const degrees = PI_LIGAND_DEGREES[ligandCount] ?? DEFAULT_LIGAND_DEGREES;
+  return (first, second) => (isSamePiLigand(topology, groupIds, first, second) ? null : degrees);
 }
 
 function createValenceLookup({ topology, types }: TypedSystem, atom: number): AngleLookup {
   const { covalentGraph, domainCounts } = topology;
   const edges = covalentGraph.edges[atom];
   const ringAngles = edges.map((first, firstIndex) =>
-    edges.slice(0, firstIndex).map((second) => RING_ANGLE_DEGREES[findAngleRingSize(covalentGraph, first, second, 5)]),
+    edges
+      .slice(0, firstIndex)
+      .map((second) => RING_ANGLE_DEGREES[findAngleRingSize(covalentGraph, first, second, MAX_STRAINED_RING_SIZE)]),
   );
   const knownAngles = ringAngles.flat().filter((degrees) => degrees !== undefined);
-  let openAngle = getNaturalAngleDegrees(topology, atom, types[atom]);
+  let acyclicDegrees = getNaturalAngleDegrees(topology, atom, types[atom]);
   if (domainCounts[atom] === SP2 && knownAngles.length > 0) {
-    const remainingDegrees = knownAngles.reduce((remainder, degrees) => remainder - degrees, 360);
-    openAngle = Math.min(remainingDegrees / Math.max(3 - knownAngles.length, 1), 150);
+    const remainingDegrees = 360 - sumValues(knownAngles);
+    acyclicDegrees = Math.min(remainingDegrees / Math.max(3 - knownAngles.length, 1), MAX_EXOCYCLIC_SP2_DEGREES);
   } else if (domainCounts[atom] === SP3) {
-    openAngle = EXOCYCLIC_SP3_DEGREES[Math.min(...knownAngles)] ?? openAngle;
+    acyclicDegrees = EXOCYCLIC_SP3_DEGREES[Math.min(...knownAngles)] ?? acyclicDegrees;
   }
   return (first, second) => {
     const [low, high] = [edges.indexOf(first), edges.indexOf(second)].sort((a, b) => a - b);
-    return low < 0 ? null : (ringAngles[high][low] ?? openAngle);
+    return low < 0 ? null : (ringAngles[high][low] ?? acyclicDegrees);
   };
 }
 

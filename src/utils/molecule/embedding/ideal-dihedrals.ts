@@ -1,15 +1,17 @@
 /** The dihedral angles that distance geometry aims for: stated double bonds, flat π rings, chairs and extended chains. */
+import { findMinimumBy } from '../../numbers';
 import {
-  filterBonds,
   getBondIndex,
   getEdgeOrder,
   getSourceAtom,
+  listForwardEdges,
+  removeTerminalBonds,
   reverseEdge,
   type MolecularGraph,
 } from '../topology/graph';
 import { isCoordinationCenter } from '../topology/coordination-shapes';
 import { AROMATIC_BOND_ORDER, SP2, SP3, type Topology } from '../topology/hybridization';
-import { findRing } from '../topology/rings';
+import { findSmallestRing } from '../topology/rings';
 import { canFormChair } from './chairs';
 import type { DoubleBondConstraint } from './types';
 
@@ -30,6 +32,7 @@ interface Axis {
 }
 
 const RIGID_WEIGHT = 1;
+const PLANAR_WEIGHT = 0.5;
 const CHAIR_WEIGHT = 1;
 const PREFERENCE_WEIGHT = 0.1;
 const CHAIR_DEGREES = 60;
@@ -40,19 +43,18 @@ const MAX_AROMATIC_RING_SIZE = 16;
 const BRANCH_DEPTH = 4;
 
 /** Counts the heavy atoms within a few bonds beyond `edge`; a ring atom counts once for each path to it. */
-function measureBranch(graph: MolecularGraph, edge: number, depth = BRANCH_DEPTH): number {
+function countBranchAtoms(graph: MolecularGraph, edge: number, depth = BRANCH_DEPTH): number {
   const atom = graph.targets[edge];
-  if (graph.elements[atom].number === 1) return 0;
+  if (graph.elements[atom].symbol === 'H') return 0;
   if (depth === 1) return 1;
   return graph.edges[atom].reduce(
-    (sum, next) => (next === reverseEdge(edge) ? sum : sum + measureBranch(graph, next, depth - 1)),
+    (sum, next) => (next === reverseEdge(edge) ? sum : sum + countBranchAtoms(graph, next, depth - 1)),
     1,
   );
 }
 
 function findLargestBranch(graph: MolecularGraph, edges: readonly number[]): number {
-  const sizes = edges.map((edge) => measureBranch(graph, edge));
-  return edges[sizes.indexOf(Math.max(...sizes))];
+  return findMinimumBy(edges, (edge) => -countBranchAtoms(graph, edge));
 }
 
 /** Returns all dihedrals about a flat bond, given that of one pair of substituents. */
@@ -65,19 +67,12 @@ function listPlanarTargets(axis: Axis, first: number, last: number, isCis: boole
   );
 }
 
-function findSmallestRing(graph: MolecularGraph, edge: number, maxSize: number): number[] | null {
-  if (!findRing(graph, edge, maxSize)) return null;
-  let ring: number[] | null = null;
-  for (let size = 3; !ring; size++) ring = findRing(graph, edge, size);
-  return ring;
-}
-
 /** The ring is gauche about the bond, and the largest substituent at each end prefers to be equatorial. */
 function listChairTargets(graph: MolecularGraph, axis: Axis, first: number, last: number): DihedralTarget[] {
   const { axisEdge } = axis;
   const targets = [{ firstEdge: first, axisEdge, lastEdge: last, degrees: CHAIR_DEGREES, weight: CHAIR_WEIGHT }];
   const findSubstituent = (edges: readonly number[], ringEdge: number): number[] => {
-    const heavyEdges = edges.filter((edge) => edge !== ringEdge && measureBranch(graph, edge, 1) > 0);
+    const heavyEdges = edges.filter((edge) => edge !== ringEdge && countBranchAtoms(graph, edge, 1) > 0);
     return heavyEdges.length === 1 ? heavyEdges : [];
   };
   for (const firstEdge of findSubstituent(axis.firstEdges, first)) {
@@ -104,7 +99,7 @@ function listChainTargets({ covalentGraph: graph, domainCounts }: Topology, axis
       : undefined;
   const [firstCarbonyl, lastCarbonyl] = [findCarbonylEdge(firstEdges, k), findCarbonylEdge(lastEdges, j)];
   const isAcyl = firstCarbonyl !== undefined || lastCarbonyl !== undefined;
-  const weight = isAcyl || getEdgeOrder(graph, axisEdge) === 2 ? RIGID_WEIGHT / 2 : PREFERENCE_WEIGHT;
+  const weight = isAcyl || getEdgeOrder(graph, axisEdge) === 2 ? PLANAR_WEIGHT : PREFERENCE_WEIGHT;
   return listPlanarTargets(axis, firstCarbonyl ?? first, lastCarbonyl ?? last, isAcyl, weight);
 }
 
@@ -113,8 +108,7 @@ export function listDihedralTargets(
   doubleBonds: readonly DoubleBondConstraint[],
 ): DihedralTarget[] {
   const { covalentGraph: graph, domainCounts, bondOrders } = topology;
-  const isInner = (atom: number): boolean => graph.edges[atom].length > 1;
-  const innerGraph = filterBonds(graph, ({ indexA, indexB }) => isInner(indexA) && isInner(indexB));
+  const innerGraph = removeTerminalBonds(graph);
 
   function listAxisTargets(axisEdge: number): DihedralTarget[] {
     const [j, k] = [getSourceAtom(graph, axisEdge), graph.targets[axisEdge]];
@@ -123,11 +117,11 @@ export function listDihedralTargets(
     const lastEdges = graph.edges[k].filter((edge) => edge !== reverseEdge(axisEdge));
     const axis = { axisEdge, firstEdges, lastEdges };
 
-    const stated = doubleBonds.find(({ atoms }) => atoms[1] === j && atoms[2] === k);
-    if (stated) {
-      const [first] = firstEdges.filter((edge) => graph.targets[edge] === stated.atoms[0]);
-      const [last] = lastEdges.filter((edge) => graph.targets[edge] === stated.atoms[3]);
-      return listPlanarTargets(axis, first, last, stated.isCis, RIGID_WEIGHT);
+    const statedBond = doubleBonds.find(({ atoms }) => atoms[1] === j && atoms[2] === k);
+    if (statedBond) {
+      const [first] = firstEdges.filter((edge) => graph.targets[edge] === statedBond.atoms[0]);
+      const [last] = lastEdges.filter((edge) => graph.targets[edge] === statedBond.atoms[3]);
+      return listPlanarTargets(axis, first, last, statedBond.isCis, RIGID_WEIGHT);
     }
     const isAromatic = bondOrders[getBondIndex(axisEdge)] === AROMATIC_BOND_ORDER;
     const ring = findSmallestRing(innerGraph, axisEdge, isAromatic ? MAX_AROMATIC_RING_SIZE : MAX_SMALL_RING_SIZE);
@@ -135,8 +129,8 @@ export function listDihedralTargets(
     const [first, last] = [reverseEdge(ring[ring.length - 1]), ring[1]];
     if (canFormChair(topology, ring)) return listChairTargets(graph, axis, first, last);
     const isFlat = ring.length > 3 && domainCounts[j] === SP2 && domainCounts[k] === SP2;
-    return isFlat ? listPlanarTargets(axis, first, last, true, RIGID_WEIGHT / 2) : [];
+    return isFlat ? listPlanarTargets(axis, first, last, true, PLANAR_WEIGHT) : [];
   }
 
-  return innerGraph.edges.flatMap((edges) => edges.filter((edge) => edge < reverseEdge(edge)).flatMap(listAxisTargets));
+  return listForwardEdges(innerGraph).flatMap(listAxisTargets);
 }

@@ -1,7 +1,7 @@
-/** Starting points for distance geometry: classical multidimensional scaling of randomised path lengths. */
+/** Starting points for distance geometry: classical multidimensional scaling of randomized path lengths. */
 import { computeInnerProduct } from '../../force-field/minimizer';
 import type { MolecularGraph } from '../topology/graph';
-import { DIMENSION } from './restraint-energy';
+import { DIMENSION } from './types';
 
 /** How far one bond advances along a zigzag chain, in Å. */
 const PATH_STEP_ANGSTROM = 1.25;

@@ -1,5 +1,5 @@
 /** Converts ideal bond lengths, angles and dihedrals to the interatomic distances that they imply. */
-import type { TypedSystem } from '../../force-field/types';
+import type { TypedSystem } from '../../force-field/typed-system';
 import { RADIANS_PER_DEGREE } from '../../geometry/vector';
 import { getBondIndex, reverseEdge } from '../topology/graph';
 import { createAngleLookup } from './ideal-angles';
@@ -16,9 +16,12 @@ export function listDistanceRestraints(
   const { topology, restLengths } = system;
   const { bonds, edges: edgesByAtom, targets } = topology.graph;
   const getAngleDegrees = createAngleLookup(system);
-  const restraints = bonds.map(({ indexA, indexB }, bond): DistanceRestraint => {
-    return { first: indexA, second: indexB, distance: restLengths[bond], weight: BOND_WEIGHT };
-  });
+  const restraints = bonds.map(({ indexA, indexB }, bond): DistanceRestraint => ({
+    first: indexA,
+    second: indexB,
+    distance: restLengths[bond],
+    weight: BOND_WEIGHT,
+  }));
 
   /** Returns the components of `edge` along and across `axisEdge`, which starts at the same atom. */
   function projectEdge(edge: number, axisEdge: number): readonly [number, number] | null {

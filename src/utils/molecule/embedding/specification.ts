@@ -18,7 +18,7 @@ import { assertEmbeddableSize } from './size-limit';
 import type { ChiralConstraint, DoubleBondConstraint, MoleculeSpecification } from './types';
 
 const MIN_TETRAHEDRON_VOLUME = 5.5;
-/** For a sulfoxide or phosphine, whose centre stands in for the lone pair. */
+/** For a sulfoxide or phosphine, whose center stands in for the lone pair. */
 const MIN_PYRAMID_VOLUME = 1.5;
 
 function readAtom(molecule: Molecule, atom: number): GraphAtom {
@@ -28,14 +28,14 @@ function readAtom(molecule: Molecule, atom: number): GraphAtom {
   throw new DomainError('unknown-element', `atom ${atom} has the unknown element symbol "${symbol}"`, { symbol });
 }
 
-/** OpenChemLib's parities refer to neighbours in the order of their indices; added hydrogens come last. */
+/** OpenChemLib's parities refer to neighbors in the order of their indices; added hydrogens come last. */
 function listSortedNeighbors(graph: MolecularGraph, atom: number, excludedAtom = -1): number[] {
   return listNeighbors(graph, atom)
     .filter((neighbor) => neighbor !== excludedAtom)
     .sort((first, second) => first - second);
 }
 
-/** Returns the four atoms whose volume is positive at parity 2, or null if the atom cannot be a stereocentre. */
+/** Returns the four atoms whose volume is positive at parity 2, or null if the atom cannot be a stereocenter. */
 function listChiralAtoms(graph: MolecularGraph, atom: number): number[] | null {
   const neighbors = listSortedNeighbors(graph, atom);
   if (neighbors.length === 4) return neighbors;

@@ -1,5 +1,8 @@
 import type { GraphAtom, GraphBond } from '../topology/graph';
 
+/** Distance geometry gives each atom a fourth coordinate; see restraint-energy.ts. */
+export const DIMENSION = 4;
+
 export type AtomQuadruple = readonly [number, number, number, number];
 
 /** Four atoms a, b, c, d, ordered so that (b − a) · ((c − a) × (d − a)) is positive. */

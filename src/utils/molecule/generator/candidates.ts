@@ -45,16 +45,16 @@ function addIsomers(
 ): Pick<Interpretation, 'candidates' | 'isomerCount' | 'isTruncated'> {
   const keys = new Set(candidates.map(({ smiles }) => computeConstitutionKey(parseSmiles(smiles))));
   const { graphs, isComplete } = searchIsomers(formula);
-  const extended = [...candidates];
+  const allCandidates = [...candidates];
   for (const graph of graphs) {
     const molecule = convertGraph(graph);
     const key = computeConstitutionKey(molecule);
     if (keys.has(key)) continue;
-    if (keys.size === MAX_ISOMER_COUNT) return { candidates: extended, isomerCount: keys.size, isTruncated: true };
+    if (keys.size === MAX_ISOMER_COUNT) return { candidates: allCandidates, isomerCount: keys.size, isTruncated: true };
     keys.add(key);
-    extended.push(createCandidate(molecule.toIsomericSmiles(), null, molecule));
+    allCandidates.push(createCandidate(molecule.toIsomericSmiles(), null, molecule));
   }
-  return { candidates: extended, isomerCount: keys.size, isTruncated: !isComplete };
+  return { candidates: allCandidates, isomerCount: keys.size, isTruncated: !isComplete };
 }
 
 export function hasTooManyAtomsToSearch({ composition }: Formula): boolean {
@@ -63,14 +63,16 @@ export function hasTooManyAtomsToSearch({ composition }: Formula): boolean {
 
 /** Known molecules first, then the VSEPR species or the isomers. There may be no candidate. */
 export function interpretFormula(formula: Formula, knownMolecules: readonly KnownMolecule[]): Interpretation {
-  const known = listKnownMatches(formula, knownMolecules).map(({ smiles, name }) => createCandidate(smiles, name));
+  const knownCandidates = listKnownMatches(formula, knownMolecules).map(({ smiles, name }) =>
+    createCandidate(smiles, name),
+  );
   const base = { notation: 'formula', formula, isomerCount: null } as const;
-  if (hasTooManyAtomsToSearch(formula)) return { ...base, candidates: known, isTruncated: true };
+  if (hasTooManyAtomsToSearch(formula)) return { ...base, candidates: knownCandidates, isTruncated: true };
 
   const species = findVseprSpecies(formula);
-  if (!species) return { ...base, ...addIsomers(formula, known) };
-  // The other valence-correct graphs of an AXₙ formula are curiosities, such as a three-membered ring for SO₂.
-  const candidates = known.length > 0 ? known : [createCandidate(species.smiles, null)];
+  if (!species) return { ...base, ...addIsomers(formula, knownCandidates) };
+  // The other valence-correct graphs of an AXₙ formula are not known species, such as a three-membered ring for SO₂.
+  const candidates = knownCandidates.length > 0 ? knownCandidates : [createCandidate(species.smiles, null)];
   return {
     ...base,
     candidates: [{ ...candidates[0], shape: species.shape }, ...candidates.slice(1)],

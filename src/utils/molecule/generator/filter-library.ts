@@ -1,15 +1,11 @@
-import { DomainError } from '../../errors';
+import { captureDomainError, DomainError } from '../../errors';
 import { formatHillFormula } from '../../structure/composition';
 import { parseFormula } from './parse-formula';
 import type { KnownMolecule } from './types';
 
 function listHillFormulas(query: string): string[] {
-  try {
-    return parseFormula(query).map(({ composition }) => formatHillFormula(composition));
-  } catch (error) {
-    if (error instanceof DomainError) return [];
-    throw error;
-  }
+  const readings = captureDomainError(() => parseFormula(query));
+  return readings instanceof DomainError ? [] : readings.map(({ composition }) => formatHillFormula(composition));
 }
 
 /** Drops letter case, subscripts, spaces and punctuation, so that "1 3 butadiene" finds "1,3-Butadiene". */

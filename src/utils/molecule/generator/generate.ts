@@ -1,4 +1,4 @@
-import { DomainError } from '../../errors';
+import { captureDomainError, DomainError } from '../../errors';
 import { getElement } from '../../tables/elements';
 import { computeFormula } from '../drawing/chemistry';
 import { assertEmbeddableSize } from '../embedding/size-limit';
@@ -13,16 +13,7 @@ import type { GeneratorInput, Interpretation, KnownMolecule } from './types';
 const MAX_FORMULA_LENGTH = 200;
 const MAX_NAME_MATCH_COUNT = 4;
 
-function captureDomainError<Result>(parse: () => Result): Result | DomainError {
-  try {
-    return parse();
-  } catch (error) {
-    if (error instanceof DomainError) return error;
-    throw error;
-  }
-}
-
-/** A word after the SMILES string is its title, unless it continues the string: "CC O" is more likely a slip. */
+/** A word after the SMILES string is its title, unless it continues the string: "CC O" is more likely a typing error. */
 function readSmiles(text: string, knownMolecules: readonly KnownMolecule[]): Interpretation {
   const molecule = parseSmiles(text);
   const [smiles, ...words] = text.trim().split(/\s+/);
@@ -113,7 +104,7 @@ export function generateMolecules(input: GeneratorInput): Interpretation[] {
   const interpretations = captureDomainError(() => readNotations(input));
   if (!(interpretations instanceof DomainError)) return interpretations;
   const foldedText = input.text.trim().toLowerCase();
-  if (isName(input.text) || input.knownMolecules.some(({ name }) => name.toLowerCase() === foldedText))
-    return interpretName(input);
+  const isKnownName = input.knownMolecules.some(({ name }) => name.toLowerCase() === foldedText);
+  if (isKnownName || isName(input.text)) return interpretName(input);
   throw interpretations;
 }

@@ -1,12 +1,35 @@
 /**
  * Orders isomers as a chemist would expect to meet them: strain, weak bonds between heteroatoms and unstable tautomers
- * cost, while benzene rings and carbonyl groups pay. The weights are a ranking heuristic, not energies.
+ * raise the penalty, and benzene rings and carbonyl groups lower it. The weights are a ranking heuristic, not energies.
  */
 import { countHydrogens, getBondOrder, listBonds, measurePathLengths, type IsomerGraph } from './isomer-graph';
 
 /** By ring size, for each ring bond. */
 const RING_BOND_PENALTIES: Readonly<Record<number, number>> = { 3: 1.5, 4: 0.9, 5: 0.12, 6: 0.08 };
-const LARGE_RING_BOND_PENALTY = 0.3;
+const BOND_PENALTIES = {
+  largeRing: 0.3,
+  cyclicTriple: 15,
+  alkyne: 1.5,
+  alkene: 0.7,
+  smallRingDouble: 4,
+  acyclicNitrogenDouble: 2,
+  carbonyl: -1,
+  nitrogenHeteroatom: 4,
+  otherHeteroatomPair: 7,
+};
+const ATOM_PENALTIES = {
+  /** Times the square of the number of branches. */
+  branching: 0.1,
+  cumulene: 5,
+  cyclicCumulene: 15,
+  bridgehead: 1,
+  unsaturatedBridgehead: 3,
+  acidDerivative: -1,
+  unstableTautomer: 4,
+  benzenoid: -1.2,
+  /** Puts alcohols and amines before their ethers and secondary amines. */
+  linkingHeteroatom: 0.5,
+};
 
 interface ScoredBond {
   readonly atoms: readonly [number, number];
@@ -21,14 +44,17 @@ function isHeteroatom({ atoms }: IsomerGraph, atom: number): boolean {
 
 function scoreBond(graph: IsomerGraph, { atoms, order, ringSize }: ScoredBond): number {
   const elements = atoms.map((atom) => graph.atoms[atom].element);
-  let penalty = ringSize === 0 ? 0 : (RING_BOND_PENALTIES[ringSize] ?? LARGE_RING_BOND_PENALTY);
-  if (order === 3) penalty += ringSize > 0 ? 15 : elements.includes('N') ? 0 : 1.5;
-  if (order === 2 && elements.every((element) => element === 'C')) penalty += 0.7;
-  if (order === 2 && (ringSize === 3 || ringSize === 4)) penalty += 4;
-  if (order === 2 && ringSize === 0 && elements.includes('N')) penalty += 2;
-  if (order === 2 && elements.includes('C') && elements.includes('O')) penalty -= 1;
-  if (atoms.every((atom) => isHeteroatom(graph, atom)))
-    penalty += elements.includes('N') && !atoms.some((atom) => graph.atoms[atom].valence === 1) ? 4 : 7;
+  let penalty = ringSize === 0 ? 0 : (RING_BOND_PENALTIES[ringSize] ?? BOND_PENALTIES.largeRing);
+  if (order === 3 && ringSize > 0) penalty += BOND_PENALTIES.cyclicTriple;
+  if (order === 3 && ringSize === 0 && !elements.includes('N')) penalty += BOND_PENALTIES.alkyne;
+  if (order === 2 && elements.every((element) => element === 'C')) penalty += BOND_PENALTIES.alkene;
+  if (order === 2 && (ringSize === 3 || ringSize === 4)) penalty += BOND_PENALTIES.smallRingDouble;
+  if (order === 2 && ringSize === 0 && elements.includes('N')) penalty += BOND_PENALTIES.acyclicNitrogenDouble;
+  if (order === 2 && elements.includes('C') && elements.includes('O')) penalty += BOND_PENALTIES.carbonyl;
+  if (atoms.every((atom) => isHeteroatom(graph, atom))) {
+    const isNitrogenBond = elements.includes('N') && !atoms.some((atom) => graph.atoms[atom].valence === 1);
+    penalty += isNitrogenBond ? BOND_PENALTIES.nitrogenHeteroatom : BOND_PENALTIES.otherHeteroatomPair;
+  }
   return penalty;
 }
 
@@ -48,23 +74,24 @@ function findBenzenoidAtoms(graph: IsomerGraph): Set<number> {
 }
 
 function scoreAtom(graph: IsomerGraph, atom: number, bonds: readonly ScoredBond[]): number {
-  const row = graph.neighbors[atom];
+  const neighbors = graph.neighbors[atom];
   const ringBondCount = bonds.filter(({ ringSize }) => ringSize > 0).length;
-  const doublyBonded = row.filter((other) => getBondOrder(graph, atom, other) === 2);
-  const heteroatoms = row.filter((other) => isHeteroatom(graph, other) && getBondOrder(graph, atom, other) === 1);
+  const doublyBonded = neighbors.filter((other) => getBondOrder(graph, atom, other) === 2);
+  const heteroatoms = neighbors.filter((other) => isHeteroatom(graph, other) && getBondOrder(graph, atom, other) === 1);
   const isProtic = heteroatoms.some((other) => countHydrogens(graph, other) > 0);
   const isCarbonyl = doublyBonded.some((other) => graph.atoms[other].element === 'O');
 
-  let penalty = 0.1 * Math.max(0, row.length - 2) ** 2;
-  if (doublyBonded.length === 2) penalty += ringBondCount > 0 ? 15 : 5;
-  if (ringBondCount > 2) penalty += doublyBonded.length > 0 ? 3 : 1;
-  if (isCarbonyl) return heteroatoms.length > 0 ? penalty - 1 : penalty;
+  let penalty = ATOM_PENALTIES.branching * Math.max(0, neighbors.length - 2) ** 2;
+  if (doublyBonded.length === 2) penalty += ringBondCount > 0 ? ATOM_PENALTIES.cyclicCumulene : ATOM_PENALTIES.cumulene;
+  if (ringBondCount > 2)
+    penalty += doublyBonded.length > 0 ? ATOM_PENALTIES.unsaturatedBridgehead : ATOM_PENALTIES.bridgehead;
+  if (isCarbonyl) return heteroatoms.length > 0 ? penalty + ATOM_PENALTIES.acidDerivative : penalty;
   // Enols, enamines, ynols, hydrates and hemiacetals.
   const isUnstableTautomer = isProtic && (bonds.some(({ order }) => order > 1) || heteroatoms.length > 1);
-  return isUnstableTautomer ? penalty + 4 : penalty;
+  return isUnstableTautomer ? penalty + ATOM_PENALTIES.unstableTautomer : penalty;
 }
 
-/** Lower is more ordinary. */
+/** Lower is more likely to be the molecule that the formula means. */
 export function computeIsomerPenalty(graph: IsomerGraph): number {
   const bonds = listBonds(graph).map(([first, second]): ScoredBond => ({
     atoms: [first, second],
@@ -75,9 +102,8 @@ export function computeIsomerPenalty(graph: IsomerGraph): number {
   let penalty = bonds.reduce((sum, bond) => sum + scoreBond(graph, bond), 0);
   graph.atoms.forEach(({ element }, atom) => {
     const atomBonds = bonds.filter(({ atoms }) => atoms.includes(atom));
-    penalty += benzenoidAtoms.has(atom) ? -1.2 : scoreAtom(graph, atom, atomBonds);
-    // Alcohols and amines come before their ethers and secondary amines.
-    if (element !== 'C' && atomBonds.length > 1) penalty += 0.5;
+    penalty += benzenoidAtoms.has(atom) ? ATOM_PENALTIES.benzenoid : scoreAtom(graph, atom, atomBonds);
+    if (element !== 'C' && atomBonds.length > 1) penalty += ATOM_PENALTIES.linkingHeteroatom;
   });
   return penalty;
 }

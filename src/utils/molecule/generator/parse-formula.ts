@@ -1,5 +1,5 @@
-import { DomainError } from '../../errors';
 import { findElement } from '../../tables/elements';
+import { createFormulaError } from '../syntax-error';
 import type { Formula } from './formula-text';
 
 export interface FormulaReading extends Formula {
@@ -21,11 +21,10 @@ interface ChargeSplit {
 
 /** Bounds the readings of text without capitals, whose number doubles with each pair such as "co". */
 const MAX_READING_COUNT = 64;
-
-function createFormulaError(fault: string, index: number, token: string): DomainError {
-  const message = `formula character ${index + 1}: ${fault.replaceAll('-', ' ')} at "${token}"`;
-  return new DomainError(`formula-${fault}`, message, { index, token });
-}
+/** In turn: " 2-", "^2-" or "2-" after a bracket; "-2", "--" or "-"; "(2-)" or "(-2)". */
+const CHARGE_SUFFIX_PATTERN = /(?:(?:[\s^]+|(?<=\]))\d[+-]|[\s^]*(?:[+-]\d|\++|-+)|\s*\((?:\d?[+-]|[+-]\d)\))$/;
+/** A last digit that can be the charge: after a single element, as in "O2", or after another count, as in "SO42". */
+const AMBIGUOUS_DIGIT_PATTERN = /^\s*[a-z]{1,2}[2-4]$|[^\dH][2-9][2-4]$/i;
 
 /** Turns subscripts, full-width forms and dashes into ASCII, one for one, so that indices stay valid. */
 function normalizeCharacters(text: string): string {
@@ -44,11 +43,11 @@ function splitCharge(text: string): ChargeSplit[] {
     const charge = parseCharge(superscript[0].normalize('NFKC').replace('−', '-'));
     return [{ body: text.slice(0, superscript.index), charge }];
   }
-  const suffix = /(?:(?:[\s^]+|(?<=\]))\d[+-]|[\s^]*(?:[+-]\d|\++|-+)|\s*\((?:\d?[+-]|[+-]\d)\))$/.exec(text);
+  const suffix = CHARGE_SUFFIX_PATTERN.exec(text);
   if (!suffix) return [{ body: text, charge: 0 }];
 
   const split = { body: text.slice(0, suffix.index), charge: parseCharge(suffix[0]) };
-  const isAmbiguous = suffix[0].length === 1 && /^\s*[a-z]{1,2}[2-4]$|[^\dH][2-9][2-4]$/i.test(split.body);
+  const isAmbiguous = suffix[0].length === 1 && AMBIGUOUS_DIGIT_PATTERN.test(split.body);
   if (!isAmbiguous) return [split];
   const body = split.body.slice(0, -1);
   return [{ body, charge: split.charge * Number(split.body.at(-1)), isMonatomic: !/\d/.test(body) }, split];
@@ -57,14 +56,14 @@ function splitCharge(text: string): ChargeSplit[] {
 /** The tokens that can start at `index`, each with its length. */
 function listNextTokens(text: string, index: number, ignoresCase: boolean): [Token, number][] {
   const count = /^[1-9]\d{0,3}/.exec(text.slice(index))?.[0];
-  if (count)
-    return /[a-z)\]]/i.test(text[index - 1] ?? '') ? [[{ kind: 'count', count: Number(count) }, count.length]] : [];
+  const followsElementOrGroup = /[a-z)\]]/i.test(text[index - 1] ?? '');
+  if (count) return followsElementOrGroup ? [[{ kind: 'count', count: Number(count) }, count.length]] : [];
   if ('(['.includes(text[index])) return [[{ kind: 'open' }, 1]];
   if (')]'.includes(text[index])) return [[{ kind: 'close' }, 1]];
   return [...new Set([text[index], text.slice(index, index + 2)])].flatMap((letters): [Token, number][] => {
     const symbol = ignoresCase ? letters[0].toUpperCase() + letters.slice(1).toLowerCase() : letters;
-    const isCutShort = !ignoresCase && /[a-z]/.test(text[index + letters.length] ?? '');
-    return findElement(symbol) && !isCutShort ? [[{ kind: 'element', symbol }, letters.length]] : [];
+    const isPrefixOfSymbol = !ignoresCase && /[a-z]/.test(text[index + letters.length] ?? '');
+    return findElement(symbol) && !isPrefixOfSymbol ? [[{ kind: 'element', symbol }, letters.length]] : [];
   });
 }
 
@@ -92,7 +91,7 @@ function validateParentheses(text: string): void {
     if ('(['.includes(token)) openIndices.push(index);
     else if (openIndices.pop() === undefined) throw createFormulaError('unmatched-bracket', index, token);
   }
-  for (const index of openIndices) throw createFormulaError('unmatched-bracket', index, text[index]);
+  if (openIndices.length > 0) throw createFormulaError('unmatched-bracket', openIndices[0], text[openIndices[0]]);
 }
 
 /** Reads from the right, where each count comes before the element or group that it multiplies. */
@@ -118,8 +117,8 @@ function readBody({ body, charge, isMonatomic }: ChargeSplit): FormulaReading[] 
   const exact = tokenizeFormula(body, false);
   const { sequences, reachedIndex } = exact.sequences.length > 0 ? exact : tokenizeFormula(body, true);
   if (sequences.length === 0) {
-    const index =
-      /[A-Z]/.test(body) && /^[A-Z][a-z]?/.test(body.slice(exact.reachedIndex)) ? exact.reachedIndex : reachedIndex;
+    const hasStoppedAtCapital = /[A-Z]/.test(body.charAt(exact.reachedIndex));
+    const index = hasStoppedAtCapital ? exact.reachedIndex : reachedIndex;
     const symbol = /^[A-Za-z][a-z]?/.exec(body.slice(index))?.[0];
     if (symbol) throw createFormulaError('unknown-element', index, symbol);
     throw createFormulaError('unexpected-character', index, [...body.slice(index, index + 2)][0]);

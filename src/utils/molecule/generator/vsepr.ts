@@ -1,10 +1,10 @@
 /**
- * Lewis structures of species with one central atom, AXₙEₘ. With V valence electrons on the centre, a total charge Q and
- * ligands of valence vᵢ, the centre keeps V − Q − Σvᵢ non-bonding electrons, whatever the bond orders.
+ * Lewis structures of species with one central atom, AXₙEₘ. With V valence electrons on the center, a total charge Q and
+ * ligands of valence vᵢ, the center keeps V − Q − Σvᵢ non-bonding electrons, whatever the bond orders.
  */
 import { convertToSubscripts, type Composition } from '../../structure/composition';
-import { getElement } from '../../tables/elements';
-import { getStandardValence } from '../standard-valence';
+import { getElement, NOBLE_GAS_GROUP } from '../../tables/elements';
+import { countValenceElectrons, getStandardValence, OCTET } from '../topology/valence';
 import { countAtoms, type Formula } from './formula-text';
 
 export interface VseprSpecies {
@@ -51,6 +51,8 @@ const SHAPES: Readonly<Record<number, readonly string[]>> = {
   7: ['Pentagonal bipyramidal'],
 };
 const MAX_ATOM_COUNT = 14;
+/** Up to this group the d electrons are valence electrons. */
+const LAST_OPEN_D_SHELL_GROUP = 10;
 const BOND_SYMBOLS = ['', '', '=', '#'];
 
 /** In an oxoacid such as H₂SO₄ the hydrogens are on oxygen. Returns null if an element cannot be a ligand. */
@@ -69,52 +71,54 @@ function sumOrders(ligands: readonly Ligand[]): number {
   return ligands.reduce((sum, { order }) => sum + order, 0);
 }
 
-/** Rejects the electron counts that balance on paper but belong to no ordinary species. */
+/** Rejects the electron counts that are formally valid but belong to no common species. */
 function isPlausible({ center, centerCharge, ligands, nonbondingCount }: LewisStructure, charge: number): boolean {
   const { group, period } = getElement(center);
   const shellCount = 2 * sumOrders(ligands) + nonbondingCount;
   const hasLigand = (symbol: string): boolean => ligands.some((ligand) => ligand.symbol === symbol);
   // VSEPR does not describe transition metals with d electrons.
   if (Number(group) < 14 && nonbondingCount > 0) return false;
-  if (period === 2 && shellCount > 8) return false;
-  if (hasLigand('H') && (centerCharge > Math.max(charge, 0) || (shellCount > 8 && group !== 15))) return false;
+  if (period === 2 && shellCount > OCTET) return false;
+  if (hasLigand('H') && (centerCharge > Math.max(charge, 0) || (shellCount > OCTET && group !== 15))) return false;
   if (nonbondingCount % 2 === 1)
-    return Number(group) >= 15 && shellCount >= 7 && ligands.every(({ symbol }) => symbol === 'O');
-  return shellCount >= 8 || Number(group) < 14 || (group === 14 && ligands.length > 1 && !hasLigand('OH'));
+    return Number(group) >= 15 && shellCount >= OCTET - 1 && ligands.every(({ symbol }) => symbol === 'O');
+  return shellCount >= OCTET || Number(group) < 14 || (group === 14 && ligands.length > 1 && !hasLigand('OH'));
 }
 
 function buildLewisStructure({ composition, charge }: Formula, center: string): LewisStructure | null {
-  const { group, period } = getElement(center);
+  const element = getElement(center);
+  const { group, period } = element;
   const ligands = listLigands(composition, center);
   if (!ligands || group === null || (center === 'H' && composition.H < countAtoms(composition))) return null;
-  const electronCount = group > 10 ? group - 10 : group;
+  const electronCount = group > LAST_OPEN_D_SHELL_GROUP ? countValenceElectrons(element) : group;
   const nonbondingCount = electronCount - charge - sumOrders(ligands);
   if (nonbondingCount < 0 || !SHAPES[ligands.length]?.[Math.ceil(nonbondingCount / 2)]) return null;
 
   const countShellElectrons = (): number => 2 * sumOrders(ligands) + nonbondingCount;
   const getCenterCharge = (): number => electronCount - nonbondingCount - sumOrders(ligands);
   // A lone pair of the only ligand completes the octet, as in CO and NO⁺.
-  if (ligands.length === 1 && ligands[0].valence === 2 && countShellElectrons() === 6) ligands[0].order++;
-  // π electrons move to the ligands while the octet is exceeded in period 2, or an anion's charge is on the centre.
+  if (ligands.length === 1 && ligands[0].valence === 2 && countShellElectrons() === OCTET - 2) ligands[0].order++;
+  // π electrons move to the ligands while the octet is exceeded in period 2, or an anion's charge is on the center.
+  // A ligand has at most two π bonds, so two passes suffice.
   for (const ligand of [...ligands, ...ligands]) {
     const isOverfilled =
-      (period === 2 && countShellElectrons() > 8) || (charge < 0 && ligands.length > 1 && getCenterCharge() < 0);
+      (period === 2 && countShellElectrons() > OCTET) || (charge < 0 && ligands.length > 1 && getCenterCharge() < 0);
     if (isOverfilled && ligand.order > 1) ligand.order--;
   }
   const structure = { center, centerCharge: getCenterCharge(), ligands, nonbondingCount };
   return isPlausible(structure, charge) ? structure : null;
 }
 
-/** Lower is better: few formal charges first, then an octet, then an electropositive centre. */
+/** Lower is better: few formal charges first, then an octet, then an electropositive center. */
 function scoreStructure({ center, centerCharge, ligands, nonbondingCount }: LewisStructure): number {
   const chargeSum = ligands.reduce((sum, { order, valence }) => sum + (order - valence) ** 2, centerCharge ** 2);
-  const isHypervalent = 2 * sumOrders(ligands) + nonbondingCount > 8;
+  const isHypervalent = 2 * sumOrders(ligands) + nonbondingCount > OCTET;
   return 10 * chargeSum + 5 * Number(isHypervalent) + (getElement(center).electronegativity ?? 0);
 }
 
-function formatBracketAtom(symbol: string, charge: number, hydrogenCount = 0): string {
+function formatBracketAtom(symbol: string, charge: number): string {
   const chargeText = charge === 0 ? '' : `${charge > 0 ? '+' : '-'}${Math.abs(charge)}`;
-  return `[${symbol}${hydrogenCount > 0 ? `H${hydrogenCount}` : ''}${chargeText}]`;
+  return `[${symbol}${chargeText}]`;
 }
 
 function formatSmiles({ center, centerCharge, ligands }: LewisStructure): string {
@@ -128,16 +132,17 @@ function formatSmiles({ center, centerCharge, ligands }: LewisStructure): string
 function describeShape({ ligands, nonbondingCount }: LewisStructure): string | null {
   if (ligands.length < 2) return null;
   const lonePairCount = Math.ceil(nonbondingCount / 2);
-  const notation = `AX${ligands.length}${['', 'E'][lonePairCount] ?? `E${lonePairCount}`}`;
+  const notation = `AX${ligands.length}${lonePairCount > 0 ? 'E' : ''}${lonePairCount > 1 ? lonePairCount : ''}`;
   return `${SHAPES[ligands.length][lonePairCount]} · ${convertToSubscripts(notation)}`;
 }
 
 function isMonatomicSpecies(symbol: string, charge: number): boolean {
-  if (charge < 0) return getStandardValence(symbol, charge) === 0;
-  return charge > 0 || getElement(symbol).group === 18;
+  // An anion has exactly the charge that fills its shell.
+  if (charge < 0) return getStandardValence(symbol, charge) === 0 && getStandardValence(symbol, charge + 1) === 1;
+  return charge > 0 || getElement(symbol).group === NOBLE_GAS_GROUP;
 }
 
-/** Returns null unless the formula is a monatomic ion, a noble gas, or one centre with up to seven ligands. */
+/** Returns null unless the formula is a monatomic ion, a noble gas, or one center with up to seven ligands. */
 export function findVseprSpecies(formula: Formula): VseprSpecies | null {
   const { composition, charge } = formula;
   const symbols = Object.keys(composition);
@@ -149,7 +154,7 @@ export function findVseprSpecies(formula: Formula): VseprSpecies | null {
   }
   if (atomCount > MAX_ATOM_COUNT) return null;
 
-  // An element that occurs twice is the centre only in chains of up to three atoms, such as N₂O and I₃⁻.
+  // An element that occurs twice is the center only in chains of up to three atoms, such as N₂O and I₃⁻.
   const [best] = symbols
     .filter((symbol) => composition[symbol] === 1 || atomCount <= 3)
     .flatMap((symbol) => buildLewisStructure(formula, symbol) ?? [])

@@ -1,8 +1,8 @@
 import { Molecule } from 'openchemlib';
 
-import { PriorityMatching } from '../bond-orders-matching';
-import { getStandardValence } from '../standard-valence';
-import { createSmilesError } from './smiles-error';
+import { assignPiBonds, PI_PRIORITY } from '../bond-orders/pi-bonds';
+import { createSmilesError } from '../syntax-error';
+import { getStandardValence } from '../topology/valence';
 import type { SmilesAtom } from './smiles-syntax';
 
 /**
@@ -24,20 +24,19 @@ export function kekulizeAromaticAtoms(molecule: Molecule, atoms: readonly Smiles
     const valence = getStandardValence(element, molecule.getAtomCharge(index)) ?? 0;
     return isAromatic && valence > molecule.getOccupiedValence(index) + (hydrogenCount ?? 0);
   });
-  const matching = new PriorityMatching(needsDoubleBond.map(Number));
-  for (const { first, second } of bonds) {
-    if (needsDoubleBond[first] && needsDoubleBond[second]) matching.addEdge(first, second);
-  }
-  matching.matchVertices(1, false);
+  const piCounts = assignPiBonds(
+    needsDoubleBond.map((isNeeded) => (isNeeded ? [PI_PRIORITY.required] : [])),
+    bonds,
+  );
+  const doubleBonds = bonds.filter((_, index) => piCounts[index] > 0);
+  const matchedAtoms = new Set(doubleBonds.flatMap(({ first, second }) => [first, second]));
 
   atoms.forEach(({ isAromatic, index, token }, atomIndex) => {
-    if (needsDoubleBond[atomIndex] && matching.partners[atomIndex] < 0) {
+    if (needsDoubleBond[atomIndex] && !matchedAtoms.has(atomIndex)) {
       throw createSmilesError('invalid-aromatic-atom', index, token);
     }
     if (isAromatic) molecule.setAtomRadical(atomIndex, Molecule.cAtomRadicalStateNone);
   });
-  for (const { index, first, second } of bonds) {
-    if (matching.partners[first] === second) molecule.setBondType(index, Molecule.cBondTypeDouble);
-  }
+  for (const { index } of doubleBonds) molecule.setBondType(index, Molecule.cBondTypeDouble);
   molecule.ensureHelperArrays(Molecule.cHelperRings);
 }

@@ -1,8 +1,8 @@
 import { Molecule, SmilesParser } from 'openchemlib';
 
 import { DomainError, getErrorMessage } from '../../errors';
+import { createSmilesError } from '../syntax-error';
 import { kekulizeAromaticAtoms } from './kekulize';
-import { createSmilesError } from './smiles-error';
 import { scanSmiles, type SmilesAtom } from './smiles-syntax';
 
 const MAX_SMILES_LENGTH = 2_000;
@@ -22,7 +22,7 @@ function setImplicitHydrogenCount(molecule: Molecule, atomIndex: number, hydroge
 
 function buildMolecule(smiles: string, atoms: readonly SmilesAtom[]): Molecule {
   try {
-    // OpenChemLib moves a plain [H] to the end by swapping it with the last heavy atom. It leaves an isotope in position.
+    // OpenChemLib moves a plain [H] to the end by swapping it with the last heavy atom. An isotope keeps its index.
     return new SmilesParser({ noCactvs: true }).parseMolecule(smiles.replaceAll('[H]', '[1H]'), {
       noCoordinates: true,
     });
@@ -38,7 +38,7 @@ function buildMolecule(smiles: string, atoms: readonly SmilesAtom[]): Molecule {
 function hasExcessValence(molecule: Molecule, atomIndex: number, { element, hydrogenCount }: SmilesAtom): boolean {
   if (element === 'H' || molecule.isMetalAtom(atomIndex)) return false;
   const valence = molecule.getOccupiedValence(atomIndex);
-  // OpenChemLib would read the slips "CClC" and "C[CH2](C)C" as hypervalent hydrides.
+  // OpenChemLib would read the typing errors "CClC" and "C[CH2](C)C" as hypervalent hydrides.
   if (molecule.isHalogene(atomIndex) && hydrogenCount === null && valence > 1 && valence % 2 === 0) return true;
   if (element === 'C' && hydrogenCount && molecule.getAtomCharge(atomIndex) === 0) return valence + hydrogenCount > 4;
   return molecule.getFreeValence(atomIndex) < 0;

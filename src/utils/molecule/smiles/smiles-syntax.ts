@@ -3,7 +3,7 @@
  * so the text is checked here first.
  */
 import { findElement } from '../../tables/elements';
-import { createSmilesError } from './smiles-error';
+import { createSmilesError } from '../syntax-error';
 
 export interface SmilesAtom {
   /** Of the atom's first character in the text. */
@@ -104,7 +104,7 @@ function haveConflictingOrders(firstBondSymbol: string, secondBondSymbol: string
 }
 
 /** Returns the atoms of `text` from `startIndex` on, in order, or throws at the first syntax fault. */
-export function scanSmiles(text: string, startIndex = 0): SmilesAtom[] {
+export function scanSmiles(text: string, startIndex: number): SmilesAtom[] {
   const atoms: SmilesAtom[] = [];
   const openBranches: { token: Token; atomIndex: number }[] = [];
   const openRings = new Map<number, OpenRing>();
@@ -155,7 +155,9 @@ export function scanSmiles(text: string, startIndex = 0): SmilesAtom[] {
   if (previous?.kind === 'bond' || previous?.kind === 'dot') {
     throw createSmilesError('missing-atom', previous.index, previous.text);
   }
-  for (const { token } of openBranches) throw createSmilesError('unclosed-branch', token.index, token.text);
-  for (const { token } of openRings.values()) throw createSmilesError('unclosed-ring', token.index, token.text);
+  const [openBranch] = openBranches;
+  if (openBranch) throw createSmilesError('unclosed-branch', openBranch.token.index, openBranch.token.text);
+  const [openRing] = openRings.values();
+  if (openRing) throw createSmilesError('unclosed-ring', openRing.token.index, openRing.token.text);
   return atoms;
 }

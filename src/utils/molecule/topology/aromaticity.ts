@@ -1,7 +1,14 @@
 /** Hückel aromaticity: a ring, or the perimeter of fused rings, of planar atoms with 4n + 2 π electrons. */
-import { computeValence, filterBonds, getBondIndex, getEdgeOrder, type MolecularGraph } from './graph';
+import {
+  computeValence,
+  filterBonds,
+  getBondIndex,
+  getEdgeOrder,
+  listForwardEdges,
+  type MolecularGraph,
+} from './graph';
 import { findRing } from './rings';
-import { countLigands, countLonePairs, countValenceElectrons, getOctetValence, isPBlockElement } from './valence';
+import { countLigands, countLonePairs, getOctetValence, isPBlockElement } from './valence';
 
 /** Single rings are tried first; the longer search finds azulene and the porphyrin perimeter. */
 const MAX_RING_SIZES = [7, 18];
@@ -14,7 +21,7 @@ function countPiElectrons(graph: MolecularGraph, atom: number): number | null {
   if (edges.length < 2 || element.isMetal || !isPBlockElement(element) || countLigands(graph, atom) > 3) return null;
   const metalBondCount = edges.filter((edge) => graph.elements[graph.targets[edge]].isMetal).length;
   const valence = computeValence(graph, atom);
-  if (valence - metalBondCount > getOctetValence(countValenceElectrons(graph, atom))) return null;
+  if (valence - metalBondCount > getOctetValence(element, graph.charges[atom])) return null;
 
   const multipleEdges = edges.filter((edge) => getEdgeOrder(graph, edge) > 1);
   if (multipleEdges.length > 1) return null;
@@ -32,13 +39,13 @@ export function findAromaticBonds(graph: MolecularGraph): boolean[] {
     graph,
     ({ indexA, indexB }) => piElectronCounts[indexA] !== null && piElectronCounts[indexB] !== null,
   );
-  // A ring of lone pairs alone, such as S₅, has no empty π orbital to delocalise into.
+  // A ring of lone pairs alone, such as S₅, has no empty π orbital to delocalize into.
   const hasHuckelCount = (ring: readonly number[]): boolean =>
     ring.reduce((sum, edge) => sum + (piElectronCounts[graph.targets[edge]] ?? 0), 0) % 4 === 2 &&
     ring.some((edge) => piElectronCounts[graph.targets[edge]] !== 2);
 
   const aromaticFlags = graph.bonds.map(() => false);
-  const candidateEdges = piGraph.edges.flat().filter((edge) => edge % 2 === 0);
+  const candidateEdges = listForwardEdges(piGraph);
   for (const maxSize of MAX_RING_SIZES) {
     for (const edge of candidateEdges) {
       if (aromaticFlags[getBondIndex(edge)]) continue;

@@ -3,7 +3,7 @@
  * hierarchical digraph. IUPAC Recommendations 2013, P-92; Hanson et al., J. Chem. Inf. Model. 58, 1755 (2018).
  */
 import { findAromaticBonds } from './aromaticity';
-import { getBondIndex, getEdgeOrder, reverseEdge, type MolecularGraph } from './graph';
+import { getBondIndex, getEdgeOrder, getSourceAtom, reverseEdge, type MolecularGraph } from './graph';
 import { countOpenValences } from './valence';
 
 /** For each sphere of a branch: the atomic numbers of its substituent sets in order of rank, each set ended by 0. */
@@ -42,7 +42,7 @@ export function createSubstituentComparator(graph: MolecularGraph): SubstituentC
     return partnerEdges.reduce((sum, other) => sum + elements[targets[other]].number, 0) / partnerEdges.length;
   }
 
-  /** `path` holds the atoms from the stereocentre up to the source of `edge`. */
+  /** `path` holds the atoms from the stereocenter up to the source of `edge`. */
   function exploreBranch(edge: number, path: readonly number[], depth: number): Spheres {
     const atom = targets[edge];
     const spheres = [[elements[atom].number]];
@@ -52,7 +52,7 @@ export function createSubstituentComparator(graph: MolecularGraph): SubstituentC
     for (const nextEdge of edges[atom]) {
       const isReturn = nextEdge === reverseEdge(edge);
       if (!isReturn) branches.push(exploreBranch(nextEdge, nextPath, depth - 1));
-      // The S=O or P=O bond of a stereocentre counts as single.
+      // The S=O or P=O bond of a stereocenter counts as single.
       if (isReturn && path.length === 1) continue;
       for (let order = getEdgeOrder(graph, nextEdge); order > 1; order--)
         branches.push([[getDuplicateNumber(atom, nextEdge)]]);
@@ -60,14 +60,15 @@ export function createSubstituentComparator(graph: MolecularGraph): SubstituentC
     branches.sort((first, second) => compareSpheres(second, first));
     spheres.push([...branches.map(([[atomicNumber]]) => atomicNumber), 0]);
     for (let sphere = 1; sphere < depth; sphere++) {
-      // A branch that has ended holds its position with one empty set.
+      // A branch that has ended keeps its index by one empty set.
       spheres.push(branches.flatMap((branch) => branch[sphere] ?? [0]));
     }
     return spheres;
   }
 
   return (firstEdge, secondEdge) => {
-    const path = [targets[reverseEdge(firstEdge)]];
+    const path = [getSourceAtom(graph, firstEdge)];
+    // Iterative deepening: most substituents differ within the first spheres.
     for (let depth = 1; ; depth = Math.ceil(1.5 * depth)) {
       const first = exploreBranch(firstEdge, path, depth);
       const difference = compareSpheres(first, exploreBranch(secondEdge, path, depth));

@@ -1,10 +1,10 @@
-/** Ideal ligand directions of hypervalent atoms (VSEPR) and metal centres, and the assignment of ligands to them. */
+/** Ideal ligand directions of hypervalent atoms (VSEPR) and metal centers, and the assignment of ligands to them. */
 import { computeDotProduct, normalizeVector, type Vector3 } from '../../geometry/vector';
 import { getBondIndex, listNeighbors, type MolecularGraph } from './graph';
 import { SP3, type Topology } from './hybridization';
 import { isPBlockElement } from './valence';
 
-/** Unit vectors from the centre to its ligands. */
+/** Unit vectors from the center to its ligands. */
 export type Shape = readonly Vector3[];
 
 /** The cost of putting the ligands with two indices at an angle with the given cosine. */
@@ -29,7 +29,8 @@ const TRIGONAL_BIPYRAMIDAL = [UP, DOWN, ...TRIGONAL_PLANAR];
 const OCTAHEDRAL = [UP, DOWN, SQUARE_PLANAR[0], SQUARE_PLANAR[2], SQUARE_PLANAR[1], SQUARE_PLANAR[3]];
 const PENTAGONAL_BIPYRAMIDAL = [...createPolygon(5), UP, DOWN];
 
-const SHAPE_BY_DOMAIN_COUNT: Readonly<Record<number, Shape>> = {
+/** The directions of all electron domains, lone pairs last. */
+const SHAPE_BY_DOMAIN_COUNT: Readonly<Partial<Record<number, Shape>>> = {
   2: LINEAR,
   3: TRIGONAL_PLANAR,
   4: TETRAHEDRAL,
@@ -44,11 +45,6 @@ const ALTERNATIVE_METAL_SHAPES: Readonly<Record<number, Shape>> = {
   6: TRIGONAL_PRISMATIC,
 };
 const SQUARE_PLANAR_METALS = new Set(['Rh', 'Ir', 'Pd', 'Pt', 'Au']);
-
-/** Returns the directions of all electron domains, lone pairs last; undefined above seven domains. */
-function getDomainShape(domainCount: number): Shape | undefined {
-  return SHAPE_BY_DOMAIN_COUNT[domainCount];
-}
 
 /** Whether the angles at the atom come from a coordination shape, and not from its UFF type. */
 export function isCoordinationCenter({ graph, covalentGraph, domainCounts }: Topology, atom: number): boolean {
@@ -67,21 +63,21 @@ function prefersSquarePlanar(graph: MolecularGraph, atom: number): boolean {
   return nearbyAtoms.some((nearbyAtom) => graph.elements[nearbyAtom].symbol === 'N');
 }
 
-/** Returns the shapes that a coordination centre can have, the usual one first; none if no fixed shape describes it. */
+/** Returns the shapes that a coordination center can have, the usual one first; none if no fixed shape describes it. */
 export function listCoordinationShapes(topology: Topology, atom: number): Shape[] {
   const { graph, frameworkMetalFlags, hapticFlags, domainCounts } = topology;
   const ligandCount = graph.edges[atom].length;
   if (graph.edges[atom].some((edge) => hapticFlags[getBondIndex(edge)])) return [];
   if (isPBlockElement(graph.elements[atom]) && !frameworkMetalFlags[atom]) {
     // With six ligands the lone pair has almost no effect on the shape: XeF6, TeCl6²⁻.
-    const shape = getDomainShape(ligandCount === 6 ? 6 : domainCounts[atom]);
+    const shape = SHAPE_BY_DOMAIN_COUNT[ligandCount === 6 ? 6 : domainCounts[atom]];
     return shape ? [shape.slice(0, ligandCount)] : [];
   }
-  const shapes = [getDomainShape(ligandCount), ALTERNATIVE_METAL_SHAPES[ligandCount]].filter((shape) => !!shape);
+  const shapes = [SHAPE_BY_DOMAIN_COUNT[ligandCount], ALTERNATIVE_METAL_SHAPES[ligandCount]].filter((shape) => !!shape);
   return ligandCount === 4 && prefersSquarePlanar(graph, atom) ? shapes.reverse() : shapes;
 }
 
-/** Returns the direction of each ligand in the cheapest assignment to any of `shapes`; a tie goes to the first shape. */
+/** Returns the direction of each ligand in the lowest-cost assignment to any of `shapes`; a tie goes to the first shape. */
 export function assignLigands(shapes: readonly Shape[], computePairCost: LigandPairCost): Shape {
   let bestDirections = shapes[0];
   let bestCost = Infinity;

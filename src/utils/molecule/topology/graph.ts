@@ -3,8 +3,10 @@
  * and 2b + 1 back. Angles and torsions are tuples of edges, so they cross cell boundaries like any other.
  */
 import type { Vector3 } from '../../geometry/vector';
+import { listEffectiveBonds } from '../../structure/bonding/bonds';
+import type { PairSwitches } from '../../structure/bonding/types';
 import { getMainElement } from '../../structure/structure';
-import type { Site } from '../../structure/types';
+import type { Site, Structure } from '../../structure/types';
 import { getElement, type ChemicalElement } from '../../tables/elements';
 
 export interface GraphAtom {
@@ -54,6 +56,11 @@ export function reverseEdge(edge: number): number {
   return edge ^ 1;
 }
 
+/** Returns one edge of each bond: that from `indexA` to `indexB`. */
+export function listForwardEdges({ edges }: MolecularGraph): number[] {
+  return edges.flat().filter((edge) => edge < reverseEdge(edge));
+}
+
 export function listGraphAtoms(sites: readonly Site[]): GraphAtom[] {
   return sites.map((site) => ({ element: getMainElement(site), charge: site.charge }));
 }
@@ -74,6 +81,11 @@ export function createMolecularGraph(atoms: readonly GraphAtom[], bonds: readonl
   return { elements, charges: atoms.map(({ charge }) => charge), bonds, edges, targets, imageCodes };
 }
 
+/** Returns the graph of the bonds that `structure` draws. */
+export function createStructureGraph(structure: Structure, switches?: PairSwitches): MolecularGraph {
+  return createMolecularGraph(listGraphAtoms(structure.sites), listEffectiveBonds(structure, switches));
+}
+
 /** Returns the subgraph of the bonds that `isKept` accepts. Atoms, bonds and edges keep their indices. */
 export function filterBonds(
   graph: MolecularGraph,
@@ -82,6 +94,11 @@ export function filterBonds(
   const keptFlags = graph.bonds.map(isKept);
   if (!keptFlags.includes(false)) return graph;
   return { ...graph, edges: graph.edges.map((edges) => edges.filter((edge) => keptFlags[getBondIndex(edge)])) };
+}
+
+/** Returns the subgraph without the bonds to terminal atoms, which no ring or torsion axis contains. */
+export function removeTerminalBonds(graph: MolecularGraph): MolecularGraph {
+  return filterBonds(graph, ({ indexA, indexB }) => graph.edges[indexA].length > 1 && graph.edges[indexB].length > 1);
 }
 
 export function getSourceAtom(graph: MolecularGraph, edge: number): number {

@@ -14,7 +14,7 @@ export const AROMATIC_BOND_ORDER = 1.5;
 export interface Topology {
   /** Every bond. */
   readonly graph: MolecularGraph;
-  /** Without the bonds of π ligands and adsorbates to metals, which leave the ligand atom's hybridisation unchanged. */
+  /** Without the bonds of π ligands and adsorbates to metals, which leave the ligand atom's hybridization unchanged. */
   readonly covalentGraph: MolecularGraph;
   /** By atom: whether it is a metal atom of a solid, a surface or a large cluster. */
   readonly frameworkMetalFlags: readonly boolean[];
@@ -44,7 +44,7 @@ function canConjugate(graph: MolecularGraph, atom: number): boolean {
   const charge = graph.charges[atom];
   if (group === 13) return ligandCount < 3 || charge < 0;
   const hasMetalBond = graph.edges[atom].some((edge) => graph.elements[graph.targets[edge]].isMetal);
-  if (charge === 0 && !hasMetalBond && computeValence(graph, atom) > getOctetValence(group - 10)) return false;
+  if (charge === 0 && !hasMetalBond && computeValence(graph, atom) > getOctetValence(element)) return false;
   return element.period === 2 || group === 14 || (group === 16 && ligandCount === 1);
 }
 
@@ -86,7 +86,7 @@ export function perceiveTopology(
     frameworkMetalFlags[indexA] || frameworkMetalFlags[indexB];
   const hapticFlags = graph.bonds.map((bond, index) => !isFrameworkBond(bond) && isHapticBond(graph, bond, index));
   const sigmaGraph = filterBonds(graph, (bond, index) => !isFrameworkBond(bond) && !hapticFlags[index]);
-  // Files write the π electrons of a ring on a metal as open valences. They count as a delocalised lone pair.
+  // Files write the π electrons of a ring on a metal as open valences. They count as a delocalized lone pair.
   const piDonorFlags = graph.edges.map(
     (edges, atom) =>
       edges.some((edge) => hapticFlags[getBondIndex(edge)]) &&

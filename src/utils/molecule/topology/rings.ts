@@ -50,3 +50,11 @@ export function findAngleRingSize(
   }
   return 0;
 }
+
+/** Returns the smallest ring of at most `maxSize` edges that starts with `edge`. */
+export function findSmallestRing(graph: MolecularGraph, edge: number, maxSize: number): number[] | null {
+  if (!findRing(graph, edge, maxSize)) return null;
+  let ring: number[] | null = null;
+  for (let size = 3; !ring; size++) ring = findRing(graph, edge, size);
+  return ring;
+}

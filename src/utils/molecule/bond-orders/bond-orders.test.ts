@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { subtractVectors } from '../geometry/vector';
-import { getMainElement } from '../structure/structure';
-import { perceiveBondOrders } from './bond-orders';
-import { assignPiBonds, PI_PRIORITY } from './bond-orders-matching';
-import { embedSmiles } from './embedding/embed';
+import { subtractVectors } from '../../geometry/vector';
+import { getMainElement } from '../../structure/structure';
+import { embedSmiles } from '../embedding/embed';
+import { perceiveBondOrders } from './perceive-bond-orders';
+import { assignPiBonds, PI_PRIORITY } from './pi-bonds';
 
 /** Returns each atom's element, bond-order sum and charge, sorted: what all resonance forms share. */
 function describeAtoms(elements, bonds, orders, charges) {

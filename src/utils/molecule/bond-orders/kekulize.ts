@@ -1,8 +1,8 @@
 /** Turns the aromatic bonds of a file into alternating single and double bonds. */
-import type { BondOrder } from '../structure/types';
-import { getElement } from '../tables/elements';
-import { assignPiBonds, PI_PRIORITY, type AtomPair } from './bond-orders-matching';
-import { getOctetValence } from './topology/valence';
+import type { BondOrder } from '../../structure/types';
+import { getElement } from '../../tables/elements';
+import { getOctetValence } from '../topology/valence';
+import { assignPiBonds, PI_PRIORITY, type AtomPair } from './pi-bonds';
 
 export interface KekuleAtom {
   readonly element: string;
@@ -21,9 +21,7 @@ function listPiPriorities(
   hasMultipleBond: boolean,
   hasHydrogens: boolean,
 ): number[] {
-  const electronCount = (getElement(element).group ?? 0) - 10 - charge;
-  const valence = getOctetValence(electronCount);
-  if (hasMultipleBond || orderSum >= valence) return [];
+  if (hasMultipleBond || orderSum >= getOctetValence(getElement(element), charge)) return [];
   if (element === 'C') return [charge === 0 ? PI_PRIORITY.carbon : PI_PRIORITY.optional];
   // A neutral nitrogen is like pyridine's, or like pyrrole's with an implicit hydrogen.
   return [charge === 0 && !hasHydrogens ? PI_PRIORITY.optional : PI_PRIORITY.required];

@@ -3,10 +3,11 @@
  * it can form, each bond's length says whether it can hold one, and a matching pairs them up. It works without
  * hydrogens, as in protein files, and on periodic graphs. Bonds to metals are single and use no valence.
  */
-import { computeAngleDegrees, computeLength, scaleVector, type Vector3 } from '../geometry/vector';
-import type { BondOrder } from '../structure/types';
-import { getElement } from '../tables/elements';
-import { assignPiBonds, PI_PRIORITY, type AtomPair } from './bond-orders-matching';
+import { computeAngleDegrees, computeLength, scaleVector, type Vector3 } from '../../geometry/vector';
+import type { BondOrder } from '../../structure/types';
+import { getElement } from '../../tables/elements';
+import { countValenceElectrons, getOctetValence } from '../topology/valence';
+import { assignPiBonds, PI_PRIORITY, type AtomPair } from './pi-bonds';
 
 export interface GeometricBond extends AtomPair {
   /** From atom `first` to atom `second`, in Å. */
@@ -29,6 +30,7 @@ interface Neighbor {
 
 interface Atom {
   readonly element: string;
+  /** 0 for a metal. */
   readonly group: number;
   /** Without metals. */
   readonly neighbors: Neighbor[];
@@ -71,7 +73,7 @@ function countHypervalentPiBonds(atom: Atom): number {
     ({ atom: other }) => other.neighbors.length === 1 && (other.group === 16 || other.group === 15),
   ).length;
   const hasLonePair = neighbors.length === 2 || (neighbors.length === 3 && !isPlanar(atom));
-  const maxCount = group - 10 - (hasLonePair ? 2 : 0) - neighbors.length;
+  const maxCount = countValenceElectrons(getElement(element)) - (hasLonePair ? 2 : 0) - neighbors.length;
   const count = Math.min(terminalCount, maxCount);
   // Electrons stay paired, so the count has the parity of its maximum.
   return Math.max(0, count - ((maxCount - count) % 2));
@@ -105,11 +107,13 @@ function listPiPriorities(atom: Atom, hasHydrogens: boolean): number[] {
   return [];
 }
 
+function isCation({ element, valence }: Atom): boolean {
+  return (element === 'N' && valence === 4) || (element === 'O' && valence === 3);
+}
+
 /** An atom that lacks a bond is an anion only where hydrogens are listed, or where it balances a cation. */
 function computeCharge(atom: Atom, hasHydrogens: boolean): number {
   const { element, group, neighbors, valence } = atom;
-  const isCation = (other: Atom): boolean =>
-    (other.element === 'N' && other.valence === 4) || (other.element === 'O' && other.valence === 3);
   if (isCation(atom)) return 1;
   if (element === 'B' && valence === 4) {
     const isInBorane = neighbors.some(
@@ -118,13 +122,10 @@ function computeCharge(atom: Atom, hasHydrogens: boolean): number {
     return isInBorane ? 0 : -1;
   }
   if (hasHydrogens && ((element === 'P' && valence === 4) || (element === 'S' && valence === 3))) return 1;
-  if (
-    element === 'N' &&
-    valence === 2 &&
-    neighbors.some((other) => isCation(other.atom) && other.atom.neighbors.length === 2)
-  )
-    return -1;
-  if (neighbors.length !== 1 || group < 14 || group > 16 || valence !== 17 - group) return 0;
+  const isAzideEnd = neighbors.some((other) => isCation(other.atom) && other.atom.neighbors.length === 2);
+  if (element === 'N' && valence === 2 && isAzideEnd) return -1;
+  if (neighbors.length !== 1 || group < 14 || group > 16) return 0;
+  if (valence !== getOctetValence(getElement(element), -1)) return 0;
   const { atom: center } = neighbors[0];
   const isOxoanion = hasHydrogens && !atom.isCoordinated && center.valence > center.neighbors.length;
   return isCation(center) || (isOxoanion && group === 16) ? -1 : 0;
