@@ -28,7 +28,11 @@ export function MsdView({ session, header, source, leadingFields }: TrajectoryVi
   const { averagesOrigins } = session.parameters;
   const { data: chunks, error, refetch } = useAllChunks(header, !savedResult);
   const input = useMemo(() => {
-    const parameters = { maxOriginCount: averagesOrigins ? MAX_ORIGIN_COUNT : 1, maxPointCount: MAX_POINT_COUNT };
+    const parameters = {
+      maxOriginCount: averagesOrigins ? MAX_ORIGIN_COUNT : 1,
+      maxPointCount: MAX_POINT_COUNT,
+      isAlongPeriodicAxes: true,
+    };
     return chunks ? { ...source, chunks, parameters } : null;
   }, [source, chunks, averagesOrigins]);
   const job = useToolJob(

@@ -22,8 +22,10 @@ export function formatLag({ lags, unit }: MsdAnalysis, index: number): string {
   return `${Number(lags[index].toPrecision(6))} ${unit}`;
 }
 
-export function describeDiffusion({ unit, curves }: MsdAnalysis): string | null {
-  return unit === 'frames' ? null : `D = ${formatScientific(curves[0].fit.coefficientCm2PerSecond)} cm²/s`;
+export function describeDiffusion({ unit, dimensionCount, curves }: MsdAnalysis): string | null {
+  if (unit === 'frames') return null;
+  const text = `D = ${formatScientific(curves[0].fit.coefficientCm2PerSecond)} cm²/s`;
+  return dimensionCount === 3 ? text : `${text} in ${dimensionCount}D`;
 }
 
 export function describeMsdPoint(analysis: MsdAnalysis, index: number): string {
@@ -62,6 +64,7 @@ export function buildMsdReport(
     name: 'MSD',
     parameters: [
       ['time_origin', parameters.averagesOrigins ? 'averaged' : 'first frame'],
+      ['dimensions', analysis.dimensionCount],
       ...(timeStep === null ? [] : listFitParameters(analysis, timeStep)),
     ],
     tables: [

@@ -1,4 +1,4 @@
-/** Kα lines of laboratory X-ray tubes, in Å. International Tables C, Table 4.2.2.1. */
+/** Kα lines of laboratory X-ray tubes, in Å. Rounded from NIST's X-ray Transition Energies Database (SRD 128). */
 
 export interface Anode {
   readonly element: string;
@@ -9,7 +9,7 @@ export interface Anode {
 export const ANODES: readonly Anode[] = [
   { element: 'Cu', alpha1Angstrom: 1.5406, alpha2Angstrom: 1.54443 },
   { element: 'Co', alpha1Angstrom: 1.789, alpha2Angstrom: 1.79284 },
-  { element: 'Mo', alpha1Angstrom: 0.7093, alpha2Angstrom: 0.7136 },
+  { element: 'Mo', alpha1Angstrom: 0.7093, alpha2Angstrom: 0.71361 },
   { element: 'Cr', alpha1Angstrom: 2.2897, alpha2Angstrom: 2.29365 },
   { element: 'Fe', alpha1Angstrom: 1.936, alpha2Angstrom: 1.93997 },
   { element: 'Ag', alpha1Angstrom: 0.5594, alpha2Angstrom: 0.56381 },

@@ -17,7 +17,6 @@ export interface DiffusionFit {
 }
 
 const CM2_PER_SECOND_PER_ANGSTROM2_PER_FEMTOSECOND = 0.1;
-const DIMENSION_COUNT = 3;
 
 /** Converts fractions of the longest lag to a window of at least two points. `pointCount` is at least 2. */
 export function createFitWindow(pointCount: number, startFraction: number, endFraction: number): FitWindow {
@@ -27,7 +26,12 @@ export function createFitWindow(pointCount: number, startFraction: number, endFr
 }
 
 /** `msd` is in Å², with `intervalFemtoseconds` between its points. */
-export function fitDiffusion(msd: readonly number[], window: FitWindow, intervalFemtoseconds: number): DiffusionFit {
+export function fitDiffusion(
+  msd: readonly number[],
+  window: FitWindow,
+  intervalFemtoseconds: number,
+  dimensionCount: number,
+): DiffusionFit {
   const values = msd.slice(window.startIndex, window.endIndex + 1);
   const meanOffset = (values.length - 1) / 2;
   const meanValue = sumValues(values) / values.length;
@@ -42,7 +46,7 @@ export function fitDiffusion(msd: readonly number[], window: FitWindow, interval
   const slope = covariance / offsetVariance;
   return {
     coefficientCm2PerSecond:
-      (CM2_PER_SECOND_PER_ANGSTROM2_PER_FEMTOSECOND * slope) / (2 * DIMENSION_COUNT * intervalFemtoseconds),
+      (CM2_PER_SECOND_PER_ANGSTROM2_PER_FEMTOSECOND * slope) / (2 * dimensionCount * intervalFemtoseconds),
     slope,
     intercept: meanValue - slope * (window.startIndex + meanOffset),
     determination: valueVariance === 0 ? 1 : covariance ** 2 / (offsetVariance * valueVariance),

@@ -70,3 +70,16 @@ test('the fit window of two frames holds both', () => {
   const curves = computeCurves(['Ar'], [createFrame([0, 0, 0], null), createFrame([1, 0, 0], null)]);
   expect(analyzeMsd(curves, DEFAULT_MSD_DISPLAY).window).toEqual({ startIndex: 0, endIndex: 1 });
 });
+
+test.each([
+  ['a slab', [true, true, false], 2],
+  ['a wire', [false, true, false], 1],
+])('the diffusion coefficient of %s counts only its periodic directions', (_, periodicity, dimensionCount) => {
+  const frames = createRandomWalk({ atomCount: 4000, frameCount: 40, stepAngstrom: 0.4, boxAngstrom: 8 }).map(
+    ({ positions, cell }) => ({ positions, cell: { ...cell, periodicity } }),
+  );
+  const curves = computeCurves(Array(4000).fill('Ar'), frames, { maxOriginCount: 100, isAlongPeriodicAxes: true });
+  const analysis = analyzeMsd(curves, { ...DEFAULT_MSD_DISPLAY, timeStepFemtoseconds: 50 });
+  const ratio = analysis.curves[0].fit.coefficientCm2PerSecond / (0.4e-8 ** 2 / (2 * 50e-15));
+  expect([analysis.dimensionCount, ratio]).toEqual([dimensionCount, expect.closeTo(1, 1)]);
+});

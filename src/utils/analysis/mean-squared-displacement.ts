@@ -5,14 +5,24 @@
  * own cell. That inverts the wrapping exactly, also when the cell changes.
  */
 import type { TrajectoryFrame } from '../formats/trajectory';
-import { computeReciprocalVectors } from '../geometry/cell';
-import { AXES } from '../geometry/vector';
+import { computeReciprocalVectors, type PeriodicCell } from '../geometry/cell';
+import {
+  AXES,
+  computeCrossProduct,
+  computeDotProduct,
+  normalizeVector,
+  readVector,
+  ZERO_VECTOR,
+  type Vector3,
+} from '../geometry/vector';
 import type { ProgressReporter } from '../jobs/types';
 import { sortByConvention } from '../structure/composition';
 
 export interface MsdCurves {
   /** Frames between consecutive points of each curve. */
   readonly frameStride: number;
+  /** 2 or 1 where only the displacements along a slab or a wire count. Absent for all three dimensions. */
+  readonly dimensionCount?: number;
   readonly total: readonly number[];
   readonly elements: readonly { readonly element: string; readonly values: readonly number[] }[];
 }
@@ -22,6 +32,8 @@ export interface MsdOptions {
   readonly maxOriginCount: number;
   /** A longer trajectory is sampled at a stride, after unwrapping every frame. */
   readonly maxPointCount: number;
+  /** In a slab or a wire, leaves out the motion across it, which is bounded and so no diffusion. */
+  readonly isAlongPeriodicAxes?: boolean;
 }
 
 /** Returns a function that takes consecutive frames and returns the unwrapped positions of each. */
@@ -50,6 +62,22 @@ function createUnwrapper(atomCount: number): (frame: TrajectoryFrame) => Float64
   };
 }
 
+/** Returns perpendicular unit vectors that span the periodic axes of a slab or a wire, and null for any other cell. */
+function findPeriodicDirections({ vectors, periodicity }: PeriodicCell): Vector3[] | null {
+  const [first, second, third] = vectors.filter((_, axis) => periodicity[axis]);
+  if (!first || third) return null;
+  const directions = second ? [first, computeCrossProduct(computeCrossProduct(first, second), first)] : [first];
+  return directions.map(normalizeVector);
+}
+
+/** Replaces each position by its components along `directions`. */
+function projectPositions(positions: Float64Array, directions: readonly Vector3[]): void {
+  for (let atom = 0; atom < positions.length / 3; atom++) {
+    const position = readVector(positions, atom);
+    for (const axis of AXES) positions[3 * atom + axis] = computeDotProduct(position, directions[axis] ?? ZERO_VECTOR);
+  }
+}
+
 function sumSquaredDisplacements(origin: Float64Array, current: Float64Array, atomIndices: Int32Array): number {
   let sum = 0;
   for (let index = 0; index < atomIndices.length; index++) {
@@ -67,7 +95,7 @@ export function computeMsd(
   atomElements: readonly string[],
   frames: Iterable<TrajectoryFrame>,
   frameCount: number,
-  { maxOriginCount, maxPointCount }: MsdOptions,
+  { maxOriginCount, maxPointCount, isAlongPeriodicAxes = false }: MsdOptions,
   reportProgress: ProgressReporter,
 ): MsdCurves {
   const frameStride = Math.max(Math.ceil(frameCount / maxPointCount), 1);
@@ -83,10 +111,13 @@ export function computeMsd(
   const unwrapFrame = createUnwrapper(atomElements.length);
 
   let frameIndex = 0;
+  let directions: Vector3[] | null = null;
   for (const frame of frames) {
     const positions = unwrapFrame(frame);
     const pointIndex = frameIndex++ / frameStride;
     if (!Number.isInteger(pointIndex)) continue;
+    directions = isAlongPeriodicAxes && frame.cell ? findPeriodicDirections(frame.cell) : null;
+    if (directions) projectPositions(positions, directions);
     if (pointIndex % originStride === 0) origins.push(positions);
     origins.forEach((origin, originIndex) => {
       const lag = pointIndex - originIndex * originStride;
@@ -98,6 +129,7 @@ export function computeMsd(
 
   return {
     frameStride,
+    dimensionCount: directions?.length,
     total: Array.from(
       originCounts,
       (originCount, lag) => groups.reduce((sum, { sums }) => sum + sums[lag], 0) / (originCount * atomElements.length),

@@ -28,14 +28,21 @@ export interface MsdAnalysis {
   /** The lag of each point, in `unit`. */
   readonly lags: readonly number[];
   readonly unit: 'ps' | 'frames';
+  /** 2 along a slab, 1 along a wire, and otherwise 3. */
+  readonly dimensionCount: number;
   readonly window: FitWindow;
   /** The total, then each element if there are several. */
   readonly curves: readonly FittedCurve[];
 }
 
+/** By dimension count, from 1. */
+const Y_LABELS = ['Axial MSD (Å²)', 'In-plane MSD (Å²)', 'MSD (Å²)'];
 const PICOSECONDS_PER_FEMTOSECOND = 0.001;
 
-export function analyzeMsd({ frameStride, total, elements }: MsdCurves, display: MsdDisplay): MsdAnalysis {
+export function analyzeMsd(
+  { frameStride, dimensionCount = 3, total, elements }: MsdCurves,
+  display: MsdDisplay,
+): MsdAnalysis {
   const { timeStepFemtoseconds: timeStep } = display;
   const lagStep = frameStride * (timeStep === null ? 1 : timeStep * PICOSECONDS_PER_FEMTOSECOND);
   const window = createFitWindow(total.length, display.fitStartFraction, display.fitEndFraction);
@@ -43,23 +50,24 @@ export function analyzeMsd({ frameStride, total, elements }: MsdCurves, display:
   return {
     lags: total.map((_, index) => index * lagStep),
     unit: timeStep === null ? 'frames' : 'ps',
+    dimensionCount,
     window,
     curves: curves.map(({ element, values }) => ({
       label: element,
       values,
-      fit: fitDiffusion(values, window, frameStride * (timeStep ?? NaN)),
+      fit: fitDiffusion(values, window, frameStride * (timeStep ?? NaN), dimensionCount),
     })),
   };
 }
 
-export function buildMsdPlot({ lags, unit, window, curves }: MsdAnalysis): PlotSpec {
+export function buildMsdPlot({ lags, unit, dimensionCount, window, curves }: MsdAnalysis): PlotSpec {
   const { startIndex, endIndex } = window;
   const { intercept, slope } = curves[0].fit;
   const band = [lags[startIndex], lags[endIndex]] as const;
   const fitValues = [startIndex, endIndex].map((index) => intercept + slope * index);
   return {
     xLabel: `Lag time (${unit})`,
-    yLabel: 'MSD (Å²)',
+    yLabel: Y_LABELS[dimensionCount - 1],
     xLimits: [0, lags[lags.length - 1]],
     band,
     series: [
