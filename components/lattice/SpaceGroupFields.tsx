@@ -15,6 +15,8 @@ import { formatSpaceGroupLabel, SpaceGroupSymbol } from './SpaceGroupSymbol';
 interface SpaceGroupFieldsProps {
   readonly system: CrystalSystem;
   readonly setting: SpaceGroupSetting;
+  /** For a cell that is in none of the group's tabulated settings. */
+  readonly isSettingHidden?: boolean;
   readonly onSystemChange: (system: CrystalSystem) => void;
   /** The setting can belong to another system. */
   readonly onSettingChange: (setting: SpaceGroupSetting) => void;
@@ -89,7 +91,7 @@ function SpaceGroupPicker({
 
 /** The crystal system, the space group and, where the group has several, its setting. */
 export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
-  const { system, setting, onSystemChange, onSettingChange } = props;
+  const { system, setting, isSettingHidden = false, onSystemChange, onSettingChange } = props;
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const settingOptions = listSettings(setting.number).map((value) => ({ value, label: describeSetting(value) }));
   return (
@@ -109,7 +111,7 @@ export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
           <SpaceGroupSymbol setting={setting} variant="fieldValue" />
         </PickerField>
       </FieldRow>
-      {settingOptions.length > 1 && (
+      {settingOptions.length > 1 && !isSettingHidden && (
         <SelectField label="Setting" options={settingOptions} value={setting} onChange={onSettingChange} />
       )}
       {isDialogOpen && <SpaceGroupPicker {...props} onClose={() => setIsDialogOpen(false)} />}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { useNonstandardGroup } from '../../../src/hooks/useNonstandardGroup';
 import { useProjectActions } from '../../../src/hooks/useProject';
 import { useWorkspaceActions, useWorkspaceState } from '../../../src/hooks/useWorkspace';
 import { changeSystem } from '../../../src/utils/structure/edits/change-lattice';
@@ -11,6 +12,7 @@ import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Chip } from '../../common/Chip';
 import { FieldRow } from '../../common/FieldRow';
+import { Notice } from '../../common/Notice';
 import { Panel } from '../../common/Panel';
 import { showErrorToast } from '../../common/toast';
 import { describeVolumeAndDensity } from '../../lattice/CellFields';
@@ -38,6 +40,7 @@ export function LatticeForm({ crystal, basis }: { crystal: Crystal; basis: Struc
   const [chosenSetting, setChosenSetting] = useState<SpaceGroupSetting | null>(null);
   const [isSupercellOpen, setIsSupercellOpen] = useState(false);
   const { lattice } = crystal;
+  const nonstandardGroup = useNonstandardGroup(crystal, basis);
 
   function chooseSystem(system: CrystalSystem): void {
     try {
@@ -47,14 +50,26 @@ export function LatticeForm({ crystal, basis }: { crystal: Crystal; basis: Struc
     }
   }
 
+  function chooseSetting(setting: SpaceGroupSetting): void {
+    if (setting.number === nonstandardGroup?.number) setPanel('symmetry');
+    else if (setting.hallNumber !== lattice.hallNumber) setChosenSetting(setting);
+  }
+
   return (
     <>
       <SpaceGroupFields
-        system={lattice.system}
-        setting={getSetting(lattice.hallNumber)}
+        system={nonstandardGroup?.crystalSystem ?? lattice.system}
+        setting={nonstandardGroup ?? getSetting(lattice.hallNumber)}
+        isSettingHidden={nonstandardGroup !== null}
         onSystemChange={chooseSystem}
-        onSettingChange={(setting) => setting.hallNumber !== lattice.hallNumber && setChosenSetting(setting)}
+        onSettingChange={chooseSetting}
       />
+      {nonstandardGroup && (
+        <Notice
+          message="Not the group’s standard cell or origin, so Add site adds one atom."
+          action={{ label: 'Convert', onPress: () => setPanel('symmetry') }}
+        />
+      )}
       <LiveCellFields
         key={[historyCount, lattice.system, lattice.hallNumber, lattice.supercellMatrix].join()}
         lattice={lattice}
