@@ -1,9 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createStyles, SIDE_PANEL_WIDTH } from '../../context/theme';
+import { SIDE_PANEL_WIDTH } from '../../context/theme';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
 import { Overlay } from './Overlay';
@@ -39,7 +38,6 @@ function OpenPanel({
   onCoverChange,
   ...bodyProps
 }: PanelProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const keyboardHeight = useKeyboardHeight();
@@ -52,43 +50,19 @@ function OpenPanel({
   useEffect(() => reportCover({ bottom, right }), [bottom, right]);
   useEffect(() => () => reportCover({ bottom: 0, right: 0 }), []);
 
-  const paddingBottom = keyboardHeight > 0 ? 0 : insets.bottom;
-  const header = <SurfaceHeader title={title} onClose={onClose} headerAction={headerAction} />;
-  const body = <SurfaceBody {...bodyProps} />;
   return (
     <Overlay isModal={isModal} onClose={onClose}>
-      {isWide ? (
-        <View
-          style={[
-            styles.side,
-            { width: sideWidth, paddingTop: insets.top + 8, paddingRight: insets.right, paddingBottom },
-          ]}
-        >
-          {header}
-          {body}
-        </View>
-      ) : (
-        <Sheet
-          header={header}
-          heightFraction={isModal ? 1 : 0.56}
-          isFullHeight={isFullHeight}
-          paddingBottom={paddingBottom}
-          onClose={onClose}
-          onHeightChange={setSheetHeight}
-        >
-          {body}
-        </Sheet>
-      )}
+      <Sheet
+        header={<SurfaceHeader title={title} onClose={onClose} headerAction={headerAction} />}
+        sideWidth={isWide ? sideWidth : null}
+        heightFraction={isModal ? 1 : 0.56}
+        isFullHeight={isFullHeight}
+        paddingBottom={keyboardHeight > 0 ? 0 : insets.bottom}
+        onClose={onClose}
+        onHeightChange={setSheetHeight}
+      >
+        <SurfaceBody {...bodyProps} />
+      </Sheet>
     </Overlay>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  side: {
-    flex: 1,
-    alignSelf: 'flex-end',
-    borderLeftWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-}));
