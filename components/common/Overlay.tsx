@@ -5,6 +5,7 @@ import { Portal } from 'react-native-paper';
 import { useTheme } from '../../context/theme';
 import { useBackButton } from '../../src/hooks/useBackButton';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
+import { blockSecondTap } from './DoubleTapGuard';
 import { ErrorCatcher } from './ErrorCatcher';
 import { ModalBackground, registerModal } from './ModalBackground';
 
@@ -21,6 +22,10 @@ export function Overlay({ isModal, onClose, children }: OverlayProps): ReactElem
   const keyboardHeight = useKeyboardHeight();
   const overlayId = useId();
   useBackButton(onClose);
+  useLayoutEffect(() => {
+    blockSecondTap();
+    return blockSecondTap;
+  }, []);
   useLayoutEffect(() => {
     if (!isModal) return undefined;
     // A tap on a button does not blur a native field, which would go on taking keys behind the scrim.

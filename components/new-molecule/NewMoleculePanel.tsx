@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import type { ProjectDraft } from '../../src/data/projects/types';
 import { useCreateProject } from '../../src/hooks/useCreateProject';
@@ -21,12 +21,9 @@ export function NewMoleculePanel({ onClose }: { onClose: () => void }): ReactEle
   const [source, setSource] = useState<'library' | 'generator'>('library');
   const [generatorText, setGeneratorText] = useState('');
   const [pendingExit, setPendingExit] = useState<Exit | null>(null);
-  const hasFinishedRef = useRef(false);
 
   const handleCreate = useCallback(
     (draft: ProjectDraft) => {
-      if (hasFinishedRef.current) return;
-      hasFinishedRef.current = true;
       onClose();
       createProject(draft);
     },

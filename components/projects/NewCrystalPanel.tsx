@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { getErrorText } from '../../src/data/error-text';
 import {
@@ -44,7 +44,6 @@ export function NewCrystalPanel({ onClose }: { onClose: () => void }): ReactElem
   const [cellStatus, setCellStatus] = useState<'untouched' | 'valid' | 'invalid'>('untouched');
   const [cellFieldsKey, setCellFieldsKey] = useState(0);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const hasCreatedRef = useRef(false);
   const { crystal, errorText } = useMemo(() => tryBuildCrystal(recipe), [recipe]);
   const name = typedName ?? suggestRecipeName(recipe);
   const nameError = findNameError(name);
@@ -61,8 +60,7 @@ export function NewCrystalPanel({ onClose }: { onClose: () => void }): ReactElem
   }
 
   function handleCreate(): void {
-    if (!crystal || hasCreatedRef.current) return;
-    hasCreatedRef.current = true;
+    if (!crystal) return;
     onClose();
     createProject({ name, source: recipe.elements.length === 0 ? 'blank' : 'preset', structure: crystal });
   }

@@ -14,6 +14,7 @@ import { useServices } from '../../context/services';
 import { useTheme } from '../../context/theme';
 import { WebViewComputeClient } from '../../src/data/worker/webview-compute-client';
 import { useProjectActions, useProjectState } from '../../src/hooks/useProject';
+import { DoubleTapGuard } from '../common/DoubleTapGuard';
 import { ModalBackground } from '../common/ModalBackground';
 import { showToast, ToastHost } from '../common/toast';
 import { ComputeHost } from './ComputeHost';
@@ -52,11 +53,13 @@ export function RootLayout(): ReactElement | null {
       {compute instanceof WebViewComputeClient && <ComputeHost client={compute} />}
       <QueryClientProvider client={queryClient}>
         <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>
-          <PaperProvider theme={PAPER_THEMES[colorScheme]}>
-            <ModalBackground style={{ flex: 1 }}>
-              <Stack screenOptions={SCREEN_OPTIONS} />
-            </ModalBackground>
-          </PaperProvider>
+          <DoubleTapGuard>
+            <PaperProvider theme={PAPER_THEMES[colorScheme]}>
+              <ModalBackground style={{ flex: 1 }}>
+                <Stack screenOptions={SCREEN_OPTIONS} />
+              </ModalBackground>
+            </PaperProvider>
+          </DoubleTapGuard>
         </ThemeProvider>
       </QueryClientProvider>
       <ToastHost />

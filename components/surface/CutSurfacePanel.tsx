@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorText } from '../../src/data/error-text';
@@ -41,7 +41,6 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
   const { setPanel } = useWorkspaceActions();
   const [parameters, setParameters] = useState(DEFAULT_SLAB_PARAMETERS);
   const [invalidLabels, setInvalidLabels] = useState<string[]>([]);
-  const hasCreatedRef = useRef(false);
   const symmetryJob = useJobResult(
     'findSymmetry',
     useMemo(() => ({ crystal }), [crystal]),
@@ -58,8 +57,7 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
   const updateParameters = (changes: Partial<SlabParameters>): void => setParameters({ ...parameters, ...changes });
 
   function createSlabProject(): void {
-    if (!slab || hasCreatedRef.current) return;
-    hasCreatedRef.current = true;
+    if (!slab) return;
     createProject({ name: createSlabName(crystal, parameters), source: 'surface', structure: slab.crystal });
     setPanel('plane');
   }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 
 import type { ProjectDraft } from '../data/projects/types';
 import { useProjectActions } from './useProject';
@@ -10,11 +10,17 @@ export function navigateToWorkspace(): void {
   router.navigate('/workspace');
 }
 
-/** Returns a function that creates a project and shows it in the Workspace. */
+/**
+ * Returns a function that creates a project and shows it in the Workspace. The caller is a form that then closes, so
+ * only the first call acts: a second one is the rest of a double tap.
+ */
 export function useCreateProject(): (draft: ProjectDraft) => void {
   const { createProject } = useProjectActions();
+  const hasCreatedRef = useRef(false);
   return useCallback(
     (draft) => {
+      if (hasCreatedRef.current) return;
+      hasCreatedRef.current = true;
       createProject(draft);
       navigateToWorkspace();
     },
