@@ -23,7 +23,7 @@ function startRun({ structure = STRAINED_ETHANE, isReplayed = false, compute = n
     runJob: (_name, _input, options) =>
       new Promise((resolve, reject) => Object.assign(job, options, { resolve, reject })),
   };
-  const { store: projectStore, actions } = createTestStore();
+  const { store: projectStore, actions, readStoredProject } = createTestStore();
   actions.createProject({ name: 'Test', source: 'blank', structure });
   const store = createOptimizationStore(projectStore, compute ?? manualCompute);
   store.startRun({ releasesFramework: false, isReplayed });
@@ -35,7 +35,7 @@ function startRun({ structure = STRAINED_ETHANE, isReplayed = false, compute = n
     job.onProgress(PROGRESS);
     await jest.advanceTimersByTimeAsync(10);
   };
-  return { store, actions, job, finishJob, reportProgress, getProject: projectStore.getState };
+  return { store, actions, job, finishJob, reportProgress, readStoredProject, getProject: projectStore.getState };
 }
 
 test('progress is shown as the preview and leaves the structure alone', async () => {
@@ -89,6 +89,29 @@ test('the result does not land in another project, even one with the same struct
   await finishJob();
   store.dispose();
   expect(getProject().document.structure).toBe(STRAINED_ETHANE);
+});
+
+test('opening another project saves the last state of the run', async () => {
+  const { actions, reportProgress, readStoredProject, getProject } = startRun();
+  await reportProgress();
+  const { id } = getProject().document.project;
+  actions.createProject({ name: 'Other', source: 'blank', structure: SILICON });
+  expect((await readStoredProject(id)).structure.sites).toEqual(displaceSites(STRAINED_ETHANE, PROGRESS.frame));
+});
+
+test('a restart in the middle of a run finds the structure from before it', async () => {
+  const { reportProgress, readStoredProject } = startRun();
+  await reportProgress();
+  expect((await readStoredProject()).structure).toEqual(STRAINED_ETHANE);
+});
+
+test('a killed worker leaves the last state as one edit', async () => {
+  const { job, reportProgress, getProject } = startRun();
+  await reportProgress();
+  job.reject(new DomainError('worker-terminated', 'the WebView was terminated'));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(getProject().document.structure.sites).toEqual(displaceSites(STRAINED_ETHANE, PROGRESS.frame));
+  expect(getProject().undoStack).toMatchObject([{ label: 'Optimise' }]);
 });
 
 test('a failed job clears the preview and keeps its error', async () => {

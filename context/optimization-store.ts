@@ -1,7 +1,7 @@
 /** One project's Optimise: runs the job, shows its frames as the preview, and commits one undoable edit. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { ComputeClient } from '../src/data/worker/compute-client';
+import { isWorkerFailure, type ComputeClient } from '../src/data/worker/compute-client';
 import type { StopReason } from '../src/utils/force-field/minimizer';
 import { displaceSites, type OptimizationFrame } from '../src/utils/force-field/optimization-frame';
 import type { OptimizationResult, OptimizationScope, OptimizationSnapshot } from '../src/utils/force-field/optimize';
@@ -11,7 +11,7 @@ import { diffStructures } from '../src/utils/structure/patch';
 import type { Structure } from '../src/utils/structure/types';
 import type { ProjectStore } from './project-store';
 
-/** `outdated`: the structure was edited, or another project was opened, during or after the run. */
+/** `outdated`: the structure was edited during or after the run, or its project was closed. */
 type OptimizationStatus = 'running' | StopReason | 'cancelled' | 'outdated' | 'failed';
 
 export interface OptimizationState {
@@ -46,7 +46,7 @@ interface Run {
   /** Set once the result is committed. */
   result: OptimizationResult | null;
   timer: ReturnType<typeof setTimeout> | null;
-  unsubscribe: () => void;
+  readonly unsubscribe: () => void;
 }
 
 const REPLAY_INTERVAL_MS = 40;
@@ -56,7 +56,7 @@ const STARTING_STATE = { status: 'running', snapshot: null, error: null } as con
 
 export function createOptimizationStore(projectStore: ProjectStore, compute: ComputeClient): OptimizationStore {
   const store = createStore<OptimizationState>(() => ({ ...STARTING_STATE, scope: null }));
-  const { commitEdit, setPreview } = projectStore.actions;
+  const { commitEdit, setPreview, addClosingListener } = projectStore.actions;
   let currentRun: Run | null = null;
   let ownPreview: Structure | null = null;
 
@@ -125,7 +125,10 @@ export function createOptimizationStore(projectStore: ProjectStore, compute: Com
         result.replayFrames.filter(({ stepCount }) => isReplayed && stepCount > shownStepCount),
       );
     } catch (error) {
-      if (!signal.aborted) endRun(run, { status: 'failed', snapshot: null, error });
+      if (signal.aborted) return;
+      const snapshot = isWorkerFailure(error) ? run.latestSnapshot : null;
+      if (snapshot) commitFrame(run, snapshot.frame);
+      endRun(run, { status: 'failed', snapshot, error });
     }
   }
 
@@ -143,6 +146,22 @@ export function createOptimizationStore(projectStore: ProjectStore, compute: Com
     currentRun = null;
   }
 
+  /** Returns the function that stops watching. */
+  function watchProject(projectId: string): () => void {
+    const removeClosingListener = addClosingListener(cancelRun);
+    const unsubscribe = projectStore.subscribe(({ document }) => {
+      const run = currentRun;
+      if (!run || run.expectedStructure === null) return;
+      if (document?.project.id === projectId && document.structure === run.expectedStructure) return;
+      run.unsubscribe();
+      endRun(run, { status: 'outdated', snapshot: null });
+    });
+    return () => {
+      removeClosingListener();
+      unsubscribe();
+    };
+  }
+
   function startRun(options: RunOptions): void {
     dispose();
     const { document } = projectStore.getState();
@@ -154,12 +173,7 @@ export function createOptimizationStore(projectStore: ProjectStore, compute: Com
       latestSnapshot: null,
       result: null,
       timer: null,
-      unsubscribe: projectStore.subscribe(({ document: current }) => {
-        const isCurrent = current?.project.id === document.project.id && current.structure === run.expectedStructure;
-        if (isCurrent || run.expectedStructure === null) return;
-        run.unsubscribe();
-        endRun(run, { status: 'outdated', snapshot: null });
-      }),
+      unsubscribe: watchProject(document.project.id),
     };
     currentRun = run;
     store.setState(STARTING_STATE);

@@ -8,6 +8,7 @@ export function createListActions(context: ActionContext): ListActions {
   const { store, storage, generateId, saveDocument, recordSaveOutcome, stageDataset } = context;
   /** The project most recently asked for, so that a slow load cannot replace a later one. */
   let requestedProjectId: string | null = null;
+  const closingListeners = new Set<() => void>();
 
   function getOpenDocument(projectId: string): ProjectDocument | null {
     const { document } = store.getState();
@@ -24,6 +25,7 @@ export function createListActions(context: ActionContext): ListActions {
   }
 
   function showDocument(document: ProjectDocument): void {
+    closingListeners.forEach((listener) => listener());
     redrawStaleThumbnail();
     requestedProjectId = document.project.id;
     store.setState({ ...CLOSED_PROJECT_STATE, document });
@@ -96,6 +98,11 @@ export function createListActions(context: ActionContext): ListActions {
 
     async retrySave() {
       recordSaveOutcome(await storage.saveUnsavedProjects());
+    },
+
+    addClosingListener(listener) {
+      closingListeners.add(listener);
+      return () => closingListeners.delete(listener);
     },
   };
 }

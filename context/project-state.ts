@@ -50,6 +50,8 @@ export interface ListActions {
   duplicateProject(summary: ProjectSummary): Promise<void>;
   deleteProject(projectId: string): Promise<void>;
   retrySave(): Promise<void>;
+  /** `listener` runs just before another project replaces the open one, and can still edit it. Returns the remover. */
+  addClosingListener(listener: () => void): () => void;
 }
 
 export const CLOSED_PROJECT_STATE = { document: null, preview: null, undoStack: [], redoStack: [] } as const;

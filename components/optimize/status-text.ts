@@ -53,8 +53,10 @@ export function describeStatus({ status, snapshot, error }: OptimizationState): 
     }
     case 'outdated':
       return { title: 'The structure has changed', detail: 'Optimise again to relax it as it is now.', tone: 'info' };
-    case 'failed':
-      return { title: 'Could not optimise', detail: getErrorText(error), tone: 'warning' };
+    case 'failed': {
+      const detail = snapshot ? `${getErrorText(error)} The last state is kept.` : getErrorText(error);
+      return { title: 'Could not optimise', detail, tone: 'warning' };
+    }
     default:
       return { title: 'Relaxing…', detail: `Target gradient: ${TOLERANCE_TEXT}`, tone: 'info' };
   }
