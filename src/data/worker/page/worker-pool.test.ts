@@ -49,3 +49,10 @@ test('a crashed worker fails its job and is replaced', () => {
   runJob(2);
   expect([responses[0].type, workers[1].jobIds]).toEqual(['error', [2]]);
 });
+
+test('a worker that fails while idle gets no job', () => {
+  const { runJob, workers } = createPool();
+  workers[0].onerror({ message: 'the script could not be loaded' });
+  runJob(1);
+  expect(workers.map(({ jobIds }) => jobIds)).toEqual([[], [1]]);
+});

@@ -6,7 +6,7 @@ export class WorkerPool {
   private readonly respond: (response: JobResponse) => void;
   private readonly workersByJobId = new Map<number, Worker>();
   /** Kept between jobs, so that the next one starts with its code loaded and compiled. */
-  private idleWorker: Worker | null;
+  private idleWorker: Worker | null = null;
   private persistentWorker: Worker | null = null;
   /** The first request is running; the others wait here, where a stale one can still be dropped. */
   private persistentRequests: RunRequest[] = [];
@@ -14,7 +14,7 @@ export class WorkerPool {
   constructor(createWorker: () => Worker, respond: (response: JobResponse) => void) {
     this.createWorker = createWorker;
     this.respond = respond;
-    this.idleWorker = createWorker();
+    this.keepIdleWorker(createWorker());
   }
 
   runJob(request: RunRequest): void {
@@ -28,7 +28,17 @@ export class WorkerPool {
       (request, index) => index === 0 || request.jobId !== jobId,
     );
     this.workersByJobId.get(jobId)?.terminate();
-    if (this.workersByJobId.delete(jobId)) this.idleWorker ??= this.createWorker();
+    if (this.workersByJobId.delete(jobId) && !this.idleWorker) this.keepIdleWorker(this.createWorker());
+  }
+
+  private keepIdleWorker(worker: Worker): void {
+    this.idleWorker?.terminate();
+    this.idleWorker = worker;
+    // A worker whose script fails to load reports that once, and would then take a job without ever answering.
+    worker.onerror = () => {
+      worker.terminate();
+      if (this.idleWorker === worker) this.idleWorker = null;
+    };
   }
 
   private runOnOwnWorker(request: RunRequest): void {
@@ -37,9 +47,7 @@ export class WorkerPool {
     this.workersByJobId.set(request.jobId, worker);
     this.startJob(worker, request, (hasCrashed) => {
       // A worker that was terminated can still deliver the result that it had already posted.
-      if (!this.workersByJobId.delete(request.jobId) || hasCrashed) return;
-      this.idleWorker?.terminate();
-      this.idleWorker = worker;
+      if (this.workersByJobId.delete(request.jobId) && !hasCrashed) this.keepIdleWorker(worker);
     });
   }
 
