@@ -1,5 +1,5 @@
+import { offsetPoint } from '../../src/utils/geometry/point';
 import type { BondStereo } from '../../src/utils/molecule/drawing/drawing';
-import { offsetPoint } from '../../src/utils/molecule/drawing/point';
 import type { Tool } from '../../src/utils/molecule/drawing/tools';
 import type { BondOrder } from '../../src/utils/structure/types';
 import { ICONS } from '../common/icons';

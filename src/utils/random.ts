@@ -6,3 +6,10 @@ export function createRandomGenerator(seed: number): () => number {
     return state / 2 ** 32;
   };
 }
+
+const GOLDEN_RATIO_FRACTION = (Math.sqrt(5) - 1) / 2;
+
+/** Returns term `index` of the golden-ratio sequence, which covers [0, 1) evenly and has no period. */
+export function getLowDiscrepancyValue(index: number): number {
+  return (index * GOLDEN_RATIO_FRACTION) % 1;
+}

@@ -1,9 +1,9 @@
+import { computeBounds, measureDistance, type Point } from '../../../src/utils/geometry/point';
 import { depictMolecule } from '../../../src/utils/molecule/depiction/depict-molecule';
 import type { Depiction } from '../../../src/utils/molecule/depiction/depiction';
 import { convertToMolecule, summarizeDrawing } from '../../../src/utils/molecule/drawing/chemistry';
 import { EMPTY_DRAWING, type Drawing } from '../../../src/utils/molecule/drawing/drawing';
 import type { CanvasTheme, HostMessage, PageMessage } from '../../../src/utils/molecule/drawing/editor-protocol';
-import { computeBounds, measureDistance, type Point } from '../../../src/utils/molecule/drawing/point';
 import { findStartTarget, findTarget, isTap, type Stroke } from '../../../src/utils/molecule/drawing/stroke';
 import { tidyDrawing } from '../../../src/utils/molecule/drawing/tidy';
 import { applyStroke } from '../../../src/utils/molecule/drawing/tools';

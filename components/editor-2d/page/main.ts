@@ -1,8 +1,8 @@
 import labelFontUrl from '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
 
 import { connectToHost } from '../../../src/data/webview/page-bridge';
+import type { Point } from '../../../src/utils/geometry/point';
 import type { HostMessage, PageMessage } from '../../../src/utils/molecule/drawing/editor-protocol';
-import type { Point } from '../../../src/utils/molecule/drawing/point';
 import { CanvasController } from './canvas-controller';
 import { mountSvgCanvas } from './svg-canvas';
 

@@ -1,4 +1,4 @@
-import { computeMeanPoint, measureDistance, type Point } from '../../../src/utils/molecule/drawing/point';
+import { computeMeanPoint, measureDistance, type Point } from '../../../src/utils/geometry/point';
 
 export interface TouchListener {
   /** One finger is down. `path` has one point until the finger has left the tap slop. */

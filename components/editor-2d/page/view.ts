@@ -1,4 +1,4 @@
-import type { Bounds, Point } from '../../../src/utils/molecule/drawing/point';
+import type { Bounds, Point } from '../../../src/utils/geometry/point';
 import { clampValue } from '../../../src/utils/numbers';
 
 /** Screen points are measured from the centre of the canvas, so that rotating the device keeps the drawing centred. */

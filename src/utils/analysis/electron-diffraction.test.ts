@@ -4,7 +4,7 @@ import { computeAngleDegrees } from '../geometry/vector';
 import { buildSupercell } from '../structure/edits/supercell';
 import { findSymmetry } from '../symmetry/find-symmetry';
 import { getStandardSetting } from '../symmetry/space-groups';
-import { buildPrimitiveCell } from '../symmetry/symmetry-dataset';
+import { buildPrimitiveCell } from '../symmetry/standard-cells';
 import { computeElectronPattern } from './electron-diffraction';
 import { computeElectronWavelength } from './electron-optics';
 

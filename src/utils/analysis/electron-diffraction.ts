@@ -1,18 +1,17 @@
 /** The kinematic zero-order Laue zone: I = |F|² of every reflection with hu + kv + lw = 0, with a maximum of 100. */
 import { DomainError } from '../errors';
 import { computeCellVolume, computeReciprocalVectors } from '../geometry/cell';
+import { reduceIndices } from '../geometry/coprime-indices';
 import { multiplyVectorMatrix } from '../geometry/matrix';
 import {
   computeCrossProduct,
   computeDotProduct,
   computeLength,
-  mapVector,
   normalizeVector,
   readVector,
   type Vector3,
 } from '../geometry/vector';
 import type { ProgressReporter } from '../jobs/types';
-import { computeGreatestCommonDivisor } from '../numbers';
 import type { Crystal } from '../structure/types';
 import { findIndexing } from './indexing';
 import { negateIndices, rankIndices, transformIndices, type IndexBasis, type MillerIndices } from './miller-indices';
@@ -56,15 +55,6 @@ function validateZoneAxis(zoneAxis: Vector3): void {
   throw new DomainError('invalid-zone-axis', message, { field: 'zoneIndex' });
 }
 
-/** Returns the shortest integer vector along a rational `direction`. */
-function findLatticeDirection(direction: Vector3): Vector3 {
-  let multiplier = 1;
-  while (direction.some((value) => Math.abs(value * multiplier - Math.round(value * multiplier)) > 1e-5)) multiplier++;
-  const integers = mapVector(direction, (value) => Math.round(value * multiplier));
-  const divisor = integers.reduce(computeGreatestCommonDivisor);
-  return mapVector(integers, (value) => value / divisor);
-}
-
 function validateSpotCount({ lattice }: Crystal, axis: Vector3, gMax: number): void {
   const spotsPerArea = computeCellVolume(lattice.vectors) / computeLength(multiplyVectorMatrix(axis, lattice.vectors));
   const gLimit = Math.sqrt(MAX_SPOT_COUNT / (Math.PI * spotsPerArea));
@@ -83,7 +73,7 @@ export function computeElectronPattern(
   const reduced = reduceCrystal(crystal);
   const { vectors } = reduced.crystal.lattice;
   const givenAxis = indexBasis === 'cell' ? zoneAxis : multiplyVectorMatrix(zoneAxis, toConventional);
-  const axis = findLatticeDirection(multiplyVectorMatrix(givenAxis, reduced.toGivenCell));
+  const axis = reduceIndices(multiplyVectorMatrix(givenAxis, reduced.toGivenCell));
   const radius = Math.min(gMax, MAX_FORM_FACTOR_G);
   validateSpotCount(reduced.crystal, axis, radius);
 

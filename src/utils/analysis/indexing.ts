@@ -2,7 +2,7 @@
 import { hasErrorCode } from '../errors';
 import { IDENTITY_MATRIX, invertMatrix, multiplyMatrices, transposeMatrix, type Matrix3 } from '../geometry/matrix';
 import type { Crystal } from '../structure/types';
-import { findSymmetry } from '../symmetry/find-symmetry';
+import { canFindSymmetry, findSymmetry } from '../symmetry/find-symmetry';
 import { isUniformScale } from '../symmetry/index-matrix';
 import { parseOperation } from '../symmetry/operation';
 import { getSetting } from '../symmetry/space-groups';
@@ -43,8 +43,7 @@ function searchIndexing(crystal: Crystal): Indexing {
 
 /** A crystal with no consistent space group, such as one with overlapping sites, is indexed in its own cell. */
 export function findIndexing(crystal: Crystal): Indexing {
-  // The search needs WebAssembly, which iOS removes in Lockdown Mode.
-  if (typeof WebAssembly === 'undefined') return getOwnIndexing(crystal);
+  if (!canFindSymmetry()) return getOwnIndexing(crystal);
   try {
     return searchIndexing(crystal);
   } catch (error) {

@@ -5,6 +5,7 @@ import { DomainError } from '../errors';
 import { createFileError, createValueError, type FileLocation } from '../formats/text/file-error';
 import { LineReader } from '../formats/text/line-reader';
 import { parseNumber } from '../formats/text/number';
+import { findMinimumBy, sumValues } from '../numbers';
 
 export interface MeasuredPattern {
   /** Increasing. */
@@ -76,10 +77,10 @@ function scoreRow({ isNumeric, fields }: Row): number {
 function chooseDelimiter(lines: readonly Line[]): string {
   const step = Math.ceil(lines.length / DELIMITER_SAMPLE_SIZE);
   const sample = lines.filter((_, index) => index % step === 0);
-  const scores = DELIMITERS.map((delimiter) =>
-    sample.reduce((sum, line) => sum + scoreRow(splitLine(line, delimiter)), 0),
+  return findMinimumBy(
+    DELIMITERS,
+    (delimiter) => -sumValues(sample.map((line) => scoreRow(splitLine(line, delimiter)))),
   );
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
 }
 
 /** Returns the indices of the 2θ and intensity columns: those that the header names, or else the first two. */

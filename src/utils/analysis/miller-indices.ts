@@ -1,6 +1,6 @@
 /** Converts and compares Miller indices. */
 import { multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
-import { mapVector, scaleVector, type Vector3 } from '../geometry/vector';
+import { mapVector, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 
 /** Which cell the indices on screen refer to. */
 export type IndexBasis = 'conventional' | 'cell';
@@ -8,17 +8,18 @@ export type IndexBasis = 'conventional' | 'cell';
 /** One reflection in both bases. Conventional indices are fractional for a superstructure below the tolerance. */
 export type MillerIndices = Readonly<Record<IndexBasis, Vector3>>;
 
-/** A rank tells apart indices up to ±2048 in steps of 1/16, within the 53 bits of a double. */
+/** A rank distinguishes indices up to ±2048 in steps of 1/16, within the 53 bits of a double. */
 const RANK_STEPS_PER_INDEX = 16;
 const RANK_RADIX = 2 ** 16;
 
-/** Returns the indices in the cell whose vectors are `matrix` · the present vectors, free of rounding error. */
+/** Returns the indices in the cell whose vectors are `matrix` · the present vectors, without rounding error or −0. */
 export function transformIndices(matrix: Matrix3, hkl: Vector3): Vector3 {
   return mapVector(multiplyMatrixVector(matrix, hkl), (index) => Math.round(index * 1e6) / 1e6 + 0);
 }
 
+/** Subtraction, unlike negation, gives no −0. */
 export function negateIndices(hkl: Vector3): Vector3 {
-  return mapVector(scaleVector(hkl, -1), (index) => index + 0);
+  return subtractVectors(ZERO_VECTOR, hkl);
 }
 
 /**

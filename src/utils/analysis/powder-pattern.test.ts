@@ -7,7 +7,7 @@ import { createRandomGenerator } from '../random';
 import { buildSupercell } from '../structure/edits/supercell';
 import { findSymmetry } from '../symmetry/find-symmetry';
 import { getStandardSetting, listSettings } from '../symmetry/space-groups';
-import { buildPrimitiveCell } from '../symmetry/symmetry-dataset';
+import { buildPrimitiveCell } from '../symmetry/standard-cells';
 import { DEFAULT_POWDER_PARAMETERS } from './powder-parameters';
 import { computePowderPattern } from './powder-pattern';
 import { buildReflectionList, listReflectionRows } from './reflections';

@@ -34,7 +34,7 @@ const MAX_FRIEDEL_PAIR_COUNT = 1_000_000;
 /** A sort key is an angle in microdegrees times this, plus an index, which sorts faster than a comparator does. */
 const SORT_KEY_RADIX = 2 ** 24;
 
-/** Throws if the range is empty, past the form-factor tables, or too much work for `crystal`. */
+/** Throws if the range is empty, past the form-factor tables, or has too many terms for `crystal`. */
 function validatePowderParameters({ lattice, sites }: Crystal, parameters: PowderParameters): void {
   const { wavelengthAngstrom, twoThetaMinDegrees, twoThetaMaxDegrees, fwhmDegrees, bFactor } = parameters;
   validateParameters({ wavelengthAngstrom, twoThetaMinDegrees, twoThetaMaxDegrees, fwhmDegrees, bFactor });
@@ -44,12 +44,12 @@ function validatePowderParameters({ lattice, sites }: Crystal, parameters: Powde
     throw new DomainError('powder-range-empty', message, { field });
   }
   const maxPairCount = Math.min(MAX_FRIEDEL_PAIR_COUNT, MAX_TERM_COUNT / sites.length);
-  const workLimit = Math.cbrt(maxPairCount / estimateFriedelPairCount(lattice.vectors, 1));
-  const gLimit = parameters.radiation === 'xray' ? Math.min(workLimit, MAX_FORM_FACTOR_G) : workLimit;
+  const termLimitG = Math.cbrt(maxPairCount / estimateFriedelPairCount(lattice.vectors, 1));
+  const gLimit = parameters.radiation === 'xray' ? Math.min(termLimitG, MAX_FORM_FACTOR_G) : termLimitG;
   if (convertTwoThetaToG(twoThetaMaxDegrees, wavelengthAngstrom) <= gLimit) return;
   const maximum = Math.floor(10 * convertGToTwoTheta(gLimit, wavelengthAngstrom)) / 10;
   throw new DomainError(
-    gLimit === workLimit ? 'powder-too-many-reflections' : 'powder-beyond-form-factors',
+    gLimit === termLimitG ? 'powder-too-many-reflections' : 'powder-beyond-form-factors',
     `${field} ${twoThetaMaxDegrees} exceeds ${maximum}, the limit for this cell at ${wavelengthAngstrom} Å`,
     { field, maximum },
   );

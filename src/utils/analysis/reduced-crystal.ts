@@ -4,7 +4,7 @@ import { readVector } from '../geometry/vector';
 import { createCrystal, createLattice } from '../structure/structure';
 import type { Crystal } from '../structure/types';
 import { reduceToPrimitive } from '../symmetry/primitive-reduction';
-import { createTypedCell } from '../symmetry/site-locator';
+import { createTypedCell } from '../symmetry/typed-cell';
 
 export interface ReducedCrystal {
   readonly crystal: Crystal;

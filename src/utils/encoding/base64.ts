@@ -18,3 +18,15 @@ export function encodeBase64(values: ArrayBufferView): string {
 export function decodeBase64(text: string): ArrayBuffer {
   return toByteArray(text).buffer as ArrayBuffer;
 }
+
+/** Decodes consecutive base64 strings, each with its own padding, into one array. */
+export function decodeBase64Chunks(chunks: readonly string[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + (3 * chunk.length) / 4, 0));
+  let length = 0;
+  for (const chunk of chunks) {
+    const chunkBytes = toByteArray(chunk);
+    bytes.set(chunkBytes, length);
+    length += chunkBytes.length;
+  }
+  return bytes.subarray(0, length);
+}

@@ -2,7 +2,8 @@
 import { DomainError } from '../errors';
 import type { PeriodicCell } from '../geometry/cell';
 import { findNeighbors } from '../geometry/neighbors';
-import { encodeImageOffset, type GraphBond, type MolecularGraph } from '../molecule/topology/graph';
+import type { GraphBond, MolecularGraph } from '../molecule/topology/graph';
+import { packVector } from '../structure/bonding/packed-offset';
 
 const OVERLAP_ANGSTROM = 0.5;
 const MAX_OVERLAP_COUNT = 20_000;
@@ -28,7 +29,7 @@ export function findOverlaps(positions: Float64Array, cell: PeriodicCell | null)
  */
 export function listOverlapBonds(graph: MolecularGraph, positions: Float64Array, cell: PeriodicCell): GraphBond[] {
   return findOverlaps(positions, cell).filter(({ indexA, indexB, imageOffset }) => {
-    const code = encodeImageOffset(...imageOffset);
-    return !graph.edges[indexA].some((edge) => graph.targets[edge] === indexB && graph.imageCodes[edge] === code);
+    const offset = packVector(imageOffset);
+    return !graph.edges[indexA].some((edge) => graph.targets[edge] === indexB && graph.packedOffsets[edge] === offset);
   });
 }

@@ -2,13 +2,14 @@
 import { multiplyVectorMatrix } from '../geometry/matrix';
 import { findNeighbors } from '../geometry/neighbors';
 import { ZERO_VECTOR } from '../geometry/vector';
-import { encodeImageOffset, type MolecularGraph } from '../molecule/topology/graph';
+import type { MolecularGraph } from '../molecule/topology/graph';
+import { packOffset } from '../structure/bonding/packed-offset';
 import { assertPairCount } from './overlaps';
 import type { TypedSystem } from './typed-system';
 
 /** Pairs are stored in runs that share their first atom and their lattice translation. */
 export interface PairList {
-  /** Three integers a run: the first atom, the offset into `translations`, and the run's start in `partners`. */
+  /** Three integers a run: the first atom, its start in `translations`, and the run's start in `partners`. */
   readonly runs: Int32Array;
   readonly partners: Int32Array;
   /** Cartesian x, y, z translations of the partners. */
@@ -36,13 +37,13 @@ class IntegerBuffer {
   }
 }
 
-/** Returns the keys, atom + atomCount × image code, of the images within two bonds of `atom`. */
-function listExcludedKeys({ edges, targets, imageCodes }: MolecularGraph, atom: number): number[] {
+/** Returns the keys, atom + atomCount × packed offset, of the images within two bonds of `atom`. */
+function listExcludedKeys({ edges, targets, packedOffsets }: MolecularGraph, atom: number): number[] {
   const keys: number[] = [];
   for (const edge of edges[atom]) {
-    keys.push(targets[edge] + edges.length * imageCodes[edge]);
+    keys.push(targets[edge] + edges.length * packedOffsets[edge]);
     for (const nextEdge of edges[targets[edge]]) {
-      keys.push(targets[nextEdge] + edges.length * (imageCodes[edge] + imageCodes[nextEdge]));
+      keys.push(targets[nextEdge] + edges.length * (packedOffsets[edge] + packedOffsets[nextEdge]));
     }
   }
   return keys;
@@ -76,29 +77,29 @@ export function listNearbyPairs(
   const runs = new IntegerBuffer();
   const partners = new IntegerBuffer();
   const translations: number[] = [];
-  const translationOffsets = new Map<number, number>();
+  const translationStarts = new Map<number, number>();
   let runAtom = -1;
-  let runCode = 0;
+  let runOffset = 0;
 
   findNeighbors(positions, cell, cutoffAngstrom, (first, second, squaredDistance, offsetA, offsetB, offsetC) => {
     if (fixedFlags[first] && fixedFlags[second]) return;
-    const code = encodeImageOffset(offsetA, offsetB, offsetC);
+    const packedOffset = packOffset(offsetA, offsetB, offsetC);
     if (squaredDistance < maxExcludedSquaredDistance) {
-      if ((excludedKeys[first] ??= listExcludedKeys(graph, first)).includes(second + atomCount * code)) return;
+      if ((excludedKeys[first] ??= listExcludedKeys(graph, first)).includes(second + atomCount * packedOffset)) return;
     }
-    if (first !== runAtom || code !== runCode) {
-      let translationOffset = translationOffsets.get(code);
-      if (translationOffset === undefined) {
-        translationOffset = translations.length;
-        translationOffsets.set(code, translationOffset);
+    if (first !== runAtom || packedOffset !== runOffset) {
+      let translationStart = translationStarts.get(packedOffset);
+      if (translationStart === undefined) {
+        translationStart = translations.length;
+        translationStarts.set(packedOffset, translationStart);
         translations.push(...(cell ? multiplyVectorMatrix([offsetA, offsetB, offsetC], cell.vectors) : ZERO_VECTOR));
       }
       assertPairCount(partners.length, MAX_PAIR_COUNT);
       runs.push(first);
-      runs.push(translationOffset);
+      runs.push(translationStart);
       runs.push(partners.length);
       runAtom = first;
-      runCode = code;
+      runOffset = packedOffset;
     }
     partners.push(second);
   });

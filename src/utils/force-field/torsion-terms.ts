@@ -44,7 +44,7 @@ function chooseTorsionForm({ topology, types }: TypedSystem, axisEdge: number, h
 /** The barrier of a bond is shared equally among the torsions about it. */
 function buildBondTorsions(system: TypedSystem, axisEdge: number): TorsionTerm[] {
   const { covalentGraph: graph, domainCounts } = system.topology;
-  const { edges, targets, imageCodes } = graph;
+  const { edges, targets, packedOffsets } = graph;
   const isSp2 = (edge: number): boolean => domainCounts[targets[edge]] === SP2;
   const edgePairs: (readonly [number, number])[] = [];
   for (const firstEdge of edges[getSourceAtom(graph, axisEdge)]) {
@@ -52,7 +52,7 @@ function buildBondTorsions(system: TypedSystem, axisEdge: number): TorsionTerm[]
       if (firstEdge === axisEdge || lastEdge === reverseEdge(axisEdge)) continue;
       const closesTriangle =
         targets[firstEdge] === targets[lastEdge] &&
-        imageCodes[firstEdge] === imageCodes[axisEdge] + imageCodes[lastEdge];
+        packedOffsets[firstEdge] === packedOffsets[axisEdge] + packedOffsets[lastEdge];
       if (!closesTriangle) edgePairs.push([firstEdge, lastEdge]);
     }
   }

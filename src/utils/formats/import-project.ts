@@ -1,5 +1,5 @@
 /** Turns a file into the parts of a new project. It runs in the worker, since it can embed and search for symmetry. */
-import { decodeBase64 } from '../encoding/base64';
+import { decodeBase64Chunks } from '../encoding/base64';
 import { DomainError } from '../errors';
 import type { ProgressReporter } from '../jobs/types';
 import { embedMolfile } from '../molecule/embedding/embed';
@@ -7,7 +7,7 @@ import { buildThumbnail, type Thumbnail } from '../scene/thumbnail';
 import type { Dataset } from '../structure/dataset';
 import { isCrystal } from '../structure/structure';
 import type { Structure } from '../structure/types';
-import { labelSymmetry } from '../symmetry/find-symmetry';
+import { canFindSymmetry, labelSymmetry } from '../symmetry/find-symmetry';
 import { P1_HALL_NUMBER } from '../symmetry/space-groups';
 import { assertAtomsSeparated } from './molecule-bonds';
 import { readStructureFile, readStructureText, type StructureFile } from './read-structure-file';
@@ -35,26 +35,13 @@ export interface ImportedProject {
   readonly chunks: readonly string[];
 }
 
-/** The share of the progress that reading takes. */
+/** The fraction of the progress that reading takes. */
 const READING_FRACTION = 0.9;
-
-function joinChunks(chunks: readonly string[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + (3 * chunk.length) / 4, 0));
-  let length = 0;
-  for (const chunk of chunks) {
-    const chunkBytes = new Uint8Array(decodeBase64(chunk));
-    bytes.set(chunkBytes, length);
-    length += chunkBytes.length;
-  }
-  return bytes.subarray(0, length);
-}
 
 function completeStructure({ structure, flatMolfile }: StructureFile, notices: ImportNotice[]): Structure {
   if (isCrystal(structure)) {
     assertAtomsSeparated(structure);
-    // The search needs WebAssembly, which iOS removes in Lockdown Mode.
-    const canSearch = typeof WebAssembly !== 'undefined';
-    return canSearch && structure.lattice.hallNumber === P1_HALL_NUMBER ? labelSymmetry(structure) : structure;
+    return canFindSymmetry() && structure.lattice.hallNumber === P1_HALL_NUMBER ? labelSymmetry(structure) : structure;
   }
   if (flatMolfile === undefined) return structure;
   try {
@@ -83,10 +70,13 @@ function buildProject(file: StructureFile): ImportedProject {
   };
 }
 
-export function importFile({ fileName, chunks, ...selection }: FileImport, report: ProgressReporter): ImportedProject {
-  const reportProgress: ProgressReporter = ({ fraction }) => report({ fraction: READING_FRACTION * fraction });
-  const file = readStructureFile(joinChunks(chunks), fileName, { ...selection, reportProgress });
-  report({ fraction: READING_FRACTION });
+export function importFile(
+  { fileName, chunks, ...selection }: FileImport,
+  reportProgress: ProgressReporter,
+): ImportedProject {
+  const reportReading: ProgressReporter = ({ fraction }) => reportProgress({ fraction: READING_FRACTION * fraction });
+  const file = readStructureFile(decodeBase64Chunks(chunks), fileName, { ...selection, reportProgress: reportReading });
+  reportProgress({ fraction: READING_FRACTION });
   return buildProject(file);
 }
 

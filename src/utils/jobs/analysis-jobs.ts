@@ -7,7 +7,7 @@ import { computePowderPattern } from '../analysis/powder-pattern';
 import type { RdfParameters } from '../analysis/radial-distribution';
 import { iterateFrames, listTrajectorySites, readFrame, type TrajectorySource } from '../analysis/trajectory-frames';
 import { computeBrillouinZone } from '../analysis/zone/brillouin-zone';
-import { decodeBase64 } from '../encoding/base64';
+import { decodeBase64Chunks } from '../encoding/base64';
 import type { Crystal, Structure } from '../structure/types';
 import type { ProgressReporter } from './types';
 
@@ -26,10 +26,8 @@ export const ANALYSIS_JOBS = {
     computePowderPattern(crystal, parameters, reportProgress),
 
   /** `chunks` holds the file's bytes as consecutive base64 strings. */
-  readMeasuredPattern: ({ chunks }: { chunks: readonly string[] }) => {
-    const decoder = new TextDecoder();
-    return readMeasuredPattern(chunks.map((chunk) => decoder.decode(decodeBase64(chunk), { stream: true })).join(''));
-  },
+  readMeasuredPattern: ({ chunks }: { chunks: readonly string[] }) =>
+    readMeasuredPattern(new TextDecoder().decode(decodeBase64Chunks(chunks))),
 
   computeRdf: (input: { structure: Structure; parameters: RdfParameters }, reportProgress: ProgressReporter) =>
     computePairHistogram(input.structure, input.parameters, reportProgress),

@@ -3,12 +3,8 @@ import type { StructurePatch } from '../structure/patch';
 import type { Crystal, Lattice } from '../structure/types';
 import { findSymmetry } from '../symmetry/find-symmetry';
 import { labelLattice } from '../symmetry/setting-fit';
-import {
-  buildConventionalCell,
-  buildPrimitiveCell,
-  type StandardCellKind,
-  type SymmetryDataset,
-} from '../symmetry/symmetry-dataset';
+import { buildConventionalCell, buildPrimitiveCell } from '../symmetry/standard-cells';
+import type { StandardCellKind, SymmetryDataset } from '../symmetry/symmetry-dataset';
 
 interface SymmetryInput {
   readonly crystal: Crystal;

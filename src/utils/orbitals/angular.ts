@@ -1,6 +1,6 @@
 /**
  * The angular parts of Gaussian shells, as polynomials in the monomials xⁱ yʲ zᵏ with i + j + k = l, in the order of
- * the Molden format. Every polynomial has the norm of xˡ, so one radial normalisation serves a whole shell.
+ * the Molden format. Every polynomial has the norm of xˡ, so one radial normalization serves a whole shell.
  * Solid harmonics: Helgaker, Jørgensen and Olsen, Molecular Electronic-Structure Theory (2000), section 6.4.2.
  */
 import type { Vector3 } from '../geometry/vector';

@@ -12,7 +12,7 @@ export interface Shell {
   readonly isSpherical: boolean;
   /** αₚ, in 1/bohr². */
   readonly exponents: readonly number[];
-  /** dₚ, the factors of the unnormalised primitives. */
+  /** dₚ, the factors of the unnormalized primitives. */
   readonly coefficients: readonly number[];
 }
 
@@ -33,7 +33,7 @@ function integratePrimitivePair(angularMomentum: number, exponentSum: number): n
   return (computeOddFactorial(angularMomentum) * (Math.PI / exponentSum) ** 1.5) / (2 * exponentSum) ** angularMomentum;
 }
 
-/** Converts a shell whose coefficients refer to normalised primitives, as basis sets are published. */
+/** Converts a shell whose coefficients refer to normalized primitives, as basis sets are published. */
 export function applyPrimitiveNorms(shell: Shell): Shell {
   const coefficients = shell.coefficients.map(
     (coefficient, index) =>

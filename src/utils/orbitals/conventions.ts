@@ -1,6 +1,6 @@
 /**
- * Programs disagree on what the numbers of a Molden file mean. Each convention here is one reading of them, and the
- * right one makes the orbitals orthonormal.
+ * Programs differ in how they normalize the basis functions of a Molden file. Each convention here is one
+ * interpretation, and the right one makes the orbitals orthonormal.
  */
 import { DomainError } from '../errors';
 import { computeMonomialNorm, computeOddFactorial, getMagneticNumber, MONOMIAL_POWERS } from './angular';
@@ -28,18 +28,19 @@ const getStandardFactor: ComponentRule = () => 1;
 /** ORCA negates the spherical functions with |m| = 3 and 4. */
 const getOrcaFactor: ComponentRule = ({ isSpherical }, componentIndex) =>
   isSpherical && [3, 4].includes(Math.abs(getMagneticNumber(componentIndex))) ? -1 : 1;
-/** Psi4 up to 1.3 gives all Cartesian functions of a shell the factor that normalises xˡ. */
+/** Psi4 up to 1.3 gives all Cartesian functions of a shell the factor that normalizes xˡ. */
 const getPsi4Factor: ComponentRule = ({ isSpherical, angularMomentum }, componentIndex) =>
   isSpherical ? 1 : computeMonomialNorm(MONOMIAL_POWERS[angularMomentum][componentIndex]);
 /** Turbomole's Cartesian functions have the norm √(2l − 1)!!. */
 const getTurbomoleFactor: ComponentRule = ({ isSpherical, angularMomentum }) =>
   isSpherical ? 1 : Math.sqrt(computeOddFactorial(angularMomentum));
-/** CFOUR gives all Cartesian functions of a shell the factor that normalises xy or xyz. */
+/** CFOUR gives all Cartesian functions of a shell the factor that normalizes xy or xyz. */
 const getCfourFactor: ComponentRule = (shell, componentIndex) =>
   getPsi4Factor(shell, componentIndex) * getTurbomoleFactor(shell, componentIndex);
 const COMPONENT_RULES = [getStandardFactor, getOrcaFactor, getPsi4Factor, getTurbomoleFactor, getCfourFactor];
 
-interface Reading {
+/** The basis under one convention. */
+interface Interpretation {
   readonly shells: readonly Shell[];
   /** One for each basis function. */
   readonly factors: readonly number[];
@@ -51,8 +52,8 @@ function listFactors(shells: readonly Shell[], rule: ComponentRule): number[] {
   );
 }
 
-/** Lists the readings that differ for this basis, the likeliest first. */
-function listReadings(shells: readonly Shell[], isWrittenByOrca: boolean): Reading[] {
+/** Lists the interpretations that differ for this basis, the likeliest first. */
+function listInterpretations(shells: readonly Shell[], isWrittenByOrca: boolean): Interpretation[] {
   // Orthonormality cannot reveal ORCA's signs in an atom or a linear molecule along z.
   const rules = isWrittenByOrca ? [getOrcaFactor, ...COMPONENT_RULES] : COMPONENT_RULES;
   const factorLists = rules.map((rule) => listFactors(shells, rule));
@@ -81,7 +82,10 @@ function applyFactors({ coefficients }: MolecularOrbital, factors: readonly numb
 }
 
 /** Returns the largest |⟨ψᵢ|ψⱼ⟩ − δᵢⱼ| within a spin, discounted where large coefficients magnify rounding. */
-function computeOrthonormalityError({ shells, factors }: Reading, orbitals: readonly MolecularOrbital[]): number {
+function computeOrthonormalityError(
+  { shells, factors }: Interpretation,
+  orbitals: readonly MolecularOrbital[],
+): number {
   const overlaps = computeOrbitalOverlaps(
     shells,
     orbitals.map((orbital) => applyFactors(orbital, factors)),
@@ -98,22 +102,22 @@ function computeOrthonormalityError({ shells, factors }: Reading, orbitals: read
 /** Converts a wavefunction as a file lists it to the definitions of basis.ts, or throws if no convention fits. */
 export function resolveConvention({ shells, orbitals }: Wavefunction, isWrittenByOrca: boolean): Wavefunction {
   const sample = sampleOrbitals(orbitals);
-  let bestReading: Reading | undefined;
+  let bestInterpretation: Interpretation | undefined;
   let bestError = Infinity;
-  for (const reading of listReadings(shells, isWrittenByOrca)) {
-    const error = computeOrthonormalityError(reading, sample);
-    if (error < bestError * REQUIRED_ERROR_RATIO) [bestReading, bestError] = [reading, error];
+  for (const interpretation of listInterpretations(shells, isWrittenByOrca)) {
+    const error = computeOrthonormalityError(interpretation, sample);
+    if (error < bestError * REQUIRED_ERROR_RATIO) [bestInterpretation, bestError] = [interpretation, error];
     if (bestError < EXACT_ORTHONORMALITY_ERROR) break;
   }
-  if (!bestReading || bestError > MAX_ORTHONORMALITY_ERROR) {
+  if (!bestInterpretation || bestError > MAX_ORTHONORMALITY_ERROR) {
     throw new DomainError(
       'orbitals-not-orthonormal',
-      `orbitals are not orthonormal in any normalisation convention: smallest error ${bestError.toPrecision(2)} exceeds ${MAX_ORTHONORMALITY_ERROR}`,
+      `orbitals are not orthonormal in any normalization convention: smallest error ${bestError.toPrecision(2)} exceeds ${MAX_ORTHONORMALITY_ERROR}`,
     );
   }
-  const { factors } = bestReading;
+  const { factors } = bestInterpretation;
   return {
-    shells: bestReading.shells,
+    shells: bestInterpretation.shells,
     orbitals: orbitals.map((orbital) => ({ ...orbital, coefficients: applyFactors(orbital, factors) })),
   };
 }

@@ -11,6 +11,8 @@ import type { Wavefunction } from './wavefunction';
 const GRID_VALUES_PER_CHUNK = 196_608;
 /** Smaller, since showing one orbital loads its whole chunk. */
 const COEFFICIENTS_PER_CHUNK = 32_768;
+/** An orbital whose peak is lower, relative to the default isovalue, would open with almost no surface. */
+const MIN_PEAK_RATIO = 1.5;
 
 export interface CubeContent {
   readonly molecule: Structure;
@@ -36,7 +38,7 @@ function encodeValues(values: Float32Array, valuesPerChunk: number): string[] {
 function describeCubeField(grid: ScalarGrid, orbitalNumber: number | null): CubeField {
   const { min, max } = findValueRange(grid.values);
   const isOrbital = orbitalNumber !== null || isNormalizedOrbital(grid);
-  const showsAtDefaultIsovalue = isOrbital && Math.max(max, -min) > 1.5 * ORBITAL_ISOVALUES.initial;
+  const showsAtDefaultIsovalue = isOrbital && Math.max(max, -min) > MIN_PEAK_RATIO * ORBITAL_ISOVALUES.initial;
   const isovalues = showsAtDefaultIsovalue ? ORBITAL_ISOVALUES : suggestIsovalues(grid.values);
   return { orbitalNumber, isOrbital, isSigned: min < -isovalues.min, isovalues };
 }

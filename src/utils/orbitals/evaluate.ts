@@ -5,7 +5,8 @@
  * sphere. Positions are in Å and values in atomic units (bohr^−3/2).
  */
 import { AXES, type Vector3 } from '../geometry/vector';
-import { computeCutoffRadius, getDegree, type Primitive } from './primitives';
+import { countPoints } from './grid';
+import { computeCutoffRadius, getPolynomialDegree, type Primitive } from './primitives';
 import { ANGSTROMS_PER_BOHR } from './units';
 
 /** A primitive is dropped where it contributes less than this. */
@@ -19,17 +20,17 @@ export interface BoxGrid {
 
 /** One primitive along one axis of the grid. */
 interface AxisTable {
-  /** The distance of the first grid plane from the centre, and the step, in bohr. */
+  /** The distance of the first grid plane from the center, and the step, in bohr. */
   readonly offset: number;
   readonly step: number;
-  /** `factors[power][index]` is dᵖᵒʷᵉʳ exp(−αd²), where d is the distance of plane `index` from the centre. */
+  /** `factors[power][index]` is dᵖᵒʷᵉʳ exp(−αd²), where d is the distance of plane `index` from the center. */
   readonly factors: Float64Array[];
 }
 
 function createAxisTable({ origin, spacing, dimensions }: BoxGrid, primitive: Primitive, axis: number): AxisTable {
   const offset = origin[axis] / ANGSTROMS_PER_BOHR - primitive.center[axis];
   const step = spacing[axis] / ANGSTROMS_PER_BOHR;
-  const factors = Array.from({ length: getDegree(primitive) + 1 }, () => new Float64Array(dimensions[axis]));
+  const factors = Array.from({ length: getPolynomialDegree(primitive) + 1 }, () => new Float64Array(dimensions[axis]));
   for (let index = 0; index < dimensions[axis]; index++) {
     const distance = offset + index * step;
     factors[0][index] = Math.exp(-primitive.exponent * distance * distance);
@@ -90,7 +91,7 @@ function addPrimitive(values: Float64Array, grid: BoxGrid, primitive: Primitive,
 
 /** Returns the values with z varying fastest, then y, then x. */
 export function evaluateOnGrid(primitives: readonly Primitive[], grid: BoxGrid): Float64Array {
-  const values = new Float64Array(grid.dimensions[0] * grid.dimensions[1] * grid.dimensions[2]);
+  const values = new Float64Array(countPoints(grid.dimensions));
   for (const primitive of primitives) {
     const radius = computeCutoffRadius(primitive, VALUE_CUTOFF);
     if (radius > 0) addPrimitive(values, grid, primitive, radius);

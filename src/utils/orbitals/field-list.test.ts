@@ -21,7 +21,7 @@ describe('the orbital list', () => {
     [2, 0],
   ];
 
-  it('orders by energy a file that is grouped by symmetry', () => {
+  test('orders by energy a file that is grouped by symmetry', () => {
     expect(listLevels(levelsBySymmetry).rows.map(({ number, name, fieldIndex }) => [number, name, fieldIndex])).toEqual(
       [
         [4, 'LUMO+1', 1],
@@ -32,9 +32,9 @@ describe('the orbital list', () => {
     );
   });
 
-  it('opens on the HOMO', () => expect(getInitialFieldIndex(listLevels(levelsBySymmetry))).toBe(2));
+  test('opens on the HOMO', () => expect(getInitialFieldIndex(listLevels(levelsBySymmetry))).toBe(2));
 
-  it('numbers and names each spin by itself', () => {
+  test('numbers and names each spin by itself', () => {
     const { rows } = listLevels([
       [-12, 1],
       [-9, 1],
@@ -49,11 +49,11 @@ describe('the orbital list', () => {
     ]);
   });
 
-  it('opens natural orbitals on the last one that is strongly occupied', () => {
+  test('opens natural orbitals on the last one that is strongly occupied', () => {
     expect(getInitialFieldIndex(listLevels([0.02, 1.99, 1.96, 0.03].map((occupation) => [0, occupation])))).toBe(2);
   });
 
-  it.each([
+  test.each([
     [['1a', '2a'], false],
     [['1.1', '2.1'], false],
     [['1.1', '1.2'], true],
@@ -63,7 +63,7 @@ describe('the orbital list', () => {
     expect(listFields({ source: 'molden', levels })).toMatchObject({ hasSymmetry });
   });
 
-  it('names no HOMO in a file without occupations', () => {
+  test('names no HOMO in a file without occupations', () => {
     expect(listLevels([[-1, 0]]).rows[0].name).toBe('Orbital');
   });
 });
@@ -72,7 +72,7 @@ describe('comparing the data with the project', () => {
   const molecule = createMoleculeFromRows([['O', 0, 0, 0]]);
   const anion = { ...molecule, sites: [{ ...molecule.sites[0], charge: -1 }] };
 
-  it.each([
+  test.each([
     ['a moved atom', [['O', 0, 0, 0.01]]],
     ['another element', [['S', 0, 0, 0]]],
     ['a deleted atom', []],
@@ -80,7 +80,7 @@ describe('comparing the data with the project', () => {
     expect(matchesStructure({ source: 'molden', molecule }, createMoleculeFromRows(atoms))).toBe(false);
   });
 
-  it('notices a new charge only for calculated orbitals', () => {
+  test('notices a new charge only for calculated orbitals', () => {
     expect(['huckel', 'molden'].map((source) => matchesStructure({ source, molecule }, anion))).toEqual([false, true]);
   });
 });

@@ -28,7 +28,7 @@ function expectError(molecule, code, details = {}) {
   expect(() => calculateHuckelOrbitals(molecule)).toThrow(matchError(code, details));
 }
 
-it.each([
+test.each([
   ['water', WATER, [-34.018, -17.114, -15.336, -14.8]],
   [
     'bromochlorofluoroiodomethane',
@@ -43,7 +43,7 @@ it.each([
   expect(occupied.map(({ energyEv }) => energyEv)).toEqual(expectedEnergies.map((value) => expect.closeTo(value, 2)));
 });
 
-it('gives orthonormal orbitals', () => {
+test('gives orthonormal orbitals', () => {
   const { shells, orbitals } = calculateHuckelOrbitals(HALOMETHANE);
   const vectors = orbitals.map(({ coefficients }) => coefficients);
   const errors = computeOrbitalOverlaps(shells, vectors).flatMap((row, i) =>
@@ -52,7 +52,7 @@ it('gives orthonormal orbitals', () => {
   expect(Math.max(...errors)).toBeLessThan(1e-6);
 });
 
-it.each([
+test.each([
   [0, [2, 2, 2, 2, 0, 0]],
   [1, [2, 2, 2, 1, 0, 0]],
   [-2, [2, 2, 2, 2, 2, 0]],
@@ -60,23 +60,23 @@ it.each([
   expect(listOccupations(setFirstCharge(WATER, charge))).toEqual(expectedOccupations);
 });
 
-it('puts one electron in each π* orbital of O₂', () => {
+test('puts one electron in each π* orbital of O₂', () => {
   const oxygen = createMoleculeFromRows([0, 1.21].map((z) => ['O', 0, 0, z]));
   expect(listOccupations(oxygen)).toEqual([2, 2, 2, 2, 2, 1, 1, 0]);
 });
 
-it('names every element without parameters', () => {
+test('names every element without parameters', () => {
   const molecule = createMoleculeFromRows(['Fe', 'C', 'Na', 'Fe'].map((element, index) => [element, 2 * index, 0, 0]));
   expectError(molecule, 'huckel-unsupported-element', { elements: 'iron (Fe), sodium (Na)' });
 });
 
-it('refuses 151 atoms', () => {
+test('refuses 151 atoms', () => {
   const molecule = createMoleculeFromRows(Array.from({ length: 151 }, (_, index) => ['H', index, 0, 0]));
   expectError(molecule, 'huckel-too-many-atoms', { atomCount: 151, limit: 150 });
 });
 
-it('refuses atoms in one position', () => {
+test('refuses atoms in one position', () => {
   expectError(createMoleculeFromRows([0, 0].map((z) => ['C', 0, 0, z])), 'huckel-overlapping-atoms');
 });
 
-it('refuses a charge that leaves no electrons', () => expectError(setFirstCharge(WATER, 8), 'huckel-invalid-charge'));
+test('refuses a charge that leaves no electrons', () => expectError(setFirstCharge(WATER, 8), 'huckel-invalid-charge'));

@@ -57,11 +57,11 @@ describe.each([
   const grid = sampleGrid(axes, 32, (position) => sign * computeGaussian(position));
   const mesh = extractSurface(grid, sign * UNIT_RADIUS_VALUE);
 
-  it('has its volume, with outward triangles', () => {
+  test('has its volume, with outward triangles', () => {
     expect(computeSignedVolume(mesh) / SPHERE_VOLUME).toBeCloseTo(1, 1.7);
   });
 
-  it('has radial normals', () => {
+  test('has radial normals', () => {
     const angles = Array.from({ length: mesh.positions.length / 3 }, (_, index) =>
       computeAngleDegrees(readVector(mesh.positions, index), readVector(mesh.normals, index)),
     );
@@ -69,7 +69,7 @@ describe.each([
   });
 });
 
-it('closes the surface of any field, also where it meets the boundary', () => {
+test('closes the surface of any field, also where it meets the boundary', () => {
   const fields = fc.array(fc.integer({ min: -4, max: 4 }), { minLength: 125, maxLength: 125 });
   const property = fc.property(fields, (values) => {
     const grid = { dimensions: [5, 5, 5], origin: [0, 0, 0], axes: createAxes(1), values: new Float32Array(values) };
@@ -79,17 +79,17 @@ it('closes the surface of any field, also where it meets the boundary', () => {
   fc.assert(property, { seed: 8 });
 });
 
-it('gives an empty mesh above the largest value', () => {
+test('gives an empty mesh above the largest value', () => {
   const mesh = extractSurface(sampleGrid(createAxes(0.3), 8, computeGaussian), 2);
   expect(decodeMesh(encodeMesh(mesh)).indices).toHaveLength(0);
 });
 
-it('refuses a surface of noise that is too large to draw', () => {
+test('refuses a surface of noise that is too large to draw', () => {
   const grid = sampleGrid(createAxes(1), 60, ([x, y, z]) => Math.abs(x + y + z + 0.5) % 2);
   expect(() => extractSurface(grid, 0.5)).toThrow(expect.objectContaining({ code: 'isosurface-too-large' }));
 });
 
-it.each([0.2, 0.016])('keeps a mesh of voxel size %p through its encoding', (step) => {
+test.each([0.2, 0.016])('keeps a mesh of voxel size %p through its encoding', (step) => {
   const mesh = extractSurface(sampleGrid(createAxes(step), Math.ceil(2.1 / step), computeGaussian), UNIT_RADIUS_VALUE);
   const decoded = decodeMesh(encodeMesh(mesh));
   expect(decoded.indices.every((vertex, index) => vertex === mesh.indices[index])).toBe(true);
@@ -98,7 +98,7 @@ it.each([0.2, 0.016])('keeps a mesh of voxel size %p through its encoding', (ste
 });
 
 describe('refining a coarse grid', () => {
-  it('makes a sphere rounder', () => {
+  test('makes a sphere rounder', () => {
     const grid = sampleGrid(createAxes(0.5), 10, computeGaussian);
     const [coarseError, refinedError] = [grid, refineGrid(grid)].map((candidate) =>
       Math.abs(computeSignedVolume(extractSurface(candidate, UNIT_RADIUS_VALUE)) - SPHERE_VOLUME),
@@ -106,7 +106,7 @@ describe('refining a coarse grid', () => {
     expect(refinedError).toBeLessThan(coarseError / 2);
   });
 
-  it('adds no negative value beside the cusp of a density', () => {
+  test('adds no negative value beside the cusp of a density', () => {
     const grid = sampleGrid(createAxes(0.5), 9, (position) => 300 * Math.exp(-16 * computeLength(position)));
     expect(refineGrid(grid).values.every((value) => value >= 0)).toBe(true);
   });

@@ -5,8 +5,9 @@
 import { triTable } from 'three/examples/jsm/objects/MarchingCubes.js';
 
 import { DomainError } from '../errors';
-import { computeDeterminant, invertMatrix, transposeMatrix, type Matrix3 } from '../geometry/matrix';
-import type { Vector3 } from '../geometry/vector';
+import { computeReciprocalVectors } from '../geometry/cell';
+import { computeDeterminant, type Matrix3 } from '../geometry/matrix';
+import { ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import type { ScalarGrid } from './grid';
 import type { IsosurfaceGrid } from './isosurface-grid';
 import type { IsosurfaceMesh } from './mesh';
@@ -138,7 +139,7 @@ function transformVectors(vectors: readonly number[], [a, b, c]: Matrix3, offset
 
 /** A gradient in grid coordinates transforms with the inverse transpose of the axes. Outward is toward zero. */
 function computeNormals(gradients: readonly number[], axes: Matrix3, isovalue: number): Float32Array {
-  const normals = transformVectors(gradients, transposeMatrix(invertMatrix(axes)), [0, 0, 0]);
+  const normals = transformVectors(gradients, computeReciprocalVectors(axes), ZERO_VECTOR);
   for (let index = 0; index < normals.length; index += 3) {
     const length = Math.sqrt(normals[index] ** 2 + normals[index + 1] ** 2 + normals[index + 2] ** 2);
     if (length === 0) normals[index] = 1;

@@ -1,16 +1,16 @@
 import { convertIsovalueToPosition, convertPositionToIsovalue, formatIsovalue, ORBITAL_ISOVALUES } from './isovalue';
 
-it('puts the geometric mean of the range in the middle of the slider', () => {
+test('puts the geometric mean of the range in the middle of the slider', () => {
   const isovalues = [0, 0.5, 1].map((position) => convertPositionToIsovalue(ORBITAL_ISOVALUES, position));
   expect(isovalues).toEqual([0.001, 0.02, 0.4]);
 });
 
-it.each([0.0015, 0.05, 0.33])('finds the slider position of %p', (isovalue) => {
+test.each([0.0015, 0.05, 0.33])('finds the slider position of %p', (isovalue) => {
   const position = convertIsovalueToPosition(ORBITAL_ISOVALUES, isovalue);
   expect(convertPositionToIsovalue(ORBITAL_ISOVALUES, position)).toBe(isovalue);
 });
 
-it.each([
+test.each([
   [0.02, '0.020'],
   [0.0375, '0.0375'],
   [120, '120'],

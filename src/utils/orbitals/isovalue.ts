@@ -1,5 +1,6 @@
 /** Isovalues are magnitudes: the viewer draws one surface at +isovalue and one at −isovalue. */
-import { computeDeterminant } from '../geometry/matrix';
+import { computeCellVolume } from '../geometry/cell';
+import { getLowDiscrepancyValue } from '../random';
 import type { ScalarGrid } from './grid';
 import { ANGSTROMS_PER_BOHR } from './units';
 
@@ -11,11 +12,15 @@ export interface IsovalueRange {
 
 export const ORBITAL_ISOVALUES: IsovalueRange = { min: 0.001, initial: 0.02, max: 0.4 };
 
-/** A density opens at the surface that holds this share of ∫|f|, unless that fills too much of the grid. */
+/** A density opens at the surface that holds this fraction of ∫|f|, unless that fills too much of the grid. */
 const ENCLOSED_INTEGRAL_FRACTION = 0.85;
 const MAX_ENCLOSED_VOLUME_FRACTION = 0.15;
 const MAX_SAMPLE_COUNT = 200_000;
 const SIGNIFICANT_DIGITS = 2;
+/** A coarse or tight grid misses part of ∫f². */
+const NORM_TOLERANCE = 0.15;
+/** The slider extends by this factor to either side of the initial isovalue. */
+const RANGE_FACTOR = 100;
 
 function roundIsovalue(value: number): number {
   return Number(value.toPrecision(SIGNIFICANT_DIGITS));
@@ -25,17 +30,16 @@ function roundIsovalue(value: number): number {
 export function isNormalizedOrbital({ axes, values }: ScalarGrid): boolean {
   let squareSum = 0;
   for (let index = 0; index < values.length; index++) squareSum += values[index] * values[index];
-  const squaredNorm = (squareSum * Math.abs(computeDeterminant(axes))) / ANGSTROMS_PER_BOHR ** 3;
-  return Math.abs(squaredNorm - 1) < 0.15 && values.some((value) => value < -ORBITAL_ISOVALUES.min);
+  const squaredNorm = (squareSum * computeCellVolume(axes)) / ANGSTROMS_PER_BOHR ** 3;
+  return Math.abs(squaredNorm - 1) < NORM_TOLERANCE && values.some((value) => value < -ORBITAL_ISOVALUES.min);
 }
 
 /** Returns magnitudes in descending order: all of a small grid, a low-discrepancy sample of a large one. */
 function sampleMagnitudes(values: Float32Array): Float32Array {
   if (values.length <= MAX_SAMPLE_COUNT) return values.map(Math.abs).sort().reverse();
-  const goldenRatio = (Math.sqrt(5) - 1) / 2;
   const magnitudes = new Float32Array(MAX_SAMPLE_COUNT);
   for (let index = 0; index < MAX_SAMPLE_COUNT; index++) {
-    magnitudes[index] = Math.abs(values[Math.floor(((index * goldenRatio) % 1) * values.length)]);
+    magnitudes[index] = Math.abs(values[Math.floor(getLowDiscrepancyValue(index) * values.length)]);
   }
   return magnitudes.sort().reverse();
 }
@@ -51,9 +55,9 @@ export function suggestIsovalues(values: Float32Array): IsovalueRange {
   while (index < lastIndex && remainingIntegral > magnitudes[index]) remainingIntegral -= magnitudes[index++];
   const initial = Math.min(magnitudes[index], peak / 2);
   return {
-    min: roundIsovalue(initial / 100),
+    min: roundIsovalue(initial / RANGE_FACTOR),
     initial: roundIsovalue(initial),
-    max: roundIsovalue(Math.min(peak, initial * 100)),
+    max: roundIsovalue(Math.min(peak, initial * RANGE_FACTOR)),
   };
 }
 

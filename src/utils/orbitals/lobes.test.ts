@@ -12,24 +12,24 @@ function computeLobeVolumes(request) {
   return [positive, negative].map((mesh) => computeSignedVolume(decodeMesh(mesh)));
 }
 
-it("gives water's lone pair two lobes of equal volume", () => {
+test("gives water's lone pair two lobes of equal volume", () => {
   const [positiveVolume, negativeVolume] = computeLobeVolumes({ ...moldenField, fieldKey: 'molden', isovalue: 0.02 });
   expect(positiveVolume / negativeVolume).toBeCloseTo(1, 2);
 });
 
-it('draws the same lobe from the Molden file and from its coarse cube', () => {
+test('draws the same lobe from the Molden file and from its coarse cube', () => {
   const [moldenVolume] = computeLobeVolumes({ ...moldenField, fieldKey: 'molden', isovalue: 0.02 });
   const [cubeVolume] = computeLobeVolumes({ ...cubeField, fieldKey: 'cube', isovalue: 0.02 });
   expect(cubeVolume / moldenVolume).toBeCloseTo(1, 1);
 });
 
-it('changes the isovalue of the loaded field without its chunks', () => {
+test('changes the isovalue of the loaded field without its chunks', () => {
   const request = { ...moldenField, fieldKey: 'molden', isovalue: 0.02 };
   const [initialVolume] = computeLobeVolumes(request);
   const [smallerVolume] = computeLobeVolumes({ ...request, chunks: [], isovalue: 0.1 });
   expect(smallerVolume).toBeLessThan(initialVolume / 2);
 });
 
-it('reports a field that is not loaded', () => {
+test('reports a field that is not loaded', () => {
   expect(buildLobes({ ...moldenField, chunks: [], fieldKey: 'other', isovalue: 0.02 })).toEqual({ lobes: null });
 });

@@ -1,5 +1,5 @@
 /**
- * A mesh crosses the worker bridge quantised, at under half of its float size, since decoding base64 is what limits
+ * A mesh crosses the worker bridge quantized, at under half of its float size, since decoding base64 is what limits
  * the isovalue slider on Hermes. Positions keep 1/65,535 of the mesh's size and normals about half a degree.
  */
 import { decodeBase64, encodeBase64 } from '../encoding/base64';
@@ -43,7 +43,7 @@ export function encodeMesh({ positions, normals, indices }: IsosurfaceMesh): Enc
   const step = (max - min) / MAX_UINT16;
   const quantizedPositions = new Uint16Array(positions.length);
   const quantizedNormals = new Int8Array(positions.length);
-  // Math.floor is one instruction, while Math.round takes a tenth of an isovalue change.
+  // Math.floor is one instruction, while Math.round would add a tenth to the time of an isovalue change.
   for (let index = 0; index < positions.length; index++) {
     quantizedPositions[index] = Math.floor((positions[index] - min) / step + 0.5);
     quantizedNormals[index] = Math.floor(normals[index] * MAX_INT8 + 0.5);

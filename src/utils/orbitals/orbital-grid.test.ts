@@ -13,7 +13,7 @@ import { ANGSTROMS_PER_BOHR } from './units';
 const water = readMolden(readOrbitalFixture('water.molden')).dataset;
 const hydrogen = readMolden(readOrbitalFixture('hydrogen-cartesian.molden')).dataset;
 
-it("reproduces PySCF's cube of the same orbital", () => {
+test("reproduces PySCF's cube of the same orbital", () => {
   const { dimensions, origin, axes, values } = decodeField(readCube(readOrbitalFixture('water-homo.cube')).dataset, 0);
   const { shells, coefficients } = decodeField(water, 4);
   const spacing = [axes[0][0], axes[1][1], axes[2][2]];
@@ -21,14 +21,14 @@ it("reproduces PySCF's cube of the same orbital", () => {
   expect(Math.max(...evaluated.map((value, index) => Math.abs(value - values[index])))).toBeLessThan(1e-5);
 });
 
-it.each([0, 1, 2])('holds the whole norm of orbital %i', (orbitalIndex) => {
+test.each([0, 1, 2])('holds the whole norm of orbital %i', (orbitalIndex) => {
   const { shells, coefficients } = decodeField(hydrogen, orbitalIndex);
   const { values, axes } = computeOrbitalGrid(shells, coefficients);
   const voxelVolume = computeDeterminant(axes) / ANGSTROMS_PER_BOHR ** 3;
   expect(values.reduce((sum, value) => sum + value * value, 0) * voxelVolume).toBeCloseTo(1, 3);
 });
 
-it.each([
+test.each([
   ['core', decodeField(water, 0)],
   ['antibonding', decodeField(water, 6)],
   ['diffuse', { shells: [createSlaterShell([5, 0, 0], 5, 1, 0.4)], coefficients: [1, 0, 0] }],
@@ -36,12 +36,12 @@ it.each([
   expect(findBoundaryMagnitude(computeOrbitalGrid(shells, coefficients))).toBeLessThan(ORBITAL_ISOVALUES.min);
 });
 
-it('gives a grid of zeros for an orbital without coefficients', () => {
+test('gives a grid of zeros for an orbital without coefficients', () => {
   const { shells } = decodeField(water, 0);
   expect(findValueRange(computeOrbitalGrid(shells, new Float32Array(7)).values)).toEqual({ min: 0, max: 0 });
 });
 
-it.each(['1s', '2s', '2p', '3s', '3p', '4s', '4p', '5s', '5p'])('follows the Slater function %s', (name) => {
+test.each(['1s', '2s', '2p', '3s', '3p', '4s', '4p', '5s', '5p'])('follows the Slater function %s', (name) => {
   const [n, l, radiusBohr] = [Number(name[0]), 'sp'.indexOf(name[1]), Number(name[0])];
   const factorial = Array.from({ length: 2 * n }, (_, index) => index + 1).reduce((product, value) => product * value);
   const norm = Math.sqrt((2 ** (2 * n + 1) * (2 * l + 1)) / (4 * Math.PI * factorial));

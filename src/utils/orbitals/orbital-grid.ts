@@ -4,7 +4,7 @@ import { mapVector, scaleVector, subtractVectors, ZERO_VECTOR, type Vector3 } fr
 import { clampValue } from '../numbers';
 import type { Shell } from './basis';
 import { evaluateOnGrid } from './evaluate';
-import { countPoints, type ScalarGrid } from './grid';
+import type { ScalarGrid } from './grid';
 import { ORBITAL_ISOVALUES } from './isovalue';
 import { collectPrimitives, computeCutoffRadius, type Primitive } from './primitives';
 import { ANGSTROMS_PER_BOHR } from './units';
@@ -41,7 +41,7 @@ function findEnclosingBox(primitives: readonly Primitive[]): Box {
 }
 
 function chooseDimensions(size: Vector3): Vector3 {
-  const volume = countPoints(size);
+  const volume = size[0] * size[1] * size[2];
   const pointCount = clampValue(volume / PREFERRED_SPACING_ANGSTROM ** 3, MIN_POINT_COUNT, MAX_POINT_COUNT);
   const spacing = Math.cbrt(volume / pointCount);
   return mapVector(size, (length) => Math.min(Math.ceil(length / spacing) + 1, MAX_AXIS_POINT_COUNT));

@@ -6,7 +6,7 @@ function createUnitVectors(count) {
   return Array.from({ length: count }, (_, row) => Array.from({ length: count }, (_, column) => +(row === column)));
 }
 
-it.each([0, 1, 2, 3, 4, 5])('finds the spherical functions of l = %i orthonormal', (angularMomentum) => {
+test.each([0, 1, 2, 3, 4, 5])('finds the spherical functions of l = %i orthonormal', (angularMomentum) => {
   const shell = normalizeContraction(
     applyPrimitiveNorms({
       center: [1, 2, 3],
@@ -23,7 +23,7 @@ it.each([0, 1, 2, 3, 4, 5])('finds the spherical functions of l = %i orthonormal
 });
 
 // The closed forms of Mulliken, Rieke, Orloff and Orloff (1949), with p = ζR.
-it.each([
+test.each([
   ['1s', 1, 0, 0, (p) => 1 + p + p ** 2 / 3],
   ['2s', 2, 0, 0, (p) => 1 + p + (4 * p ** 2) / 9 + p ** 3 / 9 + p ** 4 / 45],
   ['2pπ', 2, 1, 0, (p) => 1 + p + (2 * p ** 2) / 5 + p ** 3 / 15],

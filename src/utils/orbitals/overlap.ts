@@ -73,12 +73,12 @@ function fillBlock(first: Shell, second: Shell, blockSize: number): boolean {
 }
 
 /**
- * Calls `visit` once for each pair of monomials, row ≥ column, whose overlap is not negligible. For s and p shells
+ * Calls `visitOverlap` once for each pair of monomials, row ≥ column, whose overlap is not negligible. For s and p shells
  * the monomials are the basis functions.
  */
 export function visitOverlaps(
   shells: readonly Shell[],
-  visit: (row: number, column: number, overlap: number) => void,
+  visitOverlap: (row: number, column: number, overlap: number) => void,
 ): void {
   for (let first = 0, rowOffset = 0; first < shells.length; first++) {
     const rowCount = MONOMIAL_POWERS[shells[first].angularMomentum].length;
@@ -88,7 +88,7 @@ export function visitOverlaps(
         for (let row = 0; row < rowCount; row++) {
           const columnEnd = first === second ? row + 1 : columnCount;
           for (let column = 0; column < columnEnd; column++) {
-            visit(rowOffset + row, columnOffset + column, block[row * columnCount + column]);
+            visitOverlap(rowOffset + row, columnOffset + column, block[row * columnCount + column]);
           }
         }
       }
@@ -100,25 +100,27 @@ export function visitOverlaps(
 
 /** Returns ⟨ψᵢ|ψⱼ⟩ for orbitals given by their basis coefficients, without storing the basis overlap matrix. */
 export function computeOrbitalOverlaps(shells: readonly Shell[], orbitals: readonly ArrayLike<number>[]): number[][] {
-  const count = orbitals.length;
+  const orbitalCount = orbitals.length;
   const monomialCount = countMonomials(shells);
   // Both matrices hold one row a monomial and one column an orbital.
-  const expansions = new Float64Array(monomialCount * count);
-  const lowerProducts = new Float64Array(monomialCount * count);
+  const expansions = new Float64Array(monomialCount * orbitalCount);
+  const lowerProducts = new Float64Array(monomialCount * orbitalCount);
   orbitals.forEach((coefficients, orbitalIndex) => {
-    expandToMonomials(shells, coefficients).forEach((value, row) => (expansions[row * count + orbitalIndex] = value));
+    expandToMonomials(shells, coefficients).forEach(
+      (value, row) => (expansions[row * orbitalCount + orbitalIndex] = value),
+    );
   });
   // S = L + Lᵀ, where L is the lower triangle with half of the diagonal.
   visitOverlaps(shells, (row, column, overlap) => {
     const weight = row === column ? overlap / 2 : overlap;
-    for (let index = 0; index < count; index++) {
-      lowerProducts[row * count + index] += weight * expansions[column * count + index];
+    for (let index = 0; index < orbitalCount; index++) {
+      lowerProducts[row * orbitalCount + index] += weight * expansions[column * orbitalCount + index];
     }
   });
   return orbitals.map((_, i) =>
     orbitals.map((_, j) => {
       let sum = 0;
-      for (let offset = 0; offset < expansions.length; offset += count) {
+      for (let offset = 0; offset < expansions.length; offset += orbitalCount) {
         sum += expansions[offset + i] * lowerProducts[offset + j] + expansions[offset + j] * lowerProducts[offset + i];
       }
       return sum;

@@ -14,7 +14,7 @@ export interface Primitive {
   readonly terms: PolynomialTerm[];
 }
 
-/** Merges the primitives of one centre that share an exponent, as in sp shells and general contractions. */
+/** Merges the primitives of one center that share an exponent, as in sp shells and general contractions. */
 export function collectPrimitives(shells: readonly Shell[], coefficients: ArrayLike<number>): Primitive[] {
   const expansion = expandToMonomials(shells, coefficients);
   const primitives: Primitive[] = [];
@@ -41,7 +41,7 @@ export function collectPrimitives(shells: readonly Shell[], coefficients: ArrayL
   return primitives.filter(({ terms }) => terms.length > 0);
 }
 
-export function getDegree({ terms }: Primitive): number {
+export function getPolynomialDegree({ terms }: Primitive): number {
   return Math.max(...terms.map(({ powers }) => powers[0] + powers[1] + powers[2]));
 }
 

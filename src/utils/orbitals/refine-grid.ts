@@ -1,6 +1,6 @@
 /**
  * Doubles the resolution of a coarse grid, so that its surfaces have round outlines. A new point between b and c, with
- * outer neighbours a and d, is the cubic interpolant (9(b + c) − (a + d)) / 16.
+ * outer neighbors a and d, is the cubic interpolant (9(b + c) − (a + d)) / 16.
  */
 import { mapRows } from '../geometry/matrix';
 import { AXES, computeLength, mapVector, scaleVector } from '../geometry/vector';
@@ -15,16 +15,16 @@ function refineAxis({ dimensions, origin, axes, values }: ScalarGrid, axis: numb
   const refinedDimensions = mapVector(dimensions, (size, index) => (index === axis ? 2 * size - 1 : size));
   const refined = new Float32Array(countPoints(refinedDimensions));
   for (let source = 0, target = 0; source < values.length; source += stride) {
-    const position = (source / stride) % count;
+    const axisIndex = (source / stride) % count;
     for (let index = source; index < source + stride; index++) refined[target++] = values[index];
-    if (position === count - 1) continue;
+    if (axisIndex === count - 1) continue;
     for (let index = source; index < source + stride; index++) {
       const b = values[index];
       const c = values[index + stride];
-      const a = position > 0 ? values[index - stride] : 2 * b - c;
-      const d = position < count - 2 ? values[index + 2 * stride] : 2 * c - b;
+      const a = axisIndex > 0 ? values[index - stride] : 2 * b - c;
+      const d = axisIndex < count - 2 ? values[index + 2 * stride] : 2 * c - b;
       const cubic = (9 * (b + c) - (a + d)) / 16;
-      // Beside a nuclear cusp the cubic swings toward zero or past it, which would open a false cavity.
+      // Beside a nuclear cusp the cubic undershoots toward zero or past it, which would open a false cavity.
       const isUndershoot = b * c >= 0 && cubic * Math.sign(b + c || -cubic) < Math.sqrt(b * c);
       refined[target++] = isUndershoot ? Math.sign(b) * Math.sqrt(b * c) : cubic;
     }

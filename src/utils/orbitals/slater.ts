@@ -1,6 +1,6 @@
 /**
  * A Slater function rⁿ⁻¹ exp(−ζr) as six Gaussians, after Stewart, J. Chem. Phys. 52, 431 (1970). The table holds
- * least-squares fits for ζ = 1, as coefficients of normalised primitives; the exponents scale with ζ².
+ * least-squares fits for ζ = 1, as coefficients of normalized primitives; the exponents scale with ζ².
  */
 import type { Vector3 } from '../geometry/vector';
 import { SHELL_LETTERS } from './angular';

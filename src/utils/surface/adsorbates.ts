@@ -26,7 +26,7 @@ export const HEIGHT_LIMITS_ANGSTROM = { minimum: 0, maximum: 5 } as const;
 const MINIMUM_BOND_HEIGHT_ANGSTROM = 0.5;
 const NEAREST_ATOM_RANGE_ANGSTROM = 8;
 
-function listThreeHydrogens(radius: number, height: number): Adsorbate['ligands'] {
+function createTrigonalHydrogens(radius: number, height: number): Adsorbate['ligands'] {
   return [0, 1, 2].map((index) => {
     const angle = (2 * Math.PI * index) / 3;
     return { element: 'H', position: [radius * Math.cos(angle), radius * Math.sin(angle), height], order: 1 };
@@ -44,8 +44,8 @@ export const MOLECULAR_ADSORBATES: readonly Adsorbate[] = [
   { formula: 'O2', anchor: 'O', ligands: [{ element: 'O', position: [0.854, 0, 0.854], order: 2 }] },
   { formula: 'N2', anchor: 'N', ligands: [{ element: 'N', position: [0, 0, 1.098], order: 3 }] },
   { formula: 'NO', anchor: 'N', ligands: [{ element: 'O', position: [0, 0, 1.151], order: 2 }] },
-  { formula: 'NH3', anchor: 'N', ligands: listThreeHydrogens(0.938, 0.381) },
-  { formula: 'CH3', anchor: 'C', ligands: listThreeHydrogens(1.028, 0.363) },
+  { formula: 'NH3', anchor: 'N', ligands: createTrigonalHydrogens(0.938, 0.381) },
+  { formula: 'CH3', anchor: 'C', ligands: createTrigonalHydrogens(1.028, 0.363) },
 ];
 
 export function createAtomicAdsorbate(element: string): Adsorbate {
@@ -63,7 +63,6 @@ export function computeBondHeight(site: AdsorptionSite, element: string): number
 
 export interface Placement {
   readonly patch: StructurePatch;
-  readonly anchorSiteId: number;
   /** The existing atom that is nearest to the anchor. */
   readonly nearestAtom: NearbyAtom | undefined;
 }
@@ -105,7 +104,6 @@ export function placeAdsorbate(
   );
   return {
     patch: updateSymmetry(structure, { sites: { upserts: sites }, bonds: { upserts: bonds } }),
-    anchorSiteId,
     nearestAtom,
   };
 }

@@ -6,7 +6,7 @@ import { assignAtomRoles, LEVEL_TOLERANCE_ANGSTROM, type AtomRole } from './atom
 import { listLateralNeighbors } from './lateral-neighbors';
 import type { PlaneSide } from './planes';
 import { projectOntoPlane, wrapIntoCell, type SurfaceAtom, type SurfaceFrame } from './surface-frame';
-import { computeCenter, listEdgeCorners, listFaceCorners, listNetEdges, type NetCorner } from './surface-net';
+import { computeSiteCenter, listEdgeCorners, listFaceCorners, listNetEdges, type NetCorner } from './surface-net';
 
 export type AdsorptionSiteKind = 'top' | 'bridge' | 'hollow' | 'fcc' | 'hcp';
 
@@ -59,11 +59,11 @@ function listSites(exposedAtoms: readonly SurfaceAtom[], { cell }: SurfaceFrame)
       cell,
       MAX_EDGE_ANGSTROM,
     ),
-  ).map((list, index) =>
-    list.filter((edge) => isPeriodic || edge.distance < FINITE_EDGE_FACTOR * (radii[index] + radii[edge.index])),
+  ).map((atomEdges, index) =>
+    atomEdges.filter((edge) => isPeriodic || edge.distance < FINITE_EDGE_FACTOR * (radii[index] + radii[edge.index])),
   );
-  const createSite = (kind: AdsorptionSiteKind, corners: readonly NetCorner[]): AdsorptionSite => {
-    const center = computeCenter(corners);
+  const createAdsorptionSite = (kind: AdsorptionSiteKind, corners: readonly NetCorner[]): AdsorptionSite => {
+    const center = computeSiteCenter(corners);
     return {
       kind,
       position: wrapIntoCell(addVectors(exposedAtoms[corners[0].index].position, center), cell),
@@ -75,13 +75,13 @@ function listSites(exposedAtoms: readonly SurfaceAtom[], { cell }: SurfaceFrame)
     };
   };
   return [
-    ...exposedAtoms.map((_, index) => createSite('top', [{ index, vector: ZERO_VECTOR }])),
-    ...listEdgeCorners(edges).map((corners) => createSite('bridge', corners)),
-    ...listFaceCorners(edges).map((corners) => createSite('hollow', corners)),
+    ...exposedAtoms.map((_, index) => createAdsorptionSite('top', [{ index, vector: ZERO_VECTOR }])),
+    ...listEdgeCorners(edges).map((corners) => createAdsorptionSite('bridge', corners)),
+    ...listFaceCorners(edges).map((corners) => createAdsorptionSite('hollow', corners)),
   ];
 }
 
-function isCloseTriangle({ atoms }: AdsorptionSite): boolean {
+function isEquilateralHollow({ atoms }: AdsorptionSite): boolean {
   if (atoms.length !== 3) return false;
   const lengths = atoms.map(({ vector }, index) => computeDistance(vector, atoms[(index + 1) % 3].vector));
   return Math.max(...lengths) < (1 + EQUILATERAL_TOLERANCE) * Math.min(...lengths);
@@ -106,17 +106,18 @@ function describeSites(
     .reduce((highest, { position }) => Math.max(highest, position[2]), -Infinity);
   const isHcp = sites.map(
     (site, index) =>
-      isCloseTriangle(site) &&
+      isEquilateralHollow(site) &&
       alignedAtoms[index].some(
         ({ role, position }) => role === 'buried' && secondLayerHeight - position[2] < LEVEL_TOLERANCE_ANGSTROM,
       ),
   );
-  const isClosePacked = isHcp.includes(true) && sites.every((site) => site.kind !== 'hollow' || isCloseTriangle(site));
+  const isClosePacked =
+    isHcp.includes(true) && sites.every((site) => site.kind !== 'hollow' || isEquilateralHollow(site));
   return sites.map((site, index) => {
     const packedKind = isHcp[index] ? 'hcp' : 'fcc';
     return {
       ...site,
-      kind: isClosePacked && isCloseTriangle(site) ? packedKind : site.kind,
+      kind: isClosePacked && isEquilateralHollow(site) ? packedKind : site.kind,
       isOccupied: alignedAtoms[index].some(({ role }) => role === 'anchor'),
     };
   });
@@ -131,13 +132,13 @@ export function mapSurface(
   const { frame, atoms: projectedAtoms } = projectOntoPlane(structure, plane, side);
   // A crystal stores only the bonds that were added to it, such as those within an adsorbed molecule.
   const addedBonds = structure.lattice ? structure.bonds.filter(({ isRemoved }) => !isRemoved) : [];
-  const hasStoredBond = new Set(addedBonds.flatMap(({ siteA, siteB }) => [siteA, siteB]));
-  const isDefinedOnStoredBond = plane.atoms.some(({ siteId }) => hasStoredBond.has(siteId));
+  const bondedSiteIds = new Set(addedBonds.flatMap(({ siteA, siteB }) => [siteA, siteB]));
+  const isDefinedOnStoredBond = plane.atoms.some(({ siteId }) => bondedSiteIds.has(siteId));
   const roles = assignAtomRoles(
     projectedAtoms,
     frame.cell,
     listDefiningElements(structure, plane),
-    isDefinedOnStoredBond ? new Set() : hasStoredBond,
+    isDefinedOnStoredBond ? new Set() : bondedSiteIds,
   );
   const atoms = projectedAtoms.map((atom, index) => ({ ...atom, role: roles[index] }));
   const sites = listSites(

@@ -18,6 +18,8 @@ const PROBE_RADIUS_ANGSTROM = 0.7;
 /** Times the sum of the covalent radii. */
 const CONTACT_FACTOR = 1.2;
 const NEIGHBOR_CUTOFF_ANGSTROM = 4;
+/** An adsorbate atom this far above one that it is bonded to is not an anchor. */
+const MIN_LIGAND_RISE_ANGSTROM = 0.1;
 
 export function assignAtomRoles(
   atoms: readonly SurfaceAtom[],
@@ -45,8 +47,8 @@ export function assignAtomRoles(
     if (height > LEVEL_TOLERANCE_ANGSTROM)
       return lowerElements.has(element) && bonds[index].filter(isBelow).length >= 2;
     // An atom can be adsorbed in a trough, below the plane.
-    const standsOnOneAtom = bonds[index].length === 1 && isBelow(bonds[index][0]);
-    return !standsOnOneAtom || definingElements.includes(element);
+    const isTerminalAdatom = bonds[index].length === 1 && isBelow(bonds[index][0]);
+    return !isTerminalAdatom || definingElements.includes(element);
   });
 
   /** Whether a bond points steeply up from the atom, as from the six-coordinate Ti of rutile(110). */
@@ -56,7 +58,7 @@ export function assignAtomRoles(
     );
   }
 
-  /** Whether a small atom that comes straight down to bond to the atom would touch a higher one first. */
+  /** Whether a small atom that descends along the normal to the atom would touch a higher one first. */
   function isCovered(index: number): boolean {
     const probeHeight = radii[index] + PROBE_RADIUS_ANGSTROM;
     return neighbors[index].some(({ index: other, vector, distance }) => {
@@ -70,6 +72,8 @@ export function assignAtomRoles(
 
   return atoms.map((_, index) => {
     if (isSubstrate[index]) return isCapped(index) || isCovered(index) ? 'buried' : 'exposed';
-    return bonds[index].some((other) => !isSubstrate[other.index] && other.vector[2] < -0.1) ? 'adsorbate' : 'anchor';
+    return bonds[index].some((other) => !isSubstrate[other.index] && other.vector[2] < -MIN_LIGAND_RISE_ANGSTROM)
+      ? 'adsorbate'
+      : 'anchor';
   });
 }

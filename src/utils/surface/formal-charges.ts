@@ -1,5 +1,5 @@
 import type { Composition } from '../structure/composition';
-import { getElement } from '../tables/elements';
+import { getElement, NOBLE_GAS_GROUP } from '../tables/elements';
 
 function getCationCharge(symbol: string): number | undefined {
   const { group } = getElement(symbol);
@@ -23,11 +23,11 @@ export function estimateFormalCharges(composition: Composition): Record<string, 
   const anions = symbols.filter((symbol) => [mostElectronegative.symbol, 'O', 'F'].includes(symbol));
   const getFixedCharge = (symbol: string): number | undefined => {
     if (!anions.includes(symbol)) return getCationCharge(symbol);
-    return symbol === 'H' ? -1 : (getElement(symbol).group ?? 18) - 18;
+    return symbol === 'H' ? -1 : (getElement(symbol).group ?? NOBLE_GAS_GROUP) - NOBLE_GAS_GROUP;
   };
-  const openSymbols = symbols.filter((symbol) => getFixedCharge(symbol) === undefined);
+  const variableSymbols = symbols.filter((symbol) => getFixedCharge(symbol) === undefined);
   // Where every charge is fixed, as in a peroxide, the anions take the imbalance.
-  const balancingSymbols = openSymbols.length > 0 ? openSymbols : anions;
+  const balancingSymbols = variableSymbols.length > 0 ? variableSymbols : anions;
   const totalCharge = symbols.reduce((sum, symbol) => sum + (getFixedCharge(symbol) ?? 0) * composition[symbol], 0);
   const balance = -totalCharge / balancingSymbols.reduce((sum, symbol) => sum + composition[symbol], 0);
   return Object.fromEntries(

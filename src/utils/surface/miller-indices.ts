@@ -1,9 +1,15 @@
 /** Lattice planes. The plane (hkl) has the normal h a* + k b* + l c*. */
 import { computeReciprocalVectors } from '../geometry/cell';
-import { IDENTITY_MATRIX, multiplyMatrixVector, multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
+import { reduceIndices } from '../geometry/coprime-indices';
+import {
+  computeDeterminant,
+  IDENTITY_MATRIX,
+  multiplyMatrixVector,
+  multiplyVectorMatrix,
+  type Matrix3,
+} from '../geometry/matrix';
 import {
   computeAngleDegrees,
-  computeCrossProduct,
   computeDotProduct,
   mapVector,
   scaleVector,
@@ -20,18 +26,9 @@ interface IndexSearch {
 const EXACT_SEARCH: IndexSearch = { maxIndex: 12, toleranceDegrees: 0.05 };
 /** Finds the plane of a relaxed surface, whose atoms are not quite level. */
 export const RUMPLED_SEARCH: IndexSearch = { maxIndex: 1, toleranceDegrees: 8 };
-const MAX_DENOMINATOR = 10_000;
 
-/** Returns the smallest integers in the proportion of the rational numbers in `indices`, with the same signs. */
-export function reduceIndices(indices: Vector3): Vector3 {
-  const largest = Math.max(...indices.map(Math.abs));
-  for (let multiple = 1; multiple <= MAX_DENOMINATOR; multiple++) {
-    const scaled = scaleVector(indices, multiple / largest);
-    if (scaled.every((value) => Math.abs(value - Math.round(value)) < 1e-5))
-      return mapVector(scaled, (value) => Math.round(value) + 0);
-  }
-  throw new RangeError(`indices [${indices}] are not rational`);
-}
+/** Keeps rounding errors from deciding between equally short bases, as in a hexagonal net. */
+const GAUSS_TOLERANCE = 1e-6;
 
 /** Returns the indices of the lattice plane with the Cartesian `normal`, or null if it has no small ones. */
 export function findMillerIndices(
@@ -41,9 +38,9 @@ export function findMillerIndices(
 ): Vector3 | null {
   const reciprocalVectors = computeReciprocalVectors(vectors);
   const components = multiplyMatrixVector(vectors, normal);
-  const largest = Math.max(...components.map(Math.abs));
+  const maxComponent = Math.max(...components.map(Math.abs));
   for (let largestIndex = 1; largestIndex <= maxIndex; largestIndex++) {
-    const indices = mapVector(components, (value) => Math.round((value * largestIndex) / largest) + 0);
+    const indices = mapVector(components, (value) => Math.round((value * largestIndex) / maxComponent));
     if (computeAngleDegrees(multiplyVectorMatrix(indices, reciprocalVectors), normal) <= toleranceDegrees)
       return reduceIndices(indices);
   }
@@ -56,9 +53,11 @@ function reducePlaneBasis(vectors: Matrix3, firstRow: Vector3, secondRow: Vector
     computeDotProduct(multiplyVectorMatrix(u, vectors), multiplyVectorMatrix(v, vectors));
   let [shorter, longer] = [firstRow, secondRow];
   for (;;) {
-    if (multiplyRows(longer, longer) < multiplyRows(shorter, shorter) - 1e-6) [shorter, longer] = [longer, shorter];
+    if (multiplyRows(longer, longer) < multiplyRows(shorter, shorter) - GAUSS_TOLERANCE)
+      [shorter, longer] = [longer, shorter];
     const ratio = multiplyRows(shorter, longer) / multiplyRows(shorter, shorter);
-    if (Math.abs(ratio) <= 0.5 + 1e-6) return [shorter, ratio > 1e-6 ? scaleVector(longer, -1) : longer];
+    if (Math.abs(ratio) <= 0.5 + GAUSS_TOLERANCE)
+      return [shorter, ratio > GAUSS_TOLERANCE ? scaleVector(longer, -1) : longer];
     longer = subtractVectors(longer, scaleVector(shorter, Math.round(ratio)));
   }
 }
@@ -85,5 +84,5 @@ export function findSurfaceBasis(vectors: Matrix3, indices: Vector3): Matrix3 {
 
   const [u, v] = reducePlaneBasis(vectors, firstRow, secondRow);
   const [a, b, c] = [u, v, stepRow].map((row) => multiplyVectorMatrix(row, vectors));
-  return computeDotProduct(computeCrossProduct(a, b), c) > 0 ? [u, v, stepRow] : [v, u, stepRow];
+  return computeDeterminant([a, b, c]) > 0 ? [u, v, stepRow] : [v, u, stepRow];
 }

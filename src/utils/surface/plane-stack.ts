@@ -1,5 +1,6 @@
-/** A crystal as an endless stack of atomic planes, in a Cartesian frame whose z axis is the surface normal. */
+/** A crystal as an infinite stack of atomic planes, in a Cartesian frame whose z axis is the surface normal. */
 import { buildCellVectors, computeCellParameters, computeReciprocalVectors, wrapCoordinate } from '../geometry/cell';
+import { reduceIndices } from '../geometry/coprime-indices';
 import {
   invertMatrix,
   multiplyMatrices,
@@ -16,10 +17,12 @@ import {
   scaleVector,
   type Vector3,
 } from '../geometry/vector';
+import { isNearInteger } from '../numbers';
 import type { Crystal, Site } from '../structure/types';
 import { getSetting, listOperations } from '../symmetry/space-groups';
-import { buildPrimitiveCell, type SymmetryDataset } from '../symmetry/symmetry-dataset';
-import { findSurfaceBasis, reduceIndices } from './miller-indices';
+import { buildPrimitiveCell } from '../symmetry/standard-cells';
+import type { SymmetryDataset } from '../symmetry/symmetry-dataset';
+import { findSurfaceBasis } from './miller-indices';
 import { findRigidGroups } from './rigid-groups';
 
 export interface AtomicPlane {
@@ -36,7 +39,7 @@ export interface PlaneStack {
   readonly planes: readonly AtomicPlane[];
   /** After this many planes the stack repeats, by a translation, screw axis or glide. */
   readonly repeatPlaneCount: number;
-  /** Each symmetry operation that turns the stack over maps a height z to one of these values − z. */
+  /** Each symmetry operation that inverts the normal maps a height z to one of these values − z. */
   readonly flipHeights: readonly number[];
 }
 
@@ -56,8 +59,9 @@ function translatePlane({ height, sites }: AtomicPlane, shift: Vector3): AtomicP
   };
 }
 
-export function isWholeNumber(value: number): boolean {
-  return Math.abs(value - Math.round(value)) < FRACTION_TOLERANCE;
+/** For a number of periods or planes, to the precision of the heights. */
+export function isWholeCount(count: number): boolean {
+  return isNearInteger(count, FRACTION_TOLERANCE);
 }
 
 /** Merges groups of nearly equal height into planes, starting above the widest gap so that no plane is split. */
@@ -106,16 +110,17 @@ export function buildPlaneStack(crystal: Crystal, symmetry: SymmetryDataset, ind
   const listHeightShifts = (sign: number): number[] =>
     listOperations(getSetting(symmetry.hallNumber))
       .filter(
-        ({ rotation }) => computeDistance(multiplyVectorMatrix(indices, rotation), scaleVector(indices, sign)) < 1e-6,
+        ({ rotation }) =>
+          computeDistance(multiplyVectorMatrix(indices, rotation), scaleVector(indices, sign)) < FRACTION_TOLERANCE,
       )
       .map(({ translation }) => computeDotProduct(indices, translation) / computeLength(normal));
   const fractionalShifts = listHeightShifts(1).map((shift) => wrapCoordinate(shift / vectors[2][2]));
-  const smallestShift = Math.min(1, ...fractionalShifts.filter((shift) => !isWholeNumber(shift)));
+  const smallestShift = Math.min(1, ...fractionalShifts.filter((shift) => !isWholeCount(shift)));
   const repeatPlaneCount = planes.length * smallestShift;
   return {
     vectors,
     planes,
-    repeatPlaneCount: isWholeNumber(repeatPlaneCount) ? Math.round(repeatPlaneCount) : planes.length,
+    repeatPlaneCount: isWholeCount(repeatPlaneCount) ? Math.round(repeatPlaneCount) : planes.length,
     flipHeights: listHeightShifts(-1),
   };
 }

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 
 import { createPresetDraft } from '../../../tests/support/presets';
 import { buildCellVectors, computeCellParameters } from '../geometry/cell';
+import { reduceIndices } from '../geometry/coprime-indices';
 import { computeDeterminant, multiplyMatrixVector } from '../geometry/matrix';
 import { changeCell } from '../structure/edits/change-lattice';
 import { applyPatch } from '../structure/patch';
-import { findMillerIndices, findSurfaceBasis, reduceIndices } from './miller-indices';
+import { findMillerIndices, findSurfaceBasis } from './miller-indices';
 import { definePlane, getPlaneEquation, listSitesOnSide } from './planes';
 
 const perovskite = createPresetDraft('Perovskite').structure;

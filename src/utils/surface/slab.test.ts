@@ -7,7 +7,7 @@ import { buildSupercell } from '../structure/edits/supercell';
 import { getMainElement } from '../structure/structure';
 import { findSymmetry } from '../symmetry/find-symmetry';
 import { getStandardSetting, SPACE_GROUP_SETTINGS } from '../symmetry/space-groups';
-import { buildPrimitiveCell } from '../symmetry/symmetry-dataset';
+import { buildPrimitiveCell } from '../symmetry/standard-cells';
 
 const platinum = expandCrystal(getStandardSetting(225), createCell(3.924), [['Pt', [0, 0, 0]]]);
 const baddeleyite = expandCrystal(getStandardSetting(14), createCell(5.151, 5.212, 5.317, 90, 99.23), [

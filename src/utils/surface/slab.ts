@@ -3,7 +3,7 @@ import { computeCellParameters, wrapPosition } from '../geometry/cell';
 import { invertMatrix, multiplyMatrixVector, multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
 import { addVectors, scaleVector, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import { createLattice } from '../structure/structure';
-import { MAX_BUILT_SITE_COUNT, type Crystal, type Plane, type Site } from '../structure/types';
+import { MAX_BUILT_SITE_COUNT, type AtomReference, type Crystal, type Plane, type Site } from '../structure/types';
 import { findHighestSystem } from '../symmetry/crystal-system';
 import type { SymmetryDataset } from '../symmetry/symmetry-dataset';
 import { buildPlaneStack, type PlaneStack } from './plane-stack';
@@ -46,11 +46,8 @@ function assertSiteCount(siteCount: number): void {
 }
 
 function createTopPlane(siteId: number): Plane {
-  const [first, second, third] = [ZERO_VECTOR, [1, 0, 0] as const, [0, 1, 0] as const].map((imageOffset) => ({
-    siteId,
-    imageOffset,
-  }));
-  return { id: 0, atoms: [first, second, third] };
+  const createImage = (imageOffset: Vector3): AtomReference => ({ siteId, imageOffset });
+  return { id: 0, atoms: [createImage(ZERO_VECTOR), createImage([1, 0, 0]), createImage([0, 1, 0])] };
 }
 
 export function cutSlab(crystal: Crystal, symmetry: SymmetryDataset, parameters: SlabParameters): Slab {

@@ -1,14 +1,14 @@
 /**
- * The net of a surface's exposed atoms, seen from above. Two atoms are joined unless a third sees them at about a right
- * angle or more (the Gabriel graph), so a square has no diagonals and a hexagon no chords. Edges give the bridge sites
+ * The net of a surface's exposed atoms, seen from above. Two atoms are joined unless they subtend about a right angle
+ * or more at a third (the Gabriel graph), so a square has no diagonals and a hexagon no chords. Edges give the bridge sites
  * and faces the hollow sites.
  */
 import {
   addVectors,
   computeAngleDegrees,
+  computeCentroid,
   computeCrossProduct,
   computeLength,
-  scaleVector,
   subtractVectors,
   ZERO_VECTOR,
   type Vector3,
@@ -24,8 +24,10 @@ export interface NetCorner {
 /** Between the 70.5° at which bcc(110) has its long bridge and the 90° of a square. */
 const MAX_OPPOSITE_ANGLE_DEGREES = 80;
 const MAX_FACE_CORNER_COUNT = 12;
+/** Lengths in Å and areas in Å² below this are zero. */
+const TOLERANCE = 1e-6;
 
-function dropHeight([x, y]: Vector3): Vector3 {
+function projectToPlane([x, y]: Vector3): Vector3 {
   return [x, y, 0];
 }
 
@@ -38,8 +40,10 @@ export function listNetEdges(neighbors: readonly (readonly LateralNeighbor[])[])
         candidates.every(
           (other) =>
             other === edge ||
-            computeAngleDegrees(dropHeight(other.vector), dropHeight(subtractVectors(other.vector, edge.vector))) <
-              MAX_OPPOSITE_ANGLE_DEGREES,
+            computeAngleDegrees(
+              projectToPlane(other.vector),
+              projectToPlane(subtractVectors(other.vector, edge.vector)),
+            ) < MAX_OPPOSITE_ANGLE_DEGREES,
         ),
       )
       .sort((first, second) => getAzimuth(first) - getAzimuth(second)),
@@ -48,9 +52,9 @@ export function listNetEdges(neighbors: readonly (readonly LateralNeighbor[])[])
 
 /** Each edge once, as its two corners. */
 export function listEdgeCorners(edges: readonly (readonly LateralNeighbor[])[]): NetCorner[][] {
-  const pointsForward = ([x, y]: Vector3): boolean => (Math.abs(x) > 1e-6 ? x > 0 : y > 0);
-  return edges.flatMap((list, index) =>
-    list.filter(({ vector }) => pointsForward(vector)).map((edge) => [{ index, vector: ZERO_VECTOR }, edge]),
+  const isForward = ([x, y]: Vector3): boolean => (Math.abs(x) > TOLERANCE ? x > 0 : y > 0);
+  return edges.flatMap((atomEdges, index) =>
+    atomEdges.filter(({ vector }) => isForward(vector)).map((edge) => [{ index, vector: ZERO_VECTOR }, edge]),
   );
 }
 
@@ -58,34 +62,38 @@ export function listEdgeCorners(edges: readonly (readonly LateralNeighbor[])[]):
 export function listFaceCorners(edges: readonly (readonly LateralNeighbor[])[]): NetCorner[][] {
   const visitedEdges = new Set<LateralNeighbor>();
 
-  function turnLeft({ index, vector }: LateralNeighbor): LateralNeighbor | undefined {
-    const list = edges[index];
-    const reverseIndex = list.findIndex((edge) => computeLength(addVectors(edge.vector, vector)) < 1e-6);
-    return reverseIndex < 0 ? undefined : list[(reverseIndex + list.length - 1) % list.length];
+  function findNextEdge({ index, vector }: LateralNeighbor): LateralNeighbor | undefined {
+    const atomEdges = edges[index];
+    const reverseIndex = atomEdges.findIndex((edge) => computeLength(addVectors(edge.vector, vector)) < TOLERANCE);
+    return reverseIndex < 0 ? undefined : atomEdges[(reverseIndex + atomEdges.length - 1) % atomEdges.length];
   }
 
   function traceFace(startIndex: number, startEdge: LateralNeighbor): NetCorner[] | null {
     const corners: NetCorner[] = [];
     let corner: NetCorner = { index: startIndex, vector: ZERO_VECTOR };
     let doubleArea = 0;
-    for (let edge: LateralNeighbor | undefined = startEdge; edge && !visitedEdges.has(edge); edge = turnLeft(edge)) {
+    for (
+      let edge: LateralNeighbor | undefined = startEdge;
+      edge && !visitedEdges.has(edge);
+      edge = findNextEdge(edge)
+    ) {
       visitedEdges.add(edge);
       corners.push(corner);
       doubleArea += computeCrossProduct(corner.vector, edge.vector)[2];
       corner = { index: edge.index, vector: addVectors(corner.vector, edge.vector) };
     }
-    const isClosed = computeLength(corner.vector) < 1e-6;
-    return isClosed && doubleArea > 1e-6 && corners.length <= MAX_FACE_CORNER_COUNT ? corners : null;
+    const isClosed = computeLength(corner.vector) < TOLERANCE;
+    return isClosed && doubleArea > TOLERANCE && corners.length <= MAX_FACE_CORNER_COUNT ? corners : null;
   }
 
-  return edges.flatMap((list, index) =>
-    list.map((edge) => traceFace(index, edge)).filter((corners) => corners !== null),
+  return edges.flatMap((atomEdges, index) =>
+    atomEdges.map((edge) => traceFace(index, edge)).filter((corners) => corners !== null),
   );
 }
 
 /** From the first corner: the circumcenter of a triangle, which is as far from each atom, and otherwise the centroid. */
-export function computeCenter(corners: readonly NetCorner[]): Vector3 {
-  const centroid = scaleVector(corners.map(({ vector }) => vector).reduce(addVectors), 1 / corners.length);
+export function computeSiteCenter(corners: readonly NetCorner[]): Vector3 {
+  const centroid = computeCentroid(corners.map(({ vector }) => vector));
   if (corners.length !== 3) return centroid;
   const [[ux, uy], [vx, vy]] = [corners[1].vector, corners[2].vector];
   const [uu, vv, determinant] = [ux * ux + uy * uy, vx * vx + vy * vy, 2 * (ux * vy - uy * vx)];

@@ -1,7 +1,7 @@
 /** A surface map repeated over the part of the plane that is on screen. */
 import { computeCellHeights, type PeriodicCell } from '../geometry/cell';
 import { invertMatrix, multiplyVectorMatrix } from '../geometry/matrix';
-import { addVectors, computeCentroid, computeLength, subtractVectors, type Vector3 } from '../geometry/vector';
+import { addVectors, computeCentroid, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import type { AdsorptionSite, SurfaceMap } from './adsorption-sites';
 
 /** In frame coordinates. */
@@ -18,6 +18,7 @@ export interface Tiled<Item> {
 }
 
 const DEFAULT_SPACING_ANGSTROM = 2.5;
+const MIN_SPACING_ANGSTROM = 1;
 
 /** Lists each periodic image of `items` inside `region`. */
 export function tileItems<Item extends { readonly position: Vector3 }>(
@@ -38,10 +39,9 @@ export function tileItems<Item extends { readonly position: Vector3 }>(
     );
   });
 
+  const shifts = offsetsU.flatMap((u) => offsetsV.map((v) => multiplyVectorMatrix([u, v, 0], cell.vectors)));
   const images: Tiled<Item>[] = [];
-  for (const [shiftX, shiftY] of offsetsU.flatMap((u) =>
-    offsetsV.map((v) => multiplyVectorMatrix([u, v, 0], cell.vectors)),
-  )) {
+  for (const [shiftX, shiftY] of shifts) {
     for (const item of items) {
       const x = item.position[0] + shiftX;
       const y = item.position[1] + shiftY;
@@ -51,7 +51,7 @@ export function tileItems<Item extends { readonly position: Vector3 }>(
   return images;
 }
 
-/** Returns the site nearest to `point`, seen from above, within `radiusAngstrom`. */
+/** Returns the site nearest to `point`, seen from above, within `radiusAngstrom` along x and y. */
 export function findNearestSite(
   sites: readonly AdsorptionSite[],
   cell: PeriodicCell,
@@ -68,7 +68,7 @@ export function computeSurfaceCenter({ frame: { cell }, atoms }: SurfaceMap): Ve
   const isPeriodic = cell.periodicity[0] && cell.periodicity[1];
   const points =
     isPeriodic || atoms.length === 0
-      ? [[0, 0, 0] as const, addVectors(cell.vectors[0], cell.vectors[1])]
+      ? [ZERO_VECTOR, addVectors(cell.vectors[0], cell.vectors[1])]
       : atoms.map(({ position }) => position);
   const [x, y] = computeCentroid(points);
   return [x, y, 0];
@@ -79,11 +79,8 @@ export function computeAtomSpacing({ sites }: SurfaceMap): number {
   const lengths = sites
     .filter(({ kind }) => kind === 'bridge')
     .map(({ atoms }) => subtractVectors(atoms[0].vector, atoms[1].vector))
-    .map(([x, y]) => computeLength([x, y, 0]));
-  return lengths.length === 0
-    ? DEFAULT_SPACING_ANGSTROM
-    : Math.max(
-        lengths.reduce((shortest, length) => Math.min(shortest, length)),
-        1,
-      );
+    .map(([x, y]) => Math.hypot(x, y));
+  if (lengths.length === 0) return DEFAULT_SPACING_ANGSTROM;
+  const shortestLength = lengths.reduce((shortest, length) => Math.min(shortest, length));
+  return Math.max(shortestLength, MIN_SPACING_ANGSTROM);
 }

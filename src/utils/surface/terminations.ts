@@ -2,7 +2,7 @@
 import { sumValues } from '../numbers';
 import { computeComposition, formatFormulaUnit } from '../structure/composition';
 import { estimateFormalCharges } from './formal-charges';
-import { getStackPlane, isWholeNumber, type AtomicPlane, type PlaneStack } from './plane-stack';
+import { getStackPlane, isWholeCount, type AtomicPlane, type PlaneStack } from './plane-stack';
 
 export interface Termination {
   /** Stays the same when the layer count changes. */
@@ -21,6 +21,7 @@ export interface Termination {
 }
 
 const MAX_TERMINATION_COUNT = 12;
+const GAP_RESOLUTION_ANGSTROM = 0.01;
 /** In e/Å. GaAs(111), which is weakly polar, has 0.18. */
 const MAX_NONPOLAR_DIPOLE_DENSITY = 0.01;
 
@@ -59,13 +60,13 @@ function listDipoleDensities(stack: PlaneStack): number[] {
   );
 }
 
-/** Non-polar, symmetric and stoichiometric first, in that order of weight; then the cut through the widest gap. */
+/** Non-polar, symmetric and stoichiometric first, in that order of priority; then the cut through the widest gap. */
 function compareTerminations(first: Termination, second: Termination): number {
-  const getRank = ({ isPolar, isSymmetric, isStoichiometric }: Termination): number =>
-    4 * Number(isPolar) + 2 * Number(!isSymmetric) + Number(!isStoichiometric);
   return (
-    getRank(first) - getRank(second) ||
-    Math.round(100 * (second.gapAngstrom - first.gapAngstrom)) ||
+    Number(first.isPolar) - Number(second.isPolar) ||
+    Number(second.isSymmetric) - Number(first.isSymmetric) ||
+    Number(second.isStoichiometric) - Number(first.isStoichiometric) ||
+    Math.round((second.gapAngstrom - first.gapAngstrom) / GAP_RESOLUTION_ANGSTROM) ||
     first.topIndex - second.topIndex
   );
 }
@@ -81,7 +82,7 @@ export function listTerminations(stack: PlaneStack, layerCount: number): Termina
     return planes[index - period * planes.length].height + period * spacing;
   };
   const isSymmetric = (bottomIndex: number, topIndex: number): boolean =>
-    flipHeights.some((height) => isWholeNumber((getHeight(bottomIndex) + getHeight(topIndex) - height) / spacing));
+    flipHeights.some((height) => isWholeCount((getHeight(bottomIndex) + getHeight(topIndex) - height) / spacing));
 
   const terminations = listDipoleDensities(stack).flatMap((dipoleDensity, topIndex) => {
     const firstIndex = topIndex + 1 - layerCount * planesPerLayer;

@@ -58,6 +58,11 @@ export function satisfiesConstraints(cell: CellParameters, constraints: CellCons
   return CELL_PARAMETER_NAMES.every((name) => Math.abs(constrainedCell[name] - cell[name]) <= FIT_TOLERANCE);
 }
 
+/** Whether `cell` has the shape that `setting` requires, whatever its sites. */
+export function fitsSettingAxes(cell: CellParameters, setting: SpaceGroupSetting): boolean {
+  return satisfiesConstraints(cell, getSettingConstraints(setting));
+}
+
 /** Returns the constraints of the choice of axes of `system` that `cell` fits, if any. */
 export function findSystemConstraints(cell: CellParameters, system: CrystalSystem): CellConstraints | undefined {
   return AXIS_CHOICES[system].find((constraints) => satisfiesConstraints(cell, constraints));
@@ -68,7 +73,7 @@ export function findHighestSystem(cell: CellParameters): CrystalSystem {
   return [...CRYSTAL_SYSTEMS].reverse().find((system) => findSystemConstraints(cell, system)) ?? 'triclinic';
 }
 
-/** Returns the locks of a lattice: those of its setting, or of its system where the sites have lower symmetry. */
+/** Returns the constraints of a lattice: those of its setting, or of its system where the sites have lower symmetry. */
 export function getCellConstraints(
   cell: CellParameters,
   system: CrystalSystem,

@@ -16,7 +16,7 @@ import { createCrystal, createLattice, createSite, getMainElement, getSite } fro
 import { applyConstraints, getSettingConstraints } from './crystal-system';
 import { findSymmetry, labelSymmetry } from './find-symmetry';
 import { getSetting, getStandardSetting, SPACE_GROUP_SETTINGS } from './space-groups';
-import { buildConventionalCell, buildPrimitiveCell } from './symmetry-dataset';
+import { buildConventionalCell, buildPrimitiveCell } from './standard-cells';
 
 const SKEW_MATRIX = [
   [1, 2, 0],
@@ -70,7 +70,7 @@ function listWyckoffLabels(crystal) {
 }
 
 describe('findSymmetry', () => {
-  it('identifies all 530 settings in a skewed basis with a shifted origin', () => {
+  test('identifies all 530 settings in a skewed basis with a shifted origin', () => {
     const numbers = SPACE_GROUP_SETTINGS.map(
       (setting) =>
         findSymmetry(transformCrystal(createGeneralCrystal(setting), SKEW_MATRIX, [0.11, 0.27, 0.4])).spaceGroupNumber,
@@ -78,12 +78,12 @@ describe('findSymmetry', () => {
     expect(numbers).toEqual(SPACE_GROUP_SETTINGS.map((setting) => setting.number));
   });
 
-  it('identifies all 530 settings in their own cell', () => {
+  test('identifies all 530 settings in their own cell', () => {
     const numbers = SPACE_GROUP_SETTINGS.map((setting) => findSymmetry(createGeneralCrystal(setting)).spaceGroupNumber);
     expect(numbers).toEqual(SPACE_GROUP_SETTINGS.map((setting) => setting.number));
   });
 
-  it.each([
+  test.each([
     ['rock salt', ROCK_SALT, ['Na 4a', 'Cl 4b']],
     ['perovskite', PEROVSKITE, ['Sr 1a', 'Ti 1b', 'O 3c']],
     ['rutile', RUTILE, ['Ti 2a', 'O 4f']],
@@ -93,7 +93,7 @@ describe('findSymmetry', () => {
     expect(listWyckoffLabels(crystal)).toEqual(expectedLabels);
   });
 
-  it('keeps the enantiomorph of a crystal in a left-handed basis', () => {
+  test('keeps the enantiomorph of a crystal in a left-handed basis', () => {
     const swapMatrix = [
       [0, 1, 0],
       [1, 0, 0],
@@ -102,30 +102,30 @@ describe('findSymmetry', () => {
     expect(findSymmetry(transformCrystal(QUARTZ, swapMatrix)).spaceGroupNumber).toBe(152);
   });
 
-  it('treats sites with different occupancies as inequivalent', () => {
+  test('treats sites with different occupancies as inequivalent', () => {
     const [first, ...others] = ALUMINUM.sites;
     const sites = [{ ...first, species: [{ element: 'Al', occupancy: 0.5 }] }, ...others];
     expect(findSymmetry({ ...ALUMINUM, sites }).spaceGroupNumber).toBe(221);
   });
 
-  it('finds more symmetry at a larger tolerance', () => {
+  test('finds more symmetry at a larger tolerance', () => {
     const polarCrystal = displaceSites(PEROVSKITE, ({ id }) => [0, 0, id === 1 ? 0.04 : 0]);
     expect([0.01, 0.1].map((tolerance) => findSymmetry(polarCrystal, tolerance).spaceGroupNumber)).toEqual([99, 221]);
   });
 
-  it('maps the 400 reflection of a 2×2×2 supercell to 200', () => {
+  test('maps the 400 reflection of a 2×2×2 supercell to 200', () => {
     const { conventionalMatrix } = findSymmetry(buildSupercell(ALUMINUM, [2, 2, 2]));
     expect(multiplyMatrixVector(conventionalMatrix, [4, 0, 0])).toEqual(
       [2, 0, 0].map((index) => expect.closeTo(index)),
     );
   });
 
-  it('keeps the order of standard orthorhombic axes', () => {
+  test('keeps the order of standard orthorhombic axes', () => {
     const crystal = expandCrystal(getStandardSetting(47), createCell(5, 3, 4), [['Cu', [0, 0, 0]]]);
     expect(findSymmetry(crystal).conventionalParameters).toMatchObject({ a: 5, b: 3, c: 4 });
   });
 
-  it('gives every monoclinic setting a conventional cell that is not skewed', () => {
+  test('gives every monoclinic setting a conventional cell that is not skewed', () => {
     const settings = SPACE_GROUP_SETTINGS.filter(({ crystalSystem }) => crystalSystem === 'monoclinic');
     const angles = settings.map(
       (setting) =>
@@ -134,7 +134,7 @@ describe('findSymmetry', () => {
     expect(angles.filter((beta) => beta < 90 || beta > 140)).toEqual([]);
   });
 
-  it('converts the I2/c cell of gypsum to the C2/c cell that spglib gives', () => {
+  test('converts the I2/c cell of gypsum to the C2/c cell that spglib gives', () => {
     const setting = SPACE_GROUP_SETTINGS.find(({ hmSetting }) => hmSetting === 'I 1 2/c 1');
     const crystal = expandCrystal(setting, createCell(5.68, 15.214, 6.53, 90, 118.48), [
       ['O', [0.081, 0.213, 0.367]],
@@ -144,7 +144,7 @@ describe('findSymmetry', () => {
     expect([a, c, beta]).toEqual([6.285, 5.68, 114.1].map((value) => expect.closeTo(value, 1)));
   });
 
-  it('refuses a cell without sites', () => {
+  test('refuses a cell without sites', () => {
     expect(() => findSymmetry({ ...ALUMINUM, sites: [] })).toThrow('no sites');
   });
 });
@@ -152,7 +152,7 @@ describe('findSymmetry', () => {
 describe('findSymmetry on 4,000 sites', () => {
   const supercell = buildSupercell(ALUMINUM, [10, 10, 10]);
 
-  it.each([
+  test.each([
     ['no defect', supercell, 225, 1],
     ['noise below the tolerance', addNoise(supercell, 0.001), 225, 1],
     ['a vacancy', { ...supercell, sites: supercell.sites.filter(({ id }) => id !== 2345) }, 221, 3999],
@@ -162,28 +162,28 @@ describe('findSymmetry on 4,000 sites', () => {
     expect(findSymmetry(crystal)).toMatchObject({ spaceGroupNumber, primitiveSiteCount });
   });
 
-  it('keeps a modulation whose steps are below the tolerance', () => {
+  test('keeps a modulation whose steps are below the tolerance', () => {
     const modulated = displaceSites(supercell, ({ position }) => [0, 0, 0.015 * Math.sin(2 * Math.PI * position[0])]);
     expect(findSymmetry(modulated).primitiveSiteCount).toBe(20);
   });
 });
 
 describe('standard cells', () => {
-  it('gives fcc a primitive cell of one site with 60° angles', () => {
+  test('gives fcc a primitive cell of one site with 60° angles', () => {
     const { lattice, sites } = buildPrimitiveCell(ALUMINUM, findSymmetry(ALUMINUM));
     expect(sites).toHaveLength(1);
     expect(computeCellParameters(lattice.vectors).alpha).toBeCloseTo(60);
     expect(computeCellVolume(lattice.vectors)).toBeCloseTo(4.05 ** 3 / 4);
   });
 
-  it('recovers the cubic cell of silicon from its primitive cell', () => {
+  test('recovers the cubic cell of silicon from its primitive cell', () => {
     const primitiveCell = buildPrimitiveCell(SILICON, findSymmetry(SILICON));
     const { lattice, sites } = buildConventionalCell(primitiveCell, findSymmetry(primitiveCell));
     expect(sites).toHaveLength(8);
     expect(lattice.vectors.map(computeLength)).toEqual(Array(3).fill(expect.closeTo(5.431)));
   });
 
-  it('symmetrizes the sites, so that the group holds at any tolerance', () => {
+  test('symmetrizes the sites, so that the group holds at any tolerance', () => {
     const noisyCrystal = addNoise(buildSupercell(RUTILE, [2, 1, 3]), 0.01);
     const conventionalCell = buildConventionalCell(noisyCrystal, findSymmetry(noisyCrystal, 0.1));
     expect(findSymmetry(conventionalCell, 1e-5).spaceGroupNumber).toBe(136);
@@ -191,7 +191,7 @@ describe('standard cells', () => {
 });
 
 describe('labelSymmetry', () => {
-  it('finds the setting of a P1 cell and leaves its sites as they are', () => {
+  test('finds the setting of a P1 cell and leaves its sites as they are', () => {
     const setting = SPACE_GROUP_SETTINGS.find(({ hmSetting }) => hmSetting === 'P 1 21/n 1');
     const crystal = removeLabel(createGeneralCrystal(setting));
     const labeledCrystal = labelSymmetry(crystal);
@@ -199,7 +199,7 @@ describe('labelSymmetry', () => {
     expect(labeledCrystal.sites).toBe(crystal.sites);
   });
 
-  it('keeps P1, with the locks of the system, where the origin is not a tabulated one', () => {
+  test('keeps P1, with the locks of the system, where the origin is not a tabulated one', () => {
     const sites = ALUMINUM.sites.map((site) => ({ ...site, position: addVectors(site.position, [0.1, 0.2, 0]) }));
     expect(labelSymmetry({ ...removeLabel(ALUMINUM), sites }).lattice).toMatchObject({
       hallNumber: 1,
@@ -207,7 +207,7 @@ describe('labelSymmetry', () => {
     });
   });
 
-  it('labels a cell whose sites coincide without failing', () => {
+  test('labels a cell whose sites coincide without failing', () => {
     const sites = [createSite(0, 'C', [0.1, 0.2, 0.3]), createSite(1, 'C', [0.1, 0.2, 0.3])];
     expect(labelSymmetry({ ...removeLabel(ALUMINUM), sites }).lattice.hallNumber).toBe(1);
   });

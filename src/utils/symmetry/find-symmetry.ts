@@ -1,7 +1,7 @@
 /** The symmetry search: reduce to a primitive cell, identify the group, and assign Wyckoff positions. */
 import { DomainError, hasErrorCode } from '../errors';
 import { buildCellVectors, computeWrappedDistance, FULL_PERIODICITY, type PeriodicCell } from '../geometry/cell';
-import { computeDeterminant, IDENTITY_MATRIX, multiplyMatrices, multiplyVectorMatrix } from '../geometry/matrix';
+import { computeDeterminant, IDENTITY_MATRIX, multiplyMatrices } from '../geometry/matrix';
 import type { Vector3 } from '../geometry/vector';
 import type { Crystal } from '../structure/types';
 import { identifyGroup } from './identify-group';
@@ -10,12 +10,12 @@ import { listWyckoffPositions, type WyckoffPosition } from './moyo';
 import { applyOperation } from './operation';
 import { DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
 import { computeOrbit } from './orbit';
-import { changeBasis, reduceToPrimitive } from './primitive-reduction';
+import { reduceToPrimitive } from './primitive-reduction';
 import { labelLattice } from './setting-fit';
-import { createTypedCell, type TypedCell } from './site-locator';
-import { getSetting, listOperations, P1_HALL_NUMBER } from './space-groups';
+import { getSetting, listOperations, P1_GROUP_NUMBER } from './space-groups';
 import { createSiteSymmetrizer, symmetrizeCell } from './symmetrize';
-import { getCenteringMatrix, type SymmetryDataset, type WyckoffSite } from './symmetry-dataset';
+import type { SymmetryDataset, WyckoffSite } from './symmetry-dataset';
+import { changeBasis, createTypedCell, type TypedCell } from './typed-cell';
 
 /** Near the tolerance, the operations that fit may not form a group. The search then repeats with a smaller one. */
 const TOLERANCE_FACTORS = [1, 0.8, 0.6, 0.4, 0.2, 0.05, 0.01];
@@ -72,13 +72,16 @@ function searchAtTolerance(crystal: Crystal, givenCell: TypedCell, toleranceAngs
     hallNumber: setting.hallNumber,
     conventionalMatrix,
     indexMatrix: findIndexMatrix(crystal.lattice.vectors, conventionalMatrix, setting.crystalSystem),
-    primitiveMatrix: multiplyMatrices(getCenteringMatrix(setting), conventionalMatrix),
-    origin: multiplyVectorMatrix(group.origin, reduced.matrix),
     conventionalParameters: parameters,
     conventionalSiteCount: siteCount,
     primitiveSiteCount: siteCount / setting.centering.length,
     wyckoffSites,
   };
+}
+
+/** The search needs WebAssembly, which iOS removes in Lockdown Mode. */
+export function canFindSymmetry(): boolean {
+  return typeof WebAssembly !== 'undefined';
 }
 
 /** Finds the space group from the sites alone. Every axis counts as periodic. */
@@ -97,9 +100,9 @@ export function findSymmetry(crystal: Crystal, toleranceAngstrom = DEFAULT_TOLER
 
 /** Sets the space group and crystal system of a crystal from its sites. No site moves, and the cell stays. */
 export function labelSymmetry(crystal: Crystal): Crystal {
-  let spaceGroupNumber = getSetting(P1_HALL_NUMBER).number;
+  let spaceGroupNumber = P1_GROUP_NUMBER;
   try {
-    if (crystal.sites.length > 0) ({ spaceGroupNumber } = findSymmetry(crystal));
+    if (crystal.sites.length > 0) spaceGroupNumber = findSymmetry(crystal).spaceGroupNumber;
   } catch (error) {
     if (!hasErrorCode(error, 'symmetry-not-found')) throw error;
   }

@@ -1,17 +1,9 @@
 /** Names the space group of a primitive cell, and finds its standard basis and origin. */
-import { computeCellParameters } from '../geometry/cell';
+import { computeCellParameters, wrapDifference } from '../geometry/cell';
+import { reduceIndices } from '../geometry/coprime-indices';
 import { computeDeterminant, invertMatrix, mapRows, multiplyMatrices } from '../geometry/matrix';
-import {
-  addVectors,
-  mapVector,
-  readVector,
-  scaleVector,
-  subtractVectors,
-  ZERO_VECTOR,
-  type Vector3,
-} from '../geometry/vector';
-import { computeGreatestCommonDivisor } from '../numbers';
-import { getSettingConstraints, satisfiesConstraints } from './crystal-system';
+import { addVectors, readVector, scaleVector, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
+import { fitsSettingAxes } from './crystal-system';
 import { listLatticeRotations, transformOperation } from './lattice-basis';
 import { reduceMonoclinicCell } from './monoclinic-cell';
 import { analyzeCell, type GroupIdentification } from './moyo';
@@ -19,8 +11,8 @@ import { applyOperation, type SymmetryOperation } from './operation';
 import { createOperationMatcher, findOperation, listPivotSites, type OperationMatch } from './operation-matcher';
 import type { ReducedCell } from './primitive-reduction';
 import { listGenerators } from './setting-fit';
-import type { TypedCell } from './site-locator';
 import { getSetting, getStandardSetting, SPACE_GROUP_SETTINGS, type SpaceGroupSetting } from './space-groups';
+import type { TypedCell } from './typed-cell';
 
 /** moyo's own search is quadratic in a larger cell that is nearly periodic, such as a supercell with a defect. */
 const MAX_MOYO_SITE_COUNT = 200;
@@ -35,14 +27,8 @@ const GENERAL_POINTS: readonly Vector3[] = [
 /** Fits the translation to all sites. Fitted operations compose exactly, whatever the noise in the positions. */
 function fitTranslation({ positions }: TypedCell, operation: SymmetryOperation, images: Int32Array): SymmetryOperation {
   const residualSum = images.reduce((sum, image, site) => {
-    const offset = subtractVectors(
-      readVector(positions, image),
-      applyOperation(operation, readVector(positions, site)),
-    );
-    return addVectors(
-      sum,
-      mapVector(offset, (value) => value - Math.round(value)),
-    );
+    const mappedPosition = applyOperation(operation, readVector(positions, site));
+    return addVectors(sum, wrapDifference(subtractVectors(readVector(positions, image), mappedPosition)));
   }, ZERO_VECTOR);
   return { ...operation, translation: addVectors(operation.translation, scaleVector(residualSum, 1 / images.length)) };
 }
@@ -74,17 +60,14 @@ function fitGivenAxes(
   toleranceAngstrom: number,
 ): Omit<GroupIdentification, 'representatives'> | undefined {
   // The shortest lattice vector along each given axis.
-  const conventionalMatrix = mapRows(invertMatrix(matrix), (row) => {
-    const indices = mapVector(row, Math.round);
-    return scaleVector(indices, 1 / indices.reduce(computeGreatestCommonDivisor));
-  });
+  const conventionalMatrix = mapRows(invertMatrix(matrix), reduceIndices);
   const parameters = computeCellParameters(multiplyMatrices(conventionalMatrix, cell.vectors));
   const matchOperation = createOperationMatcher(cell, toleranceAngstrom);
   const toReducedCell = invertMatrix(conventionalMatrix);
   const setting = settings.find(
     (candidate) =>
       candidate.centering.length === Math.round(computeDeterminant(conventionalMatrix)) &&
-      satisfiesConstraints(parameters, getSettingConstraints(candidate)) &&
+      fitsSettingAxes(parameters, candidate) &&
       listGenerators(candidate).every((generator) => matchOperation(transformOperation(generator, toReducedCell))),
   );
   return setting && { hallNumber: setting.hallNumber, conventionalMatrix, origin: ZERO_VECTOR };

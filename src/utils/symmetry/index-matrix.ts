@@ -9,7 +9,7 @@ import {
   type Matrix3,
 } from '../geometry/matrix';
 import { scaleVector } from '../geometry/vector';
-import { computeGreatestCommonDivisor } from '../numbers';
+import { computeGreatestCommonDivisor, isNearInteger } from '../numbers';
 import { findSystemConstraints, type CrystalSystem } from './crystal-system';
 
 const INTEGER_TOLERANCE = 1e-6;
@@ -21,9 +21,7 @@ const INTEGER_TOLERANCE = 1e-6;
  */
 export function findIndexMatrix(vectors: Matrix3, conventionalMatrix: Matrix3, system: CrystalSystem): Matrix3 {
   const givenAxes = invertMatrix(conventionalMatrix);
-  if (givenAxes.flat().some((value) => Math.abs(value - Math.round(value)) > INTEGER_TOLERANCE)) {
-    return conventionalMatrix;
-  }
+  if (!givenAxes.flat().every((value) => isNearInteger(value, INTEGER_TOLERANCE))) return conventionalMatrix;
   const matrix = mapRows(IDENTITY_MATRIX, (row, axis) =>
     scaleVector(row, 1 / givenAxes[axis].map(Math.round).reduce(computeGreatestCommonDivisor, 0)),
   );

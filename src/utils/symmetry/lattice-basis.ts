@@ -7,6 +7,7 @@ import {
   multiplyMatrices,
   multiplyMatrixVector,
   multiplyVectorMatrix,
+  scaleMatrix,
   transposeMatrix,
   type Matrix3,
 } from '../geometry/matrix';
@@ -22,6 +23,8 @@ import {
 } from '../geometry/vector';
 import type { SymmetryOperation } from './operation';
 
+/** Smaller changes of length are rounding errors, on which the reduction would never end. */
+const MIN_SHORTENING = 1e-6;
 const UNIT_STEPS = [-1, 0, 1];
 export const NEAREST_LATTICE_POINTS = UNIT_STEPS.flatMap((a) =>
   UNIT_STEPS.flatMap((b) => UNIT_STEPS.map((c): Vector3 => [a, b, c])),
@@ -36,21 +39,22 @@ export function findReducedBasis(vectors: Matrix3): Matrix3 {
     const ratio = computeDotProduct(getVector(row), direction) / computeDotProduct(direction, direction);
     return subtractVectors(row, scaleVector(other, Math.round(ratio)));
   };
-  for (let isReduced = false; !isReduced;) {
+  let isReduced = false;
+  while (!isReduced) {
     isReduced = true;
     for (const axis of AXES) {
       const [row, second, third] = [rows[axis], rows[(axis + 1) % 3], rows[(axis + 2) % 3]];
       const diagonals = [addVectors(second, third), subtractVectors(second, third)];
       for (const other of [second, third, ...diagonals]) {
         const candidate = removeProjection(row, other);
-        if (computeLength(getVector(candidate)) > computeLength(getVector(rows[axis])) - 1e-6) continue;
+        if (computeLength(getVector(candidate)) > computeLength(getVector(rows[axis])) - MIN_SHORTENING) continue;
         rows[axis] = candidate;
         isReduced = false;
       }
     }
   }
   const handedness = Math.sign(computeDeterminant(vectors));
-  return mapRows([rows[0], rows[1], rows[2]], (row) => scaleVector(row, handedness));
+  return scaleMatrix([rows[0], rows[1], rows[2]], handedness);
 }
 
 /** Returns a basis of the lattice that the unit vectors and `numerators` / `order` generate, by Euclid's algorithm. */
@@ -75,14 +79,15 @@ export function listLatticeRotations(vectors: Matrix3, toleranceAngstrom: number
   const [distanceAB, distanceBC, distanceCA] = AXES.map((axis) =>
     computeDistance(vectors[axis], vectors[(axis + 1) % 3]),
   );
-  const areApart = (first: Vector3, second: Vector3, distance: number): boolean =>
+  const matchesDistance = (first: Vector3, second: Vector3, distance: number): boolean =>
     Math.abs(computeDistance(first, second) - distance) <= toleranceAngstrom;
 
   const rotations: Matrix3[] = [];
   for (const a of imagesA) {
-    for (const b of imagesB.filter(({ vector }) => areApart(a.vector, vector, distanceAB))) {
+    for (const b of imagesB.filter(({ vector }) => matchesDistance(a.vector, vector, distanceAB))) {
       for (const c of imagesC) {
-        if (!areApart(b.vector, c.vector, distanceBC) || !areApart(c.vector, a.vector, distanceCA)) continue;
+        if (!matchesDistance(b.vector, c.vector, distanceBC) || !matchesDistance(c.vector, a.vector, distanceCA))
+          continue;
         rotations.push(transposeMatrix([a.indices, b.indices, c.indices]));
       }
     }

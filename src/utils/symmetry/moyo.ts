@@ -2,10 +2,10 @@
 import { analyze_cell, initSync, wyckoff_positions, type MoyoCell, type MoyoDataset } from '@spglib/moyo-wasm';
 import moyoBytes from '@spglib/moyo-wasm/moyo_wasm_bg.wasm';
 
-import type { Matrix3 } from '../geometry/matrix';
+import { readMatrix, type Matrix3 } from '../geometry/matrix';
 import { readVector, type Vector3 } from '../geometry/vector';
 import { parseOperation, type SymmetryOperation } from './operation';
-import type { TypedCell } from './site-locator';
+import type { TypedCell } from './typed-cell';
 
 export interface GroupIdentification {
   /** The standard setting. */
@@ -26,11 +26,6 @@ export interface WyckoffPosition {
   readonly projection: SymmetryOperation;
 }
 
-/** moyo stores matrices by column and lattice vectors as columns, so each run of three values is one of our rows. */
-function readMatrix(values: readonly number[]): Matrix3 {
-  return [readVector(values, 0), readVector(values, 1), readVector(values, 2)];
-}
-
 /** Returns null if moyo finds no consistent group near `toleranceAngstrom`. */
 export function analyzeCell(cell: TypedCell, toleranceAngstrom: number): GroupIdentification | null {
   initSync({ module: moyoBytes });
@@ -45,6 +40,7 @@ export function analyzeCell(cell: TypedCell, toleranceAngstrom: number): GroupId
   }
   return {
     hallNumber: dataset.hall_number,
+    // moyo stores matrices by column and lattice vectors as columns, so each run of three values is a row here.
     conventionalMatrix: readMatrix(dataset.std_linear),
     origin: dataset.std_origin_shift,
     representatives: dataset.orbits,

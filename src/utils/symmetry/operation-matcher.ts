@@ -2,7 +2,8 @@
 import { IDENTITY_MATRIX, invertMatrix, multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
 import { readVector, subtractVectors, type Vector3 } from '../geometry/vector';
 import { applyOperation, type SymmetryOperation } from './operation';
-import { createSiteLocator, type TypedCell } from './site-locator';
+import { createSiteLocator } from './site-locator';
+import type { TypedCell } from './typed-cell';
 
 /** Returns the index of each site's image, or null if some image is not a site. */
 export type OperationMatcher = (operation: SymmetryOperation) => Int32Array | null;
@@ -23,7 +24,7 @@ export const DEFAULT_TOLERANCE_ANGSTROM = 0.01;
 
 const MAX_MISMATCH_COUNT = 8;
 const PREIMAGE_RADIUS_ANGSTROM = 0.4;
-/** A mismatch among this many first sites is as quick to find again as to remember. */
+/** A mismatch among this many first sites is as quick to find again as to cache. */
 const EARLY_SITE_COUNT = 3;
 
 /**

@@ -2,12 +2,12 @@
  * Reduces a cell to a primitive one. Each step finds one pure translation and divides the cell by it, so a supercell
  * of n sites takes O(n) time, where testing all of its translations takes O(n²).
  */
-import { wrapCoordinate } from '../geometry/cell';
-import { IDENTITY_MATRIX, invertMatrix, multiplyMatrices, type Matrix3 } from '../geometry/matrix';
-import { mapVector, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
+import { IDENTITY_MATRIX, multiplyMatrices, type Matrix3 } from '../geometry/matrix';
+import { mapVector } from '../geometry/vector';
 import { extendBasis, findReducedBasis } from './lattice-basis';
 import { createOperationMatcher, findOperation, listPivotSites } from './operation-matcher';
-import { createSiteLocator, type TypedCell } from './site-locator';
+import { createSiteLocator } from './site-locator';
+import { changeBasis, type TypedCell } from './typed-cell';
 
 export interface ReducedCell {
   /** Primitive, right-handed and Minkowski-reduced, with the origin and orientation of the given cell. */
@@ -16,21 +16,6 @@ export interface ReducedCell {
   readonly matrix: Matrix3;
   /** For each site of `cell`, the index of one of the given sites that it stands for. */
   readonly sourceIndices: readonly number[];
-}
-
-/** Expresses the same sites in the basis `matrix` · `vectors`, with the origin moved to `origin`. */
-export function changeBasis(cell: TypedCell, matrix: Matrix3, origin: Vector3 = ZERO_VECTOR): TypedCell {
-  const [a, b, c] = invertMatrix(matrix);
-  const positions = new Float64Array(cell.positions.length);
-  for (let start = 0; start < positions.length; start += 3) {
-    const u = cell.positions[start] - origin[0];
-    const v = cell.positions[start + 1] - origin[1];
-    const w = cell.positions[start + 2] - origin[2];
-    for (let axis = 0; axis < 3; axis++) {
-      positions[start + axis] = wrapCoordinate(u * a[axis] + v * b[axis] + w * c[axis]);
-    }
-  }
-  return { vectors: multiplyMatrices(matrix, cell.vectors), positions, types: cell.types };
 }
 
 /** Returns the cycles of the permutation `images`, or null if they differ in length, as no translation's do. */

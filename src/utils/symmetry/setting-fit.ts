@@ -2,17 +2,11 @@
 import { computeCellParameters, type CellParameters } from '../geometry/cell';
 import { IDENTITY_MATRIX, multiplyMatrices, type Matrix3 } from '../geometry/matrix';
 import type { Crystal, Lattice } from '../structure/types';
-import {
-  findHighestSystem,
-  findSystemConstraints,
-  getSettingConstraints,
-  satisfiesConstraints,
-  type CrystalSystem,
-} from './crystal-system';
+import { findHighestSystem, findSystemConstraints, fitsSettingAxes, type CrystalSystem } from './crystal-system';
 import { parseOperation, type SymmetryOperation } from './operation';
 import { createOperationMatcher, DEFAULT_TOLERANCE_ANGSTROM } from './operation-matcher';
-import { createTypedCell, type TypedCell } from './site-locator';
-import { getSetting, listSettings, P1_HALL_NUMBER, type SpaceGroupSetting } from './space-groups';
+import { getSetting, listSettings, P1_GROUP_NUMBER, P1_HALL_NUMBER, type SpaceGroupSetting } from './space-groups';
+import { createTypedCell, type TypedCell } from './typed-cell';
 
 const generatorsByHallNumber = new Map<number, SymmetryOperation[]>();
 
@@ -43,7 +37,7 @@ export function listGenerators(setting: SpaceGroupSetting): SymmetryOperation[] 
 }
 
 export function fitsSetting(cell: TypedCell, setting: SpaceGroupSetting, toleranceAngstrom: number): boolean {
-  if (!satisfiesConstraints(computeCellParameters(cell.vectors), getSettingConstraints(setting))) return false;
+  if (!fitsSettingAxes(computeCellParameters(cell.vectors), setting)) return false;
   const matchOperation = createOperationMatcher(cell, toleranceAngstrom);
   return listGenerators(setting).every((generator) => matchOperation(generator) !== null);
 }
@@ -59,7 +53,7 @@ export function chooseSystem(cell: CellParameters, system: CrystalSystem): Cryst
  */
 export function labelLattice({ lattice, sites }: Crystal, spaceGroupNumber: number): Lattice {
   const parameters = computeCellParameters(lattice.vectors);
-  if (spaceGroupNumber === getSetting(P1_HALL_NUMBER).number) {
+  if (spaceGroupNumber === P1_GROUP_NUMBER) {
     return { ...lattice, hallNumber: P1_HALL_NUMBER, system: findHighestSystem(parameters) };
   }
   const cell = createTypedCell(lattice.vectors, sites);
@@ -69,5 +63,16 @@ export function labelLattice({ lattice, sites }: Crystal, spaceGroupNumber: numb
     ...lattice,
     hallNumber: setting?.hallNumber ?? P1_HALL_NUMBER,
     system: setting?.crystalSystem ?? chooseSystem(parameters, settings[0].crystalSystem),
+  };
+}
+
+/** Returns the label of `lattice` once it has the shape `cell`: its space group and system stay while `cell` fits them. */
+export function fitLabelToCell(
+  { hallNumber, system }: Lattice,
+  cell: CellParameters,
+): Pick<Lattice, 'hallNumber' | 'system'> {
+  return {
+    hallNumber: fitsSettingAxes(cell, getSetting(hallNumber)) ? hallNumber : P1_HALL_NUMBER,
+    system: chooseSystem(cell, system),
   };
 }

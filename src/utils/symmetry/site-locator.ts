@@ -1,16 +1,6 @@
 /** Finds the site at a fractional position in constant time, through a spatial hash. */
 import { computeCellHeights } from '../geometry/cell';
-import type { Matrix3 } from '../geometry/matrix';
-import type { Site } from '../structure/types';
-
-/** The sites of a fully periodic cell as the symmetry search sees them. */
-export interface TypedCell {
-  readonly vectors: Matrix3;
-  /** Fractional, as a flat u, v, w array. */
-  readonly positions: Float64Array;
-  /** Sites of different types are never equivalent. */
-  readonly types: Int32Array;
-}
+import type { TypedCell } from './typed-cell';
 
 /** Returns the index of the nearest site of `type` within `radiusAngstrom` of (u, v, w), or −1. */
 export type SiteLocator = (u: number, v: number, w: number, type: number, radiusAngstrom: number) => number;
@@ -19,35 +9,13 @@ const BIN_WIDTH_ANGSTROM = 1.5;
 /** In bins. Keeps bin boundaries off the special positions, where a look-up would span eight bins. */
 const BIN_OFFSET = 0.37;
 
-/** Sites share a type when their elements and occupancies agree. */
-export function createTypedCell(vectors: Matrix3, sites: readonly Site[]): TypedCell {
-  const positions = new Float64Array(3 * sites.length);
-  const types = new Int32Array(sites.length);
-  const typeByKey = new Map<string, number>();
-  for (let index = 0; index < sites.length; index++) {
-    const { position, species } = sites[index];
-    const key =
-      species.length === 1 && species[0].occupancy === 1
-        ? species[0].element
-        : species
-            .map(({ element, occupancy }) => element + occupancy.toFixed(3))
-            .sort()
-            .join();
-    if (!typeByKey.has(key)) typeByKey.set(key, typeByKey.size);
-    types[index] = typeByKey.get(key) ?? 0;
-    positions[3 * index] = position[0];
-    positions[3 * index + 1] = position[1];
-    positions[3 * index + 2] = position[2];
-  }
-  return { vectors, positions, types };
-}
-
 export function createSiteLocator({ vectors, positions, types }: TypedCell): SiteLocator {
   const { floor, round } = Math;
   const [[ax, ay, az], [bx, by, bz], [cx, cy, cz]] = vectors;
   const [heightA, heightB, heightC] = computeCellHeights(vectors);
   const [countA, countB, countC] = [heightA, heightB, heightC].map((height) => Math.ceil(height / BIN_WIDTH_ANGSTROM));
   const slotMask = 2 ** Math.ceil(Math.log2(2 * types.length + 1)) - 1;
+  // Three large primes scatter neighboring bins over the table.
   const hashBin = (a: number, b: number, c: number): number =>
     ((a - countA * floor(a / countA)) * 73_856_093 +
       (b - countB * floor(b / countB)) * 19_349_663 +

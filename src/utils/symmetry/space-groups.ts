@@ -21,6 +21,7 @@ export interface SpaceGroupSetting {
 }
 
 export const SPACE_GROUP_COUNT = 230;
+export const P1_GROUP_NUMBER = 1;
 export const P1_HALL_NUMBER = 1;
 
 /** In order of Hall number. */

@@ -1,5 +1,5 @@
-import { computeWrappedDistance, type PeriodicCell } from '../geometry/cell';
-import { addVectors, computeCentroid, mapVector, subtractVectors, type Vector3 } from '../geometry/vector';
+import { computeWrappedDistance, wrapDifference, type PeriodicCell } from '../geometry/cell';
+import { addVectors, computeCentroid, subtractVectors, type Vector3 } from '../geometry/vector';
 import { applyOperation, type SymmetryOperation } from './operation';
 import { MERGE_DISTANCE_ANGSTROM } from './orbit';
 
@@ -18,7 +18,7 @@ export function snapToSpecialPosition(
     const offsets = operations
       .map((operation) => applyOperation(operation, start))
       .filter((image) => computeWrappedDistance(image, start, cell) < MERGE_DISTANCE_ANGSTROM)
-      .map((image) => mapVector(subtractVectors(image, start), (value) => value - Math.round(value)));
+      .map((image) => wrapDifference(subtractVectors(image, start)));
     center = addVectors(start, computeCentroid(offsets));
   }
   return center;

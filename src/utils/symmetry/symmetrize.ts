@@ -1,19 +1,12 @@
 /** Removes the deviations, up to the tolerance, of a cell and its sites from their group. */
-import { computeCellParameters, type CellParameters } from '../geometry/cell';
+import { computeCellParameters, wrapDifference, type CellParameters } from '../geometry/cell';
 import { invertMatrix, multiplyMatrixVector, multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
-import {
-  addVectors,
-  mapVector,
-  readVector,
-  scaleVector,
-  subtractVectors,
-  ZERO_VECTOR,
-  type Vector3,
-} from '../geometry/vector';
+import { addVectors, readVector, scaleVector, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import { applyConstraints, CELL_PARAMETER_NAMES, getSettingConstraints } from './crystal-system';
 import { applyOperation, type SymmetryOperation } from './operation';
-import { createSiteLocator, type TypedCell } from './site-locator';
+import { createSiteLocator } from './site-locator';
 import type { SpaceGroupSetting } from './space-groups';
+import type { TypedCell } from './typed-cell';
 
 /** Gives parameters that the setting makes equal their mean, and fixed angles their value. */
 export function symmetrizeCell(vectors: Matrix3, setting: SpaceGroupSetting): CellParameters {
@@ -47,10 +40,7 @@ export function createSiteSymmetrizer(
       const imageSite = locateSite(image[0], image[1], image[2], cell.types[site], radiusAngstrom);
       if (imageSite < 0) return sum;
       const difference = subtractVectors(readVector(cell.positions, imageSite), image);
-      const offset = multiplyVectorMatrix(
-        mapVector(difference, (value) => value - Math.round(value)),
-        toConventional,
-      );
+      const offset = multiplyVectorMatrix(wrapDifference(difference), toConventional);
       return addVectors(sum, multiplyMatrixVector(inverseRotations[operationIndex], offset));
     }, ZERO_VECTOR);
     return addVectors(position, scaleVector(offsetSum, 1 / operations.length));

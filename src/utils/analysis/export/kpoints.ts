@@ -2,6 +2,7 @@
 import { strToU8, zipSync } from 'fflate';
 
 import { writeStructureFile } from '../../formats/write-structure-file';
+import { formatFixed } from '../../text/number-text';
 import type { BrillouinZone } from '../zone/brillouin-zone';
 
 const POINTS_PER_SEGMENT = 40;
@@ -10,7 +11,7 @@ function writeKpoints({ bravaisType, points, path }: BrillouinZone): string {
   const linesByLabel = new Map(
     points.map(({ label, fractional }) => [
       label,
-      `${fractional.map((value) => value.toFixed(10).padStart(14)).join('')} ! ${label}`,
+      `${fractional.map((value) => formatFixed(value, 10, 14)).join('')} ! ${label}`,
     ]),
   );
   const segments = path.map((labels) => labels.map((label) => linesByLabel.get(label)).join('\n'));

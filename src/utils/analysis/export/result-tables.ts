@@ -1,4 +1,5 @@
 /** Each result as a table for CSV. Column names are ASCII and carry their unit. */
+import { roundToDecimals } from '../../numbers';
 import { formatIndices } from '../../text/index-text';
 import type { DiffractionSpot } from '../electron-diffraction';
 import { listProfileAngles } from '../figures/powder-plot';
@@ -51,7 +52,7 @@ export function tabulateRdf(histogram: PairHistogram): CsvTable {
 
 /** `cameraConstant` is λ L in Å·mm. */
 export function tabulateSpots(spots: readonly DiffractionSpot[], basis: IndexBasis, cameraConstant: number): CsvTable {
-  const convertToDetector = (g: number): number => Number((g * cameraConstant).toFixed(5));
+  const convertToDetector = (g: number): number => roundToDecimals(g * cameraConstant, 5);
   return {
     columns: ['h', 'k', 'l', 'd_angstrom', 'g_per_angstrom', 'intensity', 'x_mm', 'y_mm'],
     rows: spots.map(({ indices, x, y, intensity }) => {
@@ -66,7 +67,7 @@ export function tabulateZonePoints({ points }: BrillouinZone): CsvTable {
     columns: ['label', 'k1', 'k2', 'k3', 'kx_per_angstrom', 'ky_per_angstrom', 'kz_per_angstrom'],
     rows: points.map(({ label, fractional, cartesian }) => [
       label,
-      ...[...fractional, ...cartesian].map((value) => Number(value.toFixed(8))),
+      ...[...fractional, ...cartesian].map((value) => roundToDecimals(value, 8)),
     ]),
   };
 }

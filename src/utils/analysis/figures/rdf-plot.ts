@@ -2,6 +2,7 @@
 import type { PlotSpec } from '../../figure/plot-layout';
 import { findNearestIndex } from '../../figure/range';
 import type { PlotSeries } from '../../figure/series';
+import { findMinimumBy } from '../../numbers';
 import type { RdfCurve, RdfParameters } from '../radial-distribution';
 
 export interface RdfDisplay {
@@ -39,10 +40,5 @@ export function pickBin(curve: RdfCurve, r: number, tolerance: number): number {
     curve.g[bin] > 0 && Math.abs(center - r) <= tolerance ? bin : [],
   );
   if (filledBins.length === 0) return findNearestIndex(curve.r, r);
-  return filledBins[
-    findNearestIndex(
-      filledBins.map((bin) => curve.r[bin]),
-      r,
-    )
-  ];
+  return findMinimumBy(filledBins, (bin) => Math.abs(curve.r[bin] - r));
 }

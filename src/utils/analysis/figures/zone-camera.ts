@@ -3,11 +3,13 @@ import { projectPoint, type Camera, type ScreenPoint } from '../../camera/camera
 import type { FitContent } from '../../camera/fit';
 import { createViewRotation } from '../../camera/orientation';
 import { multiplyMatrixVector, type Matrix3 } from '../../geometry/matrix';
+import { measureDistance } from '../../geometry/point';
 import { computeLength, RADIANS_PER_DEGREE, type Vector3 } from '../../geometry/vector';
+import { findMinimumBy, sumValues } from '../../numbers';
 import type { BrillouinZone, SpecialPoint } from '../zone/brillouin-zone';
 
 const TAP_RADIUS = 24;
-/** Of the zone's radius, to leave room for the labels. */
+/** Of the zone's radius, as a margin for the labels. */
 const LABEL_PADDING = 0.03;
 /** None is a multiple of 15°, along which edges would hide each other. */
 const CANDIDATE_AZIMUTHS_DEGREES = Array.from({ length: 24 }, (_, index) => 15 * index + 7);
@@ -23,12 +25,13 @@ export function getZoneFitContent({ vertices }: BrillouinZone): FitContent {
   return { pointSets: [vertices.flat()], padding: LABEL_PADDING * Math.max(...vertices.map(computeLength)) };
 }
 
+/** The harmonic mean of the squared separations on screen, as a length, plus a term for the mean depth. */
 function scoreView(points: readonly Vector3[], rotation: Matrix3): number {
   const projected = points.map((point) => multiplyMatrixVector(rotation, point));
   const inverseSeparations = projected.flatMap(([x, y], index) =>
     projected.slice(0, index).map((other) => 1 / (Math.hypot(x - other[0], y - other[1]) + 1e-9) ** 2),
   );
-  const separation = Math.sqrt(inverseSeparations.length / inverseSeparations.reduce((sum, value) => sum + value));
+  const separation = Math.sqrt(inverseSeparations.length / sumValues(inverseSeparations));
   return separation + (NEARNESS_WEIGHT * projected.reduce((sum, [, , depth]) => sum + depth, 0)) / projected.length;
 }
 
@@ -44,17 +47,12 @@ export function findOpeningRotation(zone: BrillouinZone): Matrix3 {
       );
     }),
   );
-  const scores = rotations.map((rotation) => scoreView(points, rotation));
-  return rotations[scores.indexOf(Math.max(...scores))];
+  return findMinimumBy(rotations, (rotation) => -scoreView(points, rotation));
 }
 
 /** Returns the index in `zone.points` of the path's point under a finger, or null. */
 export function pickZonePoint(zone: BrillouinZone, camera: Camera, tap: ScreenPoint): number | null {
-  const points = listPathPoints(zone);
-  const distances = points.map(({ cartesian }) => {
-    const { x, y } = projectPoint(camera, cartesian);
-    return Math.hypot(x - tap.x, y - tap.y);
-  });
-  const nearestDistance = Math.min(...distances);
-  return nearestDistance <= TAP_RADIUS ? zone.points.indexOf(points[distances.indexOf(nearestDistance)]) : null;
+  const getDistance = ({ cartesian }: SpecialPoint): number => measureDistance(tap, projectPoint(camera, cartesian));
+  const nearestPoint = findMinimumBy(listPathPoints(zone), getDistance);
+  return getDistance(nearestPoint) <= TAP_RADIUS ? zone.points.indexOf(nearestPoint) : null;
 }

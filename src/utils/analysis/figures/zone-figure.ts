@@ -11,6 +11,7 @@ import {
 } from '../../figure/figure';
 import { areBoxesOverlapping, getMarkerBox, layOutLabels, type LabelRequest } from '../../figure/label-layout';
 import { multiplyMatrixVector } from '../../geometry/matrix';
+import { computeMeanPoint, interpolatePoints, measureAngle, measureDistance } from '../../geometry/point';
 import { computeDotProduct, normalizeVector } from '../../geometry/vector';
 import type { BrillouinZone } from '../zone/brillouin-zone';
 import { formatPointLabel } from '../zone/zone-labels';
@@ -26,6 +27,7 @@ const LABEL_DIRECTION_COUNT = 12;
 /** From the edge of the marker to that of the label. A label beyond the first gap gets a leader line. */
 const LABEL_GAPS = [2, 14, 26, 40];
 const PATH_SAMPLE_SPACING = 4;
+const MAX_SEGMENT_SAMPLE_COUNT = 100;
 
 function drawFaces(zone: BrillouinZone, camera: Camera, palette: FigurePalette): Record<'back' | 'front', PathShape[]> {
   const vertices = zone.vertices.map((vertex) => projectPoint(camera, vertex));
@@ -34,7 +36,7 @@ function drawFaces(zone: BrillouinZone, camera: Camera, palette: FigurePalette):
     normal: multiplyMatrixVector(camera.rotation, normal),
   }));
   const frontFaces = faces.filter(({ normal }) => normal[2] > 0);
-  const traceEdges = (list: typeof faces): string => list.map(({ d }) => d).join('');
+  const traceEdges = (drawnFaces: typeof faces): string => drawnFaces.map(({ d }) => d).join('');
   return {
     back: [
       { d: traceEdges(faces), stroke: palette.secondaryText, strokeWidth: 1, opacity: 0.3 },
@@ -50,17 +52,16 @@ function drawFaces(zone: BrillouinZone, camera: Camera, palette: FigurePalette):
 
 function samplePath(segments: readonly ScreenPoint[][]): ScreenRectangle[] {
   return segments.flatMap(([start, end]) => {
-    const stepCount = Math.min(Math.ceil(Math.hypot(end.x - start.x, end.y - start.y) / PATH_SAMPLE_SPACING), 100);
-    return Array.from({ length: stepCount }, (_, step) => {
-      const fraction = step / stepCount;
-      return getMarkerBox({ x: start.x + fraction * (end.x - start.x), y: start.y + fraction * (end.y - start.y) }, 1);
-    });
+    const stepCount = Math.min(Math.ceil(measureDistance(start, end) / PATH_SAMPLE_SPACING), MAX_SEGMENT_SAMPLE_COUNT);
+    return Array.from({ length: stepCount }, (_, step) =>
+      getMarkerBox(interpolatePoints(start, end, step / stepCount), 1),
+    );
   });
 }
 
 /** Tries the direction away from `center` first, and then directions ever further to either side of it. */
 function requestLabel({ x, y, text }: Marker, center: ScreenPoint): LabelRequest {
-  const outwardAngle = Math.atan2(y - center.y, x - center.x);
+  const outwardAngle = measureAngle(center, { x, y });
   const halfWidth = estimateTextWidth(text, LABEL_FONT_SIZE) / 2 + 2;
   const candidates = LABEL_GAPS.flatMap((gap) =>
     Array.from({ length: LABEL_DIRECTION_COUNT }, (_, index) => {
@@ -75,11 +76,10 @@ function requestLabel({ x, y, text }: Marker, center: ScreenPoint): LabelRequest
 }
 
 function traceLeader(marker: Marker, label: ScreenPoint): string {
-  const distance = Math.hypot(label.x - marker.x, label.y - marker.y);
+  const distance = measureDistance(marker, label);
   if (distance < MARKER_RADIUS + LABEL_GAPS[1] + LABEL_FONT_SIZE / 2) return '';
   const fraction = 1 - (0.75 * LABEL_FONT_SIZE) / distance;
-  const end = { x: marker.x + fraction * (label.x - marker.x), y: marker.y + fraction * (label.y - marker.y) };
-  return tracePolyline([marker, end]);
+  return tracePolyline([marker, interpolatePoints(marker, label, fraction)]);
 }
 
 /** Shows the points of the path, and the point named `selectedLabel` wherever it lies. */
@@ -94,10 +94,7 @@ export function buildZoneFigure(
   const getMarker = (label: string): Marker => ({ x: 0, y: 0, ...positions.get(label), text: formatPointLabel(label) });
   const markers = [...new Set([...zone.path.flat(), selectedLabel ?? 'GAMMA'])].map(getMarker);
   const segments = zone.path.map((labels) => labels.map(getMarker));
-  const center = {
-    x: markers.reduce((sum, { x }) => sum + x, 0) / markers.length,
-    y: markers.reduce((sum, { y }) => sum + y, 0) / markers.length,
-  };
+  const center = computeMeanPoint(markers);
   const obstacles = [...markers.map((marker) => getMarkerBox(marker, MARKER_RADIUS)), ...samplePath(segments)];
   const texts = layOutLabels(
     markers.map((marker) => requestLabel(marker, center)),

@@ -84,7 +84,7 @@ describe.each(ZONES)('%s', (type, zone) => {
     }
   });
 
-  test('opens on a phone with every point of the path labelled and no labels colliding', () => {
+  test('opens on a phone with every point of the path labeled and no labels colliding', () => {
     const size = { width: 326, height: 270 };
     const camera = fitCamera(findOpeningRotation(zone), getZoneFitContent(zone), { x: 0, y: 0, ...size });
     const boxes = buildZoneFigure(zone, camera, null, size, { series: [] }).texts.map((shape) =>

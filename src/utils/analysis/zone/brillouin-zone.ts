@@ -9,21 +9,26 @@ import {
   computeReciprocalVectors,
 } from '../../geometry/cell';
 import { intersectHalfSpaces } from '../../geometry/half-spaces';
-import { mapRows, multiplyMatrices, multiplyVectorMatrix, transposeMatrix, type Matrix3 } from '../../geometry/matrix';
+import {
+  multiplyMatrices,
+  multiplyVectorMatrix,
+  readMatrix,
+  scaleMatrix,
+  transposeMatrix,
+  type Matrix3,
+} from '../../geometry/matrix';
 import {
   computeDistance,
   computeLength,
   normalizeVector,
   RADIANS_PER_DEGREE,
-  readVector,
-  scaleVector,
   type Vector3,
 } from '../../geometry/vector';
 import type { Crystal } from '../../structure/types';
 import { findSymmetry } from '../../symmetry/find-symmetry';
 import { findReducedBasis, NEAREST_LATTICE_POINTS } from '../../symmetry/lattice-basis';
 import { getSetting } from '../../symmetry/space-groups';
-import { buildStandardCell } from '../../symmetry/symmetry-dataset';
+import { buildStandardCell } from '../../symmetry/standard-cells';
 import bandPaths from '../../tables/brillouin-zone-paths.json';
 import { findExtendedBravaisType, type ExtendedBravaisType } from './bravais-type';
 import { evaluateExpression } from './expression';
@@ -86,20 +91,16 @@ function evaluatePoints(bravaisType: ExtendedBravaisType, conventionalVectors: M
   const variables: Record<string, number> = { a, b, c, cosbeta: Math.cos(betaRadians), sinbeta: Math.sin(betaRadians) };
   const { parameters, points } = bandPaths[bravaisType];
   for (const [name, expression] of parameters) variables[name] = evaluateExpression(expression, variables);
-  return Object.entries(points).map(([label, expressions]) => [
-    label,
-    readVector(
-      expressions.map((expression) => evaluateExpression(expression, variables)),
-      0,
-    ),
-  ]);
+  return Object.entries(points).map(([label, expressions]) => {
+    const [k1, k2, k3] = expressions.map((expression) => evaluateExpression(expression, variables));
+    return [label, [k1, k2, k3]];
+  });
 }
 
 /** Primitive vectors = the result · conventional vectors. */
 function getPrimitiveMatrix(bravaisType: ExtendedBravaisType): Matrix3 {
   const { primitiveMatrix, primitiveDenominator } = bandPaths[bravaisType];
-  const [a, b, c] = primitiveMatrix.map((row) => scaleVector(readVector(row, 0), 1 / primitiveDenominator));
-  return transposeMatrix([a, b, c]);
+  return transposeMatrix(scaleMatrix(readMatrix(primitiveMatrix.flat()), 1 / primitiveDenominator));
 }
 
 export function computeBrillouinZone(crystal: Crystal): BrillouinZone {
@@ -114,9 +115,7 @@ export function computeBrillouinZone(crystal: Crystal): BrillouinZone {
     dataset,
     multiplyMatrices(getPrimitiveMatrix(bravaisType), standardAxes),
   );
-  const reciprocalVectors = mapRows(computeReciprocalVectors(primitiveCell.lattice.vectors), (row) =>
-    scaleVector(row, 2 * Math.PI),
-  );
+  const reciprocalVectors = scaleMatrix(computeReciprocalVectors(primitiveCell.lattice.vectors), 2 * Math.PI);
   return {
     bravaisType,
     hallNumber: dataset.hallNumber,

@@ -10,10 +10,12 @@ import {
   invertMatrix,
   mapRows,
   multiplyMatrices,
+  scaleMatrix,
   transposeMatrix,
   type Matrix3,
 } from '../../geometry/matrix';
 import { computeDotProduct, computeLength, scaleVector, type Vector3 } from '../../geometry/vector';
+import { findMinimumBy } from '../../numbers';
 import { findReducedBasis, sortByLength } from '../../symmetry/lattice-basis';
 import { findShortestMonoclinicAxes } from '../../symmetry/monoclinic-cell';
 import type { SpaceGroupSetting } from '../../symmetry/space-groups';
@@ -35,7 +37,7 @@ const ALL_ORDERS = [...CYCLIC_ORDERS, [1, 0, 2], [0, 2, 1], [2, 1, 0]];
 const RIGHT_ANGLE_TOLERANCE = 1e-10;
 
 function makeRightHanded(matrix: Matrix3): Matrix3 {
-  return mapRows(matrix, (row) => scaleVector(row, Math.sign(computeDeterminant(matrix))));
+  return scaleMatrix(matrix, Math.sign(computeDeterminant(matrix)));
 }
 
 function permuteRows(matrix: Matrix3, order: readonly number[]): Matrix3 {
@@ -79,9 +81,8 @@ function findTriclinicAxes(vectors: Matrix3): Matrix3 {
   const reciprocalVectors = computeReciprocalVectors(vectors);
   const getTerms = (basis: Matrix3): Vector3 => computeCrossTerms(multiplyMatrices(basis, reciprocalVectors));
   const [first, second, third] = sortByLength(findReducedBasis(reciprocalVectors), reciprocalVectors);
-  const [basis] = CYCLIC_ORDERS.map((order) => permuteRows([first, second, third], order)).sort(
-    (left, right) => Math.abs(getTerms(left)[2]) - Math.abs(getTerms(right)[2]),
-  );
+  const cyclicBases = CYCLIC_ORDERS.map((order) => permuteRows([first, second, third], order));
+  const basis = findMinimumBy(cyclicBases, (candidate) => Math.abs(getTerms(candidate)[2]));
   // c* keeps its sign; the signs of a* and b* set their products with it, which are the two largest.
   const requiredSign = hasAcuteAngles(multiplyMatrices(basis, reciprocalVectors)) ? 1 : -1;
   const [termBC, termCA] = getTerms(basis);

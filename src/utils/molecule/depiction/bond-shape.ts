@@ -1,7 +1,7 @@
 /** Bond lines in the proportions of the ACS style: double bonds 18% of a bond apart, inner lines shortened to the bisectors. */
+import { getSideOfLine, measureAngle, measureDistance, offsetPoint, type Point } from '../../geometry/point';
 import { clampValue, sumValues } from '../../numbers';
 import { BOND_LENGTH, type BondStyle } from '../drawing/drawing';
-import { getSideOfLine, measureAngle, measureDistance, offsetPoint, type Point } from '../drawing/point';
 
 export interface BondEnd extends Point {
   /** The length that the atom's label covers; 0 if it has none. */

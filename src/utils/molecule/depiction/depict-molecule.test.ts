@@ -1,6 +1,6 @@
+import { computeMeanPoint, measureDistance, measureDistanceToSegment } from '../../geometry/point';
 import { convertToMolecule, layOutMolecule } from '../drawing/chemistry';
 import { BOND_LENGTH, EMPTY_DRAWING } from '../drawing/drawing';
-import { computeMeanPoint, measureDistance, measureDistanceToSegment } from '../drawing/point';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { depictMolecule } from './depict-molecule';
 

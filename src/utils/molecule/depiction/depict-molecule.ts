@@ -1,8 +1,8 @@
 import { Molecule } from 'openchemlib';
 
+import { computeBounds, computeMeanPoint, measureAngle, type Point } from '../../geometry/point';
 import { convertToDrawing, hasValenceError } from '../drawing/chemistry';
 import { listAtomBonds, listNeighbors, type Drawing } from '../drawing/drawing';
-import { computeBounds, computeMeanPoint, measureAngle, type Point } from '../drawing/point';
 import { layOutLabel, measureLabelClearance, measureText, type LabeledAtom } from './atom-label';
 import { createBondLines, createWedge, type BondEnd, type BondGeometry, type Polyline } from './bond-shape';
 import type { Depiction, TextRun } from './depiction';

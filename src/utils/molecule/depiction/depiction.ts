@@ -1,4 +1,4 @@
-import type { Bounds, Point } from '../drawing/point';
+import type { Bounds, Point } from '../../geometry/point';
 
 export const BOND_STROKE_WIDTH = 2;
 export const LABEL_FONT_SIZE = 21;

@@ -1,9 +1,9 @@
 import type { Molecule } from 'openchemlib';
 
+import { computeBounds, measureAngle, measureDistance, offsetPoint, type Point } from '../../geometry/point';
 import { findMinimumBy } from '../../numbers';
 import { convertToDrawing, layOutMolecule } from '../drawing/chemistry';
 import { BOND_LENGTH, listNeighbors, type Drawing } from '../drawing/drawing';
-import { computeBounds, measureAngle, measureDistance, offsetPoint, type Point } from '../drawing/point';
 
 const ORIGIN: Point = { x: 0, y: 0 };
 /** Turning by 60° keeps the vertical bonds of rings vertical. */

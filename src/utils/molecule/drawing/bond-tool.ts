@@ -1,3 +1,4 @@
+import { measureAngle, offsetPoint } from '../../geometry/point';
 import type { BondOrder } from '../../structure/types';
 import {
   BOND_LENGTH,
@@ -12,7 +13,6 @@ import {
   type DrawnBond,
 } from './drawing';
 import { findNextBondAngle, snapAngle, straightenLinearAtom } from './placement';
-import { measureAngle, offsetPoint } from './point';
 import { findStartTarget, getEndPoint, isTap, type Stroke } from './stroke';
 
 const NEXT_ORDER: Readonly<Record<BondOrder, BondOrder>> = { 1: 2, 2: 3, 3: 1 };

@@ -1,5 +1,5 @@
+import { measureDistance, type Point } from '../../geometry/point';
 import type { BondOrder } from '../../structure/types';
-import { measureDistance, type Point } from './point';
 
 /** The unit of a drawing is one screen point at 100% zoom. */
 export const BOND_LENGTH = 56;

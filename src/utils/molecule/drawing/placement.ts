@@ -1,8 +1,8 @@
 /** Where new atoms go, by the conventions of structure diagrams: zigzag chains, straight triple bonds, 30° steps. */
+import { measureAngle, measureDistance, offsetPoint, type Point } from '../../geometry/point';
 import { findMinimumBy } from '../../numbers';
 import type { BondOrder } from '../../structure/types';
 import { BOND_LENGTH, listAtomBonds, listNeighbors, updateAtom, type Drawing } from './drawing';
-import { measureAngle, measureDistance, offsetPoint, type Point } from './point';
 
 const SNAP_ANGLE = Math.PI / 6;
 const FIRST_BOND_ANGLE = -Math.PI / 6;

@@ -1,3 +1,4 @@
+import { computeMeanPoint, measureAngle, measureDistance, offsetPoint, type Point } from '../../geometry/point';
 import { findMinimumBy } from '../../numbers';
 import { getStandardValence } from '../topology/valence';
 import {
@@ -11,7 +12,6 @@ import {
   type Drawing,
 } from './drawing';
 import { findNextBondAngle, findOutwardAngle, measureCrowding, snapAngle } from './placement';
-import { computeMeanPoint, measureAngle, measureDistance, offsetPoint, type Point } from './point';
 import { findStartTarget, getEndPoint, isTap, type Stroke } from './stroke';
 
 export interface RingTemplate {

@@ -1,5 +1,5 @@
+import { measureDistance, measureDistanceToSegment, type Point } from '../../geometry/point';
 import { BOND_LENGTH, findNearestAtomIndex, type Drawing } from './drawing';
-import { measureDistance, measureDistanceToSegment, type Point } from './point';
 
 /** The path of one finger, in drawing units. A tap has one point. */
 export interface Stroke {

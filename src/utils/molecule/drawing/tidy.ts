@@ -1,10 +1,10 @@
 import { Molecule } from 'openchemlib';
 
+import { computeMeanPoint, measureAngle, measureDistance, offsetPoint, type Point } from '../../geometry/point';
 import { findMinimumBy } from '../../numbers';
 import { convertToDrawing, convertToMolecule, layOutMolecule } from './chemistry';
 import type { BondStereo, Drawing } from './drawing';
 import { snapAngle } from './placement';
-import { computeMeanPoint, measureAngle, measureDistance, offsetPoint, type Point } from './point';
 
 const MIRRORED_STEREO: Readonly<Record<BondStereo, BondStereo>> = { none: 'none', wedge: 'hash', hash: 'wedge' };
 

@@ -1,7 +1,7 @@
+import { computeMeanPoint, measureAngle, measureDistance, offsetPoint } from '../../geometry/point';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { computeIdentityKey, convertToMolecule, summarizeDrawing } from './chemistry';
 import { BOND_LENGTH, EMPTY_DRAWING } from './drawing';
-import { computeMeanPoint, measureAngle, measureDistance, offsetPoint } from './point';
 import { tidyDrawing } from './tidy';
 import { applyStroke } from './tools';
 

@@ -1,3 +1,4 @@
+import { measureAngle, measureDistance, offsetPoint, type Point } from '../../geometry/point';
 import { applyBondTool } from './bond-tool';
 import {
   BOND_LENGTH,
@@ -9,7 +10,6 @@ import {
   type BondStyle,
   type Drawing,
 } from './drawing';
-import { measureAngle, measureDistance, offsetPoint, type Point } from './point';
 import { applyRingTool, type RingTemplate } from './ring-tool';
 import { findStartTarget, findTarget, getEndPoint, type Stroke, type Target } from './stroke';
 

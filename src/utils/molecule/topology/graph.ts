@@ -4,6 +4,7 @@
  */
 import type { Vector3 } from '../../geometry/vector';
 import { listEffectiveBonds } from '../../structure/bonding/bonds';
+import { packVector } from '../../structure/bonding/packed-offset';
 import type { PairSwitches } from '../../structure/bonding/types';
 import { getMainElement } from '../../structure/structure';
 import type { Site, Structure } from '../../structure/types';
@@ -30,22 +31,16 @@ export interface MolecularGraph {
   readonly edges: readonly (readonly number[])[];
   /** By edge: the atom at which it ends. */
   readonly targets: Int32Array;
-  /** By edge: its lattice translation, from `encodeImageOffset`. */
-  readonly imageCodes: Int32Array;
+  /** By edge: its packed lattice translation. Those along a path sum to 0 exactly when it ends in its first cell. */
+  readonly packedOffsets: Float64Array;
 }
 
 export interface GraphComponent {
   readonly atoms: readonly number[];
+  /** Parallel to `atoms`: the packed lattice translation at which each is bonded to the root. */
+  readonly offsets: readonly number[];
   /** Whether the component is bonded to one of its own periodic images. */
   readonly isPeriodic: boolean;
-}
-
-/** Smaller than the radix of `packOffset`, so that a code fits an Int32Array. */
-const IMAGE_CODE_BASE = 1024;
-
-/** The code is linear in the offset, so the codes along a path add up to 0 exactly when it stays in the same cell. */
-export function encodeImageOffset(a: number, b: number, c: number): number {
-  return a + IMAGE_CODE_BASE * (b + IMAGE_CODE_BASE * c);
 }
 
 export function getBondIndex(edge: number): number {
@@ -68,17 +63,17 @@ export function listGraphAtoms(sites: readonly Site[]): GraphAtom[] {
 export function createMolecularGraph(atoms: readonly GraphAtom[], bonds: readonly GraphBond[]): MolecularGraph {
   const edges = atoms.map((): number[] => []);
   const targets = new Int32Array(2 * bonds.length);
-  const imageCodes = new Int32Array(2 * bonds.length);
+  const packedOffsets = new Float64Array(2 * bonds.length);
   bonds.forEach(({ indexA, indexB, imageOffset }, bond) => {
     edges[indexA].push(2 * bond);
     edges[indexB].push(2 * bond + 1);
     targets[2 * bond] = indexB;
     targets[2 * bond + 1] = indexA;
-    imageCodes[2 * bond] = encodeImageOffset(imageOffset[0], imageOffset[1], imageOffset[2]);
-    imageCodes[2 * bond + 1] = -imageCodes[2 * bond];
+    packedOffsets[2 * bond] = packVector(imageOffset);
+    packedOffsets[2 * bond + 1] = -packedOffsets[2 * bond];
   });
   const elements = atoms.map(({ element }) => getElement(element));
-  return { elements, charges: atoms.map(({ charge }) => charge), bonds, edges, targets, imageCodes };
+  return { elements, charges: atoms.map(({ charge }) => charge), bonds, edges, targets, packedOffsets };
 }
 
 /** Returns the graph of the bonds that `structure` draws. */
@@ -120,29 +115,29 @@ export function computeValence(graph: MolecularGraph, atom: number): number {
 
 /** Returns the connected components that contain `roots`, each with its atoms in breadth-first order from its root. */
 export function findComponents(
-  { edges, targets, imageCodes }: MolecularGraph,
+  { edges, targets, packedOffsets }: MolecularGraph,
   roots: readonly number[] = edges.map((_, atom) => atom),
 ): GraphComponent[] {
-  const codeByAtom = new Array<number | null>(edges.length).fill(null);
+  const offsetByAtom = new Array<number | null>(edges.length).fill(null);
   const components: GraphComponent[] = [];
   for (const root of roots) {
-    if (codeByAtom[root] !== null) continue;
-    codeByAtom[root] = 0;
+    if (offsetByAtom[root] !== null) continue;
+    offsetByAtom[root] = 0;
     const atoms = [root];
     let isPeriodic = false;
     for (let index = 0; index < atoms.length; index++) {
       for (const edge of edges[atoms[index]]) {
-        const code = (codeByAtom[atoms[index]] ?? 0) + imageCodes[edge];
+        const offset = (offsetByAtom[atoms[index]] ?? 0) + packedOffsets[edge];
         const target = targets[edge];
-        if (codeByAtom[target] === null) {
-          codeByAtom[target] = code;
+        if (offsetByAtom[target] === null) {
+          offsetByAtom[target] = offset;
           atoms.push(target);
-        } else if (codeByAtom[target] !== code) {
+        } else if (offsetByAtom[target] !== offset) {
           isPeriodic = true;
         }
       }
     }
-    components.push({ atoms, isPeriodic });
+    components.push({ atoms, offsets: atoms.map((atom) => offsetByAtom[atom] ?? 0), isPeriodic });
   }
   return components;
 }

@@ -11,21 +11,21 @@ export function findRing(
   maxSize: number,
   isAccepted: (ring: readonly number[]) => boolean = () => true,
 ): number[] | null {
-  const { edges, targets, imageCodes } = graph;
+  const { edges, targets, packedOffsets } = graph;
   const path: number[] = [];
   // Each key identifies one image of one atom.
   const pathKeys = [getSourceAtom(graph, firstEdge)];
   let visitedEdgeCount = 0;
 
-  function extendPath(edge: number, sourceCode: number): boolean {
-    const code = sourceCode + imageCodes[edge];
-    const key = targets[edge] + edges.length * code;
+  function extendPath(edge: number, sourceOffset: number): boolean {
+    const offset = sourceOffset + packedOffsets[edge];
+    const key = targets[edge] + edges.length * offset;
     path.push(edge);
     if (key === pathKeys[0]) {
       if (path.length > 2 && isAccepted(path)) return true;
     } else if (path.length < maxSize && !pathKeys.includes(key) && visitedEdgeCount++ < MAX_VISITED_EDGE_COUNT) {
       pathKeys.push(key);
-      for (const nextEdge of edges[targets[edge]]) if (extendPath(nextEdge, code)) return true;
+      for (const nextEdge of edges[targets[edge]]) if (extendPath(nextEdge, offset)) return true;
       pathKeys.pop();
     }
     path.pop();

@@ -29,7 +29,7 @@ import { listNearbyAtoms } from './surroundings';
 
 /** Below the shortest bond, 0.74 Å in H₂. */
 const MINIMUM_SEPARATION_ANGSTROM = 0.4;
-/** How far beyond the new atom other atoms still count as being in its way. */
+/** How far beyond the new atom other atoms still count as obstacles. */
 const OBSTACLE_RANGE_ANGSTROM = 2.5;
 const TETRAHEDRAL_GROUPS = [14, 15, 16];
 const CELL_CENTER: Vector3 = [0.5, 0.5, 0.5];

@@ -2,8 +2,8 @@
 import { areVectorsEqual } from '../../geometry/vector';
 import { DEFAULT_TOLERANCE_ANGSTROM } from '../../symmetry/operation-matcher';
 import { fitsSetting } from '../../symmetry/setting-fit';
-import { createTypedCell } from '../../symmetry/site-locator';
 import { getSetting, P1_HALL_NUMBER } from '../../symmetry/space-groups';
+import { createTypedCell } from '../../symmetry/typed-cell';
 import type { StructurePatch } from '../patch';
 import { findIndexById, getSite } from '../structure';
 import type { Lattice, Site, Structure } from '../types';
@@ -16,8 +16,8 @@ function isUnionOfOrbits(sites: readonly Site[], { vectors, hallNumber }: Lattic
 }
 
 /**
- * Adds the P1 label to a patch of sites that breaks the group. The group survives when the sites that go and the sites
- * that come are whole orbits, so the cost depends on the size of the patch and not of the crystal.
+ * Adds the P1 label to a patch of sites that breaks the group. The group survives when the removed sites and the added
+ * sites are whole orbits, so the cost depends on the size of the patch and not of the crystal.
  */
 export function updateSymmetry(structure: Structure, patch: StructurePatch): StructurePatch {
   const { lattice, sites } = structure;

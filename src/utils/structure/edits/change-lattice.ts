@@ -12,14 +12,14 @@ import {
   applyConstraints,
   getCellConstraints,
   getSettingConstraints,
-  satisfiesConstraints,
   type CrystalSystem,
 } from '../../symmetry/crystal-system';
 import { computeOrbit, MERGE_DISTANCE_ANGSTROM } from '../../symmetry/orbit';
-import { chooseSystem } from '../../symmetry/setting-fit';
-import { createSiteLocator, createTypedCell } from '../../symmetry/site-locator';
+import { fitLabelToCell } from '../../symmetry/setting-fit';
+import { createSiteLocator } from '../../symmetry/site-locator';
 import { getSetting, listOperations, P1_HALL_NUMBER } from '../../symmetry/space-groups';
 import { snapToSpecialPosition } from '../../symmetry/special-position';
+import { createTypedCell } from '../../symmetry/typed-cell';
 import type { StructurePatch } from '../patch';
 import { getMainElement, getNextId } from '../structure';
 import { MAX_BUILT_SITE_COUNT, type Crystal, type Lattice, type Site } from '../types';
@@ -30,6 +30,8 @@ import { MAX_BUILT_SITE_COUNT, type Crystal, type Lattice, type Site } from '../
  */
 const MINIMUM_VOLUME_PER_SITE = 2;
 const MAX_UNCHECKED_SITE_COUNT = 16;
+/** A site this close to its symmetry image is left unchanged. */
+const MIN_DISPLACEMENT_ANGSTROM = 1e-6;
 
 /** Gives the cell new parameters. Its orientation, handedness and periodic axes stay, as do fractional coordinates. */
 function reshapeLattice(lattice: Lattice, cell: CellParameters): Lattice {
@@ -47,17 +49,10 @@ export function changeCell({ lattice, sites }: Crystal, cell: CellParameters): S
       siteCount: sites.length,
     });
   }
-  const fitsSetting = satisfiesConstraints(cell, getSettingConstraints(getSetting(lattice.hallNumber)));
-  return {
-    lattice: {
-      ...reshapeLattice(lattice, cell),
-      system: chooseSystem(cell, lattice.system),
-      hallNumber: fitsSetting ? lattice.hallNumber : P1_HALL_NUMBER,
-    },
-  };
+  return { lattice: { ...reshapeLattice(lattice, cell), ...fitLabelToCell(lattice, cell) } };
 }
 
-/** Fits the cell to `system` and keeps every site. A group of another system gives way to P1. */
+/** Fits the cell to `system` and keeps every site. A group of another system is replaced by P1. */
 export function changeSystem({ lattice }: Crystal, system: CrystalSystem): StructurePatch {
   const hallNumber = getSetting(lattice.hallNumber).crystalSystem === system ? lattice.hallNumber : P1_HALL_NUMBER;
   const cell = computeCellParameters(lattice.vectors);
@@ -66,7 +61,7 @@ export function changeSystem({ lattice }: Crystal, system: CrystalSystem): Struc
 }
 
 /** Returns the image of `position` that is nearest to `reference`, so that offsets in bonds and planes stay valid. */
-function moveNextTo(position: Vector3, reference: Vector3): Vector3 {
+function findNearestImage(position: Vector3, reference: Vector3): Vector3 {
   return addVectors(position, mapVector(subtractVectors(reference, position), Math.round));
 }
 
@@ -83,12 +78,12 @@ export function changeSpaceGroup(crystal: Crystal, hallNumber: number): Structur
   const typedCell = createTypedCell(lattice.vectors, sites);
   const locateAnySite = createSiteLocator({ ...typedCell, types: new Int32Array(sites.length) });
   const maxSiteCount = Math.max(MAX_BUILT_SITE_COUNT, sites.length);
-  const isPlaced = new Uint8Array(sites.length);
+  const isInOrbit = new Uint8Array(sites.length);
   const movedSites: Site[] = [];
   const addedSites: Site[] = [];
 
   sites.forEach((site, index) => {
-    if (isPlaced[index]) return;
+    if (isInOrbit[index]) return;
     for (const image of computeOrbit(snapToSpecialPosition(site.position, operations, lattice), operations, lattice)) {
       const otherIndex = locateAnySite(image[0], image[1], image[2], 0, MERGE_DISTANCE_ANGSTROM);
       if (otherIndex < 0) {
@@ -102,10 +97,13 @@ export function changeSpaceGroup(crystal: Crystal, hallNumber: number): Structur
           otherElement: getMainElement(other),
         });
       }
-      if (!isPlaced[otherIndex] && computeWrappedDistance(image, other.position, lattice) > 1e-6) {
-        movedSites.push({ ...other, position: moveNextTo(image, other.position) });
+      if (
+        !isInOrbit[otherIndex] &&
+        computeWrappedDistance(image, other.position, lattice) > MIN_DISPLACEMENT_ANGSTROM
+      ) {
+        movedSites.push({ ...other, position: findNearestImage(image, other.position) });
       }
-      isPlaced[otherIndex] = 1;
+      isInOrbit[otherIndex] = 1;
     }
     if (sites.length + addedSites.length > maxSiteCount) {
       throw new DomainError('space-group-too-large', `group ${setting.number} gives over ${maxSiteCount} sites`, {

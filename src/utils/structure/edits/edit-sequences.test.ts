@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { createPatch, editSequences, initialStructures } from '../../../../tests/support/edit-sequences';
 import { fitsSetting } from '../../symmetry/setting-fit';
-import { createTypedCell } from '../../symmetry/site-locator';
 import { getSetting } from '../../symmetry/space-groups';
+import { createTypedCell } from '../../symmetry/typed-cell';
 import { applyPatch } from '../patch';
 
 /** Calls `check` with the result of each edit of each of 150 seeded sequences. */

@@ -8,6 +8,7 @@ import {
   scaleVector,
   type Vector3,
 } from '../../geometry/vector';
+import { findMinimumBy } from '../../numbers';
 
 export interface Surroundings {
   /** From the anchor to each other atom, in Å. */
@@ -22,10 +23,11 @@ const SAMPLE_COUNT = 80;
 const GOLDEN_ANGLE_RADIANS = Math.PI * (3 - Math.sqrt(5));
 const TETRAHEDRAL_COSINE = -1 / 3;
 const TETRAHEDRAL_WEIGHT = 100;
-/** The relative share of the cost that the preferred direction can change. */
+/** The fraction of the cost that the preferred direction can change. */
 const PREFERENCE_WEIGHT = 0.02;
 const FIRST_STEP_RADIANS = 0.2;
 const LAST_STEP_RADIANS = 0.002;
+const STEP_FACTOR = 0.7;
 
 /** A Fibonacci lattice on the unit sphere. */
 const SAMPLE_DIRECTIONS = Array.from({ length: SAMPLE_COUNT }, (_, index): Vector3 => {
@@ -49,20 +51,15 @@ function computeCost(direction: Vector3, bondLength: number, { obstacles, tetrah
   return cost;
 }
 
-function findMinimum(directions: readonly Vector3[], getCost: (direction: Vector3) => number): Vector3 {
-  const costs = directions.map(getCost);
-  return directions[costs.indexOf(Math.min(...costs))];
-}
-
 /** Pattern search on the sphere, down to the nearest minimum. */
 function refineDirection(start: Vector3, getCost: (direction: Vector3) => number): Vector3 {
   let direction = start;
-  for (let step = FIRST_STEP_RADIANS; step > LAST_STEP_RADIANS; step *= 0.7) {
+  for (let step = FIRST_STEP_RADIANS; step > LAST_STEP_RADIANS; step *= STEP_FACTOR) {
     const first = findPerpendicular(direction);
     const second = computeCrossProduct(direction, first);
     const steps = [first, second].flatMap((axis) => [scaleVector(axis, step), scaleVector(axis, -step)]);
     const center = direction;
-    direction = findMinimum([center, ...steps.map((offset) => normalizeVector(addVectors(center, offset)))], getCost);
+    direction = findMinimumBy([center, ...steps.map((offset) => normalizeVector(addVectors(center, offset)))], getCost);
   }
   return direction;
 }
@@ -73,5 +70,5 @@ export function findOpenDirection(bondLength: number, surroundings: Surroundings
   const getCost = (direction: Vector3): number => computeCost(direction, bondLength, surroundings);
   const getBiasedCost = (direction: Vector3): number =>
     getCost(direction) * (1 - PREFERENCE_WEIGHT * computeDotProduct(direction, preferredDirection));
-  return refineDirection(findMinimum(SAMPLE_DIRECTIONS, getBiasedCost), getCost);
+  return refineDirection(findMinimumBy(SAMPLE_DIRECTIONS, getBiasedCost), getCost);
 }

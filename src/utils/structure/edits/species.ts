@@ -1,4 +1,5 @@
 /** Changes to the elements that share one site. Each result is in order of decreasing occupancy. */
+import { roundToDecimals } from '../../numbers';
 import { sumOccupancies } from '../composition';
 import type { Species } from '../types';
 
@@ -20,7 +21,7 @@ export function removeSpecies(species: readonly Species[], element: string): Spe
 
 /** What the other elements leave, rounded to the decimals that a field shows. */
 export function getMaxOccupancy(species: readonly Species[], element: string): number {
-  return Number((1 - sumOccupancies(removeSpecies(species, element))).toFixed(5));
+  return roundToDecimals(1 - sumOccupancies(removeSpecies(species, element)), 5);
 }
 
 /** Adds `element` if the site does not have it. */
@@ -30,7 +31,7 @@ export function setOccupancy(species: readonly Species[], element: string, occup
   );
 }
 
-/** A new element takes the vacant share of the site, or half of the main element's where there is none. */
+/** A new element takes the vacant fraction of the site, or half of the main element's where there is none. */
 export function addSpecies(species: readonly Species[], element: string): readonly Species[] {
   if (species.some((entry) => entry.element === element)) return species;
   const vacancy = 1 - sumOccupancies(species);

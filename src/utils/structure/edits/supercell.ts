@@ -2,9 +2,9 @@ import { DomainError } from '../../errors';
 import { computeCellParameters } from '../../geometry/cell';
 import { IDENTITY_MATRIX, invertMatrix, mapRows, multiplyMatrices, type Matrix3 } from '../../geometry/matrix';
 import { addVectors, AXES, mapVector, scaleVector, subtractVectors, type Vector3 } from '../../geometry/vector';
-import { getSettingConstraints, satisfiesConstraints } from '../../symmetry/crystal-system';
+import { isNearInteger } from '../../numbers';
 import type { SymmetryOperation } from '../../symmetry/operation';
-import { chooseSystem, listGenerators } from '../../symmetry/setting-fit';
+import { chooseSystem, fitLabelToCell, listGenerators } from '../../symmetry/setting-fit';
 import { getSetting, listOperations, P1_HALL_NUMBER } from '../../symmetry/space-groups';
 import { diffStructures, type StructurePatch } from '../patch';
 import { findIndexById } from '../structure';
@@ -19,6 +19,7 @@ import {
 } from '../types';
 
 export const MAX_REPEAT_COUNT = 10;
+const TRANSLATION_TOLERANCE = 1e-6;
 
 export function countSupercellSites(siteCount: number, [nx, ny, nz]: Vector3): number {
   return siteCount * nx * ny * nz;
@@ -33,10 +34,6 @@ export function findSizeError(siteCount: number): DomainError | null {
   });
 }
 
-function isInteger(value: number): boolean {
-  return Math.abs(value - Math.round(value)) < 1e-6;
-}
-
 /** Whether each operation of the setting, read in the supercell's coordinates, is an operation of the crystal. */
 function keepsSetting(hallNumber: number, repeats: Vector3): boolean {
   const setting = getSetting(hallNumber);
@@ -45,7 +42,7 @@ function keepsSetting(hallNumber: number, repeats: Vector3): boolean {
     operations.some((other) =>
       AXES.every(
         (row) =>
-          isInteger(translation[row] * repeats[row] - other.translation[row]) &&
+          isNearInteger(translation[row] * repeats[row] - other.translation[row], TRANSLATION_TOLERANCE) &&
           AXES.every(
             (column) => rotation[row][column] * repeats[row] === other.rotation[row][column] * repeats[column],
           ),
@@ -112,17 +109,8 @@ export function buildSupercell(crystal: Crystal, repeats: Vector3): Crystal {
 /** Returns `basis`, the crystal as first created or imported, at the current lattice constants of `crystal`. */
 export function regenerateBasis(crystal: Crystal, basis: Crystal): Crystal {
   const vectors = multiplyMatrices(invertMatrix(crystal.lattice.supercellMatrix), crystal.lattice.vectors);
-  const cell = computeCellParameters(vectors);
-  const { hallNumber, system } = basis.lattice;
-  const fitsSetting = satisfiesConstraints(cell, getSettingConstraints(getSetting(hallNumber)));
-  const lattice: Lattice = {
-    ...basis.lattice,
-    vectors,
-    supercellMatrix: IDENTITY_MATRIX,
-    system: chooseSystem(cell, system),
-    hallNumber: fitsSetting ? hallNumber : P1_HALL_NUMBER,
-  };
-  return { ...basis, lattice };
+  const label = fitLabelToCell(basis.lattice, computeCellParameters(vectors));
+  return { ...basis, lattice: { ...basis.lattice, ...label, vectors, supercellMatrix: IDENTITY_MATRIX } };
 }
 
 /** Repeats `source`, which is `crystal` itself to keep edits, or else its regenerated basis. */

@@ -1,4 +1,4 @@
-import { clampValue } from '../../numbers';
+import { clampValue } from '../numbers';
 
 /** Plane geometry in screen orientation: y points down, so angles (radians) increase clockwise. */
 export interface Point {
@@ -21,6 +21,11 @@ export function measureAngle(from: Point, to: Point): number {
 
 export function offsetPoint({ x, y }: Point, angle: number, distance: number): Point {
   return { x: x + distance * Math.cos(angle), y: y + distance * Math.sin(angle) };
+}
+
+/** `fraction` runs from 0 at `from` to 1 at `to`. */
+export function interpolatePoints(from: Point, to: Point, fraction: number): Point {
+  return { x: from.x + fraction * (to.x - from.x), y: from.y + fraction * (to.y - from.y) };
 }
 
 export function computeMeanPoint(points: readonly Point[]): Point {
