@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCurrentProject, useProjectActions } from '../../src/hooks/useProject';
 import type { LabelMode } from '../../src/utils/scene/display-settings';
+import { canDrawPrism } from '../../src/utils/scene/layout/hexagonal-prism';
 import type { Scene } from '../../src/utils/scene/types';
 import { isCrystal } from '../../src/utils/structure/structure';
 import { AppText } from '../common/AppText';
@@ -47,6 +48,14 @@ export function DisplayPanel({ scene, onSelectSites }: DisplayPanelProps): React
               isOn={display.showImages}
               onChange={(showImages) => updateDisplay({ showImages })}
             />
+            {display.showImages && canDrawPrism(structure.lattice, structure.sites.length) && (
+              <SwitchRow
+                label="Hexagonal prism"
+                description="Repeats the atoms around the cell"
+                isOn={display.showPrism}
+                onChange={(showPrism) => updateDisplay({ showPrism })}
+              />
+            )}
             <SwitchRow
               label="Lattice grid"
               isOn={display.showGrid}

@@ -3,8 +3,7 @@ import type { LayoutChangeEvent } from 'react-native';
 
 import { useCameraController } from '../../src/hooks/useCameraController';
 import type { CameraController } from '../../src/utils/camera/controller';
-import { createMoleculeRotation } from '../../src/utils/camera/molecule-orientation';
-import { createObliqueRotation } from '../../src/utils/camera/orientation';
+import { createOpeningRotation } from '../../src/utils/camera/opening-rotation';
 import type { Matrix3 } from '../../src/utils/geometry/matrix';
 import type { Scene } from '../../src/utils/scene/types';
 import type { ViewportInsets } from './types';
@@ -18,7 +17,7 @@ const MIN_FRAME_SIZE = 48;
 export interface ViewportCameraOptions {
   /** A change returns to the opening view at once: pass the ID of what is shown. */
   readonly fitKey?: string | number;
-  /** Replaces the default: oblique for a crystal, nearly face-on for a molecule. */
+  /** Replaces the result of `createOpeningRotation`. */
   readonly openingRotation?: Matrix3;
   /** Whether to show the fit button, the axis triad and the legend. True by default. */
   readonly showsControls?: boolean;
@@ -47,7 +46,7 @@ export function useViewportCamera(
 
   const getOpeningRotation = (): Matrix3 =>
     openingRotation ??
-    (scene.latticeVectors ? createObliqueRotation(scene.latticeVectors) : createMoleculeRotation(pointSets[0] ?? []));
+    createOpeningRotation(scene.latticeVectors, pointSets[0] ?? []);
   const resetCamera = useEffectEvent(() => controller.reset(getOpeningRotation()));
 
   useLayoutEffect(() => {

@@ -11,8 +11,9 @@ export interface Box {
 const UNIT_BOX: Box = { minimum: [0, 0, 0], maximum: [1, 1, 1] };
 
 /** Along an axis with more vacuum than this, the view fits the atoms and a margin instead of the whole cell. */
-const MAX_FITTED_VACUUM_ANGSTROM = 10;
-const VACUUM_MARGIN_ANGSTROM = 3;
+const BOX_VACUUM = { maxFittedAngstrom: 10, marginAngstrom: 3 };
+/** The same for a slab: a cell with more vacuum than this along one axis only. */
+const SLAB_VACUUM = { maxFittedAngstrom: 5, marginAngstrom: 1.5 };
 
 /** Returns the box around a flat x, y, z array, or the origin if it is empty. */
 export function measureBox(points: Float32Array): Box {
@@ -46,12 +47,17 @@ function listCellCorners(vectors: Matrix3, fractionalBox: Box): Vector3[] {
 /** Returns the fractional box of the cell without the vacuum of a slab, or of a molecule in a large cell. */
 function trimVacuum(vectors: Matrix3, atomBox: Box): Box {
   const corners = listCorners(atomBox);
-  const [a, b, c] = computeReciprocalVectors(vectors).map((reciprocal) => {
+  const axes = computeReciprocalVectors(vectors).map((reciprocal) => {
     const fractions = corners.map((corner) => computeDotProduct(corner, reciprocal));
     const [low, high] = [Math.min(...fractions), Math.max(...fractions)];
     const fractionPerAngstrom = computeLength(reciprocal);
-    if (1 - (high - low) < MAX_FITTED_VACUUM_ANGSTROM * fractionPerAngstrom) return [0, 1];
-    const margin = VACUUM_MARGIN_ANGSTROM * fractionPerAngstrom;
+    return { low, high, fractionPerAngstrom, vacuumAngstrom: (1 - (high - low)) / fractionPerAngstrom };
+  });
+  const isSlab = axes.filter(({ vacuumAngstrom }) => vacuumAngstrom > SLAB_VACUUM.maxFittedAngstrom).length === 1;
+  const { maxFittedAngstrom, marginAngstrom } = isSlab ? SLAB_VACUUM : BOX_VACUUM;
+  const [a, b, c] = axes.map(({ low, high, fractionPerAngstrom, vacuumAngstrom }) => {
+    if (vacuumAngstrom <= maxFittedAngstrom) return [0, 1];
+    const margin = marginAngstrom * fractionPerAngstrom;
     return [Math.max(low - margin, 0), Math.min(high + margin, 1)];
   });
   return { minimum: [a[0], b[0], c[0]], maximum: [a[1], b[1], c[1]] };

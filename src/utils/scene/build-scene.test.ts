@@ -244,7 +244,19 @@ describe('guides', () => {
     expect(createScene({ ...ALUMINUM, planes: [{ id: 0, atoms }] }).planes).toEqual([]);
   });
 
-  test('the view of a slab leaves out its vacuum, and the clipping sphere does not', () => {
+  test('the view of a slab leaves out a vacuum of 8 Å', () => {
+    const crystal = createCubicCrystal(3, [['Pt', [0, 0, 0.5]]]);
+    const [a, b] = crystal.lattice.vectors;
+    const { bounds } = createScene({ ...crystal, lattice: { ...crystal.lattice, vectors: [a, b, [0, 0, 8]] } });
+    expect(Math.max(...bounds.pointSets[1])).toBeCloseTo(5.5);
+  });
+
+  test('the view of a lone atom in a cell of 8 Å shows the whole cell', () => {
+    const { bounds } = createScene(createCubicCrystal(8, [['Ar', [0.5, 0.5, 0.5]]]));
+    expect(Math.max(...bounds.pointSets[1])).toBeCloseTo(8);
+  });
+
+  test('the view of a large cell leaves out its vacuum, and the clipping sphere does not', () => {
     const { bounds } = createScene(createCubicCrystal(40, [['Ar', [0.5, 0.5, 0.5]]]));
     expect(Math.max(...bounds.pointSets[1])).toBeCloseTo(23);
     expect(bounds.radius).toBeGreaterThan(20 * Math.sqrt(3));

@@ -40,7 +40,7 @@ interface BuilderState {
 const NO_INSTANCES = new Float32Array(0);
 /** Building the whole scene of more sites takes over 100 ms on Hermes. */
 const MAX_QUICK_SITE_COUNT = 2_000;
-const SITE_SETTINGS = ['mode', 'showImages', 'showPolyhedra', 'polyhedronCenters', 'bondPairs'] as const;
+const SITE_SETTINGS = ['mode', 'showImages', 'showPrism', 'showPolyhedra', 'polyhedronCenters', 'bondPairs'] as const;
 const GUIDE_SETTINGS = ['showGrid', 'showRegions', 'forms', 'formSymmetry'] as const;
 
 function haveEqualSettings(first: SceneInput, second: SceneInput, keys: readonly (keyof DisplaySettings)[]): boolean {

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { Structure } from '../structure/types';
+import { canDrawPrism } from './layout/hexagonal-prism';
 
 export const DISPLAY_MODES = ['ballStick', 'fusedStick', 'spaceFill', 'wireframe'] as const;
 const LABEL_MODES = ['none', 'element', 'site'] as const;
@@ -12,6 +13,8 @@ export const FORM_DISTANCE_RANGE_ANGSTROM = { minimum: 0.1, maximum: 1000 };
 
 /** More sites have polyhedra too small to see, which cost several times as much to draw as the atoms. */
 const MAX_SITE_COUNT_WITH_POLYHEDRA = 10_000;
+/** A cell with more sites shows its structure without the hexagonal prism. */
+const MAX_SITE_COUNT_WITH_PRISM = 6;
 
 const millerIndexSchema = z.number().int().min(-MAX_MILLER_INDEX).max(MAX_MILLER_INDEX);
 
@@ -38,6 +41,8 @@ export const displaySettingsSchema = z.object({
   mode: z.enum(DISPLAY_MODES).default('ballStick'),
   labels: z.enum(LABEL_MODES).default('none'),
   showImages: z.boolean().default(true),
+  /** Applies only with `showImages`, and while the cell satisfies `canDrawPrism`. */
+  showPrism: z.boolean().default(false),
   showPolyhedra: z.boolean().default(true),
   showGrid: z.boolean().default(false),
   showRegions: z.boolean().default(false),
@@ -63,5 +68,6 @@ export function createDisplaySettings({ lattice, sites }: Structure): DisplaySet
   return {
     ...DEFAULT_DISPLAY_SETTINGS,
     showPolyhedra: lattice !== null && sites.length <= MAX_SITE_COUNT_WITH_POLYHEDRA,
+    showPrism: sites.length <= MAX_SITE_COUNT_WITH_PRISM && canDrawPrism(lattice, sites.length),
   };
 }

@@ -1,8 +1,7 @@
 /** Thumbnails: small 2D projections, stored with a project and drawn as SVG, since a list has no GL context. */
 import type { Camera } from '../camera/camera';
 import { fitCamera, type FitContent } from '../camera/fit';
-import { createMoleculeRotation } from '../camera/molecule-orientation';
-import { createObliqueRotation } from '../camera/orientation';
+import { createOpeningRotation } from '../camera/opening-rotation';
 import { computeCentroid, type Vector3 } from '../geometry/vector';
 import { computeCartesianPositions } from '../structure/structure';
 import type { Lattice, Site, Structure } from '../structure/types';
@@ -42,7 +41,7 @@ function sampleSites(sites: readonly Site[]): readonly Site[] {
 }
 
 function createCamera(lattice: Lattice | null, content: FitContent): Camera {
-  const rotation = lattice ? createObliqueRotation(lattice.vectors) : createMoleculeRotation(content.pointSets[0]);
+  const rotation = createOpeningRotation(lattice?.vectors ?? null, content.pointSets[0]);
   return fitCamera(rotation, { ...content, minimumExtent: MINIMUM_EXTENT_ANGSTROM }, FRAME);
 }
 

@@ -2,7 +2,9 @@
 import { addVectors, computeCentroid, mapVector } from '../../geometry/vector';
 import { packVector, unpackOffset } from '../../structure/bonding/packed-offset';
 import type { Lattice } from '../../structure/types';
+import type { DisplaySettings } from '../display-settings';
 import { findBoundaryFragments, type Fragment } from './fragments';
+import { canDrawPrism, listPrismOffsets } from './hexagonal-prism';
 import { listLigandLinks } from './polyhedron-centers';
 import { ORIGINAL_ONLY, type SiteLayout } from './site-layout';
 
@@ -58,9 +60,10 @@ function addImage(images: ImageLists, siteIndex: number, offset: number): void {
 export function listPrimaryImages(
   layouts: readonly SiteLayout[],
   lattice: Lattice | null,
-  showImages: boolean,
+  { showImages, showPrism }: DisplaySettings,
 ): ImageLists {
-  const images = layouts.map((layout) => layout.cellOffsets);
+  const hasPrism = lattice && showImages && showPrism && canDrawPrism(lattice, layouts.length);
+  const images = hasPrism ? listPrismOffsets(layouts, lattice) : layouts.map((layout) => layout.cellOffsets);
   if (!lattice) return images;
   for (const fragment of findBoundaryFragments(layouts)) {
     const { siteIndices, offsets, isLigandGroup } = fragment;

@@ -102,7 +102,7 @@ export function buildSceneLayout(
     for (const site of sites)
       if (site.bondCount >= MIN_LIGAND_COUNT && isCenter(site)) centerFlags[site.node.index] = 1;
   }
-  const primaryImages = listPrimaryImages(sites, lattice, display.showImages);
+  const primaryImages = listPrimaryImages(sites, lattice, display);
   const images = lattice ? addLigandImages(sites, primaryImages, centerFlags) : primaryImages;
   const layout = { sites, primaryImages, images, centerFlags, bondStyles: chooseBondStyles(sites, centerFlags) };
   return { ...layout, reusedIndices: history ? findReusedIndices(layout, history, previousIndices) : previousIndices };

@@ -20,7 +20,7 @@ export interface SiteLayout {
 }
 
 /** A site this close to 0 or 1 along an axis has an image at the opposite face. */
-const BOUNDARY_TOLERANCE = 0.01;
+export const BOUNDARY_TOLERANCE = 0.01;
 
 /** Shared by all sites without an image, so that most layouts compare by reference. */
 export const ORIGINAL_ONLY: readonly number[] = [0];
