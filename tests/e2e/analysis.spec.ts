@@ -34,6 +34,17 @@ test('a tapped peak selects its row, and a pinch zooms in on it', async ({ page 
   await expect(plot.getByText('311')).toBeVisible();
 });
 
+test('a magnified spot pattern follows a drag', async ({ page }) => {
+  const label = 'Electron diffraction pattern';
+  await analyzePreset(page, 'Electron');
+  const center = await locateInFigure(page, label, 0.5, 0.5);
+  await performGesture(page, 'Pinch', { ...center, scaleFactor: 2 });
+  const spotLabel = getControl(page, label).getByText('200', { exact: true });
+  const { x } = await spotLabel.boundingBox();
+  await performGesture(page, 'Scroll', { ...center, xDistance: -60 });
+  await expect.poll(async () => (await spotLabel.boundingBox()).x).toBeLessThan(x - 20);
+});
+
 test('a neutron pattern with a measured overlay is saved, reopened and exported', async ({ page }) => {
   await analyzePreset(page, 'XRD');
   await tapControl(page, /^Wavelength:/);

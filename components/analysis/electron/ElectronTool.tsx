@@ -10,6 +10,7 @@ import {
 } from '../../../src/utils/analysis/electron-optics';
 import { tabulateSpots } from '../../../src/utils/analysis/export/result-tables';
 import { buildSpotFigure, type SpotView } from '../../../src/utils/analysis/figures/spot-figure';
+import { INITIAL_SPOT_ZOOM } from '../../../src/utils/analysis/figures/spot-zoom';
 import type { FigureBuilder } from '../../../src/utils/figure/figure';
 import { isCrystal } from '../../../src/utils/structure/structure';
 import { formatIndices } from '../../../src/utils/text/index-text';
@@ -42,7 +43,7 @@ export function ElectronTool({ session }: { session: ToolSession<'ed'> }): React
   const job = useToolJob('computeElectronPattern', input, session.savedResult?.result);
   const { result: pattern, form } = job;
   const [selectedIndices, setSelectedIndices] = useResultSelection<readonly number[]>(pattern);
-  const [zoom, setZoom] = useState(1);
+  const [zoom, setZoom] = useState(INITIAL_SPOT_ZOOM);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   const axisText = `[${formatIndices(zoneAxis)}]`;
@@ -52,7 +53,8 @@ export function ElectronTool({ session }: { session: ToolSession<'ed'> }): React
     (): SpotView => ({
       spots: pattern?.spots ?? [],
       indexBasis: parameters.indexBasis,
-      edgeG: computeDetectorEdgeG(parameters) / zoom,
+      edgeG: computeDetectorEdgeG(parameters),
+      zoom,
       cameraConstant: computeCameraConstant(parameters),
       caption,
       selectedIndices: selectedIndices ?? [],
@@ -77,11 +79,11 @@ export function ElectronTool({ session }: { session: ToolSession<'ed'> }): React
           message="Shorten the camera length, or choose a zone axis with smaller indices."
         />
       );
-    return <SpotPattern view={view} buildFigure={buildFigure} zoom={zoom} onZoom={setZoom} onSelect={selectSpot} />;
+    return <SpotPattern view={view} buildFigure={buildFigure} onZoom={setZoom} onSelect={selectSpot} />;
   }
 
   const fields = (
-    <FieldRow weights={[10, 11, 10]}>
+    <FieldRow weights={[20, 22, 21]}>
       <PickerField
         label="Zone axis"
         valueText={axisText}

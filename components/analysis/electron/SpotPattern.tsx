@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { pickSpot, type SpotView } from '../../../src/utils/analysis/figures/spot-figure';
+import { INITIAL_SPOT_ZOOM, panSpots, zoomSpots, type SpotZoom } from '../../../src/utils/analysis/figures/spot-zoom';
 import type { FigureBuilder, FigurePalette } from '../../../src/utils/figure/figure';
-import { clampValue } from '../../../src/utils/numbers';
 import { FigureView, INITIAL_FIGURE_SIZE } from '../../plot/FigureView';
 import { FIGURE_PALETTES } from '../../plot/palette';
 import { ResetZoomButton } from '../../plot/Plot';
@@ -11,26 +11,32 @@ import { ResetZoomButton } from '../../plot/Plot';
 interface SpotPatternProps {
   readonly view: SpotView;
   readonly buildFigure: FigureBuilder;
-  readonly zoom: number;
-  readonly onZoom: (update: (zoom: number) => number) => void;
+  readonly onZoom: (update: (zoom: SpotZoom) => SpotZoom) => void;
   /** Null for a tap beside every spot. */
   readonly onSelect: (spotIndex: number | null) => void;
 }
 
-const MIN_ZOOM = 0.6;
-const MAX_ZOOM = 16;
+const DRAG_THRESHOLD = 8;
 /** Dark in both themes, like a detector image. */
 const DETECTOR_PALETTE: FigurePalette = { ...FIGURE_PALETTES.dark, background: '#070B12' };
 
-/** A pinch zooms about the direct beam. */
-export function SpotPattern({ view, buildFigure, zoom, onZoom, onSelect }: SpotPatternProps): ReactElement {
+/** A pinch zooms. A drag pans a magnified pattern, and is otherwise left to the enclosing scroll view. */
+export function SpotPattern({ view, buildFigure, onZoom, onSelect }: SpotPatternProps): ReactElement {
   const [size, setSize] = useState(INITIAL_FIGURE_SIZE);
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => onZoom((current) => clampValue(current * scaleChange, MIN_ZOOM, MAX_ZOOM)));
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      onZoom((zoom) => zoomSpots(zoom, scaleChange, { x: focalX, y: focalY }, size)),
+    );
+  const pan = Gesture.Pan()
+    .enabled(view.zoom.factor > 1)
+    .runOnJS(true)
+    .averageTouches(true)
+    .minDistance(DRAG_THRESHOLD)
+    .onChange(({ changeX, changeY }) => onZoom((zoom) => panSpots(zoom, { x: changeX, y: changeY }, size)));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .maxDistance(8)
+    .maxDistance(DRAG_THRESHOLD)
     .onStart((point) => onSelect(pickSpot(view, size, point)));
   return (
     <>
@@ -39,10 +45,10 @@ export function SpotPattern({ view, buildFigure, zoom, onZoom, onSelect }: SpotP
         buildFigure={buildFigure}
         size={size}
         onSizeChange={setSize}
-        gesture={Gesture.Race(pinch, tap)}
+        gesture={Gesture.Race(Gesture.Simultaneous(pinch, pan), tap)}
         palette={DETECTOR_PALETTE}
       />
-      {zoom !== 1 && <ResetZoomButton onPress={() => onZoom(() => 1)} />}
+      {view.zoom.factor !== 1 && <ResetZoomButton onPress={() => onZoom(() => INITIAL_SPOT_ZOOM)} />}
     </>
   );
 }

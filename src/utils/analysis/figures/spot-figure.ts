@@ -18,12 +18,14 @@ import { formatIndexLabel } from '../../text/index-text';
 import { formatNumber } from '../../text/number-text';
 import type { DiffractionSpot } from '../electron-diffraction';
 import type { IndexBasis } from '../miller-indices';
+import { getBeamPoint, type SpotZoom } from './spot-zoom';
 
 export interface SpotView {
   readonly spots: readonly DiffractionSpot[];
   readonly indexBasis: IndexBasis;
-  /** g at the nearer edge of the figure, in 1/Å. */
+  /** g at the nearer edge of the figure before any zoom, in 1/Å. */
   readonly edgeG: number;
+  readonly zoom: SpotZoom;
   /** λ L, in Å·mm. */
   readonly cameraConstant: number;
   readonly caption: string;
@@ -50,17 +52,18 @@ const MARGIN = 12;
 const CAPTION_HEIGHT = 28;
 const ANGSTROMS_PER_NANOMETER = 10;
 
-function getPointsPerG({ edgeG }: SpotView, { width, height }: FigureSize): number {
-  return Math.min(width, height) / 2 / edgeG;
+function getPointsPerG({ edgeG, zoom }: SpotView, { width, height }: FigureSize): number {
+  return (zoom.factor * Math.min(width, height)) / 2 / edgeG;
 }
 
 /** Returns the strongest spots inside the figure. The radius grows as I^¼, so that weak spots stay visible. */
 function projectSpots(view: SpotView, size: FigureSize): DrawnSpot[] {
   const scale = getPointsPerG(view, size);
+  const beam = getBeamPoint(view.zoom, size);
   const visibleSpots = view.spots
     .map(({ x, y, intensity }, spotIndex) => ({
-      x: size.width / 2 + scale * x,
-      y: size.height / 2 - scale * y,
+      x: beam.x + scale * x,
+      y: beam.y - scale * y,
       intensity,
       spotIndex,
     }))
@@ -88,7 +91,7 @@ export function pickSpot(view: SpotView, size: FigureSize, point: ScreenPoint): 
 }
 
 function drawScaleBar(view: SpotView, size: FigureSize, palette: FigurePalette): { path: PathShape; text: TextShape } {
-  const [, lengthG] = scaleLinear([0, view.edgeG], [0, 1]).ticks(3);
+  const [, lengthG] = scaleLinear([0, view.edgeG / view.zoom.factor], [0, 1]).ticks(3);
   const right = MARGIN + lengthG * getPointsPerG(view, size);
   const y = size.height - CAPTION_HEIGHT / 2;
   const inverseNanometers = formatNumber(lengthG * ANGSTROMS_PER_NANOMETER, 3);
@@ -127,7 +130,7 @@ function drawLabels(
 
 export function buildSpotFigure(view: SpotView, size: FigureSize, palette: FigurePalette): Figure {
   const spots = projectSpots(view, size);
-  const beam = { x: size.width / 2, y: size.height / 2, radius: 1.2 * (spots[0]?.radius ?? MIN_SPOT_RADIUS) };
+  const beam = { ...getBeamPoint(view.zoom, size), radius: 1.2 * (spots[0]?.radius ?? MIN_SPOT_RADIUS) };
   const traceSpots = (radiusFactor: number): string =>
     [beam, ...spots].map((spot) => traceCircle(spot, radiusFactor * spot.radius)).join('');
   const selectedSpots = spots.filter(({ spotIndex }) => view.selectedIndices.includes(spotIndex));
