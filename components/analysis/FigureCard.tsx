@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../common/AppText';
+import { AppText, FontScaleLimit } from '../common/AppText';
 import { Card } from '../common/Card';
 
 interface FigureCardProps {
@@ -19,7 +19,11 @@ interface FigureCardProps {
 export function FigureCard({ toolbar, children, readout, hint, footer }: FigureCardProps): ReactElement {
   return (
     <Card style={styles.card}>
-      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      {toolbar && (
+        <FontScaleLimit value={1.1}>
+          <View style={styles.toolbar}>{toolbar}</View>
+        </FontScaleLimit>
+      )}
       <View style={styles.figure}>{children}</View>
       {Boolean(readout ?? hint) && (
         <AppText
@@ -27,7 +31,7 @@ export function FigureCard({ toolbar, children, readout, hint, footer }: FigureC
           color={readout ? 'text' : 'secondaryText'}
           aria-live="polite"
           numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={1.1}
           style={styles.readout}
         >
           {readout ?? hint}

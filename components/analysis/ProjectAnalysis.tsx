@@ -7,6 +7,7 @@ import { findTrajectory, type SavedResult } from '../../src/data/analysis/saved-
 import type { AnalysisTool } from '../../src/data/analysis/tool-settings';
 import type { ProjectDocument } from '../../src/data/projects/types';
 import { useAnalysisSessions } from '../../src/hooks/useAnalysisSessions';
+import { useIsLowLayout } from '../../src/hooks/useIsLowLayout';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { IconButton } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
@@ -24,6 +25,8 @@ import { ZoneTool } from './zone/ZoneTool';
 
 export function ProjectAnalysis({ document }: { document: ProjectDocument }): ReactElement {
   const isWide = useIsWideLayout();
+  // A phone on its side has room for the tools or the title, and its rail already names the tab.
+  const hasTitle = !useIsLowLayout() || !isWide;
   const sessions = useAnalysisSessions(document);
   const [tool, setTool] = useState<AnalysisTool>(() => {
     if (findTrajectory(document)) return 'traj';
@@ -65,8 +68,8 @@ export function ProjectAnalysis({ document }: { document: ProjectDocument }): Re
   const toolChips = <ToolChips tool={tool} onChange={setTool} />;
   return (
     <>
-      <ScreenHeader title="Analysis">
-        {isWide && <View style={styles.headerChips}>{toolChips}</View>}
+      <ScreenHeader title={hasTitle ? 'Analysis' : null}>
+        {isWide && <View style={[styles.headerChips, !hasTitle && styles.leadingChips]}>{toolChips}</View>}
         <ProjectChip project={document.project} />
         <IconButton
           label="Saved results"
@@ -95,6 +98,7 @@ export function ProjectAnalysis({ document }: { document: ProjectDocument }): Re
 const styles = StyleSheet.create({
   chips: { paddingHorizontal: SCREEN_MARGIN },
   headerChips: { flexGrow: 100, flexBasis: 320, paddingHorizontal: SCREEN_MARGIN },
+  leadingChips: { flexBasis: 400, marginLeft: -SCREEN_MARGIN },
   savedButton: { marginLeft: -6, marginRight: -10 },
   tool: { flex: 1 },
 });

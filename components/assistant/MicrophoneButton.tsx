@@ -32,7 +32,7 @@ export function MicrophoneButton({ talk, isPrimary }: { talk: PushToTalk; isPrim
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={toggleTalking}
       onAccessibilityTap={toggleTalking}
-      style={[styles.button, { backgroundColor: colors[background] }]}
+      style={[styles.button, { backgroundColor: colors[background] }, isListening && styles.listening]}
     >
       <Icon path={ICONS.microphone} color={iconColor} />
     </Touchable>
@@ -47,4 +47,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // The color already shows that it is held.
+  listening: { opacity: 1 },
 });

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { FONTS, useTheme, type ColorName } from '../../context/theme';
 
 export const MAX_FONT_SCALE = 1.6;
+
+/** Lowers the greatest text scale inside a row of controls whose width is fixed. */
+export const FontScaleLimit = createContext(MAX_FONT_SCALE);
 
 const TEXT_STYLES = StyleSheet.create({
   screenTitle: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38, letterSpacing: -0.6 },
@@ -32,7 +35,7 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={use(FontScaleLimit)}
       // Avoids a last line of one short word.
       lineBreakStrategyIOS="standard"
       style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, RADII } from '../../context/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { FieldRow } from './FieldRow';
 import { Overlay } from './Overlay';
 import { SurfaceBody, SurfaceHeader, type SurfaceBodyProps, type SurfaceHeaderProps } from './SurfaceContent';
 
@@ -59,7 +58,7 @@ export function ConfirmDialog({
     onConfirm();
   }
   const footer = (
-    <FieldRow>
+    <View style={styles.choices}>
       <Button label={cancelLabel} variant="neutral" onPress={onClose} style={styles.choice} />
       <Button
         label={confirmLabel}
@@ -67,7 +66,7 @@ export function ConfirmDialog({
         onPress={handleConfirm}
         style={styles.choice}
       />
-    </FieldRow>
+    </View>
   );
   return (
     <Dialog title={title} onClose={onClose} footer={footer}>
@@ -78,7 +77,9 @@ export function ConfirmDialog({
 
 const useStyles = createStyles(({ colors }) => ({
   area: { flex: 1, padding: 12, alignItems: 'center', justifyContent: 'center' },
-  choice: { flexGrow: 1 },
+  // Labels that do not fit side by side get a row each.
+  choices: { marginTop: 6, flexDirection: 'row', flexWrap: 'wrap-reverse', gap: 8 },
+  choice: { flexGrow: 1, minWidth: '36%' },
   dialog: {
     width: '100%',
     flexShrink: 1,

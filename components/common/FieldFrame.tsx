@@ -25,12 +25,12 @@ export function FieldFrame({ label, error, isFocused, isLocked, style, children 
     <View style={style}>
       <View style={[styles.frame, isLocked && styles.locked]}>
         {children}
-        <View style={styles.labelRow} aria-hidden>
+        <View style={[styles.labelRow, isLocked && styles.lockedLabelRow]} aria-hidden>
           <AppText
             variant="caption"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.15}
+            maxFontSizeMultiplier={1.1}
             style={styles.label}
           >
             {label}
@@ -55,11 +55,12 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     top: 7,
     left: 11,
-    right: 10,
+    right: 4,
     flexDirection: 'row',
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  lockedLabelRow: { right: 10 },
   label: { flex: 1 },
   ring: {
     position: 'absolute',

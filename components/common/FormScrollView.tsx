@@ -5,7 +5,7 @@ import { ScrollView, TextInput, type LayoutChangeEvent, type ScrollViewProps, ty
 const FIELD_CLEARANCE = 32;
 
 /** A scroll view that keeps the focused field in sight when the keyboard shrinks it. */
-export function FormScrollView(props: ScrollViewProps): ReactElement {
+export function FormScrollView({ onLayout, ...props }: ScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null as never);
 
@@ -24,7 +24,10 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
       ref={scrollRef}
       innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}
+      onLayout={(event) => {
+        revealFocusedField(event);
+        onLayout?.(event);
+      }}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, RADII, TOUCH_TARGET } from '../../context/theme';
-import { AppText } from './AppText';
+import { AppText, FontScaleLimit } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ICONS } from './icons';
@@ -34,7 +34,11 @@ export function Notice({ message, tone = 'info', icon, action, style }: NoticePr
       <AppText variant="secondary" color="text" style={styles.message}>
         {message}
       </AppText>
-      {action && <Button {...action} variant="plain" isCompact style={styles.action} />}
+      {action && (
+        <FontScaleLimit value={1.1}>
+          <Button {...action} variant="plain" isCompact style={styles.action} />
+        </FontScaleLimit>
+      )}
     </View>
   );
 }

@@ -46,21 +46,23 @@ export function Screen({ isTab = false, children }: ScreenProps): ReactElement {
   );
 }
 
-/** The large title of a tab. `children` are its actions. */
-export function ScreenHeader({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+/** The large title of a tab. `children` are its actions, which a null title leaves the whole width. */
+export function ScreenHeader({ title, children }: { title: string | null; children?: ReactNode }): ReactElement {
   const styles = useStyles();
   const isLow = useIsLowLayout();
   return (
     <View style={[styles.header, isLow && styles.lowHeader]}>
-      <AppText
-        variant={isLow ? 'sheetTitle' : 'screenTitle'}
-        role="heading"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
-        style={styles.screenTitle}
-      >
-        {title}
-      </AppText>
+      {title !== null && (
+        <AppText
+          variant={isLow ? 'sheetTitle' : 'screenTitle'}
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+          style={styles.screenTitle}
+        >
+          {title}
+        </AppText>
+      )}
       {children}
     </View>
   );

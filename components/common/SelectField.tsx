@@ -24,7 +24,7 @@ export function PickerField({ label, valueText, onPress, error, children }: Pick
       <Touchable label={`${label}: ${valueText}`} onPress={onPress} style={styles.value}>
         <View style={styles.text}>
           {children ?? (
-            <AppText variant="fieldValue" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.15}>
+            <AppText variant="fieldValue" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
               {valueText}
             </AppText>
           )}
@@ -65,6 +65,6 @@ export function SelectField<Value>({ label, options, value, onChange }: SelectFi
 }
 
 const styles = StyleSheet.create({
-  value: { ...FIELD_VALUE_INSETS, minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  value: { ...FIELD_VALUE_INSETS, paddingRight: 7, minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: 2 },
   text: { flex: 1, overflow: 'hidden' },
 });

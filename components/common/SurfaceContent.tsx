@@ -1,8 +1,8 @@
 /** The header and body that panels and dialogs share. */
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SCREEN_MARGIN } from '../../context/theme';
+import { SCREEN_MARGIN, useTheme } from '../../context/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
@@ -37,17 +37,27 @@ export interface SurfaceBodyProps {
 }
 
 export function SurfaceBody({ children, footer, isScrollable = true }: SurfaceBodyProps): ReactElement {
+  const { colors } = useTheme();
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The line above the footer shows that the content goes on behind it.
+  const borderColor = contentHeight > bodyHeight + 1 ? colors.outline : 'transparent';
   const contentStyle = [styles.content, Boolean(footer) && styles.contentAboveFooter];
   return (
     <>
       {isScrollable ? (
-        <FormScrollView style={styles.body} contentContainerStyle={contentStyle}>
+        <FormScrollView
+          style={styles.body}
+          contentContainerStyle={contentStyle}
+          onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+        >
           {children}
         </FormScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, { borderColor }]}>{footer}</View> : null}
     </>
   );
 }
@@ -65,5 +75,5 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, flexShrink: 1 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 12, gap: 12 },
   contentAboveFooter: { paddingBottom: 4 },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12, gap: 8 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: 12, borderTopWidth: 1, gap: 8 },
 });

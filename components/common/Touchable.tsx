@@ -16,7 +16,7 @@ export function Touchable({ label, isDisabled = false, style, ...pressableProps 
       aria-label={label}
       aria-disabled={isDisabled}
       disabled={isDisabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [pressed && styles.pressed, style, isDisabled && styles.disabled]}
       {...pressableProps}
     />
   );

@@ -13,6 +13,8 @@ type ToastTone = 'info' | 'error';
 
 const MINIMUM_DURATION_MS = 2500;
 const READING_MS_PER_CHARACTER = 55;
+/** In points: below a header and the chips or the notice beside it. */
+const TOP_OFFSET = 104;
 
 export function showToast(message: string, tone: ToastTone = 'info'): void {
   Toast.show({
@@ -47,7 +49,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} type="info" topOffset={useSafeAreaInsets().top + 64} />;
+  return <Toast config={TOAST_CONFIG} type="info" topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

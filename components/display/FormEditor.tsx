@@ -120,6 +120,6 @@ export function FormEditor({ display, onChange, crystal, basis, onSelectSites }:
 const useStyles = createStyles(({ colors }) => ({
   editor: { marginTop: 4, padding: 12, gap: 8, borderWidth: 1, borderColor: colors.outline, borderRadius: RADII.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  formName: { width: 84 },
+  formName: { width: 68 },
   fill: { flex: 1 },
 }));

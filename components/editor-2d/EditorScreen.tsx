@@ -14,10 +14,10 @@ import { ICONS } from '../common/icons';
 import { LoadingState } from '../common/LoadingState';
 import { DetailHeader, navigateBack, Screen } from '../common/Screen';
 import { CanvasOverlay, describeValenceErrors } from './CanvasOverlay';
+import { DrawingToolbar, ToolOptionBar } from './DrawingToolbar';
 import { EditorCanvas } from './EditorCanvas';
 import { ElementBar } from './ElementBar';
 import { SINGLE_BOND_OPTION } from './tool-groups';
-import { ToolBar, ToolOptionBar } from './ToolBar';
 
 /** On iOS, a stroke to the right would otherwise start the swipe that goes back. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
@@ -88,7 +88,7 @@ export function EditorScreen(): ReactElement {
           onSelect={selectElement}
           style={isWide && styles.wideBar}
         />
-        <ToolBar selectedOption={option} onSelect={setOption} style={isWide && styles.wideBar} />
+        <DrawingToolbar selectedOption={option} onSelect={setOption} style={isWide && styles.wideBar} />
       </View>
       {isConfirmingBuild && (
         <ConfirmDialog

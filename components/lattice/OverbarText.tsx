@@ -12,7 +12,7 @@ export function OverbarText({ text, variant }: { text: string; variant: TextVari
       {text.split(/(-\d)/).map((part, index) => (
         <View key={index}>
           <AppText variant={variant} color="text" numberOfLines={1} maxFontSizeMultiplier={1.15}>
-            {part.replace('-', '')}
+            {part.replace(/^-(?=\d)/, '')}
           </AppText>
           {part.startsWith('-') && <View style={[styles.overbar, { backgroundColor: colors.text }]} />}
         </View>

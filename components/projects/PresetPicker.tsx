@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '../../context/theme';
-import { buildRecipeCrystal, createRecipe } from '../../src/data/presets/crystal-recipe';
+import { buildRecipeCrystal, createPresetDisplay, createRecipe } from '../../src/data/presets/crystal-recipe';
 import { PRESET_CATEGORIES, PRESETS, type Preset } from '../../src/data/presets/presets';
 import { buildThumbnail } from '../../src/utils/scene/thumbnail';
 import { AppText } from '../common/AppText';
@@ -27,20 +27,24 @@ export const PresetThumbnail = memo(function PresetThumbnail({
   size: number;
   hasTile?: boolean;
 }): ReactElement {
-  const thumbnail = useMemo(() => buildThumbnail(buildRecipeCrystal(createRecipe(preset))), [preset]);
+  const thumbnail = useMemo(() => {
+    const crystal = buildRecipeCrystal(createRecipe(preset));
+    return buildThumbnail(crystal, createPresetDisplay(preset, crystal));
+  }, [preset]);
   return <StructureThumbnail thumbnail={thumbnail} size={size} hasTile={hasTile} />;
 });
 
 export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElement {
   const styles = useStyles();
-  const listPresets = (category: string): Preset[] => PRESETS.filter((candidate) => candidate.category === category);
+  const listPresets = (category: Preset['category']): Preset[] =>
+    PRESETS.filter((candidate) => candidate.category === category);
   return (
     <View style={styles.picker}>
       <ChipRow>
-        {PRESET_CATEGORIES.map((category) => (
+        {[...PRESET_CATEGORIES, null].map((category) => (
           <Chip
             key={category}
-            label={category}
+            label={category ?? 'Blank'}
             isSelected={category === preset.category}
             onPress={() => category !== preset.category && onChange(listPresets(category)[0])}
           />

@@ -14,10 +14,11 @@ interface SearchOutcomeProps {
   readonly query: string;
   readonly state: SearchState;
   readonly onRetry: () => void;
+  readonly onCancel: () => void;
   readonly onSubmit: (text: string) => void;
 }
 
-export function SearchOutcome({ kind, query, state, onRetry, onSubmit }: SearchOutcomeProps): ReactElement {
+export function SearchOutcome({ kind, query, state, onRetry, onCancel, onSubmit }: SearchOutcomeProps): ReactElement {
   const { icon, title, introduction, examples, noMatchAdvice } = SEARCH_KIND_TEXTS[kind];
   switch (state.name) {
     case 'idle':
@@ -40,7 +41,7 @@ export function SearchOutcome({ kind, query, state, onRetry, onSubmit }: SearchO
         />
       );
     case 'searching':
-      return <LoadingState label="Searching…" />;
+      return <LoadingState label="Searching…" onCancel={onCancel} />;
     case 'failed':
       return <ErrorState title="Could not search" error={state.error} onRetry={onRetry} />;
     case 'found':

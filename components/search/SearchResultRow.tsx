@@ -12,6 +12,7 @@ import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { Notice } from '../common/Notice';
 import { Touchable } from '../common/Touchable';
+import { OverbarText } from '../lattice/OverbarText';
 
 interface SearchResultRowProps {
   readonly row: SearchRow;
@@ -40,9 +41,17 @@ export function SearchResultRow({ row, isLoading, error, onLoad }: SearchResultR
           <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="secondary" color="text">
-            {preview}
-          </AppText>
+          {row.source === 'pubchem' ? (
+            <AppText variant="secondary" color="text">
+              {preview}
+            </AppText>
+          ) : (
+            <View style={styles.details}>
+              {preview.split(/(?<=·) /).map((detail, index) => (
+                <OverbarText key={index} text={detail} variant="secondary" />
+              ))}
+            </View>
+          )}
           <AppText variant="caption">{credit}</AppText>
         </View>
         {isLoading ? <ActivityIndicator aria-hidden size={22} /> : <Icon path={ICONS.import} color="primary" />}
@@ -70,5 +79,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   texts: { flex: 1, gap: 2 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   error: { marginHorizontal: 12, marginBottom: 12 },
 }));

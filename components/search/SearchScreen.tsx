@@ -76,7 +76,14 @@ export function SearchScreen(): ReactElement {
             />
           </View>
         </View>
-        <SearchOutcome kind={kind} query={query} state={state} onRetry={retry} onSubmit={submitText} />
+        <SearchOutcome
+          kind={kind}
+          query={query}
+          state={state}
+          onRetry={retry}
+          onCancel={() => setQuery('')}
+          onSubmit={submitText}
+        />
       </View>
     </Screen>
   );

@@ -39,7 +39,7 @@ export function Viewport(props: ViewportProps): ReactElement {
   const canvasRef = useRef<SceneCanvasHandle>(null);
   const boxRectangle = useSharedValue<ScreenRectangle | null>(null);
   const content = useMemo(() => ({ scene, highlight, meshes, siteBadges }), [scene, highlight, meshes, siteBadges]);
-  const { controller, hasControls, getOpeningRotation, onLayout } = useViewportCamera(scene, insets, props);
+  const { controller, hasControls, getObliqueRotation, onLayout } = useViewportCamera(scene, insets, props);
 
   const gesture = useCameraGesture(controller, {
     onTap,
@@ -94,7 +94,7 @@ export function Viewport(props: ViewportProps): ReactElement {
               controller={controller}
               scene={scene}
               insets={insets}
-              getOpeningRotation={getOpeningRotation}
+              getObliqueRotation={getObliqueRotation}
             />
           )}
         </>

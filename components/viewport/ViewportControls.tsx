@@ -34,7 +34,7 @@ interface ViewportControlsProps {
   readonly controller: CameraController;
   readonly scene: Scene;
   readonly insets: Required<ViewportInsets>;
-  readonly getOpeningRotation: () => Matrix3;
+  readonly getObliqueRotation: () => Matrix3;
 }
 
 /** The fit button, the axis triad with its views, and the legend, in the corners of the uncovered area. */
@@ -42,7 +42,7 @@ export function ViewportControls({
   controller,
   scene,
   insets,
-  getOpeningRotation,
+  getObliqueRotation,
 }: ViewportControlsProps): ReactElement {
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -89,7 +89,7 @@ export function ViewportControls({
                 onPress={() => showView(createAxisRotation(vectors, axis))}
               />
             ))}
-            <Chip label="Oblique" accessibilityLabel="Oblique view" onPress={() => showView(getOpeningRotation())} />
+            <Chip label="Oblique" accessibilityLabel="Oblique view" onPress={() => showView(getObliqueRotation())} />
           </View>
         ) : (
           <View style={styles.legend}>

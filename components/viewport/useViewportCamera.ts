@@ -4,6 +4,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useCameraController } from '../../src/hooks/useCameraController';
 import type { CameraController } from '../../src/utils/camera/controller';
 import { createOpeningRotation } from '../../src/utils/camera/opening-rotation';
+import { createObliqueRotation } from '../../src/utils/camera/orientation';
 import type { Matrix3 } from '../../src/utils/geometry/matrix';
 import type { Scene } from '../../src/utils/scene/types';
 import type { ViewportInsets } from './types';
@@ -27,7 +28,7 @@ interface ViewportCamera {
   readonly controller: CameraController;
   /** False when the controls are switched off or have no room. */
   readonly hasControls: boolean;
-  readonly getOpeningRotation: () => Matrix3;
+  readonly getObliqueRotation: () => Matrix3;
   readonly onLayout: (event: LayoutChangeEvent) => void;
 }
 
@@ -45,8 +46,10 @@ export function useViewportCamera(
   const hasControls = showsControls && (frameHeight ?? Infinity) >= MIN_HEIGHT_FOR_CONTROLS;
 
   const getOpeningRotation = (): Matrix3 =>
-    openingRotation ??
-    createOpeningRotation(scene.latticeVectors, pointSets[0] ?? []);
+    openingRotation ?? createOpeningRotation(scene.latticeVectors, pointSets[0] ?? []);
+  // A single sheet opens face-on.
+  const getObliqueRotation = (): Matrix3 =>
+    !openingRotation && scene.latticeVectors ? createObliqueRotation(scene.latticeVectors) : getOpeningRotation();
   const resetCamera = useEffectEvent(() => controller.reset(getOpeningRotation()));
 
   useLayoutEffect(() => {
@@ -66,5 +69,5 @@ export function useViewportCamera(
     if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
   };
 
-  return { controller, hasControls, getOpeningRotation, onLayout };
+  return { controller, hasControls, getObliqueRotation, onLayout };
 }

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useServices } from '../../context/services';
@@ -13,19 +14,34 @@ function ActionChip({ action: { label, icon, isOn, run } }: { action: WorkspaceA
   return <Chip label={label} icon={icon} isSelected={isSelected} onPress={() => run(stores)} />;
 }
 
-export function ActionChips({ document, hasDock }: { document: ProjectDocument; hasDock: boolean }): ReactElement {
+interface ActionChipsProps {
+  readonly document: ProjectDocument;
+  readonly hasDock: boolean;
+  /** Wraps the chips in a column instead of scrolling them sideways. */
+  readonly isWrapped: boolean;
+}
+
+export function ActionChips({ document, hasDock, isWrapped }: ActionChipsProps): ReactElement {
   const actions = WORKSPACE_ACTIONS.filter(
     ({ isAvailable, isDocked }) => !(hasDock && isDocked) && (isAvailable?.(document) ?? true),
   );
   // On Android, a touch on a transparent view without a gesture of its own also reaches the 3D view behind it.
   const [scrollGesture] = useState(() => Gesture.Native());
+  const chips = actions.map((action) => <ActionChip key={action.label} action={action} />);
   return (
-    <GestureDetector gesture={scrollGesture} touchAction="pan-x">
-      <ChipRow>
-        {actions.map((action) => (
-          <ActionChip key={action.label} action={action} />
-        ))}
-      </ChipRow>
+    <GestureDetector gesture={scrollGesture} touchAction={isWrapped ? 'pan-y' : 'pan-x'}>
+      {isWrapped ? (
+        <ScrollView alwaysBounceVertical={false} style={styles.column} contentContainerStyle={styles.wrapped}>
+          {chips}
+        </ScrollView>
+      ) : (
+        <ChipRow>{chips}</ChipRow>
+      )}
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 0, width: '100%' },
+  wrapped: { paddingHorizontal: 10, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+});

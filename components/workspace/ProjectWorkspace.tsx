@@ -17,7 +17,7 @@ import { ActionChips } from './ActionChips';
 import { Dock } from './Dock';
 import { Readout } from './Readout';
 import { SelectionCard } from './selection/SelectionCard';
-import { Toolbar } from './tools/Toolbar';
+import { EditingToolbar } from './tools/EditingToolbar';
 import { ToolOptions } from './tools/ToolOptions';
 import type { WorkspacePanelProps } from './types';
 import { WORKSPACE_PANELS } from './workspace-actions';
@@ -50,12 +50,15 @@ export function ProjectWorkspace({ document }: { document: ProjectDocument }): R
   const coveredRight = hasDock ? 0 : Math.max(cover.right - safeArea.right, 0);
   const showsControls = hasControlsAtSide || !isWide ? cover.bottom + cover.right === 0 : true;
   const showsActions = hasDock || cover.bottom + cover.right === 0;
+  const hasActionRow = showsActions && !hasActionsInHeader && !hasControlsAtSide;
   const insets = {
-    top: showsActions && !hasActionsInHeader ? TOUCH_TARGET : 0,
+    top: hasActionRow ? TOUCH_TARGET : 0,
     right: showsControls && hasControlsAtSide ? SIDE_CONTROLS_WIDTH : 0,
     bottom: Math.max(coveredBottom, showsControls && !hasControlsAtSide ? controlsHeight : 0),
   };
-  const actionChips = showsActions && <ActionChips document={document} hasDock={hasDock} />;
+  const actionChips = showsActions && (
+    <ActionChips document={document} hasDock={hasDock} isWrapped={hasControlsAtSide} />
+  );
 
   async function capturePng(): Promise<Uint8Array> {
     if (!viewportRef.current) throw new DomainError('view-unavailable', 'capturePng was called without a viewport');
@@ -69,11 +72,12 @@ export function ProjectWorkspace({ document }: { document: ProjectDocument }): R
         <View style={styles.fill}>
           <WorkspaceViewport document={document} insets={insets} ref={viewportRef} />
           <View pointerEvents="box-none" style={[styles.top, { right: insets.right }]}>
-            {!hasActionsInHeader && actionChips}
+            {hasActionRow && actionChips}
             <Readout />
           </View>
           {showsControls && (
             <View pointerEvents="box-none" style={[styles.controlsArea, hasControlsAtSide && styles.sideControlsArea]}>
+              {hasControlsAtSide && actionChips}
               <View
                 pointerEvents="box-none"
                 style={styles.controls}
@@ -81,7 +85,7 @@ export function ProjectWorkspace({ document }: { document: ProjectDocument }): R
               >
                 <SelectionCard structure={document.structure} />
                 <ToolOptions document={document} />
-                <Toolbar />
+                <EditingToolbar />
               </View>
             </View>
           )}
@@ -106,6 +110,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   top: { position: 'absolute', top: 0, left: 0, paddingHorizontal: SCREEN_MARGIN },
   controlsArea: { position: 'absolute', left: 0, right: 0, bottom: 0, alignItems: 'center' },
-  sideControlsArea: { left: 'auto', width: SIDE_CONTROLS_WIDTH },
+  sideControlsArea: { top: 0, left: 'auto', width: SIDE_CONTROLS_WIDTH, justifyContent: 'space-between' },
   controls: { width: '100%', maxWidth: CONTROLS_MAX_WIDTH, paddingHorizontal: 10, paddingBottom: 8, gap: 6 },
 });

@@ -1,5 +1,7 @@
 /** How a row of the online search is shown and named. */
 import { convertToSubscripts } from '../utils/structure/composition';
+import { findSettingsBySymbol } from '../utils/formats/crystal/hermann-mauguin';
+import { formatSpaceGroupSymbol } from '../utils/symmetry/space-group-text';
 import type { ProjectSource } from './projects/types';
 import type { SearchRow, StructureSource } from './services/backend-contract';
 
@@ -23,11 +25,18 @@ function formatCredit({ id, source }: SearchRow): string {
   return `${SOURCE_NAMES[source]} · ${id} · CC\u00A0BY\u00A04.0`;
 }
 
+/** Databases write "P 1 21/c 1" or "P42/mnm". Any other detail stays as it is. */
+function formatCrystalDetail(detail: string): string {
+  const [setting] = findSettingsBySymbol(detail);
+  return setting ? formatSpaceGroupSymbol(setting) : detail;
+}
+
 /** The preview starts with the formula. Its counts become subscripts, and a charge such as "-2" stays as it is. */
 export function formatRowTexts(row: SearchRow): RowTexts {
   const [formula, ...values] = row.preview.split(PREVIEW_SEPARATOR);
   // PubChem's only detail is the molar mass.
-  const details = row.source === 'pubchem' ? values.map((molarMass) => `${molarMass} g/mol`) : values;
+  const details =
+    row.source === 'pubchem' ? values.map((molarMass) => `${molarMass} g/mol`) : values.map(formatCrystalDetail);
   const subscriptedFormula = formula.replace(/[A-Za-z)][\d.]+/g, convertToSubscripts);
   const credit = formatCredit(row);
   if (row.title === formula) return { title: subscriptedFormula, preview: details.join(PREVIEW_SEPARATOR), credit };

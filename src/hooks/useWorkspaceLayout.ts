@@ -9,11 +9,12 @@ const DOCK_MIN_WIDTH = 1000;
 export interface WorkspaceLayout {
   /** The Lattice and Display panels stay open beside the viewport. */
   readonly hasDock: boolean;
+  /** The actions and the tools share a column beside the viewport. */
   readonly hasControlsAtSide: boolean;
   readonly hasActionsInHeader: boolean;
 }
 
-/** A molecule has more actions than fit beside its title, so they get their own row wherever there is the height. */
+/** A molecule has more actions than fit beside its title, so they get their own row. */
 export function useWorkspaceLayout(isCrystal: boolean): WorkspaceLayout {
   const { width } = useWindowDimensions();
   const isWide = useIsWideLayout();
@@ -21,6 +22,6 @@ export function useWorkspaceLayout(isCrystal: boolean): WorkspaceLayout {
   return {
     hasDock: width >= DOCK_MIN_WIDTH && !isLow,
     hasControlsAtSide: isLow,
-    hasActionsInHeader: isLow || (isWide && isCrystal),
+    hasActionsInHeader: isWide && !isLow && isCrystal,
   };
 }

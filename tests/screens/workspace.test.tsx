@@ -135,7 +135,7 @@ test('doping shows P1, and Find symmetry offers the group that remains', async (
   await pressControl('Lattice');
   expect(screen.getByLabelText('Space group: 1 · P1')).toBeOnTheScreen();
   await pressControl('Find symmetry');
-  await pressControl('Use Pm-3m');
+  await pressControl('Use this group');
   await pressControl('Close Symmetry');
   await pressControl('Lattice');
   expect(screen.getByLabelText('Space group: 221 · Pm-3m')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ import type { PowderPanelProps } from './PowderPanels';
 const UNNAMED_FILE = 'Measured';
 
 function describeOverlay({ fileName, pattern: { twoThetaDegrees: angles } }: MeasuredOverlay): string {
-  const range = `${formatNumber(angles[0], 2)} – ${formatNumber(angles[angles.length - 1], 2)}°`;
+  const range = `${formatNumber(angles[0], 2)}\u00a0–\u00a0${formatNumber(angles[angles.length - 1], 2)}°`;
   return `${fileName} · ${formatCount(angles.length, 'point')} · ${range}`;
 }
 

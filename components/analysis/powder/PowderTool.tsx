@@ -80,7 +80,7 @@ export function PowderTool({ session }: { session: ToolSession<'xrd'> }): ReactE
   }
 
   const fields = (
-    <FieldRow weights={[5, 3]}>
+    <FieldRow weights={[2, 1]}>
       <PickerField
         label="Wavelength"
         valueText={describeSource(parameters)}

@@ -15,10 +15,10 @@ import type { TableColumn } from '../ResultTable';
 
 export const PEAK_COLUMNS: readonly TableColumn[] = [
   { title: '2θ (°)' },
-  { title: 'hkl', weight: 1.9 },
+  { title: 'hkl', weight: 1.8 },
   { title: 'Mult.', weight: 0.8 },
   { title: 'd (Å)', weight: 1.3 },
-  { title: 'I' },
+  { title: 'I', weight: 1.1 },
 ];
 
 export function describeSource({ radiation, wavelengthAngstrom, hasAlpha2 }: PowderParameters): string {
@@ -29,7 +29,7 @@ export function describeSource({ radiation, wavelengthAngstrom, hasAlpha2 }: Pow
 }
 
 export function describeRange({ twoThetaMinDegrees, twoThetaMaxDegrees }: PowderParameters): string {
-  return `${formatNumber(twoThetaMinDegrees, 2)} – ${formatNumber(twoThetaMaxDegrees, 2)}`;
+  return `${formatNumber(twoThetaMinDegrees, 2)}\u00a0–\u00a0${formatNumber(twoThetaMaxDegrees, 2)}`;
 }
 
 export function formatIntensity(intensity: number): string {

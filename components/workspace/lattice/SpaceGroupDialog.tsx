@@ -8,7 +8,7 @@ import { computeCellParameters } from '../../../src/utils/geometry/cell';
 import { applyPatch, type StructurePatch } from '../../../src/utils/structure/patch';
 import type { Crystal } from '../../../src/utils/structure/types';
 import { getSettingConstraints, satisfiesConstraints } from '../../../src/utils/symmetry/crystal-system';
-import { describeSetting, formatSpaceGroupSymbol } from '../../../src/utils/symmetry/space-group-text';
+import { describeSetting } from '../../../src/utils/symmetry/space-group-text';
 import { listSettings, type SpaceGroupSetting } from '../../../src/utils/symmetry/space-groups';
 import { formatCount } from '../../../src/utils/text/number-text';
 import { AppText } from '../../common/AppText';
@@ -48,7 +48,7 @@ export function SpaceGroupDialog({ crystal, setting: firstSetting, onClose }: Sp
   function applyGroup(): void {
     onClose();
     if (state.status === 'done' && getStructure() === crystal) {
-      commitEdit(`Apply ${formatSpaceGroupSymbol(setting)}`, state.result);
+      commitEdit(`Apply space group ${setting.number}`, state.result);
     }
   }
 

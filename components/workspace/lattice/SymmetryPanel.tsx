@@ -11,7 +11,7 @@ import { EMPTY_SELECTION } from '../../../src/utils/structure/selection';
 import { isCrystal } from '../../../src/utils/structure/structure';
 import { MAX_IMPORTED_SITE_COUNT, type Crystal } from '../../../src/utils/structure/types';
 import { DEFAULT_TOLERANCE_ANGSTROM } from '../../../src/utils/symmetry/operation-matcher';
-import { formatSpaceGroupSymbol, formatSystemName } from '../../../src/utils/symmetry/space-group-text';
+import { formatSystemName } from '../../../src/utils/symmetry/space-group-text';
 import { getSetting } from '../../../src/utils/symmetry/space-groups';
 import type { StandardCellKind } from '../../../src/utils/symmetry/symmetry-dataset';
 import { formatCount } from '../../../src/utils/text/number-text';
@@ -44,11 +44,13 @@ function LabelNotice({ crystal, result: { labeledLattice, spaceGroupNumber } }: 
       <Notice message="The operations of this group need its standard cell and origin. Convert to the conventional cell to use them." />
     );
   }
-  const label = `Use ${formatSpaceGroupSymbol(setting)}`;
   return (
     <Notice
-      message={`The project is in ${formatSpaceGroupSymbol(currentSetting)}. No atom has to move.`}
-      action={{ label, onPress: () => commitEdit(label, { lattice: labeledLattice }) }}
+      message={`The project is in space group ${currentSetting.number}. No atom has to move.`}
+      action={{
+        label: 'Use this group',
+        onPress: () => commitEdit(`Use space group ${setting.number}`, { lattice: labeledLattice }),
+      }}
     />
   );
 }

@@ -117,7 +117,14 @@ export function SelectionCard({ structure }: { structure: Structure }): ReactEle
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { minHeight: 52, paddingLeft: 14, paddingRight: 2, flexDirection: 'row', alignItems: 'center' },
+  card: {
+    minHeight: 52,
+    paddingVertical: 3,
+    paddingLeft: 14,
+    paddingRight: 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   ring: {
     width: 20,
     height: 20,
@@ -128,6 +135,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.selection,
   },
   swatch: { flex: 1, borderRadius: 6 },
-  texts: { flex: 1 },
-  hint: { flex: 1, paddingRight: 12, textAlign: 'center' },
+  texts: { flex: 1, paddingVertical: 2 },
+  hint: { flex: 1, paddingVertical: 2, paddingRight: 12, textAlign: 'center' },
 }));

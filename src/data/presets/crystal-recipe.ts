@@ -1,5 +1,6 @@
 /** The values of the New crystal form, the rules that link them, and the crystal that they describe. */
 import { buildCellVectors, isCellDegenerate, type CellParameters } from '../../utils/geometry/cell';
+import { createDisplaySettings, type DisplaySettings } from '../../utils/scene/display-settings';
 import { convertToSubscripts, formatFormulaUnit } from '../../utils/structure/composition';
 import { changeSpaceGroup } from '../../utils/structure/edits/change-lattice';
 import { applyPatch } from '../../utils/structure/patch';
@@ -115,4 +116,10 @@ export function suggestRecipeName({ preset, elements }: CrystalRecipe): string {
   if (elements.length === 1) return getElement(elements[0]).name;
   const { sites } = buildRecipeCrystal({ ...createRecipe(preset), elements });
   return convertToSubscripts(formatFormulaUnit(sites));
+}
+
+/** Returns the display settings that a crystal made from `preset` opens with. */
+export function createPresetDisplay(preset: Preset, crystal: Crystal): DisplaySettings {
+  const display = createDisplaySettings(crystal);
+  return preset.hidesPolyhedra ? { ...display, showPolyhedra: false } : display;
 }

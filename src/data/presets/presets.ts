@@ -1,7 +1,7 @@
 /** Prototype structures, with customary room-temperature lattice constants in Å. */
 import type { Vector3 } from '../../utils/geometry/vector';
 
-export const PRESET_CATEGORIES = ['Metals', 'Semiconductors', 'Ionic', 'Layered', 'Blank'] as const;
+export const PRESET_CATEGORIES = ['Metals', 'Semiconductors', 'Ionic', 'Layered'] as const;
 type PresetCategory = (typeof PRESET_CATEGORIES)[number];
 
 export interface PresetCompound {
@@ -13,7 +13,10 @@ export interface PresetCompound {
 
 export interface Preset {
   readonly label: string;
-  readonly category: PresetCategory;
+  /** Null for the blank lattice. */
+  readonly category: PresetCategory | null;
+  /** Textbooks draw this structure type with balls and sticks only. */
+  readonly hidesPolyhedra?: boolean;
   /** The `hmSetting` of the space group. */
   readonly setting: string;
   /** For each element, the positions of the asymmetric unit. */
@@ -58,30 +61,30 @@ export const PRESETS: readonly Preset[] = [
     compounds: { Si: { a: 5.431 }, C: { a: 3.567, name: 'Diamond' }, Ge: { a: 5.658 }, Sn: { a: 6.489, name: 'Grey tin' } },
   },
   {
-    label: 'Zinc blende', category: 'Semiconductors', setting: 'F -4 3 m', positions: [[ORIGIN], [TETRAHEDRAL_HOLE]],
+    label: 'Zinc blende', hidesPolyhedra: true, category: 'Semiconductors', setting: 'F -4 3 m', positions: [[ORIGIN], [TETRAHEDRAL_HOLE]],
     compounds: {
       'Ga As': { a: 5.653, name: 'Gallium arsenide' }, 'Ga P': { a: 5.451 }, 'In P': { a: 5.869 }, 'In As': { a: 6.058 },
       'Zn S': { a: 5.41 }, 'Zn Se': { a: 5.668 }, 'Cd Te': { a: 6.482 }, 'Si C': { a: 4.36 },
     },
   },
   {
-    label: 'Wurtzite', category: 'Semiconductors', setting: 'P 63 m c',
+    label: 'Wurtzite', hidesPolyhedra: true, category: 'Semiconductors', setting: 'P 63 m c',
     positions: [[createAxialPosition(0)], [createAxialPosition(0.377)]],
     compounds: { 'Ga N': { a: 3.189, c: 5.185, name: 'Gallium nitride' }, 'Al N': { a: 3.112, c: 4.982 }, 'Zn O': { a: 3.25, c: 5.207 } },
   },
   {
-    label: 'Rock salt', category: 'Ionic', setting: 'F m -3 m', positions: [[ORIGIN], [BODY_CENTER]],
+    label: 'Rock salt', hidesPolyhedra: true, category: 'Ionic', setting: 'F m -3 m', positions: [[ORIGIN], [BODY_CENTER]],
     compounds: {
       'Na Cl': { a: 5.64, name: 'Rock salt' }, 'K Cl': { a: 6.293 }, 'Li F': { a: 4.027 }, 'Mg O': { a: 4.212 },
       'Ni O': { a: 4.177 }, 'Pb S': { a: 5.936 }, 'Ti N': { a: 4.242 },
     },
   },
   {
-    label: 'CsCl', category: 'Ionic', setting: 'P m -3 m', positions: [[BODY_CENTER], [ORIGIN]],
+    label: 'CsCl', hidesPolyhedra: true, category: 'Ionic', setting: 'P m -3 m', positions: [[BODY_CENTER], [ORIGIN]],
     compounds: { 'Cs Cl': { a: 4.123, name: 'Caesium chloride' } },
   },
   {
-    label: 'Fluorite', category: 'Ionic', setting: 'F m -3 m', positions: [[ORIGIN], [TETRAHEDRAL_HOLE]],
+    label: 'Fluorite', hidesPolyhedra: true, category: 'Ionic', setting: 'F m -3 m', positions: [[ORIGIN], [TETRAHEDRAL_HOLE]],
     compounds: { 'Ca F': { a: 5.463, name: 'Fluorite' }, 'Ce O': { a: 5.411 }, 'U O': { a: 5.47 } },
   },
   {
@@ -110,7 +113,7 @@ export const PRESETS: readonly Preset[] = [
     positions: [[createAxialPosition(0.25)], [createAxialPosition(0.621)]],
     compounds: { 'Mo S': { a: 3.16, c: 12.294, name: 'Molybdenum disulfide' }, 'W S': { a: 3.153, c: 12.323 } },
   },
-  { label: 'Blank lattice', category: 'Blank', setting: 'P 1', positions: [], compounds: { '': { a: 5, name: 'New crystal' } } },
+  { label: 'Blank lattice', category: null, setting: 'P 1', positions: [], compounds: { '': { a: 5, name: 'New crystal' } } },
 ];
 
 export function getPreset(label: string): Preset {

@@ -22,7 +22,10 @@ test('a cell with γ = 60° gives the same prism', () => {
   const crystal = createPreset('HCP');
   const [a, b, c] = crystal.lattice.vectors;
   const lattice = { ...crystal.lattice, vectors: [a, a.map((value, axis) => value + b[axis]), c] };
-  const sites = crystal.sites.map(({ position: [x, y, z], ...site }) => ({ ...site, position: [(x - y + 1) % 1, y, z] }));
+  const sites = crystal.sites.map(({ position: [x, y, z], ...site }) => ({
+    ...site,
+    position: [(x - y + 1) % 1, y, z],
+  }));
   expect(countLayerAtoms({ ...crystal, lattice, sites })).toEqual([7, 3, 7]);
 });
 
