@@ -3,11 +3,14 @@ import {
   analyzePreset,
   analyzeTrajectory,
   chooseMeasuredFile,
+  locateInFigure,
+  performGesture,
   saveResult,
   tapFigureLabel,
 } from '../support/analysis-page';
 import { expect, getControl, tapControl, test } from '../support/app-page';
-import { captureScreen } from './capture';
+import { closePanel } from '../support/workspace-page';
+import { captureScreen, captureWhenShown } from './capture';
 
 test('analysis of a crystal', async ({ page }) => {
   await page.getByRole('tab', { name: 'Analysis' }).tap();
@@ -35,6 +38,9 @@ test('analysis of a crystal', async ({ page }) => {
   await captureScreen(page, 'analysis-saved-list');
   await tapControl(page, /^XRD · /);
   await captureScreen(page, 'analysis-saved');
+  await tapControl(page, 'Saved results');
+  await tapControl(page, /^Delete XRD/);
+  await captureScreen(page, 'analysis-delete');
 });
 
 test('analysis beside a measurement', async ({ page }) => {
@@ -62,4 +68,37 @@ test('analysis of a trajectory', async ({ page }) => {
   await getControl(page, 'Time per frame (fs)').fill('100');
   await expect(page.getByText(/^D = /)).toBeVisible();
   await captureScreen(page, 'analysis-msd');
+});
+
+test('panels and empty results', async ({ page }) => {
+  await analyzePreset(page, 'XRD');
+  for (const [name, control, title] of [
+    ['saved-empty', 'Saved results', 'Saved results'],
+    ['projects', /^Project:/, 'Project'],
+    ['xrd-options', 'Pattern options', 'Pattern options'],
+    ['xrd-compare', 'Compare with a measured pattern', 'Measured pattern'],
+  ]) {
+    await tapControl(page, control);
+    await captureScreen(page, `analysis-${name}`);
+    await closePanel(page, title);
+  }
+  await tapControl(page, /^2θ range/);
+  await getControl(page, 'To (°)').fill('20');
+  await captureWhenShown(page, 'analysis-xrd-range', 'No peaks in this range');
+  await closePanel(page, '2θ range');
+  await tapControl(page, 'Electron');
+  const focus = await locateInFigure(page, 'Electron diffraction pattern', 0.6, 0.4);
+  await performGesture(page, 'Pinch', { ...focus, scaleFactor: 2 });
+  await tapControl(page, /^Zone axis:/);
+  await captureScreen(page, 'analysis-zone-axis');
+});
+
+test('a trajectory without a cell', async ({ page }) => {
+  await analyzeTrajectory(page, { hasCell: false });
+  await tapControl(page, 'g(r)');
+  await tapControl(page, /^Pair:/);
+  await captureScreen(page, 'analysis-pairs');
+  await tapControl(page, 'Close Pair');
+  await tapControl(page, /^Cell:/);
+  await captureScreen(page, 'analysis-simulation-cell');
 });

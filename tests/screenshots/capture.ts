@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { findControlFaults } from './control-audit';
+import { findClippedTexts, findControlFaults } from './control-audit';
 import { applyDeviceConditions } from './device-conditions';
 
 const ANIMATION_SETTLE_MS = 600;
@@ -23,4 +23,11 @@ export async function captureScreen(page: Page, name: string) {
   await waitForFrames(page);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
   expect.soft(await findControlFaults(page), name).toEqual([]);
+  expect.soft(await findClippedTexts(page), name).toEqual([]);
+}
+
+/** Waits for `text`, so that the picture is sure to show the state that it is named after. */
+export async function captureWhenShown(page: Page, name: string, text: string) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await captureScreen(page, name);
 }

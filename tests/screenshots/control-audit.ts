@@ -29,3 +29,18 @@ export function findControlFaults(page: Page): Promise<string[]> {
     });
   }, MINIMUM_TARGET_SIZE);
 }
+
+/** Returns the cut-off texts of fields, tables, tabs and choices. Elsewhere a user's long name may be cut off. */
+export function findClippedTexts(page: Page): Promise<string[]> {
+  return page.evaluate(() =>
+    [...document.querySelectorAll('[dir="auto"]')]
+      .filter((element) => {
+        if (element.scrollWidth <= element.clientWidth) return false;
+        // Only a phone can shrink such a text, and the DOM does not receive the prop.
+        let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
+        while (fiber && !fiber.memoizedProps?.adjustsFontSizeToFit) fiber = fiber.return;
+        return Boolean(fiber ?? element.closest('[role="radio"], [role="tab"], [role="toolbar"]'));
+      })
+      .map((element) => element.textContent),
+  );
+}

@@ -1,14 +1,10 @@
 import { chooseStartOption, createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
+import { dragOnCanvas, openEditor } from '../support/editor-page';
 import { openLibraryOrbitals } from '../support/orbital-page';
-import { fillCutSurface } from '../support/surface-page';
+import { createPlatinum, fillCutSurface } from '../support/surface-page';
 import { closePanel, openLattice } from '../support/workspace-page';
-import { captureScreen } from './capture';
-
-/** Drops the worker's replies, so that every later job stays running. */
-async function suspendWorker(page) {
-  await page.waitForFunction(() => window[0]?.ReactNativeWebView && window[0].document.readyState === 'complete');
-  await page.evaluate(() => void (window[0].ReactNativeWebView.postMessage = () => {}));
-}
+import { captureScreen, captureWhenShown } from './capture';
+import { suspendDatabase, suspendWorker } from './faults';
 
 test('jobs on a crystal', async ({ page }) => {
   await createPresetProject(page);
@@ -22,6 +18,8 @@ test('jobs on a crystal', async ({ page }) => {
   await closePanel(page, 'Symmetry');
   await page.getByRole('tab', { name: 'Analysis' }).tap();
   await captureScreen(page, 'loading-analysis');
+  await tapControl(page, 'Cancel');
+  await captureWhenShown(page, 'analysis-cancelled', 'Cancelled');
 });
 
 test('jobs on a molecule', async ({ page }) => {
@@ -35,4 +33,30 @@ test('jobs on a molecule', async ({ page }) => {
   await getControl(page, 'Formula or SMILES').fill('C4H10');
   await expect(page.getByText('Finding molecules…')).toBeVisible();
   await captureScreen(page, 'loading-generator');
+});
+
+test('a drawing on its way to 3D', async ({ page }) => {
+  await openEditor(page);
+  await dragOnCanvas(page, -30, 0, 30, 0);
+  await suspendWorker(page);
+  await tapControl(page, 'To 3D');
+  await captureWhenShown(page, 'loading-drawing', 'Building in 3D…');
+});
+
+test('the plane view', async ({ page }) => {
+  await createPlatinum(page);
+  await fillCutSurface(page);
+  await tapControl(page, 'Create slab');
+  await suspendWorker(page);
+  await tapControl(page, 'Plane view');
+  await captureWhenShown(page, 'loading-plane-view', 'Finding adsorption sites…');
+});
+
+test('a slow database', async ({ page }) => {
+  await suspendDatabase(page);
+  await tapControl(page, 'Assistant');
+  await captureWhenShown(page, 'loading-chat', 'Opening the chat…');
+  await createPresetProject(page);
+  await tapControl(page, 'Projects');
+  await captureWhenShown(page, 'loading-projects', 'Loading projects…');
 });

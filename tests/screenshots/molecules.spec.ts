@@ -22,6 +22,8 @@ test('new molecule', async ({ page }) => {
     await expect(page.getByText(expectedText)).toBeVisible();
     await captureScreen(page, `generator-${name}`);
   }
+  await tapControl(page, 'Close New molecule');
+  await captureScreen(page, 'generator-discard');
 });
 
 test('2D editor', async ({ page }) => {
@@ -58,4 +60,6 @@ test('2D editor warnings', async ({ page }) => {
   await dragOnCanvas(page, 0, 0, -48, -28);
   await tapControl(page, 'Ring');
   await captureScreen(page, 'editor-valence');
+  await tapControl(page, 'To 3D');
+  await captureScreen(page, 'editor-build-anyway');
 });

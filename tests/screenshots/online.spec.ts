@@ -32,8 +32,6 @@ test('search', async ({ page }) => {
   await captureScreen(page, 'search-partial');
   await setStandInBehavior(page, { isOffline: true });
   await captureScreen(page, 'search-offline');
-  await page.keyboard.press('F2');
-  await captureScreen(page, 'stand-in-panel');
 });
 
 test('assistant', async ({ page }) => {

@@ -2,10 +2,10 @@ import { createPresetProject, test } from '../support/app-page';
 import { captureScreen } from './capture';
 
 const PRESETS_BY_CATEGORY = {
-  Metals: ['BCC', 'FCC', 'HCP'],
-  Semiconductors: ['Diamond', 'Wurtzite'],
-  Ionic: ['Rock salt', 'Fluorite', 'Rutile'],
-  Layered: ['Graphite', 'Graphene', 'MoS₂'],
+  Metals: ['Simple cubic', 'BCC', 'FCC', 'HCP'],
+  Semiconductors: ['Diamond', 'Zinc blende', 'Wurtzite'],
+  Ionic: ['Rock salt', 'CsCl', 'Fluorite', 'Rutile'],
+  Layered: ['Graphite', 'Graphene', 'h-BN', 'MoS₂'],
 };
 
 for (const [category, presets] of Object.entries(PRESETS_BY_CATEGORY)) {

@@ -1,3 +1,4 @@
+import { performGesture } from '../support/analysis-page';
 import {
   chooseStartOption,
   createPresetProject,
@@ -6,7 +7,7 @@ import {
   tapControl,
   test,
 } from '../support/app-page';
-import { captureScreen } from './capture';
+import { captureScreen, captureWhenShown } from './capture';
 
 test('new crystal', async ({ page }) => {
   await captureScreen(page, 'projects-empty');
@@ -28,6 +29,13 @@ test('new crystal', async ({ page }) => {
   await getControl(page, 'α (°)').fill('125');
   await getControl(page, 'a (Å)').fill('250');
   await captureScreen(page, 'new-crystal-errors');
+  await tapControl(page, 'Close New crystal');
+  await captureWhenShown(page, 'new-crystal-discard', 'Discard this crystal?');
+  await tapControl(page, 'Keep editing');
+  await tapControl(page, 'Layered');
+  await captureScreen(page, 'new-crystal-layered');
+  await tapControl(page, 'Blank');
+  await captureScreen(page, 'new-crystal-blank');
 });
 
 test('project list', async ({ page }) => {
@@ -50,6 +58,16 @@ test('project list', async ({ page }) => {
   await setStandInBehavior(page, { isWriteFailing: true });
   await tapControl(page, 'Save');
   await captureScreen(page, 'projects-save-failed');
+});
+
+test('a swiped row', async ({ page }) => {
+  await createPresetProject(page, 'Graphene', 'Layered');
+  await createPresetProject(page, 'HCP');
+  await tapControl(page, 'Projects');
+  const { x, y, width, height } = await getControl(page, /^Magnesium,/).boundingBox();
+  await performGesture(page, 'Scroll', { x: x + width - 20, y: y + height / 2, xDistance: -230 });
+  await getControl(page, 'Duplicate').waitFor();
+  await captureScreen(page, 'projects-swiped');
 });
 
 test('routes without a project', async ({ page }) => {

@@ -81,4 +81,6 @@ test('molecule', async ({ page }) => {
   await tapControl(page, 'More ways to select');
   await tapControl(page, 'Select all');
   await captureScreen(page, 'workspace-bonds');
+  await tapControl(page, 'Order');
+  await captureScreen(page, 'workspace-bond-order');
 });
