@@ -1,9 +1,11 @@
 /** The selection, the active tool and the open panel. None of it is saved, and all of it follows the open project. */
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Vector3 } from '../src/utils/geometry/vector';
 import type { Scene } from '../src/utils/scene/types';
 import { EMPTY_SELECTION, pruneSelection, type Selection, type SelectionMode } from '../src/utils/structure/selection';
 import type { BondOrder } from '../src/utils/structure/types';
+import { createBulkTaskRunner, type BulkTaskRunner } from './bulk-tasks';
 import type { ProjectStore } from './project-store';
 import { createWorkspaceEditActions, type WorkspaceEditActions } from './workspace-edit-actions';
 
@@ -26,11 +28,16 @@ export interface WorkspaceState {
   readonly scene: Scene | null;
   /** The distance readout while atoms are dragged. */
   readonly dragReadout: string | null;
+  /** The rings that stand in for dragged atoms in a large structure. */
+  readonly ringDrag: { readonly siteIds: readonly number[]; readonly displacement: Vector3 } | null;
+  /** The bulk tasks that are waiting for the progress indicator. */
+  readonly pendingTaskCount: number;
   /** The last undo or redo. Every one gives a new object with a higher `count`. */
   readonly historyStep: { readonly count: number; readonly text: string | null };
 }
 
 export interface WorkspaceActions extends WorkspaceEditActions {
+  readonly runBulkTask: BulkTaskRunner;
   setTool(tool: ToolName): void;
   setSelectionMode(mode: SelectionMode): void;
   setSelection(selection: Selection): void;
@@ -61,6 +68,7 @@ const OPENING_STATE = {
   panelName: null,
   scene: null,
   dragReadout: null,
+  ringDrag: null,
   historyStep: { count: 0, text: null },
 } as const;
 
@@ -71,6 +79,7 @@ export function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore
     recentElements: ['C', 'H', 'O', 'N'],
     bondOrder: 1,
     showsStereoLabels: false,
+    pendingTaskCount: 0,
   }));
 
   projectStore.subscribe(({ document }, previous) => {
@@ -81,8 +90,10 @@ export function createWorkspaceStore(projectStore: ProjectStore): WorkspaceStore
     }
   });
 
+  const runBulkTask = createBulkTaskRunner(store, projectStore);
   const actions: WorkspaceActions = {
-    ...createWorkspaceEditActions(store, projectStore),
+    ...createWorkspaceEditActions(store, projectStore, runBulkTask),
+    runBulkTask,
     setTool: (tool) => store.setState({ tool }),
     setSelection: (selection) => store.setState({ selection }),
     setScene: (scene) => store.setState({ scene }),

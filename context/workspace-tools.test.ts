@@ -2,10 +2,12 @@ import { projectPoint } from '../src/utils/camera/camera';
 import { IDENTITY_MATRIX } from '../src/utils/geometry/matrix';
 import { buildScene } from '../src/utils/scene/build-scene';
 import { DEFAULT_DISPLAY_SETTINGS } from '../src/utils/scene/display-settings';
+import { buildSupercell } from '../src/utils/structure/edits/supercell';
 import { listSelectedSiteIds, selectSites } from '../src/utils/structure/selection';
 import { ALUMINUM, WATER } from '../tests/support/crystals';
 import { openWorkspace } from '../tests/support/workspace-stores';
-import { activateTool, handleDragStart, handleTap } from './workspace-tools';
+import { handleDragStart } from './workspace-drags';
+import { activateTool, handleTap } from './workspace-tools';
 
 /** Looks down z, at 100 points to the ångström. */
 const CAMERA = { rotation: IDENTITY_MATRIX, target: [0, 0, 0], center: { x: 500, y: 500 }, scale: 100 };
@@ -126,6 +128,32 @@ describe('Drag', () => {
 
   it('leaves a drag from empty space to the camera', () => {
     expect(openWithTool(WATER, 'drag').startDrag(EMPTY_SPACE)).toBeNull();
+  });
+});
+
+describe('Drag of 100 atoms in 4,000', () => {
+  const crystal = buildSupercell(ALUMINUM, [10, 10, 10]);
+  const target = projectPoint(CAMERA, [1, 0, 0]);
+
+  function dragSelection() {
+    const stores = openWithTool(crystal, 'drag');
+    stores.actions.setSelection(selectSites(crystal.sites.slice(0, 100).map(({ id }) => id)));
+    const drag = stores.startDrag([0, 0, 0]);
+    drag.onMove(target);
+    return { ...stores, drag };
+  }
+
+  it('moves their rings and not the scene', () => {
+    const { workspaceStore, projectStore } = dragSelection();
+    expect(workspaceStore.getState().ringDrag.displacement).toEqual([1, 0, 0].map((value) => expect.closeTo(value)));
+    expect(projectStore.getState().preview).toBeNull();
+  });
+
+  it('moves the atoms when the finger lifts', () => {
+    const { drag, actions, workspaceStore } = dragSelection();
+    drag.onEnd(target);
+    expect(actions.getStructure().sites[99].position[0] - crystal.sites[99].position[0]).toBeCloseTo(1 / 40.5);
+    expect(workspaceStore.getState().ringDrag).toBeNull();
   });
 });
 

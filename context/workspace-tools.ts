@@ -1,22 +1,12 @@
-/** What a tap or a one-finger drag in the viewport does with each tool. A refused edit throws its `DomainError`. */
-import { createRectangle, unprojectPoint, type Camera, type ScreenPoint } from '../src/utils/camera/camera';
-import type { ToolDrag } from '../src/utils/camera/touch-interpreter';
-import { subtractVectors, ZERO_VECTOR } from '../src/utils/geometry/vector';
-import { findAtomsInRectangle, findBondsInRectangle } from '../src/utils/scene/box-selection';
+/** What a tap in the viewport does with each tool. A refused edit throws its `DomainError`. */
+import { unprojectPoint, type Camera, type ScreenPoint } from '../src/utils/camera/camera';
 import { pickAtom, pickBond, pickPlane } from '../src/utils/scene/picking';
 import type { Scene } from '../src/utils/scene/types';
 import { addAtom, attachAtom } from '../src/utils/structure/edits/add-sites';
 import { createBondReference, setBondOrder } from '../src/utils/structure/edits/change-bonds';
-import { moveAtoms } from '../src/utils/structure/edits/change-sites';
-import { findNearestAtom, getSiteName } from '../src/utils/structure/measurements';
-import { applyPatch, type StructurePatch } from '../src/utils/structure/patch';
 import {
-  addAtomsToSelection,
-  addBondsToSelection,
   countSelection,
   EMPTY_SELECTION,
-  listSelectedSiteIds,
-  selectSites,
   toggleBond,
   toggleImage,
   togglePlane,
@@ -24,9 +14,7 @@ import {
   type Selection,
   type SelectionMode,
 } from '../src/utils/structure/selection';
-import type { AtomReference, Structure } from '../src/utils/structure/types';
-import { formatCount } from '../src/utils/text/number-text';
-import type { Stores, ToolName, WorkspaceStore } from './workspace-store';
+import type { Stores, ToolName } from './workspace-store';
 
 export interface Touch {
   readonly scene: Scene;
@@ -101,77 +89,4 @@ export function handleTap(stores: Stores, touch: Touch): boolean {
   const nextSelection = toggleTouchedItem(selection, selectionMode, touch);
   if (nextSelection) actions.setSelection(nextSelection);
   return nextSelection !== null;
-}
-
-function startBoxDrag({ actions, getState }: WorkspaceStore, { scene, camera, point: start }: Touch): ToolDrag {
-  return {
-    showsBox: true,
-    onEnd(point) {
-      const { selection, selectionMode } = getState();
-      const rectangle = createRectangle(start, point);
-      actions.setSelection(
-        selectionMode === 'bond'
-          ? addBondsToSelection(selection, findBondsInRectangle(scene, camera, rectangle))
-          : addAtomsToSelection(selection, findAtomsInRectangle(scene, camera, rectangle)),
-      );
-    },
-  };
-}
-
-/** Names the distance from the held atom to the nearest atom that is not moving. */
-function describeNearestAtom(structure: Structure, siteId: number, movingIds: ReadonlySet<number>): string | null {
-  const nearest = findNearestAtom(structure, { siteId, imageOffset: ZERO_VECTOR }, movingIds);
-  if (!nearest) return null;
-  return `${getSiteName(structure, siteId)}–${getSiteName(structure, nearest.site.id)}  ${nearest.distance.toFixed(3)} Å`;
-}
-
-/** Moves the held atom in the plane of the screen, and with it the selection if it belongs to that. */
-function startAtomDrag(
-  { projectStore, workspaceStore }: Stores,
-  { camera, point: start }: Touch,
-  heldAtom: AtomReference,
-): ToolDrag {
-  const structure = workspaceStore.actions.getStructure();
-  const { selection } = workspaceStore.getState();
-  const selectedIds = listSelectedSiteIds(selection);
-  const movesSelection = selectedIds.includes(heldAtom.siteId);
-  const atomBySiteId = new Map(
-    [...(movesSelection ? selection.atoms : []), heldAtom].map((atom) => [atom.siteId, atom]),
-  );
-  const movingIds = new Set(atomBySiteId.keys());
-  const createPatch = (point: ScreenPoint): StructurePatch =>
-    moveAtoms(
-      structure,
-      [...atomBySiteId.values()],
-      subtractVectors(unprojectPoint(camera, point), unprojectPoint(camera, start)),
-    );
-
-  return {
-    onMove(point) {
-      const preview = applyPatch(structure, createPatch(point)).structure;
-      projectStore.actions.setPreview(preview);
-      workspaceStore.setState({ dragReadout: describeNearestAtom(preview, heldAtom.siteId, movingIds) });
-    },
-    onEnd(point) {
-      // An undo with another finger has replaced the structure that the drag started from.
-      if (workspaceStore.actions.getStructure() !== structure) return cancelDrag();
-      projectStore.actions.commitEdit(`Move ${formatCount(movingIds.size, 'atom')}`, createPatch(point));
-      // The moved images are now the stored positions.
-      workspaceStore.setState({ dragReadout: null, selection: movesSelection ? selectSites(selectedIds) : selection });
-    },
-    onCancel: cancelDrag,
-  };
-
-  function cancelDrag(): void {
-    projectStore.actions.setPreview(null);
-    workspaceStore.setState({ dragReadout: null });
-  }
-}
-
-/** Returns null when the drag belongs to the camera. */
-export function handleDragStart(stores: Stores, touch: Touch): ToolDrag | null {
-  const { tool } = stores.workspaceStore.getState();
-  if (tool === 'box') return startBoxDrag(stores.workspaceStore, touch);
-  const atom = tool === 'drag' ? pickAtom(touch.scene, touch.camera, touch.point) : null;
-  return atom && startAtomDrag(stores, touch, atom);
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { createStyles, FONTS } from '../../context/theme';
 import type { ChatMessage } from '../../src/data/chat/chat-repository';
@@ -9,6 +8,7 @@ import { parseAnswerText } from '../../src/utils/text/answer-text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ICONS } from '../common/icons';
+import { Spinner } from '../common/Spinner';
 
 export function AnswerBubble({ answer }: { answer: string }): ReactElement {
   const styles = useStyles();
@@ -43,7 +43,7 @@ export function QuestionBubble({ question, canRetry, onRetry }: QuestionBubblePr
       </View>
       {status === 'sending' && (
         <View role="status" style={[styles.bubble, styles.answer, styles.row]}>
-          <ActivityIndicator aria-hidden size={16} />
+          <Spinner />
           <AppText color="secondaryText">Waiting for the answer…</AppText>
         </View>
       )}

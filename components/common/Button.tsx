@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { RADII, TOUCH_TARGET, useTheme, type ColorName } from '../../context/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -49,11 +49,7 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
-      {isBusy ? (
-        <ActivityIndicator size={18} color={colors[foreground]} />
-      ) : (
-        icon && <Icon path={icon} size={20} color={foreground} />
-      )}
+      {isBusy ? <Spinner color={foreground} /> : icon && <Icon path={icon} size={20} color={foreground} />}
       <AppText variant="strong" color={foreground} style={styles.label}>
         {label}
       </AppText>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { createStyles } from '../../context/theme';
-import { useIsDelayElapsed } from '../../src/hooks/useIsDelayElapsed';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DelayedView } from './DelayedView';
+import { Spinner } from './Spinner';
 
 export function ProgressBar({ label, fraction }: { label: string; fraction: number }): ReactElement {
   const styles = useStyles();
@@ -34,19 +34,16 @@ interface LoadingStateProps {
 /** Fills the space that is left, and stays blank at first so that quick work does not flash. */
 export function LoadingState({ label, fraction, onCancel }: LoadingStateProps): ReactElement {
   const styles = useStyles();
-  const isVisible = useIsDelayElapsed();
   return (
     <View aria-busy style={styles.area}>
-      {isVisible && (
-        <View style={styles.content}>
-          <ActivityIndicator aria-hidden size={28} />
-          <AppText color="secondaryText" role="status" style={styles.label}>
-            {label}
-          </AppText>
-          {typeof fraction === 'number' && <ProgressBar label={label} fraction={fraction} />}
-          {onCancel && <Button label="Cancel" variant="neutral" isCompact onPress={onCancel} />}
-        </View>
-      )}
+      <DelayedView style={styles.content}>
+        <Spinner size="large" />
+        <AppText color="secondaryText" role="status" style={styles.label}>
+          {label}
+        </AppText>
+        {typeof fraction === 'number' && <ProgressBar label={label} fraction={fraction} />}
+        {onCancel && <Button label="Cancel" variant="neutral" isCompact onPress={onCancel} />}
+      </DelayedView>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles, RADII } from '../../context/theme';
 import { useFormSymmetry } from '../../src/hooks/useFormSymmetry';
+import { useWorkspaceActions } from '../../src/hooks/useWorkspace';
 import { computeLength, type Vector3 } from '../../src/utils/geometry/vector';
 import { clampValue } from '../../src/utils/numbers';
 import { FORM_DISTANCE_RANGE_ANGSTROM, MAX_FORM_COUNT } from '../../src/utils/scene/display-settings';
@@ -33,6 +34,7 @@ const MAX_SIZE_FRACTION = 0.75;
 
 export function FormEditor({ display, onChange, crystal, basis, onSelectSites }: FormEditorProps): ReactElement {
   const styles = useStyles();
+  const { runBulkTask } = useWorkspaceActions();
   const { lattice } = crystal;
   const { forms: editedForms, formSymmetry } = display;
   const { state, retryJob } = useFormSymmetry(crystal, basis, display);
@@ -109,7 +111,12 @@ export function FormEditor({ display, onChange, crystal, basis, onSelectSites }:
       })}
       {!isClosed && <Notice message="These forms leave the region open. Add another to close it." />}
       {forms.length < MAX_FORM_COUNT && <NewFormRow onAdd={addForm} />}
-      <Button label="Select atoms outside" variant="tonal" isCompact onPress={selectSitesOutside} />
+      <Button
+        label="Select atoms outside"
+        variant="tonal"
+        isCompact
+        onPress={() => runBulkTask(crystal.sites.length, selectSitesOutside)}
+      />
       {editedForms && (
         <Button label="Reset to predicted habit" variant="plain" isCompact onPress={() => onChange({ forms: null })} />
       )}

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { OptimizationState } from '../../context/optimization-store';
 import { createStyles, useTheme } from '../../context/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
+import { Spinner } from '../common/Spinner';
 import { describeStatus } from './status-text';
 
 const TONES = {
@@ -22,11 +23,7 @@ export function RunStatus({ state }: { state: OptimizationState }): ReactElement
   return (
     <View role="status" aria-live="polite" style={styles.row}>
       <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-        {state.status === 'running' ? (
-          <ActivityIndicator aria-hidden size={18} color={colors.primary} />
-        ) : (
-          <Icon path={icon} size={20} color={foreground} />
-        )}
+        {state.status === 'running' ? <Spinner /> : <Icon path={icon} size={20} color={foreground} />}
       </View>
       <View style={styles.texts}>
         <AppText variant="strong">{title}</AppText>

@@ -26,7 +26,7 @@ interface OrbitalViewportProps {
 export function OrbitalViewport({ molecule, lobes, visibility, ref }: OrbitalViewportProps): ReactElement {
   const { colors } = useTheme();
   const display = useMemo(() => createDisplaySettings(molecule), [molecule]);
-  const atomScene = useScene(molecule, display);
+  const { scene: atomScene, isPending } = useScene(molecule, display);
   const openingRotation = useMemo(
     () => createMoleculeRotation(atomScene.bounds.pointSets[0] ?? [], OPENING_PITCH_DEGREES),
     [atomScene],
@@ -47,5 +47,5 @@ export function OrbitalViewport({ molecule, lobes, visibility, ref }: OrbitalVie
       LOBES.flatMap(({ sign, color }) => (lobes && visibility[sign] ? { ...lobes[sign], color: colors[color] } : [])),
     [lobes, visibility, colors],
   );
-  return <Viewport ref={ref} scene={scene} meshes={meshes} openingRotation={openingRotation} />;
+  return <Viewport ref={ref} scene={scene} isBusy={isPending} meshes={meshes} openingRotation={openingRotation} />;
 }

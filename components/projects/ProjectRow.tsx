@@ -1,7 +1,6 @@
 import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { createStyles, RADII } from '../../context/theme';
 import type { ProjectSummary } from '../../src/data/projects/types';
@@ -13,6 +12,7 @@ import { AppText } from '../common/AppText';
 import { getCardStyle } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
+import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
 import { StructureThumbnail } from '../thumbnail/StructureThumbnail';
 import { PROJECT_ACTIONS, type ProjectAction } from './project-actions';
@@ -107,7 +107,7 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
               {kindAndDate}
             </AppText>
           </View>
-          {isBusy && <ActivityIndicator size={20} />}
+          {isBusy && <Spinner />}
         </Touchable>
       </View>
     </Swipeable>

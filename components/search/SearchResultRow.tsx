@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { createStyles, RADII } from '../../context/theme';
 import { getErrorText } from '../../src/data/error-text';
@@ -11,6 +10,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { Notice } from '../common/Notice';
+import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
 import { OverbarText } from '../lattice/OverbarText';
 
@@ -54,7 +54,7 @@ export function SearchResultRow({ row, isLoading, error, onLoad }: SearchResultR
           )}
           <AppText variant="caption">{credit}</AppText>
         </View>
-        {isLoading ? <ActivityIndicator aria-hidden size={22} /> : <Icon path={ICONS.import} color="primary" />}
+        {isLoading ? <Spinner /> : <Icon path={ICONS.import} color="primary" />}
       </Touchable>
       {error !== null && (
         <Notice

@@ -18,7 +18,19 @@ interface PlaneActions {
 export function usePlaneActions(): PlaneActions {
   const { workspaceStore } = useServices();
   const { commitEdit } = useProjectActions();
-  const { getStructure, setPanel, setSelection, setSelectionMode } = workspaceStore.actions;
+  const { getStructure, runBulkTask, setPanel, setSelection, setSelectionMode } = workspaceStore.actions;
+
+  function selectSitesOnSide(plane: Plane, side: PlaneSide): void {
+    try {
+      const siteIds = listSitesOnSide(getStructure(), plane, side);
+      if (siteIds.length === 0) return showToast('There are no atoms on that side.');
+      setSelectionMode('atom');
+      setSelection(selectSites(siteIds));
+    } catch (error) {
+      showErrorToast(error);
+    }
+  }
+
   return {
     definePlaneFromSelection() {
       const structure = getStructure();
@@ -31,16 +43,7 @@ export function usePlaneActions(): PlaneActions {
       }
     },
 
-    selectSide(plane, side) {
-      try {
-        const siteIds = listSitesOnSide(getStructure(), plane, side);
-        if (siteIds.length === 0) return showToast('There are no atoms on that side.');
-        setSelectionMode('atom');
-        setSelection(selectSites(siteIds));
-      } catch (error) {
-        showErrorToast(error);
-      }
-    },
+    selectSide: (plane, side) => runBulkTask(getStructure().sites.length, () => selectSitesOnSide(plane, side)),
 
     openPlaneView(planeId) {
       setPanel(null);

@@ -26,6 +26,8 @@ interface SceneCanvasProps {
   readonly palette: ViewportPalette;
   readonly controller: CameraController;
   readonly onError: (error: Error) => void;
+  /** Called once the present content has been drawn. */
+  readonly onDraw?: () => void;
   readonly handleRef: Ref<SceneCanvasHandle>;
 }
 
@@ -35,7 +37,7 @@ const RESIZE_FRAME_COUNT = 6;
 const MANUAL_RENDER_PRIORITY = 1;
 const GLOW_RADIUS_FRACTION = 0.72;
 
-function SceneRenderer({ content, palette, controller, onError, handleRef }: SceneCanvasProps): null {
+function SceneRenderer({ content, palette, controller, onError, onDraw, handleRef }: SceneCanvasProps): null {
   const getRootState = useThree((state) => state.get);
   const invalidate = useThree((state) => state.invalidate);
   const size = useThree((state) => state.size);
@@ -63,6 +65,7 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
     gl.getContext().getError();
     graph.setView(getScreenView());
     gl.render(scene, camera);
+    onDraw?.();
   }, MANUAL_RENDER_PRIORITY);
 
   useEffect(() => {
@@ -84,6 +87,10 @@ function SceneRenderer({ content, palette, controller, onError, handleRef }: Sce
     graph.uniforms.setPalette(palette);
     invalidate();
   }, [graph, content, palette, invalidate]);
+
+  useEffect(() => {
+    if (onDraw) invalidate();
+  }, [onDraw, invalidate]);
 
   useEffect(() => controller.subscribe(() => invalidate()), [controller, invalidate]);
 

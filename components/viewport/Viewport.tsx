@@ -1,5 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -13,6 +22,7 @@ import { DomainError } from '../../src/utils/errors';
 import { EmptyState } from '../common/EmptyState';
 import { ErrorCatcher } from '../common/ErrorCatcher';
 import { ICONS } from '../common/icons';
+import { BusyIndicator } from './BusyIndicator';
 import { VIEWPORT_PALETTES } from './palette';
 import { SceneCanvas, type SceneCanvasHandle } from './SceneCanvas';
 import { attachSelectionBox, SelectionBox } from './SelectionBox';
@@ -28,13 +38,18 @@ export interface ViewportProps extends ViewportContent, ViewportCameraOptions, T
 
 /** The 3D view of a scene, with its camera gestures. It fills its parent. */
 export function Viewport(props: ViewportProps): ReactElement {
-  const { scene, highlight, meshes, siteBadges, onTap, onDragStart, style, ref } = props;
+  const { scene, highlight, meshes, siteBadges, isBusy, onTap, onDragStart, style, ref } = props;
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.insets ?? {};
   const insets = { top, right, bottom, left };
   const palette = VIEWPORT_PALETTES[useTheme().colorScheme];
   const { framebufferEncoder } = useServices();
   // Android destroys the GL context of a hidden screen without reporting it.
   const isFocused = useIsFocused();
+  // Starting GL and compiling its shaders takes a while, so the indicator comes first and stays until a frame is drawn.
+  const hasCanvas = useDeferredValue(isFocused, false) && isFocused;
+  const [isDrawing, setIsDrawing] = useState(true);
+  if ((isBusy || !isFocused) && !isDrawing) setIsDrawing(true);
+  const finishDrawing = useCallback(() => setIsDrawing(false), []);
   const [graphicsError, setGraphicsError] = useState<Error | null>(null);
   const canvasRef = useRef<SceneCanvasHandle>(null);
   const boxRectangle = useSharedValue<ScreenRectangle | null>(null);
@@ -75,13 +90,14 @@ export function Viewport(props: ViewportProps): ReactElement {
         <>
           <GestureDetector gesture={gesture}>
             <View accessible role="img" aria-label="3D view" collapsable={false} style={StyleSheet.absoluteFill}>
-              {isFocused && (
+              {hasCanvas && (
                 <ErrorCatcher onError={setGraphicsError}>
                   <SceneCanvas
                     content={content}
                     palette={palette}
                     controller={controller}
                     onError={setGraphicsError}
+                    onDraw={isDrawing && !isBusy ? finishDrawing : undefined}
                     handleRef={canvasRef}
                   />
                 </ErrorCatcher>
@@ -89,6 +105,7 @@ export function Viewport(props: ViewportProps): ReactElement {
             </View>
           </GestureDetector>
           <SelectionBox rectangle={boxRectangle} />
+          {isDrawing && isFocused && <BusyIndicator insets={insets} />}
           {hasControls && (
             <ViewportControls
               controller={controller}

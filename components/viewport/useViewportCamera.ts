@@ -18,6 +18,8 @@ const MIN_FRAME_SIZE = 48;
 export interface ViewportCameraOptions {
   /** A change returns to the opening view at once: pass the ID of what is shown. */
   readonly fitKey?: string | number;
+  /** Whether the scene is outdated or other slow work is about to start. */
+  readonly isBusy?: boolean;
   /** Replaces the result of `createOpeningRotation`. */
   readonly openingRotation?: Matrix3;
   /** Whether to show the fit button, the axis triad and the legend. True by default. */
@@ -36,7 +38,7 @@ interface ViewportCamera {
 export function useViewportCamera(
   scene: Scene,
   { top, right, bottom, left }: Required<ViewportInsets>,
-  { fitKey, openingRotation, showsControls = true }: ViewportCameraOptions,
+  { fitKey, isBusy = false, openingRotation, showsControls = true }: ViewportCameraOptions,
 ): ViewportCamera {
   const controller = useCameraController();
   const [size, setSize] = useState<{ width: number; height: number } | null>(null);
@@ -62,7 +64,8 @@ export function useViewportCamera(
     controller.setFrame(frame, hasControls ? listControlRectangles(frame) : []);
   }, [controller, left, top, frameWidth, frameHeight, hasControls]);
 
-  useLayoutEffect(() => resetCamera(), [fitKey]);
+  const isAwaitingFirstScene = isBusy && scene.atoms.length === 0;
+  useLayoutEffect(() => resetCamera(), [fitKey, isAwaitingFirstScene]);
 
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A hidden screen can be laid out with no size.

@@ -64,7 +64,8 @@ export const WORKSPACE_ACTIONS: readonly WorkspaceAction[] = [
     label: 'Add hydrogens',
     icon: ADD_HYDROGENS_ICON,
     isAvailable: isMoleculeProject,
-    run: ({ projectStore }) => addMissingHydrogens(projectStore),
+    run: ({ projectStore, workspaceStore: { actions } }) =>
+      actions.runBulkTask(actions.getStructure().sites.length, () => addMissingHydrogens(projectStore)),
   },
   {
     label: 'R/S labels',

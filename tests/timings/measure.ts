@@ -64,7 +64,10 @@ async function startProfile(page: Page, name: string) {
   await session.send('Profiler.start');
   return async () => {
     const { profile } = await session.send('Profiler.stop');
-    await writeFile(`${directory}/${name} (${test.info().project.name}).cpuprofile`, JSON.stringify(profile));
+    await writeFile(
+      `${directory}/${name.replace('/', '-')} (${test.info().project.name}).cpuprofile`,
+      JSON.stringify(profile),
+    );
     await session.detach();
   };
 }

@@ -30,7 +30,8 @@ interface FrameViewportProps {
 const FACT_COLUMNS = [{ title: 'This frame' }, { title: 'Value', weight: 1.4 }];
 
 function FrameViewport({ structure, display, fitKey }: FrameViewportProps): ReactElement {
-  return <Viewport scene={useScene(structure, display)} fitKey={fitKey} />;
+  const { scene, isPending } = useScene(structure, display);
+  return <Viewport scene={scene} isBusy={isPending} fitKey={fitKey} />;
 }
 
 function listFacts(structure: Structure): string[][] {

@@ -42,13 +42,6 @@ const NEAREST_LAYER_PASS: ShaderMaterialParameters = {
 };
 const NEAREST_DEPTH_PASS: ShaderMaterialParameters = { ...NEAREST_LAYER_PASS, colorWrite: false };
 
-function countStrands(segments: Float32Array): number {
-  for (let index = SEGMENT_LAYOUT.order; index < segments.length; index += SEGMENT_LAYOUT.stride) {
-    if (segments[index] > 1) return MAX_STRAND_COUNT;
-  }
-  return 1;
-}
-
 function listNonEmpty<T extends ArrayLike<unknown>>(...arrays: (T | undefined)[]): T[] {
   return arrays.filter((array): array is T => array !== undefined && array.length > 0);
 }
@@ -118,8 +111,9 @@ export class SceneGraph {
     layers.surfaces.setSources(surfaces);
     layers.rings.setSources(listNonEmpty(highlight?.rings));
     layers.labels.setSources(glyphs);
-    layers.cylinders.limitCopies(countStrands(scene.bonds));
-    layers.lines.limitCopies(countStrands(scene.bondLines));
+    const strandCount = scene.hasMultipleBonds ? MAX_STRAND_COUNT : 1;
+    layers.cylinders.limitCopies(strandCount);
+    layers.lines.limitCopies(scene.bondLines.length > 0 ? strandCount : 1);
     this.hiddenLinePass.visible =
       lines.length > 0 &&
       (hasPolyhedra || surfaces.length > 0) &&

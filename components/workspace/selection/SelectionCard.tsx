@@ -60,7 +60,7 @@ export function SelectionCard({ structure }: { structure: Structure }): ReactEle
   const styles = useStyles();
   const { colorScheme } = useTheme();
   const selection = useWorkspaceState((state) => state.selection);
-  const { setSelection, setPanel } = useWorkspaceActions();
+  const { setSelection, setPanel, getStructure, runBulkTask } = useWorkspaceActions();
   const { commitEdit } = useProjectActions();
   const [isChoosingOrder, setIsChoosingOrder] = useState(false);
   const text = useMemo(() => describeSelection(structure, selection), [structure, selection]);
@@ -108,7 +108,9 @@ export function SelectionCard({ structure }: { structure: Structure }): ReactEle
         <OptionDialog
           title="Bond order"
           options={BOND_ORDER_OPTIONS}
-          onSelect={(order) => commitEdit('Set bond order', setBondOrder(structure, bonds, order))}
+          onSelect={(order) =>
+            runBulkTask(bonds.length, () => commitEdit('Set bond order', setBondOrder(getStructure(), bonds, order)))
+          }
           onClose={() => setIsChoosingOrder(false)}
         />
       )}

@@ -28,7 +28,7 @@ const MAX_LABEL_LENGTH = 16;
 /** Every change applies at once, to all of `sites`. A property in which they differ is not offered. */
 function SiteForm({ structure, sites }: { structure: Structure; sites: readonly Site[] }): ReactElement {
   const recentElements = useWorkspaceState((state) => state.recentElements);
-  const { commitTypedEdit, endTypedEdit } = useWorkspaceActions();
+  const { commitTypedEdit, endTypedEdit, getStructure, runBulkTask } = useWorkspaceActions();
   const { commitEdit } = useProjectActions();
   const [picker, setPicker] = useState<'replace' | 'share' | null>(null);
   useEffect(() => endTypedEdit, [endTypedEdit]);
@@ -37,11 +37,13 @@ function SiteForm({ structure, sites }: { structure: Structure; sites: readonly 
   const [{ species, position, charge, label }] = sites;
   const hasSameSpecies = sites.every((site) => areSpeciesEqual(site.species, species));
   const changeSites = (name: string, changes: SiteChanges): void =>
-    commitEdit(name, updateSites(structure, siteIds, changes));
+    runBulkTask(siteIds.length, () => commitEdit(name, updateSites(getStructure(), siteIds, changes)));
   const typeChanges = (name: string, changes: SiteChanges): void =>
-    commitTypedEdit(name, (original) => updateSites(original, siteIds, changes));
+    runBulkTask(siteIds.length, () => commitTypedEdit(name, (original) => updateSites(original, siteIds, changes)));
   const replaceWith = (element: string): void =>
-    commitEdit(`Replace with ${element}`, replaceElement(structure, siteIds, element));
+    runBulkTask(siteIds.length, () =>
+      commitEdit(`Replace with ${element}`, replaceElement(getStructure(), siteIds, element)),
+    );
   const shareWith = (element: string): void =>
     changeSites(`Mix in ${element}`, { species: addSpecies(species, element) });
 

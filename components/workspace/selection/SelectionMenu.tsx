@@ -48,7 +48,7 @@ function listBondOptions({ structure, project }: ProjectDocument, selection: Sel
 export function SelectionMenu({ document }: { document: ProjectDocument }): ReactElement {
   const selection = useWorkspaceState((state) => state.selection);
   const isBondMode = useWorkspaceState((state) => state.selectionMode === 'bond');
-  const { setSelection } = useWorkspaceActions();
+  const { setSelection, runBulkTask } = useWorkspaceActions();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -57,7 +57,9 @@ export function SelectionMenu({ document }: { document: ProjectDocument }): Reac
         <OptionDialog
           title={isBondMode ? 'Select bonds' : 'Select atoms'}
           options={(isBondMode ? listBondOptions : listAtomOptions)(document, selection)}
-          onSelect={(createSelection) => setSelection(createSelection())}
+          onSelect={(createSelection) =>
+            runBulkTask(document.structure.sites.length, () => setSelection(createSelection()))
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -11,6 +11,7 @@ import {
   type ScreenRectangle,
 } from './camera';
 import { clearObstacles, fitCamera, getScaleLimits, type FitContent } from './fit';
+import { reduceFitPoints } from './fit-points';
 import { createObliqueRotation, interpolateRotations } from './orientation';
 
 /** Calls `callback` before the next frame is drawn, with the time in milliseconds. */
@@ -91,7 +92,7 @@ export class CameraController {
 
   /** Small changes leave the camera alone; content that outgrows the view or shrinks far is fitted again. */
   setContent(content: FitContent): void {
-    this.content = content;
+    this.content = { ...content, pointSets: content.pointSets.map(reduceFitPoints) };
     if (!this.isHeld && this.needsRefit()) this.fit();
   }
 

@@ -1,6 +1,7 @@
 import { multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
 import { computeDotProduct, mapVector, scaleVector, type Vector3 } from '../geometry/vector';
 import { getRectangleCenter, type Camera, type ScreenRectangle } from './camera';
+import { findExtremes } from './fit-points';
 
 /** What a fitted camera must show. */
 export interface FitContent {
@@ -23,16 +24,9 @@ const MAX_ZOOM = 4;
 
 /** Returns the least and greatest component of the points along `direction`, or 0, 0 without points. */
 function measureRange(pointSets: FitContent['pointSets'], direction: Vector3): [number, number] {
-  const [x, y, z] = direction;
-  let minimum = Infinity;
-  let maximum = -Infinity;
-  for (const points of pointSets) {
-    for (let index = 0, length = points.length; index < length; index += 3) {
-      const component = x * points[index] + y * points[index + 1] + z * points[index + 2];
-      if (component < minimum) minimum = component;
-      if (component > maximum) maximum = component;
-    }
-  }
+  const extremes = pointSets.map((points) => findExtremes(points, direction));
+  const minimum = Math.min(...extremes.map(([least]) => least.component));
+  const maximum = Math.max(...extremes.map(([, greatest]) => greatest.component));
   return minimum <= maximum ? [minimum, maximum] : [0, 0];
 }
 

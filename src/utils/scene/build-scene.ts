@@ -1,4 +1,4 @@
-import { BondGraph, findLocalChange } from '../structure/bonding/bond-graph';
+import { BondGraph } from '../structure/bonding/bond-graph';
 import type { BondNode } from '../structure/bonding/types';
 import type { Structure } from '../structure/types';
 import { buildAtomLabels, buildLegend } from './annotations';
@@ -15,12 +15,9 @@ import { buildOcclusionField } from './occlusion';
 import { createTranslationLookup } from './translations';
 import type { ColorScheme, Scene, SceneLabel } from './types';
 
-export interface SceneModel {
+export interface SceneInput {
   readonly structure: Structure;
   readonly display: DisplaySettings;
-}
-
-interface SceneInput extends SceneModel {
   readonly colorScheme: ColorScheme;
 }
 
@@ -38,8 +35,6 @@ interface BuilderState {
 }
 
 const NO_INSTANCES = new Float32Array(0);
-/** Building the whole scene of more sites takes over 100 ms on Hermes. */
-const MAX_QUICK_SITE_COUNT = 2_000;
 const SITE_SETTINGS = ['mode', 'showImages', 'showPrism', 'showPolyhedra', 'polyhedronCenters', 'bondPairs'] as const;
 const GUIDE_SETTINGS = ['showGrid', 'showRegions', 'forms', 'formSymmetry'] as const;
 
@@ -47,8 +42,19 @@ function haveEqualSettings(first: SceneInput, second: SceneInput, keys: readonly
   return first.colorScheme === second.colorScheme && keys.every((key) => first.display[key] === second.display[key]);
 }
 
+/** False if every site has to be drawn again. */
+export function haveEqualSiteSettings(first: SceneInput, second: SceneInput): boolean {
+  return haveEqualSettings(first, second, SITE_SETTINGS);
+}
+
 function hasChosenBonds({ bonds }: Structure, { bondPairs }: DisplaySettings): boolean {
   return bonds.length > 0 || Object.values(bondPairs).includes(true);
+}
+
+/** A derived bond is always single. */
+function hasMultipleBonds({ bonds }: Structure): boolean {
+  for (const { order } of bonds) if (order > 1) return true;
+  return false;
 }
 
 function buildSiteState({ structure, display, colorScheme }: SceneInput, graph: BondGraph): SiteState {
@@ -105,6 +111,7 @@ function assembleScene({ input, graph, siteState, latticeGuides, atomLabels }: B
     atomReferences: buffers.atomReferences.getValues(),
     bonds: isWireframe ? NO_INSTANCES : buffers.bonds.getValues(),
     bondLines: isWireframe ? buffers.bonds.getValues() : NO_INSTANCES,
+    hasMultipleBonds: hasMultipleBonds(structure),
     bondReferences: buffers.bondReferences.getValues(),
     polyhedronEdges: buffers.edges.getValues(),
     polyhedronFaces: buffers.faces.getValues(),
@@ -120,16 +127,6 @@ function assembleScene({ input, graph, siteState, latticeGuides, atomLabels }: B
   };
 }
 
-/** Whether a builder that last drew `previous` has to build all of a large scene to draw `next`. */
-export function isSlowToDraw(previous: SceneModel | null, next: SceneModel): boolean {
-  if (next.structure.sites.length <= MAX_QUICK_SITE_COUNT) return false;
-  return (
-    !previous ||
-    SITE_SETTINGS.some((key) => previous.display[key] !== next.display[key]) ||
-    !findLocalChange(previous.structure, next.structure)
-  );
-}
-
 /** Builds the scenes of a structure as it is edited, redoing only what each edit or change of settings affects. */
 export class SceneBuilder {
   private state: BuilderState | null = null;
@@ -143,7 +140,7 @@ export class SceneBuilder {
     const changedNodes = previous && graph.update(structure, display.bondPairs);
 
     let siteState: SiteState;
-    if (!previous || !changedNodes || !haveEqualSettings(previous.input, input, SITE_SETTINGS)) {
+    if (!previous || !changedNodes || !haveEqualSiteSettings(previous.input, input)) {
       siteState = buildSiteState(input, graph);
     } else if (changedNodes.size === 0 && structure.sites.length === previous.input.structure.sites.length) {
       siteState = previous.siteState;

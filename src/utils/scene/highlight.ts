@@ -1,4 +1,4 @@
-import { readVector } from '../geometry/vector';
+import { readVector, type Vector3 } from '../geometry/vector';
 import { SELECTION_COLOR } from './colors';
 import { appendOutline, appendSegment, createSegmentBuffer, InstanceBuffer } from './instance-buffer';
 import { createBondKey, getBondKey, getBondSegments } from './references';
@@ -64,4 +64,16 @@ export function buildHighlight(scene: Scene, { siteIds, bonds, planeIds }: Scene
     if (planeIds.includes(planeId)) appendOutline(lines, vertices, SELECTION_COLOR, PLANE_OUTLINE_WIDTH);
   }
   return { rings: buildRings(scene, siteIds), bonds: buildBondSleeves(scene, bonds), lines: lines.getValues() };
+}
+
+/** Returns `highlight` with its rings moved by a Cartesian displacement. */
+export function shiftRings(highlight: SceneHighlight, [x, y, z]: Vector3): SceneHighlight {
+  const rings = highlight.rings.slice();
+  const { stride } = RING_LAYOUT;
+  for (let start = 0, { length } = rings; start < length; start += stride) {
+    rings[start] += x;
+    rings[start + 1] += y;
+    rings[start + 2] += z;
+  }
+  return { ...highlight, rings };
 }

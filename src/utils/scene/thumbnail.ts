@@ -3,6 +3,7 @@ import type { Camera } from '../camera/camera';
 import { fitCamera, type FitContent } from '../camera/fit';
 import { createOpeningRotation } from '../camera/opening-rotation';
 import { computeCentroid, type Vector3 } from '../geometry/vector';
+import { listSampleIndices } from '../random';
 import { computeCartesianPositions } from '../structure/structure';
 import type { Lattice, Site, Structure } from '../structure/types';
 import { buildScene } from './build-scene';
@@ -28,16 +29,10 @@ const FRAME = { x: 0, y: 0, width: THUMBNAIL_EXTENT, height: THUMBNAIL_EXTENT };
 const MINIMUM_EXTENT_ANGSTROM = 2.6;
 const CELL_LINE_WIDTH = 2.5;
 const LAYER_COUNTS = { shaded: 12, dotted: 5 };
-const GOLDEN_RATIO_FRACTION = (Math.sqrt(5) - 1) / 2;
 
-/** Takes one site from each equal share of the list, at an irregular index that cannot follow the order of a supercell. */
 function sampleSites(sites: readonly Site[]): readonly Site[] {
   if (sites.length <= MAX_SAMPLED_SITE_COUNT) return sites;
-  const step = sites.length / MAX_SAMPLED_SITE_COUNT;
-  return Array.from(
-    { length: MAX_SAMPLED_SITE_COUNT },
-    (_, index) => sites[Math.floor((index + ((index * GOLDEN_RATIO_FRACTION) % 1)) * step)],
-  );
+  return listSampleIndices(sites.length, MAX_SAMPLED_SITE_COUNT).map((index) => sites[index]);
 }
 
 function createCamera(lattice: Lattice | null, content: FitContent): Camera {

@@ -80,6 +80,8 @@ export interface Scene {
   readonly bonds: Float32Array;
   /** SEGMENT_LAYOUT, as lines: the bonds in wireframe mode. Empty otherwise. */
   readonly bondLines: Float32Array;
+  /** Whether a bond can have more than one strand. */
+  readonly hasMultipleBonds: boolean;
   /** SEGMENT_LAYOUT, as lines: the edges of polyhedra. */
   readonly polyhedronEdges: Float32Array;
   /** TRIANGLE_LAYOUT. */

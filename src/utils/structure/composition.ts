@@ -9,7 +9,16 @@ export type Composition = Readonly<Record<string, number>>;
 const GRAMS_PER_CM3_PER_DALTON_PER_ANGSTROM3 = 1.66053907;
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
+/** The status bar, the panels and the database each ask after every edit. */
+const compositionBySites = new WeakMap<readonly Site[], Composition>();
+
 export function computeComposition(sites: readonly Site[]): Composition {
+  const composition = compositionBySites.get(sites) ?? sumSpecies(sites);
+  compositionBySites.set(sites, composition);
+  return composition;
+}
+
+function sumSpecies(sites: readonly Site[]): Composition {
   const composition: Record<string, number> = {};
   for (let index = 0; index < sites.length; index++) {
     const { species } = sites[index];

@@ -95,6 +95,14 @@ export function diffStructures(structure: Structure, target: Structure): Structu
   };
 }
 
-export function isPatchEmpty({ lattice, sites, bonds, planes }: StructurePatch): boolean {
-  return !lattice && [sites, bonds, planes].every((patch) => !patch?.upserts?.length && !patch?.removedIds?.length);
+/** Counts the sites, bonds and planes that `patch` names. */
+export function countPatchItems({ sites, bonds, planes }: StructurePatch): number {
+  return [sites, bonds, planes].reduce(
+    (count, patch) => count + (patch?.upserts?.length ?? 0) + (patch?.removedIds?.length ?? 0),
+    0,
+  );
+}
+
+export function isPatchEmpty(patch: StructurePatch): boolean {
+  return !patch.lattice && countPatchItems(patch) === 0;
 }

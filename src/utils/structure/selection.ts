@@ -18,8 +18,13 @@ export interface Selection {
 
 export const EMPTY_SELECTION: Selection = { atoms: [], bonds: [], planeIds: [] };
 
-export function listSelectedSiteIds({ atoms }: Selection): number[] {
-  return [...new Set(atoms.map(({ siteId }) => siteId))];
+/** Several views ask at every render, and a selection can hold 50,000 atoms. */
+const siteIdsByAtoms = new WeakMap<Selection['atoms'], readonly number[]>();
+
+export function listSelectedSiteIds({ atoms }: Selection): readonly number[] {
+  const siteIds = siteIdsByAtoms.get(atoms) ?? [...new Set(atoms.map(({ siteId }) => siteId))];
+  siteIdsByAtoms.set(atoms, siteIds);
+  return siteIds;
 }
 
 export function countSelection(selection: Selection): number {

@@ -10,7 +10,7 @@ import { findChangedSiteIds } from './structure-diff';
 import type { BondNode, ElementPair, PairSwitches } from './types';
 
 /** Above this, scanning the structure around each changed site costs more than a rebuild. */
-const MAX_CHANGED_SITE_COUNT = 64;
+export const MAX_CHANGED_SITE_COUNT = 64;
 
 function areCellsEqual(first: Lattice | null, second: Lattice | null): boolean {
   if (!first || !second) return first === second;
@@ -24,6 +24,7 @@ function areCellsEqual(first: Lattice | null, second: Lattice | null): boolean {
 /** Returns the IDs of the sites that an edit changed, or null if the bonds have to be searched for anew. */
 export function findLocalChange(previous: Structure, next: Structure): Set<number> | null {
   if (!areCellsEqual(previous.lattice, next.lattice)) return null;
+  if (Math.abs(next.sites.length - previous.sites.length) > MAX_CHANGED_SITE_COUNT) return null;
   const changedIds = findChangedSiteIds(previous, next);
   return changedIds.size <= MAX_CHANGED_SITE_COUNT ? changedIds : null;
 }
