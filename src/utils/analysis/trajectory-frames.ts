@@ -1,10 +1,10 @@
 /** Turns the stored frames of a trajectory into the input of an analysis or of the 3D view. */
+import { buildStructure } from '../formats/atom-list';
 import { decodeFrame, getChunkIndex, type TrajectoryFrame, type TrajectoryMetadata } from '../formats/trajectory';
-import { buildCellVectors, FULL_PERIODICITY, wrapPosition, type CellParameters } from '../geometry/cell';
-import { invertMatrix, multiplyVectorMatrix } from '../geometry/matrix';
-import { readVector, ZERO_VECTOR } from '../geometry/vector';
+import { buildCellVectors, FULL_PERIODICITY, type CellParameters } from '../geometry/cell';
+import { ZERO_VECTOR } from '../geometry/vector';
 import { findDefaultBonds } from '../structure/bonding/bonds';
-import { createBond, createCrystal, createLattice, createMolecule, createSite } from '../structure/structure';
+import { createBond, createSite } from '../structure/structure';
 import type { Site, Structure } from '../structure/types';
 
 export interface TrajectorySource {
@@ -33,22 +33,9 @@ export function listTrajectorySites({ elements }: TrajectoryMetadata): Site[] {
 }
 
 /** Bonds are derived from each frame's own distances, since they form and break along a trajectory. */
-export function buildFrameStructure({ elements }: TrajectoryMetadata, { positions, cell }: TrajectoryFrame): Structure {
-  if (!cell) {
-    const sites = elements.map((element, id) => createSite(id, element, readVector(positions, id)));
-    const bonds = findDefaultBonds(createMolecule(sites, []));
-    return createMolecule(
-      sites,
-      bonds.map(({ indexA, indexB }, id) => createBond(id, indexA, indexB)),
-    );
-  }
-  const toFractional = invertMatrix(cell.vectors);
-  const sites = elements.map((element, id) =>
-    createSite(
-      id,
-      element,
-      wrapPosition(multiplyVectorMatrix(readVector(positions, id), toFractional), cell.periodicity),
-    ),
-  );
-  return createCrystal({ ...createLattice(cell.vectors), periodicity: cell.periodicity }, sites);
+export function buildFrameStructure({ elements }: TrajectoryMetadata, frame: TrajectoryFrame): Structure {
+  const structure = buildStructure({ ...frame, elements, fixedAxes: [] });
+  if (structure.lattice) return structure;
+  const bonds = findDefaultBonds(structure).map(({ indexA, indexB }, id) => createBond(id, indexA, indexB));
+  return { ...structure, bonds };
 }

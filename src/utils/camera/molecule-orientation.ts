@@ -3,9 +3,9 @@ import {
   addVectors,
   computeCentroid,
   computeCrossProduct,
-  computeDotProduct,
   normalizeVector,
   readVector,
+  removeComponent,
   scaleVector,
   subtractVectors,
   type Vector3,
@@ -29,10 +29,6 @@ function computeCovariance(points: readonly Vector3[]): Matrix3 {
       scaleVector(IDENTITY_MATRIX[axis], REGULARIZATION),
     );
   return [computeRow(0), computeRow(1), computeRow(2)];
-}
-
-function removeComponent(vector: Vector3, unitAxis: Vector3): Vector3 {
-  return subtractVectors(vector, scaleVector(unitAxis, computeDotProduct(vector, unitAxis)));
 }
 
 /**

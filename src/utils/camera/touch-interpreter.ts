@@ -1,3 +1,4 @@
+import { interpolatePoints, measureDistance } from '../geometry/point';
 import type { Camera, ScreenPoint } from './camera';
 import type { CameraController } from './controller';
 
@@ -37,8 +38,8 @@ const MIN_SPAN_POINTS = 1;
 
 function measureFingerPair([first, second]: readonly ScreenPoint[]): FingerPair {
   return {
-    midpoint: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
-    span: Math.max(Math.hypot(first.x - second.x, first.y - second.y), MIN_SPAN_POINTS),
+    midpoint: interpolatePoints(first, second, 0.5),
+    span: Math.max(measureDistance(first, second), MIN_SPAN_POINTS),
   };
 }
 
@@ -114,7 +115,7 @@ export class TouchInterpreter {
     const isDoubleTap =
       previous !== null &&
       timeMs - previous.timeMs < DOUBLE_TAP_INTERVAL_MS &&
-      Math.hypot(point.x - previous.point.x, point.y - previous.point.y) < DOUBLE_TAP_DISTANCE_POINTS;
+      measureDistance(previous.point, point) < DOUBLE_TAP_DISTANCE_POINTS;
     if (isDoubleTap) this.controller.fit();
     else this.unusedTap = { point, timeMs };
   }

@@ -35,7 +35,7 @@ const KEYWORD_PATTERN = new RegExp(
 
 const HEAD_LINE_COUNT = 9;
 const MAX_HEAD_LINE_LENGTH = 2000;
-/** The header of a large PDB entry, or the text of a paper in a CIF, can come before the first telling line. */
+/** The header of a large PDB entry, or the text of a paper in a CIF, can come before the first keyword. */
 const SEARCH_LENGTH = 2_000_000;
 
 function listHeadLines(text: string): string[] {
@@ -46,8 +46,9 @@ function listHeadLines(text: string): string[] {
 }
 
 function countLeadingNumbers(line: string): number {
-  const index = line.split(/\s+/).findIndex((token) => Number.isNaN(parseNumber(token)));
-  return index < 0 ? line.split(/\s+/).length : index;
+  const tokens = line.split(/\s+/);
+  const index = tokens.findIndex((token) => Number.isNaN(parseNumber(token)));
+  return index < 0 ? tokens.length : index;
 }
 
 /** A scale factor and three lattice vectors, after a title that may be blank. */
@@ -83,7 +84,7 @@ function detectByLayout(lines: readonly string[]): FileFormat | null {
   return lines.some((line) => /^\d+\s[\s\d]*\d\s*V[23]000$/i.test(line)) ? 'mol' : null;
 }
 
-/** Goes by the first line that only one format has. */
+/** Uses the first line that only one format has. */
 function detectByKeyword(text: string): FileFormat | null {
   const match = KEYWORD_PATTERN.exec(text);
   return match && KEYWORDS[match.slice(1).findIndex(Boolean)].format;
@@ -95,7 +96,7 @@ function findFormatByName(fileName: string): FileFormat | null {
   return FORMATS_BY_EXTENSION.get(extension) ?? (/poscar|contcar|xdatcar/.test(name) ? 'poscar' : null);
 }
 
-/** Returns null for text of no known format. A damaged file goes by its name, so that its reader can name the fault. */
+/** Returns null for text of no known format. A damaged file is recognized by its name, so that its reader can name the fault. */
 export function detectFormat(text: string, fileName: string): FileFormat | null {
   const lines = listHeadLines(text);
   const firstLine = lines.find(Boolean) ?? '';

@@ -5,20 +5,19 @@ import { computeCartesianPositions, getMainElement } from '../structure/structur
 import type { Structure } from '../structure/types';
 import { readCif } from './cif/read-cif';
 import { MAX_LENGTH_ANGSTROM } from './crystal/file-cell';
-import { readCube } from './cube';
+import { readCube } from './cube/read-cube';
 import { detectFormat } from './detect-format';
 import { assertFileSize, assertPlainText } from './file-limits';
 import { readMol } from './mol/read-mol';
-import { readMolden } from './molden';
+import { readMolden } from './molden/read-molden';
 import { addMoleculeBonds } from './molecule-bonds';
 import { readPdb } from './pdb/read-pdb';
 import { readPoscar } from './poscar/read-poscar';
-import { convertToSingleLine } from './text/format';
+import { convertToSingleLine } from './text/fields';
 import type { FileContent, FileFormat, ImportNotice, ReadOptions } from './types';
 import { readXyz } from './xyz/read-xyz';
 
 export interface StructureFile extends FileContent {
-  readonly format: FileFormat;
   /** One line, never empty. */
   readonly name: string;
   readonly notices: readonly ImportNotice[];
@@ -47,7 +46,7 @@ function hasOnlyUnbondedAtoms({ lattice, sites, bonds }: Structure): boolean {
   );
 }
 
-/** The user's own file name comes first, unless it says little (POSCAR, a database number) or fits several parts. */
+/** The user's own file name comes first, unless it is generic (POSCAR, a database number) or fits several parts. */
 function chooseName(fileName: string, { structure, title = '', parts }: FileContent, partIndex = 0): string {
   const stem = convertToSingleLine(fileName.replace(/\.[a-z]\w{0,6}$/i, ''));
   const cleanTitle = convertToSingleLine(title);
@@ -70,7 +69,6 @@ export function readStructureText(text: string, fileName: string, options: ReadO
   const unitNotices = format === 'xyz' && hasOnlyUnbondedAtoms(structure) ? [{ code: 'no-bonds' }] : [];
   return {
     ...content,
-    format,
     structure,
     name: chooseName(fileName, content, options.partIndex),
     notices: [...(content.notices ?? []), ...unitNotices],

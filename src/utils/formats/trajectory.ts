@@ -4,8 +4,7 @@
  */
 import { decodeBase64, encodeBase64 } from '../encoding/base64';
 import type { PeriodicCell, Periodicity } from '../geometry/cell';
-import type { Matrix3 } from '../geometry/matrix';
-import { readVector } from '../geometry/vector';
+import { readMatrix, type Matrix3 } from '../geometry/matrix';
 import type { Dataset } from '../structure/dataset';
 
 export interface TrajectoryMetadata {
@@ -79,12 +78,13 @@ export function getChunkIndex(metadata: TrajectoryMetadata, frameIndex: number):
 
 /** `chunk` is the one at `getChunkIndex(metadata, frameIndex)`. The cost depends only on the atom count. */
 export function decodeFrame(metadata: TrajectoryMetadata, chunk: string, frameIndex: number): TrajectoryFrame {
-  const characterCount = (16 * countFrameValues(metadata.elements.length)) / 3;
+  const byteCount = Float32Array.BYTES_PER_ELEMENT * countFrameValues(metadata.elements.length);
+  const characterCount = (4 * byteCount) / 3;
   const start = (frameIndex % metadata.framesPerChunk) * characterCount;
   const values = new Float32Array(decodeBase64(chunk.slice(start, start + characterCount)));
-  const vectors: Matrix3 = [readVector(values, 0), readVector(values, 1), readVector(values, 2)];
+
   return {
     positions: new Float64Array(values.subarray(CELL_VALUE_COUNT)),
-    cell: metadata.periodicity && { vectors, periodicity: metadata.periodicity },
+    cell: metadata.periodicity && { vectors: readMatrix(values), periodicity: metadata.periodicity },
   };
 }

@@ -7,7 +7,7 @@ import { writeCif } from './cif/write-cif';
 import { MAX_V2000_COUNT } from './mol/molfile';
 import { writeMol } from './mol/write-mol';
 import { writePoscar } from './poscar/write-poscar';
-import { convertToSingleLine } from './text/format';
+import { convertToSingleLine } from './text/fields';
 import { findCartesianFixedAxes, writeExtendedXyz, writeXyz } from './xyz/write-xyz';
 
 export const EXPORT_FORMATS = ['cif', 'poscar', 'extxyz', 'xyz', 'mol'] as const;

@@ -1,6 +1,6 @@
 import { computeSignedVolume, readOrbitalFixture, selectField } from '../../../tests/support/orbital-fixtures';
-import { readCube } from '../formats/cube';
-import { readMolden } from '../formats/molden';
+import { readCube } from '../formats/cube/read-cube';
+import { readMolden } from '../formats/molden/read-molden';
 import { buildLobes } from './lobes';
 import { decodeMesh } from './mesh';
 

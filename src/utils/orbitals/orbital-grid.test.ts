@@ -1,6 +1,6 @@
 import { decodeField, readOrbitalFixture } from '../../../tests/support/orbital-fixtures';
-import { readCube } from '../formats/cube';
-import { readMolden } from '../formats/molden';
+import { readCube } from '../formats/cube/read-cube';
+import { readMolden } from '../formats/molden/read-molden';
 import { computeDeterminant } from '../geometry/matrix';
 import { evaluateAtPoint, evaluateOnGrid } from './evaluate';
 import { findBoundaryMagnitude, findValueRange } from './grid';

@@ -1,4 +1,4 @@
-import { DomainError } from '../errors';
+import { captureDomainError, DomainError } from '../errors';
 import { multiplyMatrixVector, type Matrix3 } from '../geometry/matrix';
 import { addVectors, type Vector3 } from '../geometry/vector';
 
@@ -41,4 +41,10 @@ export function parseOperation(text: string): SymmetryOperation {
 
 export function applyOperation({ rotation, translation }: SymmetryOperation, position: Vector3): Vector3 {
   return addVectors(multiplyMatrixVector(rotation, position), translation);
+}
+
+/** Returns null where `parseOperation` throws. */
+export function tryParseOperation(text: string): SymmetryOperation | null {
+  const operation = captureDomainError(() => parseOperation(text));
+  return operation instanceof DomainError ? null : operation;
 }

@@ -1,3 +1,5 @@
+import { roundToDecimals } from '../numbers';
+
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const BASELINE_CHARACTERS = '0123456789+−';
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻';
@@ -8,18 +10,18 @@ function parseDecimal(text: string): number {
 
 /** Parses what a user types: a decimal point or comma, a typographic minus, or a fraction such as 1/3. */
 export function parseTypedNumber(text: string): number | null {
-  const [numerator, denominator = '1', surplus] = text
+  const [numerator, denominator = '1', extraPart] = text
     .replace(/,/g, '.')
     .replace(/[−–]/g, '-')
     .split('/')
     .map((part) => part.trim());
   const value = parseDecimal(numerator) / parseDecimal(denominator);
-  return surplus === undefined && Number.isFinite(value) ? value : null;
+  return extraPart === undefined && Number.isFinite(value) ? value : null;
 }
 
 /** Rounds to at most `decimalCount` decimals, without trailing zeros. */
 export function formatNumber(value: number, decimalCount: number): string {
-  return String(Number(value.toFixed(decimalCount)));
+  return String(roundToDecimals(value, decimalCount));
 }
 
 /** Returns text such as "1 site" or "5,000 sites". */

@@ -6,7 +6,7 @@ import { findSymbol, parseElementSymbol } from '../text/element-symbol';
 const OXYGEN_GROUP_PATTERN = /^(wat|oh(?![a-z])|h2o$)/i;
 
 /** Parses a sum formula such as "Al2 Mg O4" or "(Mg0.9 Fe0.1)2 Si O4", whose group multipliers are applied. */
-export function parseFormula(text: string): Composition {
+export function parseSumFormula(text: string): Composition {
   const groups: Record<string, number>[] = [{}];
   const addCount = (element: string, count: number): void => {
     const group = groups[groups.length - 1];

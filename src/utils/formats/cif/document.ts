@@ -60,15 +60,16 @@ export class CifDocument {
   /** Counts lines from the start of the text, so it is for errors only. */
   locateToken(token: number): FileLocation {
     const reader = new LineReader(this.text, 'CIF');
-    while (reader.advanceLine() && reader.lineEnd < this.getTokenStart(token));
+    while (reader.advanceLine()) if (reader.lineEnd >= this.getTokenStart(token)) break;
     return reader;
   }
 
   private readTextField(reader: LineReader): void {
     const start = reader.lineStart + 1;
     const location = { formatName: 'CIF', lineNumber: reader.lineNumber };
-    do if (!reader.advanceLine()) throw createTruncationError(location, 'the ";" that closes this text field');
-    while (this.text.charCodeAt(reader.lineStart) !== SEMICOLON);
+    do {
+      if (!reader.advanceLine()) throw createTruncationError(location, 'the ";" that closes this text field');
+    } while (this.text.charCodeAt(reader.lineStart) !== SEMICOLON);
     this.addValue(start, reader.lineStart, 0);
     reader.position++;
   }

@@ -4,7 +4,7 @@ import type { FileAtom } from '../crystal/expand-atoms';
 import type { CellContents } from '../crystal/origin-choice';
 import { assertSiteCount, createElementError, createValueError } from '../text/file-error';
 import type { ImportNotice } from '../types';
-import { createLabelParser, parseFormula, parseTypeSymbol } from './atom-element';
+import { createLabelParser, parseSumFormula, parseTypeSymbol } from './atom-element';
 import type { BlockReader } from './block-reader';
 import type { CifColumn } from './document';
 
@@ -99,7 +99,7 @@ export function readAtomTable(reader: BlockReader, columns: CoordinateColumns): 
     '_atom_site_site_symmetry_multiplicity',
     '_atom_site_wyckoff_symbol',
   );
-  const formula = parseFormula(reader.findText('_chemical_formula_sum', '_chemical_formula_structural') ?? '');
+  const formula = parseSumFormula(reader.findText('_chemical_formula_sum', '_chemical_formula_structural') ?? '');
   const readElement = createElementReader(reader, Object.keys(formula));
 
   const atoms: FileAtom[] = [];

@@ -57,6 +57,11 @@ loop_\n_space_group_symop_magn_centering.xyz\nx,y,z,+1\nx,y,z+1/2,-1`;
     expect(readSetting(createGeneralCif(header))).toBe('P 1 21/n 1');
   });
 
+  test('an unreadable change of basis in the Hall symbol leaves the choice to the Hermann–Mauguin symbol', () => {
+    const header = "_space_group_name_H-M_alt 'P 21/n'\n_space_group_name_Hall '-P 2ybc (a-c,b,c)'";
+    expect(readSetting(createGeneralCif(header))).toBe('P 1 21/n 1');
+  });
+
   test.each([
     ['P 21/a', MONOCLINIC_CELL, 'P 1 21/a 1'],
     ['P 21/a', '7 8 9 90 90 100', 'P 1 1 21/a'],

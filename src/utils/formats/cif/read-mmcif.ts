@@ -50,14 +50,14 @@ export function readMmcif(
   const atoms: CartesianAtom[] = [];
   const models: string[] = [];
   const conformers = new ConformerFilter();
-  let surplusCount = 0;
+  let excessAtomCount = 0;
   for (let row = 0, rowCount = reader.countRows(columns[0]); row < rowCount; row++) {
     const model = reader.getText(modelColumn, row);
     if (model !== models[models.length - 1]) models.push(model);
     if (models.length !== partIndex + 1) continue;
     // Past the limit, atoms are only counted for the message.
-    if (atoms.length > MAX_IMPORTED_SITE_COUNT) surplusCount++;
-    const position = surplusCount === 0 && readPosition(reader, columns, row);
+    if (atoms.length > MAX_IMPORTED_SITE_COUNT) excessAtomCount++;
+    const position = excessAtomCount === 0 && readPosition(reader, columns, row);
     if (!position) continue;
     const label = reader.getText(nameColumn, row);
     const location = reader.getText(locationColumn, row);
@@ -67,7 +67,7 @@ export function readMmcif(
     atoms.push({ element: readElement(reader, elementColumn, row), label, position, charge });
   }
   if (atoms.length === 0) throw createNoAtomsError('CIF');
-  assertSiteCount(atoms.length + surplusCount);
+  assertSiteCount(atoms.length + excessAtomCount);
 
   const frame =
     cell && !isAsymmetricUnitOnly ? { cell, symmetry: readSymmetry(reader), scale: readScale(reader) } : null;

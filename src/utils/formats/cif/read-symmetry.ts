@@ -1,8 +1,7 @@
-import { hasErrorCode } from '../../errors';
 import { computeDeterminant } from '../../geometry/matrix';
-import { parseOperation, type SymmetryOperation } from '../../symmetry/operation';
-import type { DeclaredSymmetry } from '../crystal/build-crystal';
+import { tryParseOperation, type SymmetryOperation } from '../../symmetry/operation';
 import { composeOperations, IDENTITY_OPERATION } from '../crystal/operation-set';
+import type { DeclaredSymmetry } from '../crystal/resolve-operations';
 import { createValueError } from '../text/file-error';
 import type { BlockReader } from './block-reader';
 import type { CifColumn } from './document';
@@ -13,17 +12,14 @@ const OPERATION_TAGS = [
   '_space_group_symop_magn_operation_xyz',
 ];
 const MAX_OPERATION_COUNT = 2000;
+const DETERMINANT_TOLERANCE = 1e-6;
 
 /** Returns null if `text` is not a symmetry operation. A magnetic one has a fourth component, which is dropped. */
-function tryParseOperation(text: string): SymmetryOperation | null {
-  try {
-    const operation = parseOperation(text.replace(/[−–]/g, '-').split(',', 3).join());
-    const isProper = Math.abs(Math.abs(computeDeterminant(operation.rotation)) - 1) < 1e-6;
-    return isProper && operation.translation.every(Number.isFinite) ? operation : null;
-  } catch (error) {
-    if (hasErrorCode(error, 'invalid-symmetry-operation')) return null;
-    throw error;
-  }
+function parseListedOperation(text: string): SymmetryOperation | null {
+  const operation = tryParseOperation(text.replace(/[−–]/g, '-').split(',', 3).join());
+  if (!operation) return null;
+  const isUnimodular = Math.abs(Math.abs(computeDeterminant(operation.rotation)) - 1) < DETERMINANT_TOLERANCE;
+  return isUnimodular && operation.translation.every(Number.isFinite) ? operation : null;
 }
 
 function listOperationTexts(reader: BlockReader, column: CifColumn): string[] {
@@ -42,7 +38,7 @@ function readOperations(reader: BlockReader, column: CifColumn | undefined): Sym
     throw createValueError(reader.locateValue(column, 0), 'a space group', `${column.loop.tokenCount} operations`);
   }
   return listOperationTexts(reader, column).map((text, row) => {
-    const operation = tryParseOperation(text);
+    const operation = parseListedOperation(text);
     if (operation) return operation;
     throw createValueError(reader.locateValue(column, row), 'a symmetry operation', text);
   });

@@ -1,10 +1,11 @@
 import { computeCellParameters, computeCellVolume, wrapPosition } from '../../geometry/cell';
 import { computeDeterminant } from '../../geometry/matrix';
 import { scaleVector } from '../../geometry/vector';
+import { roundToDecimals } from '../../numbers';
 import { computeComposition, sortByHillOrder } from '../../structure/composition';
 import type { Crystal } from '../../structure/types';
 import { formatFixed } from '../../text/number-text';
-import { formatColumns, joinLines } from '../text/format';
+import { formatColumns, joinLines } from '../text/fields';
 
 const MAX_BLOCK_NAME_LENGTH = 70;
 
@@ -12,7 +13,7 @@ function formatSumFormula({ sites }: Crystal): string {
   const composition = computeComposition(sites);
   return sortByHillOrder(Object.keys(composition))
     .map((element) => {
-      const count = Number(composition[element].toFixed(4));
+      const count = roundToDecimals(composition[element], 4);
       return count === 1 ? element : `${element}${count}`;
     })
     .join(' ');

@@ -46,6 +46,7 @@ function combineSpecies(atoms: readonly FileAtom[]): Species[] {
   );
 }
 
+/** Equals `wrapPosition(applyOperation(...))`, with one allocation instead of three. */
 function computeImage({ rotation, translation }: SymmetryOperation, position: Vector3): Vector3 {
   return [
     wrapCoordinate(computeDotProduct(rotation[0], position) + translation[0]),

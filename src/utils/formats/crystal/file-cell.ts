@@ -1,13 +1,7 @@
-/** Cells as files give them, and the conversion of their atoms to sites. */
+/** Checks and completes the cell that a file gives. */
 import { DomainError } from '../../errors';
-import {
-  computeCellHeights,
-  computeCellVolume,
-  wrapPosition,
-  type PeriodicCell,
-  type Periodicity,
-} from '../../geometry/cell';
-import { invertMatrix, mapRows, multiplyVectorMatrix, type Matrix3 } from '../../geometry/matrix';
+import { computeCellHeights, computeCellVolume, type PeriodicCell, type Periodicity } from '../../geometry/cell';
+import { mapRows, type Matrix3 } from '../../geometry/matrix';
 import {
   AXES,
   computeCrossProduct,
@@ -19,9 +13,6 @@ import {
   scaleVector,
   type Vector3,
 } from '../../geometry/vector';
-import { applyFixedAxes } from '../../structure/fixed-axes';
-import { createCrystal, createLattice, createMolecule, createSite } from '../../structure/structure';
-import type { AxisFlags, Site, Structure } from '../../structure/types';
 
 const VACUUM_ANGSTROM = 15;
 /** No real crystal comes near these bounds, and a neighbor search beyond them would not finish. */
@@ -71,35 +62,4 @@ export function completeCell(vectors: Matrix3, periodicity: Periodicity, positio
     vectors: mapRows(vectors, (_, axis) => rows[axis]),
     periodicity: [periodicity[0] && !isZero[0], periodicity[1] && !isZero[1], periodicity[2] && !isZero[2]],
   };
-}
-
-/** One structure of a file that lists every atom, without symmetry. */
-export interface AtomList {
-  readonly elements: readonly string[];
-  /** Cartesian x, y, z in Å. */
-  readonly positions: Float64Array;
-  readonly cell: PeriodicCell | null;
-  /** By atom: its fixed coordinates. Null, or past the end, where the file gives none. */
-  readonly fixedAxes: readonly (AxisFlags | null)[];
-}
-
-export function buildStructure({ elements, positions, cell, fixedAxes }: AtomList): Structure {
-  const buildSites = (convertPosition: (position: Vector3) => Vector3): Site[] =>
-    elements.map((element, index) => {
-      const site = createSite(index, element, convertPosition(readVector(positions, index)));
-      const flags = fixedAxes[index];
-      return flags ? applyFixedAxes(site, flags) : site;
-    });
-  if (!cell) {
-    return createMolecule(
-      buildSites((position) => position),
-      [],
-    );
-  }
-  assertCellUsable(cell.vectors, elements.length);
-  const inverse = invertMatrix(cell.vectors);
-  return createCrystal(
-    { ...createLattice(cell.vectors), periodicity: cell.periodicity },
-    buildSites((position) => wrapPosition(multiplyVectorMatrix(position, inverse), cell.periodicity)),
-  );
 }

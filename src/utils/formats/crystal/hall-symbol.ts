@@ -1,7 +1,7 @@
 /** Generates a space group from its Hall symbol, in any setting: International Tables B, Section A1.4.2.3. */
 import { IDENTITY_MATRIX, invertMatrix, mapRows, multiplyMatrixVector } from '../../geometry/matrix';
 import { addVectors, mapVector, scaleVector, ZERO_VECTOR, type Vector3 } from '../../geometry/vector';
-import { parseOperation, type SymmetryOperation } from '../../symmetry/operation';
+import { parseOperation, tryParseOperation, type SymmetryOperation } from '../../symmetry/operation';
 import { composeOperations, generateGroup } from './operation-set';
 
 export const CENTERING_OPERATIONS: Readonly<Record<string, readonly string[]>> = {
@@ -72,14 +72,14 @@ function parseGenerators(terms: readonly string[]): SymmetryOperation[] | null {
   return generators;
 }
 
-/** Reads "x,y+1/4,z", or an origin shift in twelfths such as "0 0 4". */
-function parseBasisChange(text: string): SymmetryOperation {
-  if (text.includes(',')) return parseOperation(text);
+/** Reads "x,y+1/4,z", or an origin shift in twelfths such as "0 0 4". Returns null for other text with commas. */
+function parseBasisChange(text: string): SymmetryOperation | null {
+  if (text.includes(',')) return tryParseOperation(text);
   const twelfths = text.trim().split(/\s+/).map(Number);
   return { rotation: IDENTITY_MATRIX, translation: mapVector(ZERO_VECTOR, (_, axis) => twelfths[axis] / 12) };
 }
 
-function changeBasis(generators: readonly SymmetryOperation[], change: SymmetryOperation): SymmetryOperation[] {
+function transformGenerators(generators: readonly SymmetryOperation[], change: SymmetryOperation): SymmetryOperation[] {
   const rotation = invertMatrix(change.rotation);
   const inverse = { rotation, translation: scaleVector(multiplyMatrixVector(rotation, change.translation), -1) };
   // In a larger cell the old lattice translations are centering operations.
@@ -99,5 +99,7 @@ export function parseHallSymbol(symbol: string): SymmetryOperation[] | null {
     ...rotations,
     ...[...(inversionSign ? ['-x,-y,-z'] : []), ...CENTERING_OPERATIONS[lattice]].map(parseOperation),
   ];
-  return generateGroup(basisChange ? changeBasis(generators, parseBasisChange(basisChange)) : generators);
+  if (!basisChange) return generateGroup(generators);
+  const change = parseBasisChange(basisChange);
+  return change && generateGroup(transformGenerators(generators, change));
 }

@@ -9,6 +9,7 @@ export const IDENTITY_OPERATION: SymmetryOperation = { rotation: IDENTITY_MATRIX
 const DENOMINATOR = 24;
 /** Files write 1/3 as 0.333 or 0.3333. */
 const ROUNDING_TOLERANCE = 0.001;
+/** A face-centered cubic group in a 2×2×2 cell. */
 const MAX_GROUP_ORDER = 1536;
 
 function roundFraction(value: number): number {

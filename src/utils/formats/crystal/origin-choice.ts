@@ -28,6 +28,9 @@ const MIN_MISFIT_DIFFERENCE = 0.02;
 const CONTACT_CUTOFF_ANGSTROM = 3;
 /** The triple bonds of carbon and nitrogen aside, atoms come no closer than this fraction of their radii's sum. */
 const MIN_CONTACT_RATIO = 0.88;
+/** Sites up to this occupancy can be alternative positions of one atom, at any distance. */
+const MAX_SPLIT_OCCUPANCY = 0.5;
+const COMPRESSION_TOLERANCE = 1e-6;
 
 /** Returns 0 for a perfect fit. Hydrogens are left out, since many structures do not locate them. */
 function computeMisfit({ sites, multiplicities }: ExpandedAtoms, contents: CellContents): number {
@@ -46,7 +49,7 @@ function computeMisfit({ sites, multiplicities }: ExpandedAtoms, contents: CellC
 function computeCompression(sites: readonly Site[], vectors: Matrix3): number {
   const positions = computeCartesianPositions(createCrystal(createLattice(vectors), sites));
   const radii = sites.map((site) =>
-    site.species[0].occupancy > 0.5 ? getElement(getMainElement(site)).covalentRadius : 0,
+    site.species[0].occupancy > MAX_SPLIT_OCCUPANCY ? getElement(getMainElement(site)).covalentRadius : 0,
   );
   let minimumRatio = MIN_CONTACT_RATIO;
   const cell = { vectors, periodicity: FULL_PERIODICITY };
@@ -69,6 +72,7 @@ export function chooseOrigin(
   if (Math.abs(misfitDifference) > MIN_MISFIT_DIFFERENCE) {
     return { setting: settings[misfitDifference < 0 ? 0 : 1], isCertain: true };
   }
-  const isFirstBetter = computeCompression(first.sites, vectors) + 1e-6 < computeCompression(second.sites, vectors);
+  const isFirstBetter =
+    computeCompression(first.sites, vectors) + COMPRESSION_TOLERANCE < computeCompression(second.sites, vectors);
   return { setting: settings[isFirstBetter ? 0 : 1], isCertain: false };
 }

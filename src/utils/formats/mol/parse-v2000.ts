@@ -1,3 +1,4 @@
+import { splitAdjacentFields } from '../text/fields';
 import { createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 import type { ConnectionTable, MolfileAtom, MolfileBond } from './molfile';
@@ -15,9 +16,7 @@ function readIntegerFields(reader: LineReader, count: number, expected: string):
   while (fields.length < count && reader.hasToken()) {
     const token = reader.readToken();
     if (!/^\d+$/.test(token)) throw createValueError(reader, expected, token);
-    for (let end = token.length % FIELD_WIDTH || FIELD_WIDTH; end <= token.length; end += FIELD_WIDTH) {
-      fields.push(Number(token.slice(Math.max(0, end - FIELD_WIDTH), end)));
-    }
+    fields.push(...splitAdjacentFields(token, FIELD_WIDTH).map(Number));
   }
   return fields;
 }
@@ -27,6 +26,7 @@ function readAtom(reader: LineReader): MolfileAtom {
   const symbol = reader.readToken();
   if (/^[\d.+-]/.test(symbol)) throw createValueError(reader, 'an element symbol', symbol);
   const element = reader.parseElement(symbol);
+  // The mass difference comes next, then the charge: codes 1 to 7 are +3 to −3.
   reader.skipToken();
   const code = Number(reader.readToken());
   const charge = code >= 1 && code <= 7 ? 4 - Math.round(code) : 0;

@@ -72,6 +72,11 @@ test('the records of an SD file are its parts', () => {
   });
 });
 
+test('an empty record does not shift the parts after it', () => {
+  const text = `${FORMATE_MOL}$$$$\n$$$$\n${WEDGE_DRAWING_MOL}$$$$\n${FORMATE_MOL}$$$$\n`;
+  expect(readText(text, 'set.sdf', { partIndex: 2 }).name).toBe('formate');
+});
+
 test('a planar molecule that is declared 3D is not a drawing', () => {
   expect([FORMATE_MOL, WEDGE_DRAWING_MOL].map((text) => readText(text).flatMolfile !== undefined)).toEqual([
     false,

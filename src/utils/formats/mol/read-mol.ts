@@ -10,6 +10,11 @@ import { parseV2000 } from './parse-v2000';
 import { parseV3000 } from './parse-v3000';
 import { formatMolfile } from './write-mol';
 
+interface SdRecord {
+  readonly title: string;
+  readonly precedingLineCount: number;
+}
+
 const HEADER_LINE_COUNT = 3;
 /** Pasted text loses or gains blank lines, so the counts line is looked for this far into a record. */
 const MAX_HEADER_LINE_COUNT = 8;
@@ -19,22 +24,24 @@ function isRecordEnd(reader: LineReader): boolean {
   return reader.text.startsWith('$$$$', reader.lineStart);
 }
 
-function listRecordTitles(text: string): string[] {
+/** Leaves out the records that hold nothing but their "$$$$". */
+function listRecords(text: string): SdRecord[] {
   const reader = new LineReader(text, 'MOL');
-  const titles: string[] = [];
+  const records: SdRecord[] = [];
   while (reader.advanceLine()) {
-    const title = reader.getLine().trim();
+    const record = { title: reader.getLine().trim(), precedingLineCount: reader.lineNumber - 1 };
     let lineCount = 0;
-    do if (reader.hasToken()) lineCount++;
-    while (!isRecordEnd(reader) && reader.advanceLine());
-    if (lineCount > 1) titles.push(title);
+    do {
+      if (reader.hasToken()) lineCount++;
+    } while (!isRecordEnd(reader) && reader.advanceLine());
+    if (lineCount > 1) records.push(record);
   }
-  return titles;
+  return records;
 }
 
-function createRecordReader(text: string, recordIndex: number): LineReader {
+function createRecordReader(text: string, precedingLineCount: number): LineReader {
   const reader = new LineReader(text, 'MOL');
-  for (let index = 0; index < recordIndex && reader.advanceLine();) if (isRecordEnd(reader)) index++;
+  for (let count = 0; count < precedingLineCount; count++) reader.advanceLine();
   return reader;
 }
 
@@ -46,9 +53,9 @@ function countHeaderLines(reader: LineReader): number {
   return HEADER_LINE_COUNT;
 }
 
-function parseMolfile(text: string, recordIndex = 0): Molfile {
-  const reader = createRecordReader(text, recordIndex);
-  const header = Array.from({ length: countHeaderLines(createRecordReader(text, recordIndex)) }, () =>
+function parseMolfile(text: string, precedingLineCount = 0): Molfile {
+  const reader = createRecordReader(text, precedingLineCount);
+  const header = Array.from({ length: countHeaderLines(createRecordReader(text, precedingLineCount)) }, () =>
     reader.advanceLine() ? reader.getLine() : '',
   );
   if (!reader.advanceLine()) throw createTruncationError(reader, 'the atom and bond counts');
@@ -62,11 +69,14 @@ function parseMolfile(text: string, recordIndex = 0): Molfile {
   return { title: header.length >= HEADER_LINE_COUNT ? header[0].trim() : '', isFlat, atoms, bonds };
 }
 
+/** A bond that is listed twice counts once. */
 function listCovalentBonds({ atoms, bonds }: Molfile): MolfileBond[] {
   const pairKeys = new Set<number>();
   return bonds.filter(({ first, second, type }) => {
     const key = Math.min(first, second) * atoms.length + Math.max(first, second);
-    return type !== HYDROGEN_BOND_TYPE && !pairKeys.has(key) && pairKeys.add(key);
+    if (type === HYDROGEN_BOND_TYPE || pairKeys.has(key)) return false;
+    pairKeys.add(key);
+    return true;
   });
 }
 
@@ -93,12 +103,13 @@ export function readMolecule(text: string): Structure {
 }
 
 export function readMol(text: string, { partIndex = 0 }: ReadOptions = {}): FileContent {
-  const molfile = parseMolfile(text, partIndex);
+  const records = listRecords(text);
+  const molfile = parseMolfile(text, records[partIndex]?.precedingLineCount);
   const fitsV2000 = Math.max(molfile.atoms.length, molfile.bonds.length) <= MAX_V2000_COUNT;
   return {
     structure: convertToStructure(molfile),
     title: molfile.title,
-    parts: { kind: 'record', titles: listRecordTitles(text) },
+    parts: { kind: 'record', titles: records.map(({ title }) => title) },
     hasBonds: molfile.bonds.length > 0 || molfile.isFlat,
     flatMolfile: molfile.isFlat && fitsV2000 ? formatMolfile(molfile) : undefined,
     notices: molfile.isFlat && !fitsV2000 ? [{ code: 'drawing-kept-flat' }] : [],

@@ -1,7 +1,7 @@
 import { findIndexById, getMainElement } from '../../structure/structure';
 import type { Structure } from '../../structure/types';
 import { formatFixed } from '../../text/number-text';
-import { convertToSingleLine, joinLines } from '../text/format';
+import { convertToSingleLine, joinLines } from '../text/fields';
 import { MAX_V2000_COUNT, type ConnectionTable, type Molfile } from './molfile';
 
 const MAX_LINE_LENGTH = 80;

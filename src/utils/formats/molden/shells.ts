@@ -8,7 +8,7 @@ import { advanceInSection } from './sections';
 const MAX_SHELL_COUNT = 5_000;
 const MAX_PRIMITIVE_COUNT = 100;
 
-/** A shell as [GTO] lists it. Its centre and whether it is spherical come from other sections. */
+/** A shell as [GTO] lists it. Its center and whether it is spherical come from other sections. */
 export interface ListedShell extends Pick<Shell, 'angularMomentum' | 'exponents' | 'coefficients'> {
   readonly atomNumber: number;
   readonly lineNumber: number;

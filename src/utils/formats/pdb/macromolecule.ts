@@ -7,7 +7,8 @@ import { createMolecule, createSite } from '../../structure/structure';
 import type { Site } from '../../structure/types';
 import { CELL_PARAMETER_NAMES } from '../../symmetry/crystal-system';
 import { applyOperation, type SymmetryOperation } from '../../symmetry/operation';
-import { buildCrystal, type DeclaredSymmetry } from '../crystal/build-crystal';
+import { buildCrystal } from '../crystal/build-crystal';
+import type { DeclaredSymmetry } from '../crystal/resolve-operations';
 import type { FileContent, ImportNotice } from '../types';
 
 export interface CartesianAtom {

@@ -4,6 +4,7 @@ import { MAX_IMPORTED_SITE_COUNT } from '../../structure/types';
 import type { SymmetryOperation } from '../../symmetry/operation';
 import { findSettingsBySymbol } from '../crystal/hermann-mauguin';
 import { addMoleculeBonds, type ListedBonds } from '../molecule-bonds';
+import { splitAdjacentFields } from '../text/fields';
 import { assertSiteCount, createNoAtomsError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
@@ -21,18 +22,21 @@ interface PdbRecords {
   spaceGroup: string;
   title: string;
   modelCount: number;
-  surplusCount: number;
+  excessAtomCount: number;
   hasUnappliedCopies: boolean;
 }
 
 const RECORD_NAME_PATTERN = /^\s*(ATOM|HETATM|CRYST1|SCALE[123]|MTRIX1|CONECT|TITLE|COMPND|MODEL|ENDMDL|END)(?![A-Z])/i;
 const SERIAL_WIDTH = 5;
+/** The zero-based columns of a, b, c, α, β and γ in CRYST1. */
+const CELL_FIELD_BOUNDARIES = [6, 15, 24, 33, 40, 47, 54];
+const CELL_DECIMAL_POINT_COLUMNS = [11, 20, 29, 37, 44, 51];
 
 function readCryst1(reader: LineReader, records: PdbRecords): void {
   const line = reader.getLine();
-  const hasColumns = [11, 20, 29, 37, 44, 51].every((column) => line[column] === '.');
+  const hasColumns = CELL_DECIMAL_POINT_COLUMNS.every((column) => line[column] === '.');
   const fields = hasColumns
-    ? [6, 15, 24, 33, 40, 47].map((start, index) => reader.getColumns(start, start + (index < 3 ? 9 : 7)))
+    ? CELL_FIELD_BOUNDARIES.slice(1).map((end, index) => reader.getColumns(CELL_FIELD_BOUNDARIES[index], end))
     : reader.readTokens().slice(1);
   if (fields.length < 6) throw createValueError(reader, 'six cell parameters', fields.join(' '));
   const [a, b, c, alpha, beta, gamma] = fields
@@ -52,16 +56,13 @@ function findLeadingSymbol(words: readonly string[]): string {
 /** Serial numbers run together from 10,000 on, so tokens are split from the right where they are too long. */
 function readSerials(reader: LineReader): string[] {
   const tokens = reader.getLine().trim().slice('CONECT'.length, 70).trim().split(/\s+/);
-  return tokens.flatMap((token) => {
-    const firstLength = token.length % SERIAL_WIDTH || SERIAL_WIDTH;
-    return [token.slice(0, firstLength), ...(token.slice(firstLength).match(/.{5}/g) ?? [])];
-  });
+  return tokens.flatMap((token) => splitAdjacentFields(token, SERIAL_WIDTH));
 }
 
 function readAtom(reader: LineReader, records: PdbRecords): void {
   // Past the limit, atoms are only counted for the message.
   if (records.atoms.length > MAX_IMPORTED_SITE_COUNT) {
-    records.surplusCount++;
+    records.excessAtomCount++;
     return;
   }
   const record = parseAtomRecord(reader);
@@ -88,7 +89,7 @@ function readRecords(text: string, { partIndex = 0, reportProgress }: ReadOption
     spaceGroup: '',
     title: '',
     modelCount: 0,
-    surplusCount: 0,
+    excessAtomCount: 0,
     hasUnappliedCopies: false,
   };
   let isInModel = false;
@@ -107,6 +108,7 @@ function readRecords(text: string, { partIndex = 0, reportProgress }: ReadOption
     } else if (name?.startsWith('SCALE')) {
       records.scaleRows[Number(name[5]) - 1] = reader.readTokens().slice(1, 5).map(parseNumber);
     } else if (name === 'MTRIX1') {
+      // Column 60 marks a copy whose atoms the file lists, and the identity has 1 as its first element.
       records.hasUnappliedCopies ||= reader.getColumns(59, 60) === '' && Number(reader.getColumns(10, 20)) !== 1;
     } else if (name === 'CONECT') {
       records.connections.push(readSerials(reader));
@@ -140,15 +142,15 @@ export function readPdb(text: string, options: ReadOptions = {}): FileContent {
   const records = readRecords(text, options);
   const { atoms, cell, spaceGroup } = records;
   if (atoms.length === 0) throw createNoAtomsError('PDB');
-  assertSiteCount(atoms.length + records.surplusCount);
-  const isCrystal = cell !== null && !isPlaceholderCell(cell) && !options.isAsymmetricUnitOnly;
+  assertSiteCount(atoms.length + records.excessAtomCount);
+  const hasCell = cell !== null && !isPlaceholderCell(cell) && !options.isAsymmetricUnitOnly;
   const symmetry = { hermannMauguinSymbol: spaceGroup || 'P 1' };
   // CrystalMaker writes the orientation of its view into SCALE, but its atoms in the standard frame.
   const scale = /^REMARK.*CrystalMaker/im.test(text.slice(0, 2000)) ? null : buildScale(records.scaleRows);
-  const frame = isCrystal ? { cell, symmetry, scale } : null;
+  const frame = hasCell ? { cell, symmetry, scale } : null;
   const { structure, notices = [] } = buildMacromolecule(atoms, frame);
   return {
-    structure: isCrystal ? structure : addMoleculeBonds(structure, listBonds(records)),
+    structure: hasCell ? structure : addMoleculeBonds(structure, listBonds(records)),
     title: records.title,
     hasBonds: true,
     parts: { kind: 'model', titles: Array<string>(records.modelCount).fill('') },

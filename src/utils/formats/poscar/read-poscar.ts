@@ -3,14 +3,15 @@ import { computeCellVolume, FULL_PERIODICITY } from '../../geometry/cell';
 import { IDENTITY_MATRIX, mapRows, multiplyMatrices, type Matrix3 } from '../../geometry/matrix';
 import { sumValues } from '../../numbers';
 import type { AxisFlags } from '../../structure/types';
-import { assertCellUsable, buildStructure, type AtomList } from '../crystal/file-cell';
+import { buildStructure, type AtomList } from '../atom-list';
+import { assertCellUsable } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
+import { isTrueFlag } from '../text/fields';
 import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
 import { TrajectoryEncoder } from '../trajectory';
 import type { FileContent, ReadOptions } from '../types';
-import { isTrueFlag } from '../xyz/comment-line';
 
 interface Header {
   readonly title: string;
@@ -101,12 +102,8 @@ function readHeader(reader: LineReader, hasTitle: boolean): Header {
 
 /** Some programs name the element after the coordinates. */
 function readTrailingElement(reader: LineReader): string {
-  const element = parseElementSymbol(
-    reader
-      .readTokens()
-      .find((token) => /^[!#]?[A-Z]/i.test(token))
-      ?.replace(/^[!#]/, '') ?? '',
-  );
+  const word = reader.readTokens().find((token) => /^[!#]?[A-Z]/i.test(token)) ?? '';
+  const element = parseElementSymbol(word.replace(/^[!#]/, ''));
   if (element) return element;
   throw createFileError(reader, 'file-missing-elements', 'VASP 4 file names no elements in its title or atom lines');
 }

@@ -1,7 +1,7 @@
 import { getFixedAxes } from '../../structure/fixed-axes';
 import { getMainElement } from '../../structure/structure';
 import type { Crystal } from '../../structure/types';
-import { convertToSingleLine, formatColumns, formatMobility, joinLines } from '../text/format';
+import { convertToSingleLine, formatColumns, formatMobility, joinLines } from '../text/fields';
 
 /** Writes VASP 5 with direct coordinates. Sites are grouped by element, in the order of first appearance. */
 export function writePoscar({ lattice, sites }: Crystal, title: string): string {

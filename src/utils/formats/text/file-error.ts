@@ -10,7 +10,7 @@ export interface FileLocation {
 
 const MAX_QUOTED_LENGTH = 40;
 
-function shortenValue(value: string): string {
+export function shortenValue(value: string): string {
   return value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value;
 }
 

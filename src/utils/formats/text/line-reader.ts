@@ -9,10 +9,11 @@ import {
 } from './file-error';
 import { parseNumber, scanNumber, type TextCursor } from './number';
 
+const SPACE = 0x20;
 const NO_BREAK_SPACE = 0xa0;
 
 export function isWhitespace(code: number): boolean {
-  return code <= 32 || code === NO_BREAK_SPACE;
+  return code <= SPACE || code === NO_BREAK_SPACE;
 }
 
 /**

@@ -6,6 +6,7 @@ export interface TextCursor {
   position: number;
 }
 
+const SPACE = 32;
 const PLUS = 43;
 const COMMA = 44;
 const MINUS = 45;
@@ -18,8 +19,9 @@ const LOWERCASE_BIT = 32;
 const EN_DASH = 0x2013;
 const UNICODE_MINUS = 0x2212;
 
-/** Powers up to 10²² are exact, so a number of up to 15 digits is rounded correctly. */
-const POWERS_OF_TEN = Float64Array.from({ length: 23 }, (_, exponent) => Number(`1e${exponent}`));
+/** Powers of ten up to this are exact, so a number of up to 15 digits is rounded correctly. */
+const MAX_EXACT_EXPONENT = 22;
+const POWERS_OF_TEN = Float64Array.from({ length: MAX_EXACT_EXPONENT + 1 }, (_, exponent) => Number(`1e${exponent}`));
 
 function isDigit(code: number): boolean {
   return code >= ZERO && code <= ZERO + 9;
@@ -66,9 +68,11 @@ export function scanNumber(cursor: TextCursor): number {
 
   cursor.position = position;
   let exponent = separatorIndex < 0 ? 0 : separatorIndex + 1 - position;
-  if (position < length && code > 32) exponent += scanExponent(cursor);
+  if (position < length && code > SPACE) exponent += scanExponent(cursor);
   const magnitude =
-    exponent <= 0 && exponent >= -22 ? mantissa / POWERS_OF_TEN[-exponent] : mantissa * Math.pow(10, exponent);
+    exponent <= 0 && exponent >= -MAX_EXACT_EXPONENT
+      ? mantissa / POWERS_OF_TEN[-exponent]
+      : mantissa * Math.pow(10, exponent);
   if (!(magnitude < Infinity)) return NaN;
   // Subtraction, unlike negation, turns "-0.000" into +0.
   return isNegative ? 0 - magnitude : magnitude;

@@ -1,7 +1,7 @@
 /** The key=value pairs on the second line of an extended XYZ frame. */
 import { FULL_PERIODICITY, type Periodicity } from '../../geometry/cell';
-import type { Matrix3 } from '../../geometry/matrix';
-import { readVector } from '../../geometry/vector';
+import { readMatrix, type Matrix3 } from '../../geometry/matrix';
+import { isTrueFlag } from '../text/fields';
 import { createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 
@@ -41,15 +41,11 @@ function splitArray(value: string): string[] {
   return value.split(/[\s,"'[\]{}]+/).filter(Boolean);
 }
 
-export function isTrueFlag(token: string): boolean {
-  return /^(\.?t|1)/i.test(token);
-}
-
 function parseVectors(reader: LineReader, value: string): Matrix3 {
   const tokens = splitArray(value);
   if (tokens.length !== 9) throw createValueError(reader, 'nine numbers in Lattice', value);
   const numbers = tokens.map((token) => reader.parseNumber(token, 'a number in Lattice'));
-  return [readVector(numbers, 0), readVector(numbers, 1), readVector(numbers, 2)];
+  return readMatrix(numbers);
 }
 
 function parsePeriodicity(value: string): Periodicity {

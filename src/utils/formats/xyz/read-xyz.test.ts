@@ -55,6 +55,11 @@ test('each frame of a trajectory of several chunks decodes with its own cell', (
   );
 });
 
+test('a degenerate cell in a later frame is refused', () => {
+  const text = '1\nLattice="4 0 0 0 4 0 0 0 4"\nAr 0 0 0\n1\nLattice="4 0 0 0 4 0 4 4 0"\nAr 0 0 0\n';
+  expect(() => readText(text)).toThrow(matchError('file-degenerate-cell'));
+});
+
 test('frames with different atoms are parts to choose from, not a trajectory', () => {
   const file = readText(`${WATER_XYZ}1\nneon\nNe 0 0 0\n`, '', { partIndex: 1 });
   expect([file.dataset, file.parts.titles[1], file.structure.sites.length]).toEqual([undefined, 'neon', 1]);

@@ -2,14 +2,16 @@
 import { IDENTITY_MATRIX } from '../../geometry/matrix';
 import { convertFixedAxes } from '../../structure/fixed-axes';
 import type { AxisFlags } from '../../structure/types';
-import { buildStructure, completeCell, type AtomList } from '../crystal/file-cell';
+import { buildStructure, type AtomList } from '../atom-list';
+import { assertCellUsable, completeCell } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
+import { isTrueFlag } from '../text/fields';
 import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
 import { TrajectoryEncoder } from '../trajectory';
 import type { FileContent, ImportNotice, ReadOptions } from '../types';
-import { isTrueFlag, parseCommentLine, PLAIN_HEADER, type FrameHeader } from './comment-line';
+import { parseCommentLine, PLAIN_HEADER, type FrameHeader } from './comment-line';
 
 interface Frame extends AtomList {
   readonly comment: string;
@@ -56,6 +58,7 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
     }
   }
   const cell = header.vectors && completeCell(header.vectors, header.periodicity, positions);
+  if (cell) assertCellUsable(cell.vectors, atomCount);
   // One flag stands for all three coordinates.
   const fixedAxes = fixedFlags.map(([x, y = x, z = x]): AxisFlags | null =>
     cell && header.isMobilityCartesian && (x !== y || x !== z)

@@ -3,7 +3,7 @@ import { convertFixedAxes, getFixedAxes } from '../../structure/fixed-axes';
 import { convertToCartesian, getMainElement } from '../../structure/structure';
 import type { AxisFlags, Site, Structure } from '../../structure/types';
 import { formatFixed } from '../../text/number-text';
-import { convertToSingleLine, formatColumns, formatFlag, formatMobility, joinLines } from '../text/format';
+import { convertToSingleLine, formatColumns, formatFlag, formatMobility, joinLines } from '../text/fields';
 
 function formatAtomLine(structure: Structure, site: Site): string {
   return getMainElement(site).padEnd(2) + formatColumns(convertToCartesian(structure, site.position), 8);

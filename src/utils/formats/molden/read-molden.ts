@@ -109,7 +109,7 @@ export function readMolden(text: string, options: ReadOptions = {}): FileContent
   const structure = createMolecule(createSites(sections.atoms), []);
   if (sections.names.has('sto')) return { structure, notices: [{ code: 'molden-slater-basis' }] };
   if (sections.orbitals.length === 0) {
-    // A frequency or optimisation file may have a basis without orbitals; otherwise the orbitals were cut off.
+    // A frequency or optimization file may have a basis without orbitals; otherwise the orbitals were cut off.
     const isComplete = !sections.names.has('gto') || sections.names.has('freq') || sections.names.has('geometries');
     if (!isComplete) throw createTruncationError(reader, 'orbitals in an [MO] section');
     return { structure, notices: [{ code: 'molden-no-orbitals' }] };

@@ -2,18 +2,18 @@
  * Gaussian cube files: two comment lines, the atom count and origin, three axes, the atoms, an orbital header if the
  * atom count is negative, and then the values. Lengths are in bohr, or in Å if a voxel count is negative.
  */
-import { computeDeterminant, mapRows, type Matrix3 } from '../geometry/matrix';
-import { AXES, computeLength, mapVector, scaleVector, type Vector3 } from '../geometry/vector';
-import type { ProgressReporter } from '../jobs/types';
-import { encodeCube } from '../orbitals/dataset-encoding';
-import { countPoints, type GridGeometry } from '../orbitals/grid';
-import { ANGSTROMS_PER_BOHR } from '../orbitals/units';
-import { createMolecule, createSite } from '../structure/structure';
-import type { Site } from '../structure/types';
-import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from './text/file-error';
-import { LineReader } from './text/line-reader';
-import { parseNumber } from './text/number';
-import type { FileContent, ReadOptions } from './types';
+import { computeDeterminant, scaleMatrix, type Matrix3 } from '../../geometry/matrix';
+import { AXES, computeLength, mapVector, scaleVector, type Vector3 } from '../../geometry/vector';
+import type { ProgressReporter } from '../../jobs/types';
+import { encodeCube } from '../../orbitals/dataset-encoding';
+import { countPoints, type GridGeometry } from '../../orbitals/grid';
+import { ANGSTROMS_PER_BOHR } from '../../orbitals/units';
+import { createMolecule, createSite } from '../../structure/structure';
+import type { Site } from '../../structure/types';
+import { assertSiteCount, createFileError, createNoAtomsError, createValueError } from '../text/file-error';
+import { LineReader } from '../text/line-reader';
+import { parseNumber } from '../text/number';
+import type { FileContent, ReadOptions } from '../types';
 
 const MAX_FIELD_COUNT = 10_000;
 const MAX_FLOAT32 = 3.4e38;
@@ -69,9 +69,7 @@ function readHeader(reader: LineReader): CubeHeader {
   const valuesPerPoint = reader.hasToken() ? Math.max(1, reader.readInteger('the number of values per point')) : 1;
   const axisRows = AXES.map(() => readAxis(reader));
   const angstromsPerUnit = axisRows.some(({ signedCount }) => signedCount < 0) ? 1 : ANGSTROMS_PER_BOHR;
-  const axes = mapRows([axisRows[0].step, axisRows[1].step, axisRows[2].step], (step) =>
-    scaleVector(step, angstromsPerUnit),
-  );
+  const axes = scaleMatrix([axisRows[0].step, axisRows[1].step, axisRows[2].step], angstromsPerUnit);
   assertIndependentAxes(reader, axes);
   return {
     description: comments.filter(Boolean).join(' · ').slice(0, MAX_DESCRIPTION_LENGTH),
@@ -135,7 +133,7 @@ function readFieldValues(
   return fieldValues;
 }
 
-/** Further numbers mean that the header does not describe the values, which would then be drawn scrambled. */
+/** Further numbers mean that the header does not describe the values, which would then be assigned to the wrong points. */
 function assertEndOfValues(reader: LineReader, valueCount: number): void {
   const hasMoreText = reader.hasToken() || reader.advanceToContentLine();
   if (!hasMoreText || Number.isNaN(parseNumber(reader.readToken()))) return;

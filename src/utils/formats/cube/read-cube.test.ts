@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { readText } from '../../../tests/support/file-samples';
-import { decodeField, readOrbitalFixture } from '../../../tests/support/orbital-fixtures';
-import { DomainError } from '../errors';
-import { readCube } from './cube';
+import { readText } from '../../../../tests/support/file-samples';
+import { decodeField, readOrbitalFixture } from '../../../../tests/support/orbital-fixtures';
+import { DomainError } from '../../errors';
+import { readCube } from './read-cube';
 
 const BOHR = 0.529177211;
 const CUBE_TEXT = `Title
@@ -36,33 +36,33 @@ function createRadialCube(getValue) {
 }
 
 describe('geometry', () => {
-  it('converts bohr to ångströms and keeps skewed axes', () => {
+  test('converts bohr to ångströms and keeps skewed axes', () => {
     const { structure, dataset } = readCube(CUBE_TEXT);
     expect(structure.sites[1].position).toEqual(matchVector([0, 1.4 * BOHR, -0.9 * BOHR]));
     expect(dataset.metadata.geometry.axes[1]).toEqual(matchVector([0.5 * BOHR, 2 * BOHR, 0]));
   });
 
-  it('reads all lengths in ångströms when a voxel count is negative', () => {
+  test('reads all lengths in ångströms when a voxel count is negative', () => {
     const { structure, dataset } = readCube(CUBE_TEXT.replace('2    1.0', '-2    1.0'));
     expect(structure.sites[1].position).toEqual([0, 1.4, -0.9]);
     expect(dataset.metadata.geometry).toMatchObject({ origin: [-1, -2, -3], dimensions: [2, 1, 3] });
   });
 
-  it.each(['\n', '\n\n'])('skips the blank lines %j before the comments', (blankLines) => {
+  test.each(['\n', '\n\n'])('skips the blank lines %j before the comments', (blankLines) => {
     expect(readText(blankLines + CUBE_TEXT).dataset).toEqual(readCube(CUBE_TEXT).dataset);
   });
 
-  it('reads atoms without the charge column', () => {
+  test('reads atoms without the charge column', () => {
     expect(readCube(CUBE_TEXT.replace('8    8.0', '8')).structure).toEqual(readCube(CUBE_TEXT).structure);
   });
 
-  it('leaves out ghost atoms', () => {
+  test('leaves out ghost atoms', () => {
     expect(readCube(CUBE_TEXT.replace('1    1.0', '0    0.0')).structure.sites).toHaveLength(1);
   });
 });
 
 describe('values', () => {
-  it.each([
+  test.each([
     ['CRLF line ends', (text) => text.replaceAll('\n', '\r\n')],
     ['CR line ends', (text) => text.replaceAll('\n', '\r')],
     ['tabs', (text) => text.replace(/ +/g, '\t')],
@@ -72,7 +72,7 @@ describe('values', () => {
     ['one value a line', (text) => text.replaceAll('E+00 ', 'E+00\n\n')],
   ])('reads a file with %s', (_, transform) => expect(readValues(transform(CUBE_TEXT))).toEqual(VALUES));
 
-  it('separates interleaved orbitals whose header spans lines', () => {
+  test('separates interleaved orbitals whose header spans lines', () => {
     const text = CUBE_TEXT.replace('2   -1.0', '-2   -1.0')
       .replace('3    0.0', '1    0.0')
       .replace('-0.9\n', '-0.9\n 3 20 21\n 22\n');
@@ -80,41 +80,41 @@ describe('values', () => {
     expect(readCube(text).dataset.metadata.fields.map(({ orbitalNumber }) => orbitalNumber)).toEqual([20, 21, 22]);
   });
 
-  it('separates the fields that the fifth number of line 3 declares', () => {
+  test('separates the fields that the fifth number of line 3 declares', () => {
     expect(readValues(CUBE_TEXT.replace('-3.0', '-3.0 3').replace('3    0.0', '1    0.0'), 2)).toEqual([3, -6]);
   });
 
-  it('restores a grid that spans several chunks', () => {
+  test('restores a grid that spans several chunks', () => {
     const values = Array.from({ length: 400_000 }, (_, index) => index);
     const text = `\n\n1 0 0 0\n40 1 0 0\n100 0 1 0\n100 0 0 1\n1 1 0 0 0\n${values.join(' ')}`;
     expect(readValues(text).every((value, index) => value === index)).toBe(true);
   });
 
-  it('says when a second cube follows the first', () => {
+  test('says when a second cube follows the first', () => {
     expect(readCube(CUBE_TEXT + CUBE_TEXT).notices).toEqual([{ code: 'cube-first-grid-only' }]);
   });
 });
 
 describe('initial isovalue', () => {
-  it('is 0.02 for a normalised orbital without an orbital header', () => {
+  test('is 0.02 for a normalized orbital without an orbital header', () => {
     const [field] = readCube(readOrbitalFixture('water-homo.cube')).dataset.metadata.fields;
     expect(field).toMatchObject({ isOrbital: true, isovalues: { initial: 0.02 } });
   });
 
-  it.each([1e-6, 1, 500])('encloses 85% of a Gaussian density of height %p', (height) => {
+  test.each([1e-6, 1, 500])('encloses 85% of a Gaussian density of height %p', (height) => {
     const [field] = readCube(createRadialCube((r2) => height * Math.exp(-r2 / 2))).dataset.metadata.fields;
     // The 85% quantile of χ² with three degrees of freedom is 5.317.
     expect(field.isovalues.initial / height).toBeCloseTo(Math.exp(-5.317 / 2), 1.7);
   });
 
-  it('stays positive when most of the grid is zero', () => {
+  test('stays positive when most of the grid is zero', () => {
     const [field] = readCube(createRadialCube((r2) => (r2 < 1 ? 3 : 0))).dataset.metadata.fields;
     expect(field.isovalues.initial).toBe(1.5);
   });
 });
 
 describe('invalid files', () => {
-  it.each([
+  test.each([
     ['a missing value', ' -6.0E+00', '', 'file-truncated'],
     ['an extra value', '-6.0E+00', '-6.0E+00 7.0', 'cube-extra-values'],
     ['NaN', '5.0E+00', 'NaN', 'file-invalid-value'],
@@ -128,7 +128,7 @@ describe('invalid files', () => {
     expect(() => readCube(CUBE_TEXT.replace(original, replacement))).toThrow(expect.objectContaining({ code }));
   });
 
-  it('gives a result or a typed error for any mutation', () => {
+  test('gives a result or a typed error for any mutation', () => {
     const insertions = fc.constantFrom('', '0', '-', '9999', 'e300', '\n', ' ', 'x');
     const property = fc.property(fc.nat(CUBE_TEXT.length), fc.nat(12), insertions, (start, length, insertion) => {
       try {

@@ -1,4 +1,4 @@
-/** Columns, flags and lines, as the file writers print them. */
+/** The columns, flags and lines that several formats share. */
 import { formatFixed } from '../../text/number-text';
 
 /** Writes each value after a space, in aligned columns. */
@@ -22,4 +22,18 @@ export function formatFlag(value: boolean): string {
 /** Writes, each after a space, T for a coordinate that may move and F for a fixed one. */
 export function formatMobility(fixedFlags: readonly boolean[]): string {
   return fixedFlags.map((isFixed) => ` ${formatFlag(!isFixed)}`).join('');
+}
+
+/** Reads "T", "True", ".TRUE." or "1". */
+export function isTrueFlag(token: string): boolean {
+  return /^(\.?t|1)/i.test(token);
+}
+
+/** Splits a token in which right-aligned fields of `width` columns have run together: "99100" is "99" and "100". */
+export function splitAdjacentFields(token: string, width: number): string[] {
+  const fields: string[] = [];
+  for (let end = token.length % width || width; end <= token.length; end += width) {
+    fields.push(token.slice(Math.max(0, end - width), end));
+  }
+  return fields;
 }

@@ -5,7 +5,7 @@ import { decodeField, readOrbitalFixture } from '../../../../tests/support/orbit
 import { DomainError } from '../../errors';
 import { evaluateAtPoint } from '../../orbitals/evaluate';
 import { collectPrimitives } from '../../orbitals/primitives';
-import { readMolden } from '.';
+import { readMolden } from './read-molden';
 
 /** H₂ in a general orientation, with one s, p, d, f and g shell on each atom, and three of its orbitals. */
 const SPHERICAL_TEXT = readOrbitalFixture('hydrogen-spherical.molden');
@@ -74,28 +74,28 @@ function listCartesianFactors(runs) {
   });
 }
 
-describe('normalisation conventions', () => {
+describe('normalization conventions', () => {
   const orcaSigns = [...new Array(14).fill(1), -1, -1, 1, 1, 1, 1, 1, -1, -1, -1, -1];
 
-  it('matches PySCF for spherical shells up to g', () => expectValues(SPHERICAL_TEXT, SPHERICAL_VALUES));
+  test('matches PySCF for spherical shells up to g', () => expectValues(SPHERICAL_TEXT, SPHERICAL_VALUES));
 
-  it('matches PySCF for Cartesian shells up to g', () => expectValues(CARTESIAN_TEXT, CARTESIAN_VALUES));
+  test('matches PySCF for Cartesian shells up to g', () => expectValues(CARTESIAN_TEXT, CARTESIAN_VALUES));
 
-  it('reads primitive norms folded into the contraction, as Psi4 before 1.0 and xtb write them', () => {
+  test('reads primitive norms folded into the contraction, as Psi4 before 1.0 and xtb write them', () => {
     expectValues(foldPrimitiveNorms(SPHERICAL_TEXT), SPHERICAL_VALUES);
   });
 
-  it("reads ORCA's signs of f and g functions", () => {
+  test("reads ORCA's signs of f and g functions", () => {
     expectValues(scaleCoefficients(foldPrimitiveNorms(SPHERICAL_TEXT), orcaSigns), SPHERICAL_VALUES);
   });
 
-  it("takes ORCA's signs from the title where a single atom cannot reveal them", () => {
+  test("takes ORCA's signs from the title where a single atom cannot reveal them", () => {
     const atom = '[Atoms] AU\nNe 1 10 0 0 0\n[GTO]\n1 0\nf 1 1.0\n0.9 1.0\n[7F]\n[MO]\nEne= 0\n1 0.6\n6 0.8\n7 0\n';
     const orcaAtom = `[Title]\nMolden file created by orca_2mkl\n${atom.replace('0.8', '-0.8')}`;
     expectValues(orcaAtom, evaluateOrbitals(atom));
   });
 
-  it.each([
+  test.each([
     ['Turbomole', '1/3×6 1/15×10 1/105×15'],
     ['CFOUR', '1/3×3 1/1×3 1/15×3 1/3×6 1/1×1 1/105×3 1/15×6 1/9×3 1/3×3'],
     ['Psi4 1.3', '1/1×3 3/1×3 1/1×3 5/1×6 15/1×1 1/1×3 7/1×6 35/3×3 35/1×3'],
@@ -104,25 +104,25 @@ describe('normalisation conventions', () => {
     expectValues(scaleCoefficients(CARTESIAN_TEXT, factors), CARTESIAN_VALUES);
   });
 
-  it('normalises contractions that the file leaves unnormalised', () => {
+  test('normalizes contractions that the file leaves unnormalized', () => {
     expectValues(
       scaleContractions(SPHERICAL_TEXT, () => 1.7),
       SPHERICAL_VALUES,
     );
   });
 
-  it('keeps unnormalised contractions when the orbitals refer to them', () => {
+  test('keeps unnormalized contractions when the orbitals refer to them', () => {
     const doubledContractions = scaleContractions(SPHERICAL_TEXT, () => 2);
     expectValues(scaleCoefficients(doubledContractions, [0.5]), SPHERICAL_VALUES);
   });
 
-  it('refuses orbitals that no convention makes orthonormal', () => {
+  test('refuses orbitals that no convention makes orthonormal', () => {
     expectError(scaleCoefficients(SPHERICAL_TEXT, [1.2]), 'orbitals-not-orthonormal');
   });
 });
 
 describe('file variants', () => {
-  it.each([
+  test.each([
     ['CRLF line ends', (text) => text.replaceAll('\n', '\r\n')],
     ['CR line ends', (text) => text.replaceAll('\n', '\r')],
     ['tabs', (text) => text.replace(/ +/g, '\t')],
@@ -142,49 +142,49 @@ describe('file variants', () => {
     ['overflowed indices', (text) => replaceCoefficients(text, (n, value) => `${n > 9 ? '***' : n} ${value}`)],
   ])('reads a file with %s', (_, transform) => expectValues(transform(SPHERICAL_TEXT), SPHERICAL_VALUES));
 
-  it('reads sparse coefficients with three decimals', () => {
+  test('reads sparse coefficients with three decimals', () => {
     const text = replaceCoefficients(SPHERICAL_TEXT, (n, value) =>
       Math.abs(value) < 1e-3 ? '' : `${n} ${value.toFixed(3)}`,
     );
     expectValues(text, SPHERICAL_VALUES, 2);
   });
 
-  it('reads coordinates in ångströms', () => {
+  test('reads coordinates in ångströms', () => {
     const atoms = '[Atoms] Angs\nH 1 1 0.1 -0.05 0.08\nH 2 1 0.62 0.41 0.37\n';
     expectValues(SPHERICAL_TEXT.replace(/\[Atoms\][^[]*/, atoms), SPHERICAL_VALUES);
   });
 
-  it('reads an sp shell as an s and a p shell', () => {
+  test('reads an sp shell as an s and a p shell', () => {
     const createFile = (shells) => `[Atoms] AU\nC 1 6 0 0 0\n[GTO]\n1 0\n${shells}\n[MO]\nEne= 0\n1 0.6\n3 0.8\n`;
     const separateValues = evaluateOrbitals(createFile('s 2 1.0\n3 -0.1\n0.5 0.9\np 2 1.0\n3 0.2\n0.5 0.7'));
     expectValues(createFile('sp 2 1.0\n3 -0.1 0.2\n0.5 0.9 0.7'), separateValues);
   });
 
-  it('reads energies in eV, occupations and spins', () => {
+  test('reads energies in eV, occupations and spins', () => {
     const { levels } = readMolden(WATER_TEXT + WATER_TEXT.split('[MO]')[1].replaceAll('Alpha', 'Beta')).dataset
       .metadata;
     expect(levels[11]).toEqual({ energyEv: expect.closeTo(-10.646, 3), occupation: 2, spin: 'beta', symmetry: 'A' });
   });
 
-  it('takes the element from its name when a core potential lowers the nuclear charge', () => {
+  test('takes the element from its name when a core potential lowers the nuclear charge', () => {
     const { structure } = readMolden(WATER_TEXT.replace(/O +1 +8/, 'O 1 6'));
     expect(structure.sites[0].species[0].element).toBe('O');
   });
 
-  it.each(['H', 'GHOST-H', 'X-H', 'Gh(H)', 'Bq'])('keeps the functions of ghost atom %s but not the atom', (name) => {
+  test.each(['H', 'GHOST-H', 'X-H', 'Gh(H)', 'Bq'])('keeps the functions of ghost atom %s but not the atom', (name) => {
     const text = SPHERICAL_TEXT.replace(/H +2 +1/, `${name} 2 0`);
     expect(readMolden(text).structure.sites).toHaveLength(1);
     expectValues(text, SPHERICAL_VALUES);
   });
 
-  it('reads the atoms of a file without orbitals, and says so', () => {
+  test('reads the atoms of a file without orbitals, and says so', () => {
     const { structure, dataset, notices } = readMolden(WATER_TEXT.split('[GTO]')[0]);
     expect([structure.sites.length, dataset, notices]).toEqual([3, undefined, [{ code: 'molden-no-orbitals' }]]);
   });
 });
 
 describe('invalid files', () => {
-  it.each([
+  test.each([
     ['an unknown element', /H( +2 +1)/, 'Xx$1', 'file-unknown-element', { line: 5 }],
     ['no unit', ' (AU)', '', 'molden-unknown-unit', { line: 3 }],
     ['an unknown shell type', ' p    3', ' q    3', 'file-invalid-value', { value: 'q' }],
@@ -198,7 +198,7 @@ describe('invalid files', () => {
     expectError(WATER_TEXT.replace(pattern, replacement), code, details);
   });
 
-  it('gives a result or a typed error for any mutation', () => {
+  test('gives a result or a typed error for any mutation', () => {
     const insertions = fc.constantFrom('', '0', '-', '9999', 'e300', '\n', '[', '=', ' ', '*');
     const property = fc.property(fc.nat(WATER_TEXT.length), fc.nat(40), insertions, (start, length, insertion) => {
       try {
