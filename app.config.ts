@@ -42,7 +42,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-font',
     'expo-asset',
-    './left-to-right.config.js',
+    './android-activity.config.js',
+    './android-manifest.config.js',
     ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
     [
       'expo-speech-recognition',
