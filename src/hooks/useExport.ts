@@ -1,9 +1,10 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useServices } from '../../context/services';
 import { getTargetFileName, type ExportTarget } from '../data/export-options';
+import type { SharedFile } from '../data/services/files';
 import { writeStructureFile } from '../utils/formats/write-structure-file';
 import { MAX_BUILT_SITE_COUNT, type Structure } from '../utils/structure/types';
+import { useFileSharing } from './useFileSharing';
 
 export interface ExportState {
   readonly isSharing: boolean;
@@ -21,31 +22,26 @@ export function useExport(
   structure: Structure,
   capturePng: () => Promise<Uint8Array>,
 ): ExportState {
-  const { files } = useServices();
-  const [isSharing, setIsSharing] = useState(false);
+  const { isSharing, shareFile } = useFileSharing();
   const [error, setError] = useState<unknown>(null);
-  const isSharingRef = useRef(false);
 
-  async function shareExport(target: ExportTarget): Promise<boolean> {
-    if (isSharingRef.current) return false;
-    isSharingRef.current = true;
-    setIsSharing(true);
+  async function buildFile(target: ExportTarget): Promise<SharedFile> {
     setError(null);
     // Writing 50,000 sites takes 0.3 s on Hermes, so the busy button has to reach the screen first.
     if (structure.sites.length > MAX_BUILT_SITE_COUNT) await new Promise(requestAnimationFrame);
+    return {
+      name: getTargetFileName(projectName, target),
+      mimeType: target === 'png' ? 'image/png' : STRUCTURE_MIME_TYPE,
+      content: target === 'png' ? await capturePng() : writeStructureFile(structure, target, projectName),
+    };
+  }
+
+  async function shareExport(target: ExportTarget): Promise<boolean> {
     try {
-      await files.shareFile({
-        name: getTargetFileName(projectName, target),
-        mimeType: target === 'png' ? 'image/png' : STRUCTURE_MIME_TYPE,
-        content: target === 'png' ? await capturePng() : writeStructureFile(structure, target, projectName),
-      });
-      return true;
+      return await shareFile(() => buildFile(target));
     } catch (shareError) {
       setError(shareError);
       return false;
-    } finally {
-      isSharingRef.current = false;
-      setIsSharing(false);
     }
   }
 
