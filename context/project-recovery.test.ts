@@ -41,9 +41,10 @@ test.each([
   `UPDATE projects SET display = '{"mode":"ribbon"}'`,
   `UPDATE bases SET structure = '{"sites":['`,
   `UPDATE bases SET structure = '{}'`,
+  `UPDATE datasets SET metadata = '{"frameCount"'`,
 ])('the structure still opens after %s', async (statement) => {
   const { store, actions, connection, readStoredProject } = createTestStore();
-  actions.createProject(createPresetDraft('FCC'));
+  actions.createProject({ ...createPresetDraft('FCC'), dataset });
   await actions.refreshProjects();
   await connection.execAsync(statement);
   expect((await readStoredProject()).structure).toEqual(store.getState().document.structure);

@@ -43,3 +43,12 @@ test('a damaged thumbnail leaves its row in the list', async () => {
   await renderApp({ connection });
   expect(await screen.findByLabelText(/^Rock salt/)).toBeOnTheScreen();
 });
+
+test('a damaged saved result can be deleted', async () => {
+  const { connection } = await renderApp({ url: '/analysis', projects });
+  await connection.execAsync(`INSERT INTO analysis_results SELECT id, 'a', 'xrd', '', 0, '{"desc', '' FROM projects`);
+  await pressControl(/^Saved results/);
+  await pressControl(/^Delete XRD/);
+  await pressControl('Delete');
+  expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
+});

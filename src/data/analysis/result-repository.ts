@@ -1,7 +1,8 @@
 import type { SqlConnection } from '../database/connection';
 import type { SavedResult, SavedResultSummary } from './saved-result';
 
-const SUMMARY_COLUMNS = `id, tool, json_extract(params, '$.description') AS description,
+/** A damaged result is still listed, so that it can be deleted and hides no other. */
+const SUMMARY_COLUMNS = `id, tool, iif(json_valid(params), params ->> '$.description', 'damaged') AS description,
   structure_hash AS sourceHash, created_at AS createdAt`;
 
 /** Newest first. */

@@ -2,9 +2,10 @@ import type { DatasetKind } from '../../utils/structure/dataset';
 import type { DatasetHeader } from '../projects/types';
 import type { SqlConnection } from './connection';
 
+/** Leaves out a dataset with damaged metadata, which is no reason to withhold the structure. */
 export async function readDatasetHeaders(sql: SqlConnection, projectId: string): Promise<DatasetHeader[]> {
   const rows = await sql.getAllAsync<DatasetHeader<string>>(
-    'SELECT id, kind, metadata, chunk_count AS chunkCount FROM datasets WHERE project_id = ?',
+    'SELECT id, kind, metadata, chunk_count AS chunkCount FROM datasets WHERE project_id = ? AND json_valid(metadata)',
     [projectId],
   );
   return rows.map((row) => ({ ...row, metadata: JSON.parse(row.metadata) }));
