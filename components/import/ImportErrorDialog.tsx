@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getErrorText } from '../../src/data/error-text';
+import { isWorkerFailure } from '../../src/data/worker/compute-client';
 import { usePickFile } from '../../src/hooks/useImport';
 import { DomainError, hasErrorCode } from '../../src/utils/errors';
 import type { ImportSelection } from '../../src/utils/formats/types';
@@ -21,7 +22,7 @@ function findRemedy({ error, onRetry, onShowParts }: ImportErrorDialogProps): La
   if (hasErrorCode(error, 'file-cell-too-large')) {
     return { label: 'Open asymmetric unit', onPress: () => onRetry({ isAsymmetricUnitOnly: true }) };
   }
-  const isFileAtFault = error instanceof DomainError && !error.code.startsWith('worker-');
+  const isFileAtFault = error instanceof DomainError && !isWorkerFailure(error);
   if (!isFileAtFault) return { label: 'Try again', onPress: () => onRetry({}) };
   return onShowParts ? { label: 'Choose another structure', onPress: onShowParts } : null;
 }

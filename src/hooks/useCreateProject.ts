@@ -6,8 +6,8 @@ import { useProjectActions } from './useProject';
 
 /** Shows the Workspace tab, closing any full-screen route above the tabs. */
 export function navigateToWorkspace(): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate('/workspace');
+  if (router.canDismiss()) router.dismissTo('/workspace');
+  else router.navigate('/workspace');
 }
 
 /**

@@ -39,7 +39,9 @@ async function readTextChunks(file: SourceFile): Promise<string[]> {
   return chunks;
 }
 
+/** Unmounting ends the request, which a root that Android has recreated would otherwise import again. */
 export function useImportRequest(): ImportRequest | null {
+  useEffect(() => clearImportRequest, []);
   return useStore(importRequestStore, (state) => state.request);
 }
 

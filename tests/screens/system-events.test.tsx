@@ -4,11 +4,13 @@ import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
 import { ComputeHost } from '../../components/shell/ComputeHost';
 import { ServicesProvider } from '../../context/services';
+import { injectWriteFailures } from '../../dev/failing-database';
 import { ChunkedChannel } from '../../src/data/worker/chunked-channel';
 import { WebViewComputeClient } from '../../src/data/worker/webview-compute-client';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
 import { createPresetDraft } from '../support/presets';
-import { pressControl, renderApp } from '../support/render-app';
+import { mountRoot, pressControl, renderApp } from '../support/render-app';
+import { createSqliteConnection } from '../support/sqlite-connection';
 
 const KEYBOARD_HEIGHT = 300;
 
@@ -87,6 +89,23 @@ test('jobs still run after the root view has been recreated', async () => {
     unmount();
   }
   expect(onResult.mock.calls).toEqual([['first'], ['second']]);
+});
+
+test('the database is not opened again after the root view has been recreated', async () => {
+  const connectDatabase = jest.fn(async () => createSqliteConnection());
+  const { services } = await renderApp({ services: { connectDatabase } });
+  screen.unmount();
+  await mountRoot(services);
+  expect(connectDatabase).toHaveBeenCalledTimes(1);
+});
+
+test('a project that could not be saved is still there after the root view has been recreated', async () => {
+  const { services } = await renderApp({ connection: injectWriteFailures(createSqliteConnection(), () => true) });
+  await pressControl('New crystal');
+  await pressControl('Create crystal');
+  screen.unmount();
+  await mountRoot(services);
+  expect(await screen.findByLabelText(/^Aluminium,/)).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

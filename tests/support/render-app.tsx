@@ -22,6 +22,13 @@ interface RenderOptions {
   connection?: ReturnType<typeof createSqliteConnection>;
 }
 
+/** A second call with the same `services` is what Android does when it recreates its activity. */
+export async function mountRoot(services: Services, url = '/') {
+  const wrapper = ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>;
+  renderRouter('./app', { initialUrl: url, wrapper });
+  await act(() => jest.advanceTimersByTimeAsync(50));
+}
+
 /** Renders the real routes on the native component tree, with an in-memory database and stand-in services. */
 export async function renderApp({
   url = '/',
@@ -53,9 +60,7 @@ export async function renderApp({
     ...createSpeechStandIns(behaviorStore),
     ...overrides,
   };
-  const wrapper = ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>;
-  renderRouter('./app', { initialUrl: url, wrapper });
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await mountRoot(services, url);
   const setBehavior = (change: Partial<StandInBehavior>) => act(async () => behaviorStore.setState(change));
   return { services, connection, setBehavior };
 }
@@ -68,4 +73,10 @@ export async function pressControl(label: string | RegExp) {
 
 export async function typeIntoField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Presses a control twice before React renders again, which is the fastest double tap that a phone can deliver. */
+export async function pressControlTwice(label: string | RegExp) {
+  const control = (await screen.findAllByLabelText(label)).at(-1);
+  await act(async () => [1, 2].forEach(() => fireEvent.press(control)));
 }
