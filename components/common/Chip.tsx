@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyles, SCREEN_MARGIN, TOUCH_TARGET } from '../../context/theme';
@@ -64,6 +64,12 @@ export function ChipRow(props: ScrollViewProps & { ref?: Ref<ScrollView> }): Rea
   );
 }
 
+/** Shows all of its chips, on as many lines as they need. */
+export function ChipGrid({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return <View style={styles.grid}>{children}</View>;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
@@ -79,6 +85,7 @@ const useStyles = createStyles(({ colors }) => ({
   chipWithIcon: { paddingLeft: 9, paddingRight: 10, gap: 4 },
   selected: { backgroundColor: colors.primary },
   label: { flexShrink: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   rowContent: { paddingHorizontal: SCREEN_MARGIN, gap: 6 },
 }));

@@ -23,11 +23,12 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, action, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const isLow = useIsLowLayout();
+  const isFailure = icon === ICONS.warning;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       {!isLow && (
-        <View style={styles.badge}>
-          <Icon path={icon} size={32} color="onPrimaryContainer" />
+        <View style={[styles.badge, isFailure && styles.failureBadge]}>
+          <Icon path={icon} size={32} color={isFailure ? 'error' : 'onPrimaryContainer'} />
         </View>
       )}
       <AppText variant="sheetTitle" role="heading" style={styles.text}>
@@ -67,6 +68,7 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.primaryContainer,
   },
+  failureBadge: { backgroundColor: colors.errorContainer },
   text: { maxWidth: 340, textAlign: 'center' },
   action: { marginTop: 12, minWidth: 180, paddingHorizontal: 20 },
 }));

@@ -3,11 +3,15 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIDE_PANEL_WIDTH } from '../../context/theme';
+import { useIsLowLayout } from '../../src/hooks/useIsLowLayout';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { useKeyboardHeight } from '../../src/hooks/useKeyboardHeight';
 import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
 import { SurfaceBody, SurfaceHeader, type SurfaceBodyProps, type SurfaceHeaderProps } from './SurfaceContent';
+
+/** On a phone on its side, this leaves the structure or the plot beside the panel in full view. */
+const LOW_SIDE_PANEL_WIDTH = 344;
 
 /** How far a panel reaches in from the bottom and right edges of the window, keyboard included. */
 export interface CoveredArea {
@@ -43,7 +47,7 @@ function OpenPanel({
   const keyboardHeight = useKeyboardHeight();
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const sideWidth = SIDE_PANEL_WIDTH + insets.right;
+  const sideWidth = (useIsLowLayout() ? LOW_SIDE_PANEL_WIDTH : SIDE_PANEL_WIDTH) + insets.right;
   const bottom = (isWide ? 0 : sheetHeight) + keyboardHeight;
   const right = isWide ? sideWidth : 0;
   const reportCover = useEffectEvent((area: CoveredArea) => onCoverChange?.(area));

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useInvalidFields } from '../../src/hooks/useInvalidFields';
 import { AXES, mapVector, type Vector3 } from '../../src/utils/geometry/vector';
 import { crystalFormSchema, MAX_MILLER_INDEX } from '../../src/utils/scene/display-settings';
 import { AppText } from '../common/AppText';
@@ -12,12 +13,12 @@ const INDEX_NAMES = ['h', 'k', 'l'];
 
 export function NewFormRow({ onAdd }: { readonly onAdd: (indices: Vector3) => void }): ReactElement {
   const [indices, setIndices] = useState<Vector3>([1, 1, 0]);
-  const [invalidAxes, setInvalidAxes] = useState<readonly number[]>([]);
+  const { hasInvalidField, markValid, markInvalid } = useInvalidFields();
   const isZero = !crystalFormSchema.shape.indices.safeParse(indices).success;
 
   function changeIndex(axis: number, value: number): void {
     setIndices(mapVector(indices, (index, indexAxis) => (indexAxis === axis ? value : index)));
-    setInvalidAxes(invalidAxes.filter((invalidAxis) => invalidAxis !== axis));
+    markValid(axis);
   }
 
   return (
@@ -33,7 +34,7 @@ export function NewFormRow({ onAdd }: { readonly onAdd: (indices: Vector3) => vo
             minimum={-MAX_MILLER_INDEX}
             maximum={MAX_MILLER_INDEX}
             onChange={(value) => changeIndex(axis, value)}
-            onInvalid={() => setInvalidAxes([...invalidAxes, axis])}
+            onInvalid={() => markInvalid(axis)}
             style={styles.field}
           />
         ))}
@@ -41,7 +42,7 @@ export function NewFormRow({ onAdd }: { readonly onAdd: (indices: Vector3) => vo
           label="Add form"
           icon={ICONS.plus}
           variant="tonal"
-          isDisabled={isZero || invalidAxes.length > 0}
+          isDisabled={isZero || hasInvalidField}
           onPress={() => onAdd(indices)}
           style={styles.button}
         />

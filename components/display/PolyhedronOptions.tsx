@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { CenterChoice } from '../../src/utils/scene/bonding-summary';
 import type { DisplaySettings } from '../../src/utils/scene/display-settings';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
+import { Chip, ChipGrid } from '../common/Chip';
 import { ICONS } from '../common/icons';
 import { SwitchRow } from '../common/SwitchRow';
 import type { DisplaySectionProps } from './types';
@@ -39,7 +39,7 @@ export function PolyhedronOptions({ display, onChange, centers }: PolyhedronOpti
         onChange={(showPolyhedra) => onChange({ showPolyhedra })}
       />
       {display.showPolyhedra && display.mode !== 'spaceFill' && centers.length > 0 && (
-        <View style={styles.centers}>
+        <ChipGrid>
           <AppText variant="secondary" style={styles.caption}>
             Around
           </AppText>
@@ -60,13 +60,12 @@ export function PolyhedronOptions({ display, onChange, centers }: PolyhedronOpti
               onPress={() => onChange({ polyhedronCenters: null })}
             />
           )}
-        </View>
+        </ChipGrid>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  centers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   caption: { marginRight: 4 },
 });

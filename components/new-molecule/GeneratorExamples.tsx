@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../context/theme';
 import { AppText } from '../common/AppText';
-import { Chip } from '../common/Chip';
+import { Chip, ChipGrid } from '../common/Chip';
 
 const EXAMPLES = [
   { title: 'A formula lists its isomers', texts: ['C₄H₁₀O', 'C₆H₁₄', 'C₃H₆O'] },
@@ -17,11 +17,11 @@ export function GeneratorExamples({ onSelect }: { onSelect: (text: string) => vo
       {EXAMPLES.map(({ title, texts }) => (
         <View key={title}>
           <AppText variant="secondary">{title}</AppText>
-          <View style={styles.chips}>
+          <ChipGrid>
             {texts.map((text) => (
               <Chip key={text} label={text} onPress={() => onSelect(text)} />
             ))}
-          </View>
+          </ChipGrid>
         </View>
       ))}
     </View>
@@ -30,5 +30,4 @@ export function GeneratorExamples({ onSelect }: { onSelect: (text: string) => vo
 
 const styles = StyleSheet.create({
   examples: { padding: SCREEN_MARGIN, gap: 14 },
-  chips: { marginTop: 2, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });

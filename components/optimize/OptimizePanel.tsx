@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useOptimization } from '../../src/hooks/useOptimization';
 import { Button } from '../common/Button';
+import { FieldRow } from '../common/FieldRow';
 import { Panel, type CoveredArea } from '../common/Panel';
 import { SwitchRow } from '../common/SwitchRow';
 import { EnergyCard } from './EnergyCard';
@@ -23,20 +23,19 @@ export function OptimizePanel({ onClose, onCoverChange }: OptimizePanelProps): R
   const hasReadout = isRunning || (snapshot !== null && snapshot.scope.freeAtomCount > 0);
 
   const footer = (
-    <View style={styles.actions}>
+    <FieldRow weights={[3, 2]}>
       <Button
         label="Optimise again"
         variant="tonal"
         isDisabled={isRunning}
         onPress={() => startRun(releasesFramework)}
-        style={styles.runButton}
       />
       {isRunning ? (
-        <Button label="Cancel" variant="neutral" onPress={cancelRun} style={styles.endButton} />
+        <Button label="Cancel" variant="neutral" onPress={cancelRun} />
       ) : (
-        <Button label="Done" onPress={onClose} style={styles.endButton} />
+        <Button label="Done" onPress={onClose} />
       )}
-    </View>
+    </FieldRow>
   );
   return (
     <Panel title="Optimise" isModal={false} onClose={onClose} onCoverChange={onCoverChange} footer={footer}>
@@ -54,9 +53,3 @@ export function OptimizePanel({ onClose, onCoverChange }: OptimizePanelProps): R
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: 8 },
-  runButton: { flex: 3 },
-  endButton: { flex: 2 },
-});

@@ -6,11 +6,12 @@ import {
   changeRecipeElement,
   changeRecipeSetting,
   changeRecipeSystem,
+  createPresetDisplay,
   createRecipe,
   suggestRecipeName,
   type CrystalRecipe,
 } from '../../src/data/presets/crystal-recipe';
-import { getPreset } from '../../src/data/presets/presets';
+import { getPreset, type Preset } from '../../src/data/presets/presets';
 import { findNameError } from '../../src/data/projects/project';
 import { useCreateProject } from '../../src/hooks/useCreateProject';
 import type { CellParameters } from '../../src/utils/geometry/cell';
@@ -27,7 +28,7 @@ import { Panel } from '../common/Panel';
 import { TextField } from '../common/TextField';
 import { CellFields, describeVolumeAndDensity } from '../lattice/CellFields';
 import { SpaceGroupFields } from '../lattice/SpaceGroupFields';
-import { PresetPicker } from './PresetPicker';
+import { BlankLatticeChip, PresetPicker } from './PresetPicker';
 
 function tryBuildCrystal(recipe: CrystalRecipe): { crystal?: Crystal; errorText?: string } {
   try {
@@ -62,9 +63,15 @@ export function NewCrystalPanel({ onClose }: { onClose: () => void }): ReactElem
   function handleCreate(): void {
     if (!crystal) return;
     onClose();
-    createProject({ name, source: recipe.elements.length === 0 ? 'blank' : 'preset', structure: crystal });
+    createProject({
+      name,
+      source: recipe.elements.length === 0 ? 'blank' : 'preset',
+      structure: crystal,
+      display: createPresetDisplay(recipe.preset, crystal),
+    });
   }
 
+  const presetProps = { preset: recipe.preset, onChange: (preset: Preset) => replaceRecipe(createRecipe(preset)) };
   const hasTypedText = typedName !== null || cellStatus !== 'untouched';
   const hasOneElement = recipe.elements.length === 1;
   const elementFields = recipe.elements.map((symbol, index) => (
@@ -95,8 +102,13 @@ export function NewCrystalPanel({ onClose }: { onClose: () => void }): ReactElem
   );
   return (
     <>
-      <Panel title="New crystal" onClose={hasTypedText ? () => setIsConfirmingClose(true) : onClose} footer={footer}>
-        <PresetPicker preset={recipe.preset} onChange={(preset) => replaceRecipe(createRecipe(preset))} />
+      <Panel
+        title="New crystal"
+        headerAction={<BlankLatticeChip {...presetProps} />}
+        onClose={hasTypedText ? () => setIsConfirmingClose(true) : onClose}
+        footer={footer}
+      >
+        <PresetPicker {...presetProps} />
         <FieldRow weights={[2, 1]}>
           <TextField label="Name" value={name} onChange={setTypedName} error={nameError} selectTextOnFocus />
           {hasOneElement && elementFields[0]}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '../../context/theme';
 import { buildRecipeCrystal, createPresetDisplay, createRecipe } from '../../src/data/presets/crystal-recipe';
-import { PRESET_CATEGORIES, PRESETS, type Preset } from '../../src/data/presets/presets';
+import { getPreset, PRESET_CATEGORIES, PRESETS, type Preset } from '../../src/data/presets/presets';
 import { buildThumbnail } from '../../src/utils/scene/thumbnail';
 import { AppText } from '../common/AppText';
 import { Chip, ChipRow } from '../common/Chip';
@@ -34,6 +34,13 @@ export const PresetThumbnail = memo(function PresetThumbnail({
   return <StructureThumbnail thumbnail={thumbnail} size={size} hasTile={hasTile} />;
 });
 
+/** Stands beside the panel's title, since a fifth category would be out of sight on a narrow phone. */
+export function BlankLatticeChip({ preset, onChange }: PresetPickerProps): ReactElement {
+  const blankPreset = getPreset('Blank lattice');
+  const isSelected = preset === blankPreset;
+  return <Chip label="Blank" isSelected={isSelected} onPress={() => !isSelected && onChange(blankPreset)} />;
+}
+
 export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElement {
   const styles = useStyles();
   const listPresets = (category: Preset['category']): Preset[] =>
@@ -41,10 +48,10 @@ export function PresetPicker({ preset, onChange }: PresetPickerProps): ReactElem
   return (
     <View style={styles.picker}>
       <ChipRow>
-        {[...PRESET_CATEGORIES, null].map((category) => (
+        {PRESET_CATEGORIES.map((category) => (
           <Chip
             key={category}
-            label={category ?? 'Blank'}
+            label={category}
             isSelected={category === preset.category}
             onPress={() => category !== preset.category && onChange(listPresets(category)[0])}
           />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { useWorkspaceActions, useWorkspaceState } from '../../src/hooks/useWorkspace';
 import { convertToSubscripts } from '../../src/utils/structure/composition';
 import {
@@ -9,7 +10,7 @@ import {
   MOLECULAR_ADSORBATES,
   type Adsorbate,
 } from '../../src/utils/surface/adsorbates';
-import { Chip, ChipRow } from '../common/Chip';
+import { Chip, ChipGrid, ChipRow } from '../common/Chip';
 import { ElementField } from '../common/ElementPicker';
 import { FieldRow } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
@@ -44,6 +45,7 @@ export function AdsorbateForm({
   const recentElements = useWorkspaceState((state) => state.recentElements);
   const { setElement } = useWorkspaceActions();
   const { adsorbate, usesBondLength, heightAngstrom } = choice;
+  const ChipLayout = useIsWideLayout() ? ChipGrid : ChipRow;
   const isAtom = adsorbate.ligands.length === 0;
 
   function chooseAdsorbate(nextAdsorbate: Adsorbate): void {
@@ -60,7 +62,7 @@ export function AdsorbateForm({
 
   return (
     <>
-      <ChipRow>
+      <ChipLayout>
         <Chip
           label="Atom"
           accessibilityLabel="Single atom"
@@ -75,7 +77,7 @@ export function AdsorbateForm({
             onPress={() => chooseAdsorbate(molecule)}
           />
         ))}
-      </ChipRow>
+      </ChipLayout>
       <FieldRow weights={[4, 5, 4.4]}>
         {isAtom && (
           <ElementField symbol={adsorbate.anchor} recentSymbols={recentElements} isCompact onChange={chooseElement} />

@@ -5,6 +5,7 @@ import { getErrorText } from '../../src/data/error-text';
 import { isWorkerFailure } from '../../src/data/worker/compute-client';
 import { useJobResult } from '../../src/hooks/useComputeJob';
 import { useCreateProject } from '../../src/hooks/useCreateProject';
+import { useInvalidFields } from '../../src/hooks/useInvalidFields';
 import { useLatestResult } from '../../src/hooks/useLatestResult';
 import { useWorkspaceActions } from '../../src/hooks/useWorkspace';
 import { AXES, mapVector } from '../../src/utils/geometry/vector';
@@ -40,7 +41,7 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
   const createProject = useCreateProject();
   const { setPanel } = useWorkspaceActions();
   const [parameters, setParameters] = useState(DEFAULT_SLAB_PARAMETERS);
-  const [invalidLabels, setInvalidLabels] = useState<string[]>([]);
+  const { hasInvalidField, markValid, markInvalid } = useInvalidFields();
   const symmetryJob = useJobResult(
     'findSymmetry',
     useMemo(() => ({ crystal }), [crystal]),
@@ -53,7 +54,7 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
   const slab = useLatestResult(slabJob.state);
   const { state, retryJob } = symmetry ? slabJob : symmetryJob;
   const { indices, layerCount, fixedLayerCount } = parameters;
-  const canCreate = slabJob.state.status === 'done' && invalidLabels.length === 0 && fixedLayerCount <= layerCount;
+  const canCreate = slabJob.state.status === 'done' && !hasInvalidField && fixedLayerCount <= layerCount;
   const updateParameters = (changes: Partial<SlabParameters>): void => setParameters({ ...parameters, ...changes });
 
   function createSlabProject(): void {
@@ -69,9 +70,8 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
     getChanges: (value: number) => Partial<SlabParameters>,
     error?: string | null,
   ): ReactElement {
-    const otherLabels = invalidLabels.filter((other) => other !== label);
     function handleChange(nextValue: number): void {
-      setInvalidLabels(otherLabels);
+      markValid(label);
       updateParameters(getChanges(nextValue));
     }
     return (
@@ -83,7 +83,7 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
         isInteger={limits !== SLAB_LIMITS.vacuumAngstrom}
         error={error}
         onChange={handleChange}
-        onInvalid={() => setInvalidLabels([...otherLabels, label])}
+        onInvalid={() => markInvalid(label)}
       />
     );
   }
@@ -104,8 +104,9 @@ function CutSurfaceForm({ crystal, onClose }: { crystal: Crystal; onClose: () =>
   );
   return (
     <Panel title="Cut surface" onClose={onClose} footer={footer}>
-      {state.status !== 'failed' && (
-        <Card style={styles.preview}>
+      {/* It stays after a refusal, so that the fields do not move while the indices pass through (000). */}
+      {(slab || state.status !== 'failed') && (
+        <Card style={[styles.preview, state.status === 'failed' && styles.outdated]}>
           {slab ? <SlabPreview slab={slab} /> : <LoadingState label="Cutting the crystal…" />}
         </Card>
       )}
@@ -158,4 +159,4 @@ export function CutSurfacePanel({ document: { structure }, onClose }: WorkspaceP
   return isCrystal(structure) ? <CutSurfaceForm crystal={structure} onClose={onClose} /> : null;
 }
 
-const styles = StyleSheet.create({ preview: { height: 144, justifyContent: 'center' } });
+const styles = StyleSheet.create({ preview: { height: 144, justifyContent: 'center' }, outdated: { opacity: 0.3 } });

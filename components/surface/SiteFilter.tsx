@@ -37,7 +37,12 @@ export function SiteFilter({ kinds, hiddenKinds, onChange }: SiteFilterProps): R
             <Svg width={18} height={18} viewBox="-9 -9 18 18" opacity={isShown ? 1 : 0.3}>
               <MarkerShapes kind={kind} points={[{ x: 0, y: 0 }]} radius={5.5} />
             </Svg>
-            <AppText variant="label" color={isShown ? 'text' : 'secondaryText'} style={!isShown && styles.hiddenLabel}>
+            <AppText
+              variant="label"
+              color={isShown ? 'text' : 'secondaryText'}
+              maxFontSizeMultiplier={1.1}
+              style={!isShown && styles.hiddenLabel}
+            >
               {label}
             </AppText>
           </Touchable>

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useServices } from '../../context/services';
 import type { ProjectDocument } from '../../src/data/projects/types';
 import { useWorkspaceState } from '../../src/hooks/useWorkspace';
-import { Chip, ChipRow } from '../common/Chip';
+import { Chip, ChipGrid, ChipRow } from '../common/Chip';
 import { WORKSPACE_ACTIONS, type WorkspaceAction } from './workspace-actions';
 
 function ActionChip({ action: { label, icon, isOn, run } }: { action: WorkspaceAction }): ReactElement {
@@ -31,8 +31,8 @@ export function ActionChips({ document, hasDock, isWrapped }: ActionChipsProps):
   return (
     <GestureDetector gesture={scrollGesture} touchAction={isWrapped ? 'pan-y' : 'pan-x'}>
       {isWrapped ? (
-        <ScrollView alwaysBounceVertical={false} style={styles.column} contentContainerStyle={styles.wrapped}>
-          {chips}
+        <ScrollView alwaysBounceVertical={false} style={styles.column}>
+          <ChipGrid>{chips}</ChipGrid>
         </ScrollView>
       ) : (
         <ChipRow>{chips}</ChipRow>
@@ -42,6 +42,5 @@ export function ActionChips({ document, hasDock, isWrapped }: ActionChipsProps):
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 0, width: '100%' },
-  wrapped: { paddingHorizontal: 10, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  column: { flexGrow: 0, width: '100%', paddingHorizontal: 10 },
 });

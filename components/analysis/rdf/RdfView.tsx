@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
 import { createEmptyPlot, usePlot } from '../../../src/hooks/usePlot';
 import type { ParameterForm } from '../../../src/hooks/useToolJob';
-import { tabulateRdf } from '../../../src/utils/analysis/export/result-tables';
 import { buildRdfPlot, pickBin } from '../../../src/utils/analysis/figures/rdf-plot';
 import {
   computeRdfCurve,
@@ -12,7 +11,6 @@ import {
   type PairHistogram,
 } from '../../../src/utils/analysis/radial-distribution';
 import { findNearestIndex, revealValue } from '../../../src/utils/figure/range';
-import { formatNumber } from '../../../src/utils/text/number-text';
 import { Chip } from '../../common/Chip';
 import { FieldRow } from '../../common/FieldRow';
 import { ICONS } from '../../common/icons';
@@ -21,6 +19,7 @@ import { Plot } from '../../plot/Plot';
 import { FigureCard, ToolbarSpacer } from '../FigureCard';
 import { ParameterField } from '../ParameterField';
 import { ToolLayout } from '../ToolLayout';
+import { buildRdfReport } from './rdf-report';
 
 interface RdfViewProps {
   readonly session: ToolSession<'rdf' | 'traj'>;
@@ -121,7 +120,6 @@ export function RdfView(props: RdfViewProps): ReactElement {
       {props.toolbarControl}
     </>
   );
-  const range = `${formatNumber(rMaxAngstrom, 3)} Å in steps of ${formatNumber(binWidthAngstrom, 4)} Å`;
   return (
     <>
       <ToolLayout
@@ -155,24 +153,7 @@ export function RdfView(props: RdfViewProps): ReactElement {
         }}
         report={
           histogram && canSave
-            ? {
-                result: histogram,
-                description: frameText ? `RDF, ${frameText} · ${range}` : range,
-                name: 'RDF',
-                parameters: [
-                  ['frames', frameText ?? 'structure'],
-                  ['bin_width_angstrom', binWidthAngstrom],
-                  ['volume_angstrom3', histogram.volumeAngstrom3],
-                ],
-                tables: [
-                  {
-                    name: 'RDF',
-                    description: 'g(r) and n(r), in total and for every pair',
-                    tabulate: () => tabulateRdf(histogram),
-                  },
-                ],
-                buildFigure: plot.buildFigure,
-              }
+            ? buildRdfReport(histogram, { rMaxAngstrom, binWidthAngstrom, frameText }, plot.buildFigure)
             : null
         }
       />

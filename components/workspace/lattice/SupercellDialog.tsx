@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { getErrorText } from '../../../src/data/error-text';
+import { useInvalidFields } from '../../../src/hooks/useInvalidFields';
 import { useProjectActions } from '../../../src/hooks/useProject';
 import { useWorkspaceActions } from '../../../src/hooks/useWorkspace';
 import { AXES, mapVector, type Vector3 } from '../../../src/utils/geometry/vector';
@@ -35,7 +36,7 @@ export function SupercellDialog({ crystal, basis, onClose }: SupercellDialogProp
   const { commitEdit } = useProjectActions();
   const { getStructure, setSelection } = useWorkspaceActions();
   const [typedRepeats, setTypedRepeats] = useState(DEFAULT_REPEATS);
-  const [invalidAxes, setInvalidAxes] = useState<readonly number[]>([]);
+  const { hasInvalidField, markValid, markInvalid } = useInvalidFields();
   const [keepsEdits, setKeepsEdits] = useState(true);
 
   const originalCell = basis && isCrystal(basis) ? regenerateBasis(crystal, basis) : null;
@@ -44,11 +45,11 @@ export function SupercellDialog({ crystal, basis, onClose }: SupercellDialogProp
   const repeats = mapVector(typedRepeats, (count, axis) => (periodicity[axis] ? count : 1));
   const siteCount = countSupercellSites(source.sites.length, repeats);
   const sizeError = findSizeError(siteCount);
-  const isValid = invalidAxes.length === 0;
+  const isValid = !hasInvalidField;
 
   function changeRepeat(axis: number, count: number): void {
     setTypedRepeats(mapVector(typedRepeats, (oldCount, index) => (index === axis ? count : oldCount)));
-    setInvalidAxes(invalidAxes.filter((other) => other !== axis));
+    markValid(axis);
   }
 
   function submitForm(): void {
@@ -73,7 +74,7 @@ export function SupercellDialog({ crystal, basis, onClose }: SupercellDialogProp
             maximum={MAX_REPEAT_COUNT}
             isLocked={!periodicity[axis]}
             onChange={(count) => changeRepeat(axis, count)}
-            onInvalid={() => setInvalidAxes([...invalidAxes, axis])}
+            onInvalid={() => markInvalid(axis)}
           />
         ))}
       </FieldRow>

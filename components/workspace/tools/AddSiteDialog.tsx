@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { getErrorText } from '../../../src/data/error-text';
+import { useInvalidFields } from '../../../src/hooks/useInvalidFields';
 import { useProjectActions } from '../../../src/hooks/useProject';
 import { useWorkspaceActions, useWorkspaceState } from '../../../src/hooks/useWorkspace';
 import { ZERO_VECTOR, type Vector3 } from '../../../src/utils/geometry/vector';
@@ -22,7 +23,7 @@ export function AddSiteDialog({ structure, onClose }: { structure: Structure; on
   const { setElement, getStructure } = useWorkspaceActions();
   const { commitEdit } = useProjectActions();
   const [position, setPosition] = useState(ZERO_VECTOR);
-  const [invalidAxes, setInvalidAxes] = useState<readonly number[]>([]);
+  const { hasInvalidField, markValid, markInvalid } = useInvalidFields();
   const [appliesGroup, setAppliesGroup] = useState(true);
   const [errorText, setErrorText] = useState<string | null>(null);
   const { lattice } = structure;
@@ -33,7 +34,7 @@ export function AddSiteDialog({ structure, onClose }: { structure: Structure; on
 
   function changePosition(nextPosition: Vector3, axis: number): void {
     setPosition(nextPosition);
-    setInvalidAxes(invalidAxes.filter((other) => other !== axis));
+    markValid(axis);
     setErrorText(null);
   }
 
@@ -50,14 +51,14 @@ export function AddSiteDialog({ structure, onClose }: { structure: Structure; on
     <Dialog
       title="Add site"
       onClose={onClose}
-      footer={<Button label={label} isDisabled={invalidAxes.length > 0} onPress={submitForm} />}
+      footer={<Button label={label} isDisabled={hasInvalidField} onPress={submitForm} />}
     >
       <ElementField symbol={element} recentSymbols={recentElements} onChange={setElement} />
       <CoordinateFields
         position={position}
         isFractional={lattice !== null}
         onChange={changePosition}
-        onInvalid={(axis) => setInvalidAxes([...invalidAxes, axis])}
+        onInvalid={markInvalid}
       />
       {lattice && <AppText variant="secondary">Fractional coordinates. You can type 1/3.</AppText>}
       {setting && (

@@ -18,8 +18,6 @@ const OBLIQUE_YAW_DEGREES = -29;
 const OBLIQUE_PITCH_DEGREES = 13;
 /** In a hexagonal cell the yaw above would look almost along [210]. */
 const HEXAGONAL_YAW_DEGREES = -17;
-/** Steeper, so that the hexagons in the ab plane are open. */
-const HEXAGONAL_PITCH_DEGREES = 19;
 const HEXAGONAL_MIN_SKEW_DEGREES = 20;
 const PARALLEL_TOLERANCE = 1e-9;
 
@@ -59,7 +57,7 @@ export function createObliqueRotation([a, b, c]: Matrix3 = IDENTITY_MATRIX): Mat
   return tiltView(
     createViewRotation(a, up),
     isHexagonal ? HEXAGONAL_YAW_DEGREES : OBLIQUE_YAW_DEGREES,
-    isHexagonal ? HEXAGONAL_PITCH_DEGREES : OBLIQUE_PITCH_DEGREES,
+    OBLIQUE_PITCH_DEGREES,
   );
 }
 

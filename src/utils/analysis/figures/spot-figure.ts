@@ -43,6 +43,8 @@ const MAX_LABEL_COUNT = 36;
 const MIN_LABELLED_INTENSITY = 1;
 /** Of the figure's shorter side. */
 const MAX_SPOT_RADIUS_FRACTION = 0.017;
+/** A larger spot's halo would reach its label. */
+const MAX_SPOT_RADIUS = 8;
 const MIN_SPOT_RADIUS = 0.7;
 const TAP_RADIUS = 28;
 const LABEL_FONT_SIZE = 11;
@@ -69,7 +71,11 @@ function projectSpots(view: SpotView, size: FigureSize): DrawnSpot[] {
     }))
     .filter(({ x, y }) => x > 0 && x < size.width && y > CAPTION_HEIGHT && y < size.height - CAPTION_HEIGHT);
   const meanSpacing = Math.sqrt((size.width * size.height) / visibleSpots.length);
-  const maxRadius = Math.min(MAX_SPOT_RADIUS_FRACTION * Math.min(size.width, size.height), 0.3 * meanSpacing);
+  const maxRadius = Math.min(
+    MAX_SPOT_RADIUS_FRACTION * Math.min(size.width, size.height),
+    0.3 * meanSpacing,
+    MAX_SPOT_RADIUS,
+  );
   return visibleSpots
     .sort((first, second) => Math.round(1e6 * (second.intensity - first.intensity)))
     .slice(0, MAX_DRAWN_SPOT_COUNT)
