@@ -57,6 +57,7 @@ export function JobStatus({ job }: { job: JobStatusSource }): ReactElement {
       state.status === 'failed' ? getErrorText(state.error) : 'The result returns once its value is usable.';
     return <CardMessage title="Check the marked field" message={message} />;
   }
+  if (state.status === 'failed') return <FailureMessage title="No result" error={state.error} onRetry={retryJob} />;
   if (state.status === 'cancelled') {
     return (
       <CardMessage

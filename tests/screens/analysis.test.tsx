@@ -92,6 +92,13 @@ test('a cancelled calculation can be run again', async () => {
   expect(await screen.findByLabelText(STRONGEST_PEAK)).toBeOnTheScreen();
 });
 
+test('a failed calculation says so and can be tried again', async () => {
+  const runJob = jest.fn(directComputeClient.runJob).mockRejectedValueOnce(new Error('out of memory'));
+  await renderAnalysis([ALUMINUM], { services: { compute: { runJob } } });
+  await pressControl('Try again');
+  expect(await screen.findByLabelText(STRONGEST_PEAK)).toBeOnTheScreen();
+});
+
 test('a value outside its limits hides the result of the previous value', async () => {
   await renderAnalysis();
   await pressControl('RDF');
