@@ -42,6 +42,7 @@ export const ICONS = {
   aromaticRing: 'M12 3l7.8 4.5v9L12 21l-7.8-4.5v-9zM12 7.5a4.5 4.5 0 1 0 0 9 4.5 4.5 0 0 0 0-9z',
   singleBond: 'M5 19L19 5',
   doubleBond: 'M3.5 17L17 3.5M7 20.5L20.5 7',
+  tripleBond: 'M2.5 15.5l13-13M5.5 18.5l13-13M8.5 21.5l13-13',
   wedgeBond: 'M4.5 19.5L16 4l4 4z',
   erase: 'M13.5 4L21 11.5 12.5 20h-5L3 15.5zM8.5 9.5L16 17M12.5 20H20',
   info: 'M12 3.5a8.5 8.5 0 1 0 0 17 8.5 8.5 0 0 0 0-17zM12 11v5.5M12 7.7v.1',

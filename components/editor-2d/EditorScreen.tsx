@@ -119,5 +119,5 @@ const useStyles = createStyles(({ colors }) => ({
   bars: { paddingHorizontal: 10, paddingVertical: 8, gap: 8 },
   wideBars: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 12 },
   wideBar: { flex: 1, maxWidth: 420 },
-  progress: { backgroundColor: `${colors.background}E0` },
+  progress: { backgroundColor: colors.background },
 }));

@@ -14,7 +14,6 @@ export interface ToolOption {
   readonly getHint: (element: string) => string;
 }
 
-const TRIPLE_BOND_ICON = 'M2.5 15.5l13-13M5.5 18.5l13-13M8.5 21.5l13-13';
 const HASH_BOND_ICON = 'M4.6 18.6l.8.8M7.3 14.8l1.9 1.9M10 11l3 3M12.8 7.2l4 4M15.5 3.5l5 5';
 
 function createPolygonIcon(size: number): string {
@@ -70,7 +69,7 @@ export const SINGLE_BOND_OPTION: ToolOption = {
 /** Each group is one button of the toolbar. A group with several options shows them above it while it is selected. */
 export const TOOL_GROUPS: readonly (readonly ToolOption[])[] = [
   [SINGLE_BOND_OPTION],
-  [createBondOption('Double', ICONS.doubleBond, 2), createBondOption('Triple', TRIPLE_BOND_ICON, 3)],
+  [createBondOption('Double', ICONS.doubleBond, 2), createBondOption('Triple', ICONS.tripleBond, 3)],
   [createBondOption('Wedge', ICONS.wedgeBond, 1, 'wedge'), createBondOption('Hash', HASH_BOND_ICON, 1, 'hash')],
   [createRingOption(6, true), ...[3, 4, 5, 6, 7, 8].map((size) => createRingOption(size))],
   [createChargeOption(1), createChargeOption(-1)],

@@ -32,7 +32,7 @@ export function ZoneTool({ session }: { session: ToolSession<'bz'> }): ReactElem
         {formatPath(zone.path)}
       </AppText>
       <AppText variant="secondary" maxFontSizeMultiplier={1.3}>
-        {`${getLatticeName(zone)} · ${zone.faces.length}\u00a0faces · ${zone.vertices.length}\u00a0vertices`}
+        {`${getLatticeName(zone)}\u00a0· ${zone.faces.length}\u00a0faces\u00a0·\u00a0${zone.vertices.length}\u00a0vertices`}
       </AppText>
     </View>
   );

@@ -7,16 +7,17 @@ import { listSelectedSiteIds, type Selection, type SelectionMode } from '../../.
 import { findIndexById, getSite } from '../../../src/utils/structure/structure';
 import type { AtomReference, BondOrder, Site, Structure } from '../../../src/utils/structure/types';
 import { formatCount, formatDecimal, formatNumber } from '../../../src/utils/text/number-text';
+import { ICONS } from '../../common/icons';
 
 export interface SelectionText {
   readonly title: string;
   readonly detail: string;
 }
 
-export const BOND_ORDER_OPTIONS: readonly { value: BondOrder; label: string }[] = [
-  { value: 1, label: 'Single' },
-  { value: 2, label: 'Double' },
-  { value: 3, label: 'Triple' },
+export const BOND_ORDER_OPTIONS: readonly { value: BondOrder; label: string; icon: string }[] = [
+  { value: 1, label: 'Single', icon: ICONS.singleBond },
+  { value: 2, label: 'Double', icon: ICONS.doubleBond },
+  { value: 3, label: 'Triple', icon: ICONS.tripleBond },
 ];
 
 const MEASUREMENT_NAMES = { distance: 'Distance', angle: 'Angle', dihedral: 'Dihedral' };
