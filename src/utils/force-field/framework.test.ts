@@ -40,6 +40,22 @@ const GALLIUM_ARSENIDE = expandCrystal(getStandardSetting(216), createCell(5.653
   ['As', [0.25, 0.25, 0.25]],
 ]);
 
+const CUPRITE = expandCrystal(getStandardSetting(224), createCell(4.27), [
+  ['Cu', [0, 0, 0]],
+  ['O', [0.25, 0.25, 0.25]],
+]);
+const LITHIUM_OXIDE = expandCrystal(getStandardSetting(225), createCell(4.62), [
+  ['Li', [0.25, 0.25, 0.25]],
+  ['O', [0, 0, 0]],
+]);
+/** A silicate chain along c, whose bridging oxygen atoms bind no cation. */
+const CHAIN_SILICATE = expandCrystal(getStandardSetting(1), createCell(3.7, 12, 3.2), [
+  ['Mg', [0.5, 0.25, 0]],
+  ['O', [0, 0.25, 0]],
+  ['Si', [0, 0.385, 0]],
+  ['O', [0, 0.41, 0.5]],
+]);
+
 /** Adds CO, slightly tilted, with its carbon at `height` Å above the point (x, y) of the surface. */
 const addCarbonMonoxide = ([x, y], height) =>
   appendAtoms(PLATINUM, [
@@ -54,6 +70,9 @@ test.each([
   ['SrTiO3(100)', createSlab(PEROVSKITE, [2, 2, 3]), 'ionic'],
   ['rutile (001)', createSlab(RUTILE, [2, 2, 3]), 'ionic'],
   ['calcite', CALCITE, 'ionic'],
+  ['cuprite', CUPRITE, 'ionic'],
+  ['Li2O(100)', createSlab(LITHIUM_OXIDE, [1, 1, 3]), 'ionic'],
+  ['a chain silicate', CHAIN_SILICATE, 'ionic'],
   ['a polar lead perovskite', POLAR_PEROVSKITE, 'ionic'],
 ])('%s, displaced by 0.02 Å, keeps its structure', (_, crystal, frameworkKind) => {
   const displaced = displaceRandomly(crystal, 0.02);

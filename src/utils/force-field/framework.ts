@@ -18,7 +18,9 @@ import {
   type Vector3,
 } from '../geometry/vector';
 import { findComponents, listNeighbors, type MolecularGraph } from '../molecule/topology/graph';
+import { isLigandElement } from '../structure/bonding/rules';
 import type { BondVectors } from './bond-vectors';
+import { addPolyanions, findAnions } from './framework-anions';
 
 export type FrameworkKind = 'metallic' | 'ionic';
 
@@ -41,6 +43,8 @@ interface Geometry {
 const MIN_CLUSTER_METAL_COUNT = 10;
 /** The mean bond direction is 0.58 long at the most open surface sites, and over 0.7 for an adatom. */
 const MIN_ADATOM_BOND_IMBALANCE = 0.65;
+/** The mean bond direction of an atom inside a solid is shorter; in a fourfold hollow of a surface it is about 0.4. */
+const MAX_INTERIOR_BOND_IMBALANCE = 0.15;
 const VACUUM_RANGE_ANGSTROM = 3.8;
 /** From the mean bond direction. */
 const MIN_COVERING_ANGLE_DEGREES = 115;
@@ -66,48 +70,8 @@ function findNetworkMetals(graph: MolecularGraph): boolean[] {
   return metalFlags;
 }
 
-function groupByElement(graph: MolecularGraph, atoms: readonly number[]): number[][] {
-  const groups = new Map<string, number[]>();
-  for (const atom of atoms) {
-    const { symbol } = graph.elements[atom];
-    if (!groups.has(symbol)) groups.set(symbol, []);
-    groups.get(symbol)?.push(atom);
-  }
-  return [...groups.values()];
-}
-
-/**
- * A lattice anion is of an element that most cations of one kind bind, and has at least half of that element's usual
- * number of cations. The oxygen of water on an oxide has too few, and a chlorine adatom is too rare.
- */
-function findAnions(graph: MolecularGraph, cations: readonly number[]): number[] {
-  const cationCounts = graph.edges.map(() => 0);
-  for (const cation of cations) for (const neighbor of listNeighbors(graph, cation)) cationCounts[neighbor]++;
-  const cationGroups = groupByElement(graph, cations);
-  const ligands = cationCounts.flatMap((count, atom) => (count > 0 && !graph.elements[atom].isMetal ? [atom] : []));
-
-  return groupByElement(graph, ligands).flatMap((atoms) => {
-    const element = graph.elements[atoms[0]];
-    const bindsElement = (cation: number): boolean =>
-      listNeighbors(graph, cation).some((neighbor) => graph.elements[neighbor] === element);
-    if (!cationGroups.some((group) => group.filter(bindsElement).length > group.length / 2)) return [];
-    const sortedCounts = atoms.map((atom) => cationCounts[atom]).sort((first, second) => first - second);
-    const medianCount = sortedCounts[atoms.length >> 1];
-    return atoms.filter((atom) => cationCounts[atom] >= medianCount / 2);
-  });
-}
-
-/** Adds the centers of carbonate, phosphate and silicate groups, then the oxygen atoms that bridge two of them. */
-function addPolyanions(graph: MolecularGraph, memberFlags: boolean[]): void {
-  for (let pass = 0; pass < 2; pass++) {
-    const isEnclosed = (atom: number): boolean => {
-      const neighbors = listNeighbors(graph, atom).filter((neighbor) => !graph.elements[neighbor].isMetal);
-      const memberCount = neighbors.filter((neighbor) => memberFlags[neighbor]).length;
-      return graph.elements[atom].symbol !== 'H' && memberCount >= Math.max(2, neighbors.length / 2);
-    };
-    const enclosedFlags = graph.elements.map((element, atom) => !element.isMetal && isEnclosed(atom));
-    enclosedFlags.forEach((isAtomEnclosed, atom) => (memberFlags[atom] ||= isAtomEnclosed));
-  }
+function computeMeanBondDirection(graph: MolecularGraph, vectors: BondVectors, atom: number): Vector3 {
+  return computeCentroid(graph.edges[atom].map((edge) => readVector(vectors.directions, edge)));
 }
 
 /** An adatom has all of its bonds on one side and vacuum on the other. Pb in PbTiO₃ has the first but not the second. */
@@ -117,9 +81,9 @@ function findAdatoms(
   { vectors, positions, cell }: Geometry,
 ): Set<number> {
   const bondDirections = new Map<number, Vector3>();
-  graph.edges.forEach((edges, atom) => {
-    if (!metalFlags[atom]) return;
-    const direction = computeCentroid(edges.map((edge) => readVector(vectors.directions, edge)));
+  metalFlags.forEach((isMetal, atom) => {
+    if (!isMetal) return;
+    const direction = computeMeanBondDirection(graph, vectors, atom);
     if (computeLength(direction) > MIN_ADATOM_BOND_IMBALANCE) bondDirections.set(atom, normalizeVector(direction));
   });
   if (bondDirections.size === 0) return new Set();
@@ -149,12 +113,16 @@ export function findFramework(graph: MolecularGraph, geometry: Geometry): Framew
 
   const isCation = (atom: number): boolean =>
     listNeighbors(graph, atom).filter((neighbor) => metalFlags[neighbor]).length <= graph.edges[atom].length / 2;
-  const anions = findAnions(
-    graph,
-    memberFlags.flatMap((isMember, atom) => (isMember && isCation(atom) ? [atom] : [])),
-  );
-  if (anions.length === 0) return { kind: 'metallic', metalFlags, memberFlags };
+  const isInterior = (atom: number): boolean =>
+    graph.elements[atom].symbol !== 'H' &&
+    computeLength(computeMeanBondDirection(graph, geometry.vectors, atom)) < MAX_INTERIOR_BOND_IMBALANCE;
+  const metals = memberFlags.flatMap((isMember, atom) => (isMember ? [atom] : []));
+  // In Cu₂O and Li₂O the metal atoms mostly touch each other, as in a metal, but they enclose the oxygen.
+  const anions = [...findAnions(graph, metals.filter(isCation)), ...findAnions(graph, metals, isInterior)];
   for (const anion of anions) memberFlags[anion] = true;
   addPolyanions(graph, memberFlags);
-  return { kind: 'ionic', metalFlags, memberFlags };
+  const isIonic = anions.some(
+    (anion) => graph.elements[anion].symbol === 'H' || isLigandElement(graph.elements[anion]),
+  );
+  return { kind: isIonic ? 'ionic' : 'metallic', metalFlags, memberFlags };
 }
