@@ -30,6 +30,18 @@ test.each([
   expect(joinLabels(embedSmiles(smiles))).toBe('');
 });
 
+test.each([
+  ['xylitol', 'OC[C@H](O)[C@@H](O)[C@H](O)CO', 'SrR'],
+  ['ribitol', 'OC[C@H](O)[C@H](O)[C@H](O)CO', 'SsR'],
+  ['arabitol', 'OC[C@@H](O)[C@H](O)[C@H](O)CO', 'RR'],
+  ['cis-1,4-dimethylcyclohexane', 'C[C@H]1CC[C@@H](C)CC1', 'ss'],
+  ['trans-1,4-dimethylcyclohexane', 'C[C@H]1CC[C@H](C)CC1', 'rr'],
+  ['myo-inositol', 'O[C@H]1[C@H](O)[C@@H](O)[C@H](O)[C@H](O)[C@@H]1O', 'SrRSsR'],
+  ['tropine', 'CN1[C@@H]2CC[C@H]1C[C@@H](O)C2', 'RSr'],
+])('ranks the branches of %s by their own centers', (_, smiles, expectedLabels) => {
+  expect(joinLabels(embedSmiles(smiles))).toBe(expectedLabels);
+});
+
 test('the mirror image has the opposite labels', () => {
   const threonine = embedSmiles('C[C@@H](O)[C@H](N)C(=O)O');
   const sites = threonine.sites.map(({ position: [x, y, z], ...site }) => ({ ...site, position: [-x, y, z] }));
