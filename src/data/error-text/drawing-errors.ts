@@ -23,7 +23,7 @@ export const DRAWING_ERROR_TEXTS: ErrorTexts = {
     `${quoteToken(details)} is not in a valid aromatic ring. Use capitals outside rings, and [nH] for a ring NH.`,
   'smiles-excess-valence': (details) => `${quoteToken(details)} has too many bonds. Remove one or add a charge.`,
   'smiles-coordination-stereo': (details) =>
-    `${quoteToken(details)} sets the order of ligands, which Cellwright cannot follow. Remove it and arrange them in 3D.`,
+    `${quoteToken(details)} does not fit this atom. @SP1–3 need four ligands, @TB1–20 five and @OH1–30 six, with a hydrogen written as [H].`,
   'smiles-space': ({ index }) => `Remove the space at character ${Number(index) + 1}.`,
   'formula-unexpected-character': (details) => `${quoteToken(details)} does not belong in a formula.`,
   'formula-unknown-element': (details) => `${quoteToken(details)} is not a chemical element.`,

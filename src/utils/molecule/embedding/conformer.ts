@@ -10,6 +10,7 @@ import { createRandomGenerator } from '../../random';
 import { createMolecularGraph } from '../topology/graph';
 import { perceiveTopology } from '../topology/hybridization';
 import { computeChiralVolume } from './chiral-volume';
+import { hasStatedAngles } from './coordination';
 import { createConformerSampler } from './distance-geometry';
 import type { MoleculeSpecification } from './types';
 
@@ -41,6 +42,7 @@ function hasStereochemistry(specification: MoleculeSpecification, positions: Flo
     specification.chiralConstraints.every(
       ({ atoms, minVolume }) => computeChiralVolume(positions, 3, atoms) > MIN_VOLUME_FRACTION * minVolume,
     ) &&
+    specification.coordinationConstraints.every((constraint) => hasStatedAngles(constraint, positions)) &&
     specification.doubleBondConstraints.every(({ atoms, isCis }) => {
       const [first, second, third, fourth] = atoms.map((atom) => readVector(positions, atom));
       const degrees = Math.abs(computeDihedralDegrees(first, second, third, fourth));

@@ -31,12 +31,12 @@ function computeMinDistances({ types }: TypedSystem, pathLengths: Int32Array): F
 /** Returns a function that gives the flat x, y, z positions of another random conformer on each call. */
 export function createConformerSampler(
   system: TypedSystem,
-  { chiralConstraints, doubleBondConstraints }: MoleculeSpecification,
+  specification: MoleculeSpecification,
   getRandom: () => number,
 ): () => Float64Array {
   const atomCount = system.types.length;
   const pathLengths = computePathLengths(system.topology.graph);
-  const restraints = listDistanceRestraints(system, doubleBondConstraints);
+  const restraints = listDistanceRestraints(system, specification);
   const accumulateContactError = createContactTerm(computeMinDistances(system, pathLengths), atomCount);
 
   const chairRings = findChairRings(system.topology);
@@ -48,7 +48,7 @@ export function createConformerSampler(
     flipFlags: readonly boolean[],
   ): number {
     const chairConstraints = flipFlags.flatMap((isFlipped, ring) => listChairConstraints(chairRings[ring], isFlipped));
-    const volumeConstraints = [...chiralConstraints, ...chairConstraints];
+    const volumeConstraints = [...specification.chiralConstraints, ...chairConstraints];
     const evaluate = (point: Float64Array, gradient: Float64Array): number =>
       accumulateRestraintError(restraints, point, gradient.fill(0)) +
       accumulateContactError(point, gradient) +

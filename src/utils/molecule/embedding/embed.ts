@@ -8,8 +8,9 @@ import { UFF_MINIMIZER_OPTIONS } from '../../force-field/optimize';
 import { computeCentroid, readVector, subtractVectors, type Vector3 } from '../../geometry/vector';
 import { createBond, createMolecule, createSite } from '../../structure/structure';
 import type { BondOrder, Structure } from '../../structure/types';
-import { parseSmiles } from '../smiles/parse-smiles';
+import { readSmilesAtoms } from '../smiles/parse-smiles';
 import { createSpecificationSystem, findConformer } from './conformer';
+import { listCoordinationConstraints } from './coordination';
 import { dockFragment, splitFragments, type PositionedAtom } from './fragments';
 import { readSpecification } from './specification';
 import type { MoleculeSpecification } from './types';
@@ -39,8 +40,7 @@ function computePositions(specification: MoleculeSpecification): Vector3[] {
   return specification.atoms.map((_, atom) => readVector(positions, atom));
 }
 
-function embedMolecule(molecule: Molecule): Structure {
-  const specification = readSpecification(molecule);
+function embedSpecification(specification: MoleculeSpecification): Structure {
   const positions = computePositions(specification);
   const center = computeCentroid(positions);
   return createMolecule(
@@ -54,7 +54,8 @@ function embedMolecule(molecule: Molecule): Structure {
 
 /** The atoms are in the order of the text, followed by the implicit hydrogens. */
 export function embedSmiles(smiles: string): Structure {
-  return embedMolecule(parseSmiles(smiles));
+  const { molecule, atoms } = readSmilesAtoms(smiles);
+  return embedSpecification(readSpecification(molecule, listCoordinationConstraints(atoms)));
 }
 
 /** Takes the configuration of stereocenters from the wedges, and that of double bonds from the drawing. */
@@ -67,5 +68,5 @@ export function embedMolfile(molfile: string): Structure {
     if (molecule.getAtomicNo(molecule.getConnAtom(atom, 0)) === NITROGEN_NUMBER) molecule.setAtomMass(atom, 1);
   }
   molecule.ensureHelperArrays(Molecule.cHelperParities);
-  return embedMolecule(molecule);
+  return embedSpecification(readSpecification(molecule, []));
 }

@@ -10,7 +10,7 @@ import {
   type Vector3,
 } from '../../geometry/vector';
 import { createMolecularGraph, findComponents } from '../topology/graph';
-import type { AtomQuadruple, MoleculeSpecification } from './types';
+import type { MoleculeSpecification } from './types';
 
 export interface Fragment {
   /** The index in the whole molecule of each atom of `specification`. */
@@ -38,7 +38,7 @@ export function splitFragments(molecule: MoleculeSpecification): Fragment[] {
     .map((atomIndices) => {
       const localIndices = new Map(atomIndices.map((atom, index) => [atom, index]));
       const getLocalIndex = (atom: number): number => localIndices.get(atom) ?? -1;
-      const selectConstraints = <Item extends { atoms: AtomQuadruple }>(items: readonly Item[]): Item[] =>
+      const selectConstraints = <Item extends { atoms: readonly number[] }>(items: readonly Item[]): Item[] =>
         items
           .filter(({ atoms }) => localIndices.has(atoms[0]))
           .map((item) => ({ ...item, atoms: item.atoms.map(getLocalIndex) }));
@@ -52,6 +52,7 @@ export function splitFragments(molecule: MoleculeSpecification): Fragment[] {
           center: constraint.center === undefined ? undefined : getLocalIndex(constraint.center),
         })),
         doubleBondConstraints: selectConstraints(molecule.doubleBondConstraints),
+        coordinationConstraints: selectConstraints(molecule.coordinationConstraints),
       };
       return { atomIndices, specification };
     });

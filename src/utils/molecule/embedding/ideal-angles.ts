@@ -1,7 +1,7 @@
 /** The bond angles that distance geometry aims for. */
 import { getNaturalAngleDegrees } from '../../force-field/angle-forms';
 import type { TypedSystem } from '../../force-field/typed-system';
-import { computeAngleDegrees } from '../../geometry/vector';
+import { computeAngleDegrees, type Vector3 } from '../../geometry/vector';
 import { sumValues } from '../../numbers';
 import {
   assignLigands,
@@ -9,11 +9,12 @@ import {
   listCoordinationShapes,
   type Shape,
 } from '../topology/coordination-shapes';
-import { getSourceAtom } from '../topology/graph';
+import { getSourceAtom, type MolecularGraph } from '../topology/graph';
 import { SP2, SP3, type Topology } from '../topology/hybridization';
 import { groupHapticAtoms, isSamePiLigand } from '../topology/pi-ligands';
 import { findAngleRingSize } from '../topology/rings';
 import { isPBlockElement } from '../topology/valence';
+import type { CoordinationConstraint } from './types';
 
 /** Returns the angle in degrees between two edges from one atom, or null if it has no target. */
 export type AngleLookup = (firstEdge: number, secondEdge: number) => number | null;
@@ -97,10 +98,16 @@ function createValenceLookup({ topology, types }: TypedSystem, atom: number): An
   };
 }
 
-export function createAngleLookup(system: TypedSystem): AngleLookup {
+function createStatedLookup({ targets }: MolecularGraph, { atoms, directions }: CoordinationConstraint): AngleLookup {
+  const getDirection = (edge: number): Vector3 => directions[atoms.indexOf(targets[edge]) - 1];
+  return (first, second) => computeAngleDegrees(getDirection(first), getDirection(second));
+}
+
+export function createAngleLookup(system: TypedSystem, constraints: readonly CoordinationConstraint[]): AngleLookup {
   const { topology } = system;
   const lookups = topology.graph.edges.map((_, atom) =>
     isCoordinationCenter(topology, atom) ? createCoordinationLookup(topology, atom) : createValenceLookup(system, atom),
   );
+  for (const constraint of constraints) lookups[constraint.atoms[0]] = createStatedLookup(topology.graph, constraint);
   return (firstEdge, secondEdge) => lookups[getSourceAtom(topology.graph, firstEdge)](firstEdge, secondEdge);
 }

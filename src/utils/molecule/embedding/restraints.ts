@@ -4,18 +4,18 @@ import { RADIANS_PER_DEGREE } from '../../geometry/vector';
 import { getBondIndex, reverseEdge } from '../topology/graph';
 import { createAngleLookup } from './ideal-angles';
 import { listDihedralTargets } from './ideal-dihedrals';
-import type { DistanceRestraint, DoubleBondConstraint } from './types';
+import type { DistanceRestraint, MoleculeSpecification } from './types';
 
 const BOND_WEIGHT = 2;
 const ANGLE_WEIGHT = 1;
 
 export function listDistanceRestraints(
   system: TypedSystem,
-  doubleBonds: readonly DoubleBondConstraint[],
+  { doubleBondConstraints, coordinationConstraints }: MoleculeSpecification,
 ): DistanceRestraint[] {
   const { topology, restLengths } = system;
   const { bonds, edges: edgesByAtom, targets } = topology.graph;
-  const getAngleDegrees = createAngleLookup(system);
+  const getAngleDegrees = createAngleLookup(system, coordinationConstraints);
   const restraints = bonds.map(({ indexA, indexB }, bond): DistanceRestraint => ({
     first: indexA,
     second: indexB,
@@ -42,7 +42,10 @@ export function listDistanceRestraints(
     });
   }
 
-  for (const { firstEdge, axisEdge, lastEdge, degrees, weight } of listDihedralTargets(topology, doubleBonds)) {
+  for (const { firstEdge, axisEdge, lastEdge, degrees, weight } of listDihedralTargets(
+    topology,
+    doubleBondConstraints,
+  )) {
     const first = projectEdge(firstEdge, axisEdge);
     const last = projectEdge(lastEdge, reverseEdge(axisEdge));
     if (!first || !last) continue;

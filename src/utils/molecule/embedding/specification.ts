@@ -13,9 +13,10 @@ import {
   type GraphBond,
   type MolecularGraph,
 } from '../topology/graph';
+import { listCornerConstraints } from './coordination';
 import { listMetalloceneBonds } from './metallocenes';
 import { assertEmbeddableSize } from './size-limit';
-import type { ChiralConstraint, DoubleBondConstraint, MoleculeSpecification } from './types';
+import type { ChiralConstraint, CoordinationConstraint, DoubleBondConstraint, MoleculeSpecification } from './types';
 
 const MIN_TETRAHEDRON_VOLUME = 5.5;
 /** For a sulfoxide or phosphine, whose center stands in for the lone pair. */
@@ -67,7 +68,10 @@ function readDoubleBondConstraint(molecule: Molecule, graph: MolecularGraph, bon
 }
 
 /** `molecule` must have valid parities. Its atoms keep their order, and its implicit hydrogens follow them. */
-export function readSpecification(molecule: Molecule): MoleculeSpecification {
+export function readSpecification(
+  molecule: Molecule,
+  coordinationConstraints: readonly CoordinationConstraint[],
+): MoleculeSpecification {
   const writtenAtoms = Array.from({ length: molecule.getAllAtoms() }, (_, atom) => atom);
   const writtenBonds = Array.from({ length: molecule.getAllBonds() }, (_, bond) => bond);
   const atoms = writtenAtoms.map((atom) => readAtom(molecule, atom));
@@ -90,7 +94,11 @@ export function readSpecification(molecule: Molecule): MoleculeSpecification {
   return {
     atoms,
     bonds: [...bonds, ...listMetalloceneBonds(graph)],
-    chiralConstraints: writtenAtoms.flatMap((atom) => readChiralConstraint(molecule, graph, atom)),
+    chiralConstraints: [
+      ...writtenAtoms.flatMap((atom) => readChiralConstraint(molecule, graph, atom)),
+      ...coordinationConstraints.flatMap(listCornerConstraints),
+    ],
     doubleBondConstraints: writtenBonds.flatMap((bond) => readDoubleBondConstraint(molecule, graph, bond)),
+    coordinationConstraints,
   };
 }

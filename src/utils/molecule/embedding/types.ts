@@ -1,3 +1,4 @@
+import type { Vector3 } from '../../geometry/vector';
 import type { GraphAtom, GraphBond } from '../topology/graph';
 
 /** Distance geometry gives each atom a fourth coordinate; see restraint-energy.ts. */
@@ -20,12 +21,20 @@ export interface DoubleBondConstraint {
   readonly isCis: boolean;
 }
 
+export interface CoordinationConstraint {
+  /** The center, then its ligands. */
+  readonly atoms: readonly number[];
+  /** By ligand: its ideal unit vector from the center. */
+  readonly directions: readonly Vector3[];
+}
+
 /** A molecule with all of its hydrogens and its stated stereochemistry, without coordinates. */
 export interface MoleculeSpecification {
   readonly atoms: readonly GraphAtom[];
   readonly bonds: readonly GraphBond[];
   readonly chiralConstraints: readonly ChiralConstraint[];
   readonly doubleBondConstraints: readonly DoubleBondConstraint[];
+  readonly coordinationConstraints: readonly CoordinationConstraint[];
 }
 
 export interface DistanceRestraint {

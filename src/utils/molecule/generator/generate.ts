@@ -2,6 +2,7 @@ import { captureDomainError, DomainError } from '../../errors';
 import { getElement } from '../../tables/elements';
 import { computeFormula } from '../drawing/chemistry';
 import { assertEmbeddableSize } from '../embedding/size-limit';
+import { COORDINATION_CLASS_PATTERN } from '../smiles/coordination-classes';
 import { parseSmiles } from '../smiles/parse-smiles';
 import { hasTooManyAtomsToSearch, interpretFormula, interpretSmiles } from './candidates';
 import { countAtoms, formatMolecularFormula } from './formula-text';
@@ -27,7 +28,13 @@ function readSmiles(text: string, knownMolecules: readonly KnownMolecule[]): Int
   assertEmbeddableSize(countAtoms(computeFormula(molecule).composition));
   // ChemAxon's extensions, "|...|", are no title.
   const title = words.filter((word) => !word.startsWith('|')).join(' ');
-  return interpretSmiles(smiles, molecule, title || null, knownMolecules);
+  // The comparison with known molecules ignores coordination classes, and would call transplatin cisplatin.
+  return interpretSmiles(
+    smiles,
+    molecule,
+    title || null,
+    COORDINATION_CLASS_PATTERN.test(smiles) ? [] : knownMolecules,
+  );
 }
 
 /** "CCO" and "C1CC" add up as formulas too, but only condensed formulas, such as CH₃CH₃ and CF₃CF₃, repeat an element. */

@@ -2,6 +2,7 @@ import { Molecule, SmilesParser } from 'openchemlib';
 
 import { DomainError, getErrorMessage } from '../../errors';
 import { createSmilesError } from '../syntax-error';
+import { COORDINATION_CLASS_PATTERN } from './coordination-classes';
 import { kekulizeAromaticAtoms } from './kekulize';
 import { scanSmiles, type SmilesAtom } from './smiles-syntax';
 
@@ -23,9 +24,8 @@ function setImplicitHydrogenCount(molecule: Molecule, atomIndex: number, hydroge
 function buildMolecule(smiles: string, atoms: readonly SmilesAtom[]): Molecule {
   try {
     // OpenChemLib moves a plain [H] to the end by swapping it with the last heavy atom. An isotope keeps its index.
-    return new SmilesParser({ noCactvs: true }).parseMolecule(smiles.replaceAll('[H]', '[1H]'), {
-      noCoordinates: true,
-    });
+    const text = smiles.replaceAll('[H]', '[1H]').replace(new RegExp(COORDINATION_CLASS_PATTERN, 'g'), '');
+    return new SmilesParser({ noCactvs: true }).parseMolecule(text, { noCoordinates: true });
   } catch (error) {
     const aromaticAtom = atoms.find((atom) => atom.isAromatic);
     if (aromaticAtom && getErrorMessage(error).includes('aromatic')) {
@@ -56,7 +56,7 @@ function validateAtom(molecule: Molecule, atomIndex: number, atom: SmilesAtom): 
  * orders and no coordinates. Its atoms are in the order of the text, followed by the hydrogens of metal hydrides; a
  * written [H] is an atom of mass 1, and other hydrogens are implicit.
  */
-export function parseSmiles(text: string): Molecule {
+export function readSmilesAtoms(text: string): { molecule: Molecule; atoms: SmilesAtom[] } {
   const [, indentation, smiles] = /^(\s*)(\S*)/.exec(normalizePunctuation(text)) ?? [];
   if (!smiles) throw new DomainError('smiles-empty', 'SMILES text is empty');
   if (smiles.length > MAX_SMILES_LENGTH) {
@@ -77,5 +77,10 @@ export function parseSmiles(text: string): Molecule {
   });
   // A change of valence marks the parities as stale, and there are no coordinates to derive them from again.
   molecule.setParitiesValid(0);
-  return molecule;
+  return { molecule, atoms };
+}
+
+/** The molecule lacks the coordination classes, such as "@SP1", which OpenChemLib cannot hold. */
+export function parseSmiles(text: string): Molecule {
+  return readSmilesAtoms(text).molecule;
 }

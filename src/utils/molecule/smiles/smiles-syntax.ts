@@ -2,8 +2,10 @@
  * The OpenSMILES grammar. OpenChemLib's parser reads "C(", "=C" and "C==C" without an error, and reports few positions,
  * so the text is checked here first.
  */
+import type { Vector3 } from '../../geometry/vector';
 import { findElement } from '../../tables/elements';
 import { createSmilesError } from '../syntax-error';
+import { COORDINATION_CLASS_PATTERN, listLigandDirections } from './coordination-classes';
 
 export interface SmilesAtom {
   /** Of the atom's first character in the text. */
@@ -13,6 +15,10 @@ export interface SmilesAtom {
   readonly isAromatic: boolean;
   /** Null outside brackets, where the valence implies it. */
   readonly hydrogenCount: number | null;
+  /** Atom indices, in the order in which the text gives the bonds. */
+  readonly neighbors: number[];
+  /** By neighbor, where a class such as "@SP1" states them. */
+  readonly ligandDirections: readonly Vector3[] | null;
 }
 
 type TokenKind = 'atom' | 'bond' | 'dot' | 'ring' | 'open' | 'close';
@@ -25,7 +31,7 @@ interface Token {
 
 const TOKEN_PATTERNS: readonly (readonly [TokenKind, RegExp])[] = [
   ['atom', /\[[^[\]]*\]|Cl|Br|[BCNOPSFIbcnops]/y],
-  ['bond', /[-=#:/\\]/y],
+  ['bond', /->|<-|[-=#:/\\]/y],
   ['ring', /\d|%\d\d|%\(\d{1,3}\)/y],
   ['open', /\(/y],
   ['close', /\)/y],
@@ -72,7 +78,16 @@ function readToken(text: string, index: number): Token {
 
 function createAtom({ text, index }: Token, symbol: string, hydrogenCount: number | null): SmilesAtom {
   const element = symbol[0].toUpperCase() + symbol.slice(1);
-  return { index, token: text, element, isAromatic: element !== symbol, hydrogenCount };
+  const ligandDirections = listLigandDirections(text);
+  return {
+    index,
+    token: text,
+    element,
+    isAromatic: element !== symbol,
+    hydrogenCount,
+    neighbors: [],
+    ligandDirections,
+  };
 }
 
 function readAtom(token: Token): SmilesAtom {
@@ -84,22 +99,28 @@ function readAtom(token: Token): SmilesAtom {
   if (!symbol || prefix.length < text.length - 1) {
     throw createSmilesError('unexpected-character', index + prefix.length, text[prefix.length]);
   }
-  // OpenChemLib drops these descriptors without an error, which would turn a trans complex into either isomer.
-  const descriptor = /@(SP|TB|OH)\d+/.exec(text);
-  if (descriptor) throw createSmilesError('coordination-stereo', index + descriptor.index, descriptor[0]);
   const atom = createAtom(token, symbol, hydrogens ? Number(hydrogens[1] ?? 1) : 0);
   if (!findElement(atom.element)) throw createSmilesError('unknown-element', index + 1 + isotope.length, symbol);
   return atom;
+}
+
+function validateCoordination({ index, token, hydrogenCount, neighbors, ligandDirections }: SmilesAtom): void {
+  const match = COORDINATION_CLASS_PATTERN.exec(token);
+  if (match && (hydrogenCount !== 0 || ligandDirections?.length !== neighbors.length)) {
+    throw createSmilesError('coordination-stereo', index + match.index, match[0]);
+  }
 }
 
 interface OpenRing {
   readonly token: Token;
   readonly atomIndex: number;
   readonly bondSymbol: string;
+  /** The entry of the atom's `neighbors` that the closing atom fills. */
+  readonly neighborIndex: number;
 }
 
 function haveConflictingOrders(firstBondSymbol: string, secondBondSymbol: string): boolean {
-  const [first, second] = [firstBondSymbol, secondBondSymbol].map((symbol) => symbol.replace(/[/\\]/, '-'));
+  const [first, second] = [firstBondSymbol, secondBondSymbol].map((symbol) => symbol.replace(/[/\\]|->|<-/, '-'));
   return first !== '' && second !== '' && first !== second;
 }
 
@@ -108,7 +129,6 @@ export function scanSmiles(text: string, startIndex: number): SmilesAtom[] {
   const atoms: SmilesAtom[] = [];
   const openBranches: { token: Token; atomIndex: number }[] = [];
   const openRings = new Map<number, OpenRing>();
-  const bondKeys = new Set<string>();
   let currentAtomIndex = -1;
   let previous: Token | undefined;
 
@@ -117,18 +137,20 @@ export function scanSmiles(text: string, startIndex: number): SmilesAtom[] {
     const bondSymbol = previous?.kind === 'bond' ? previous.text : '';
     const ring = openRings.get(ringNumber);
     if (!ring) {
-      openRings.set(ringNumber, { token, atomIndex: currentAtomIndex, bondSymbol });
+      const neighborIndex = atoms[currentAtomIndex].neighbors.push(-1) - 1;
+      openRings.set(ringNumber, { token, atomIndex: currentAtomIndex, bondSymbol, neighborIndex });
       return;
     }
-    const key = `${Math.min(ring.atomIndex, currentAtomIndex)}-${Math.max(ring.atomIndex, currentAtomIndex)}`;
+    const { neighbors } = atoms[currentAtomIndex];
     if (
       ring.atomIndex === currentAtomIndex ||
-      bondKeys.has(key) ||
+      neighbors.includes(ring.atomIndex) ||
       haveConflictingOrders(ring.bondSymbol, bondSymbol)
     ) {
       throw createSmilesError('invalid-ring-bond', token.index, token.text);
     }
-    bondKeys.add(key);
+    neighbors.push(ring.atomIndex);
+    atoms[ring.atomIndex].neighbors[ring.neighborIndex] = currentAtomIndex;
     openRings.delete(ringNumber);
   };
 
@@ -138,8 +160,12 @@ export function scanSmiles(text: string, startIndex: number): SmilesAtom[] {
       throw createSmilesError('unexpected-character', index, token.text);
     }
     if (token.kind === 'atom') {
-      if (previous?.kind !== 'dot') bondKeys.add(`${currentAtomIndex}-${atoms.length}`);
-      currentAtomIndex = atoms.push(readAtom(token)) - 1;
+      const atom = readAtom(token);
+      if (previous && previous.kind !== 'dot') {
+        atom.neighbors.push(currentAtomIndex);
+        atoms[currentAtomIndex].neighbors.push(atoms.length);
+      }
+      currentAtomIndex = atoms.push(atom) - 1;
     } else if (token.kind === 'ring') {
       addRingBond(token);
     } else if (token.kind === 'open') {
@@ -159,5 +185,6 @@ export function scanSmiles(text: string, startIndex: number): SmilesAtom[] {
   if (openBranch) throw createSmilesError('unclosed-branch', openBranch.token.index, openBranch.token.text);
   const [openRing] = openRings.values();
   if (openRing) throw createSmilesError('unclosed-ring', openRing.token.index, openRing.token.text);
+  atoms.forEach(validateCoordination);
   return atoms;
 }
