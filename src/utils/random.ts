@@ -14,7 +14,7 @@ export function getLowDiscrepancyValue(index: number): number {
   return (index * GOLDEN_RATIO_FRACTION) % 1;
 }
 
-/** Takes one index from each equal share of a list, at an irregular offset that cannot follow the order of a supercell. */
+/** Stratified sampling: one index from each equal interval, at an offset that cannot alias with the order of a supercell. */
 export function listSampleIndices(itemCount: number, sampleCount: number): number[] {
   const step = itemCount / sampleCount;
   return Array.from({ length: sampleCount }, (_, index) => Math.floor((index + getLowDiscrepancyValue(index)) * step));

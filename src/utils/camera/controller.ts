@@ -1,5 +1,6 @@
 import type { Matrix3 } from '../geometry/matrix';
-import { addVectors, computeDistance, scaleVector, subtractVectors } from '../geometry/vector';
+import { interpolatePoints } from '../geometry/point';
+import { computeDistance, interpolateVectors } from '../geometry/vector';
 import { clampValue } from '../numbers';
 import {
   getRectangleCenter,
@@ -31,14 +32,15 @@ const REFIT_TOLERANCE_AFTER_ZOOM = { minScaleRatio: 0.6, maxScaleRatio: 1.7, shi
 const EMPTY_CONTENT: FitContent = { pointSets: [], padding: 1 };
 const UNMEASURED_FRAME: ScreenRectangle = { x: 0, y: 0, width: 1, height: 1 };
 
+function applyCubicEaseOut(progress: number): number {
+  return 1 - (1 - progress) ** 3;
+}
+
 function interpolateCameras(start: Camera, end: Camera, fraction: number): Camera {
   return {
     rotation: interpolateRotations(start.rotation, end.rotation, fraction),
-    target: addVectors(start.target, scaleVector(subtractVectors(end.target, start.target), fraction)),
-    center: {
-      x: start.center.x + (end.center.x - start.center.x) * fraction,
-      y: start.center.y + (end.center.y - start.center.y) * fraction,
-    },
+    target: interpolateVectors(start.target, end.target, fraction),
+    center: interpolatePoints(start.center, end.center, fraction),
     scale: start.scale * (end.scale / start.scale) ** fraction,
   };
 }
@@ -49,7 +51,7 @@ export class CameraController {
   private fittedContent = EMPTY_CONTENT;
   private frame = UNMEASURED_FRAME;
   private obstacles: readonly ScreenRectangle[] = [];
-  /** Where the camera comes to rest; it differs from `camera` during a transition. */
+  /** The final camera; it differs from `camera` during a transition. */
   private destination = fitCamera(createObliqueRotation(), EMPTY_CONTENT, UNMEASURED_FRAME);
   private camera = this.destination;
   private fittedScale = this.destination.scale;
@@ -75,8 +77,8 @@ export class CameraController {
   };
 
   /**
-   * Sets the part of the view that no panel covers, and the controls in its corners. The picture moves there and keeps
-   * its share of the space.
+   * Sets the part of the view that no panel covers, and the controls in its corners. The camera centers on it and
+   * scales with it.
    */
   setFrame(frame: ScreenRectangle, obstacles: readonly ScreenRectangle[] = []): void {
     const isFirstFrame = this.frame === UNMEASURED_FRAME;
@@ -90,7 +92,7 @@ export class CameraController {
     this.animateTo({ ...this.destination, center: getRectangleCenter(frame), scale: this.destination.scale * ratio });
   }
 
-  /** Small changes leave the camera alone; content that outgrows the view or shrinks far is fitted again. */
+  /** Fits the camera again only if `content` differs from the fitted content by more than the refit tolerance. */
   setContent(content: FitContent): void {
     this.content = { ...content, pointSets: content.pointSets.map(reduceFitPoints) };
     if (!this.isHeld && this.needsRefit()) this.fit();
@@ -211,7 +213,7 @@ export class CameraController {
     this.transition.elapsedMs += durationMs;
     const progress = this.transition.elapsedMs / TRANSITION_DURATION_MS;
     if (progress < 1) {
-      this.publishCamera(interpolateCameras(this.transition.start, this.destination, 1 - (1 - progress) ** 3));
+      this.publishCamera(interpolateCameras(this.transition.start, this.destination, applyCubicEaseOut(progress)));
     } else {
       this.transition = null;
       this.publishCamera(this.destination);

@@ -1,4 +1,5 @@
 /** A camera is fitted again whenever a panel opens, so it is fitted to a few points that span a large structure. */
+import { findExtremes } from '../geometry/extremes';
 import { readVector, type Vector3 } from '../geometry/vector';
 import { listSampleIndices } from '../random';
 
@@ -14,32 +15,6 @@ const DIRECTIONS: readonly Vector3[] = [
   [1, -1, 1],
   [1, 1, -1],
 ];
-
-interface Extreme {
-  readonly pointIndex: number;
-  readonly component: number;
-}
-
-/** Returns the points of a flat x, y, z array with the least and the greatest component along `direction`. */
-export function findExtremes(points: ArrayLike<number>, [x, y, z]: Vector3): [Extreme, Extreme] {
-  let [minimum, maximum] = [Infinity, -Infinity];
-  let [minimumIndex, maximumIndex] = [0, 0];
-  for (let index = 0, length = points.length; index < length; index += 3) {
-    const component = x * points[index] + y * points[index + 1] + z * points[index + 2];
-    if (component < minimum) {
-      minimum = component;
-      minimumIndex = index;
-    }
-    if (component > maximum) {
-      maximum = component;
-      maximumIndex = index;
-    }
-  }
-  return [
-    { pointIndex: minimumIndex / 3, component: minimum },
-    { pointIndex: maximumIndex / 3, component: maximum },
-  ];
-}
 
 /** Returns a flat x, y, z array itself or, if it is long, its extreme points and a sample of the rest. */
 export function reduceFitPoints(points: ArrayLike<number>): ArrayLike<number> {

@@ -1,7 +1,7 @@
+import { findExtremes } from '../geometry/extremes';
 import { multiplyVectorMatrix, type Matrix3 } from '../geometry/matrix';
 import { computeDotProduct, mapVector, scaleVector, type Vector3 } from '../geometry/vector';
 import { getRectangleCenter, type Camera, type ScreenRectangle } from './camera';
-import { findExtremes } from './fit-points';
 
 /** What a fitted camera must show. */
 export interface FitContent {
@@ -45,7 +45,7 @@ export function fitCamera(rotation: Matrix3, content: FitContent, frame: ScreenR
 }
 
 /** Returns the greatest scale at which no point reaches `obstacle`, a rectangle in a corner of the frame. */
-function findClearScale(camera: Camera, { pointSets, padding }: FitContent, obstacle: ScreenRectangle): number {
+function findUnobstructedScale(camera: Camera, { pointSets, padding }: FitContent, obstacle: ScreenRectangle): number {
   const obstacleCenter = getRectangleCenter(obstacle);
   const offsetX = obstacleCenter.x - camera.center.x;
   const offsetY = obstacleCenter.y - camera.center.y;
@@ -61,9 +61,9 @@ function findClearScale(camera: Camera, { pointSets, padding }: FitContent, obst
       const x = points[index];
       const y = points[index + 1];
       const z = points[index + 2];
-      const reachX = towardX[0] * x + towardX[1] * y + towardX[2] * z - originX;
-      const reachY = towardY[0] * x + towardY[1] * y + towardY[2] * z - originY;
-      if (reachX > 0 && reachY > 0) scale = Math.min(scale, Math.max(gapX / reachX, gapY / reachY));
+      const distanceX = towardX[0] * x + towardX[1] * y + towardX[2] * z - originX;
+      const distanceY = towardY[0] * x + towardY[1] * y + towardY[2] * z - originY;
+      if (distanceX > 0 && distanceY > 0) scale = Math.min(scale, Math.max(gapX / distanceX, gapY / distanceY));
     }
   }
   return scale;
@@ -71,7 +71,10 @@ function findClearScale(camera: Camera, { pointSets, padding }: FitContent, obst
 
 /** Zooms a fitted camera out until `content` clears `obstacles`, the controls in the corners of the frame. */
 export function clearObstacles(camera: Camera, content: FitContent, obstacles: readonly ScreenRectangle[]): Camera {
-  const scale = Math.min(camera.scale, ...obstacles.map((obstacle) => findClearScale(camera, content, obstacle)));
+  const scale = Math.min(
+    camera.scale,
+    ...obstacles.map((obstacle) => findUnobstructedScale(camera, content, obstacle)),
+  );
   return { ...camera, scale: Math.max(scale, MIN_CLEARANCE_RATIO * camera.scale) };
 }
 

@@ -133,7 +133,7 @@ test('an empty structure has nothing to relax', () => {
 
 test('a structure above the size limit is refused', () => {
   const sites = Array.from({ length: 20_001 }, (_, index) => createSite(index, 'He', [index, 0, 0]));
-  expect(() => relaxStructure(createMolecule(sites, []))).toThrow('exceeds the optimisation limit');
+  expect(() => relaxStructure(createMolecule(sites, []))).toThrow('exceeds the optimization limit');
 });
 
 test('thousands of atoms at one point are refused', () => {

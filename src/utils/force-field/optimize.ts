@@ -1,4 +1,4 @@
-/** Geometry optimisation of a molecule, or of a crystal in its fixed cell. */
+/** Geometry optimization of a molecule, or of a crystal in its fixed cell. */
 import { encodeBase64 } from '../encoding/base64';
 import { DomainError } from '../errors';
 import { AXES } from '../geometry/vector';
@@ -48,7 +48,7 @@ export const UFF_MINIMIZER_OPTIONS: MinimizerOptions = {
   maxDisplacement: 0.4,
 };
 
-/** The neighbour list of a denser or larger structure would not fit a phone's memory. */
+/** The neighbor list of a denser or larger structure would not fit a phone's memory. */
 const MAX_SITE_COUNT = 20_000;
 const MAX_REPLAYED_ATOM_COUNT = 1_000;
 /** A small structure moves most in its first steps, so the interval between its frames grows with the step count. */
@@ -68,7 +68,7 @@ function addJitter(positions: Float64Array, atoms: readonly number[], constraint
   shifts.forEach((shift, index) => (positions[index] += shift));
 }
 
-/** The share of the way, in decades of RMS gradient, from `initial` to convergence. */
+/** Returns the progress from `initial` to convergence, 0–1, on a logarithmic scale of the RMS gradient. */
 function estimateFraction(initial: MinimizerState, { rmsGradient, stepCount }: MinimizerState): number {
   const decadeFraction =
     Math.log(initial.rmsGradient / rmsGradient) / Math.log(initial.rmsGradient / GRADIENT_TOLERANCE);
@@ -80,7 +80,7 @@ export function optimizeGeometry(
   reportProgress: ProgressReporter<OptimizationSnapshot & JobProgress> = () => {},
 ): OptimizationResult {
   if (structure.sites.length > MAX_SITE_COUNT) {
-    const message = `site count ${structure.sites.length} exceeds the optimisation limit of ${MAX_SITE_COUNT}`;
+    const message = `site count ${structure.sites.length} exceeds the optimization limit of ${MAX_SITE_COUNT}`;
     throw new DomainError('too-large-to-optimize', message, { limit: MAX_SITE_COUNT });
   }
   const { system, positions: initialPositions, ...framework } = buildStructureSystem(structure, options);

@@ -1,8 +1,9 @@
 import { unprojectPoint, type Camera, type ScreenRectangle } from '../camera/camera';
 import { multiplyMatrixVector } from '../geometry/matrix';
-import type { AtomReference } from '../structure/types';
-import { getBondKey, getBondSegments, readAtomReference, readBondReference } from './references';
-import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, SEGMENT_LAYOUT, type BondReference, type Scene } from './types';
+import { getBondKey } from '../structure/bonding/bond-key';
+import type { AtomReference, BondReference } from '../structure/types';
+import { getBondSegments, readAtomReference, readBondReference } from './references';
+import { ATOM_LAYOUT, ATOM_REFERENCE_LAYOUT, SEGMENT_LAYOUT, type Scene } from './types';
 
 /** Returns a test of whether a position projects into `rectangle`. */
 function createContainmentTest(

@@ -7,6 +7,7 @@ import { canDrawPrism } from './layout/hexagonal-prism';
 export const DISPLAY_MODES = ['ballStick', 'fusedStick', 'spaceFill', 'wireframe'] as const;
 const LABEL_MODES = ['none', 'element', 'site'] as const;
 
+const MAX_HALL_NUMBER = 530;
 export const MAX_MILLER_INDEX = 12;
 export const MAX_FORM_COUNT = 32;
 export const FORM_DISTANCE_RANGE_ANGSTROM = { minimum: 0.1, maximum: 1000 };
@@ -32,7 +33,7 @@ const vectorSchema = z.tuple([z.number(), z.number(), z.number()]).readonly();
 
 /** The symmetry that the forms have. It is stored because carving a particle or doping leaves the structure in P1. */
 const formSymmetrySchema = z.object({
-  hallNumber: z.number().int().min(1).max(530),
+  hallNumber: z.number().int().min(1).max(MAX_HALL_NUMBER),
   /** Conventional vectors = `matrix` · the vectors of the cell as first created or imported. */
   matrix: z.tuple([vectorSchema, vectorSchema, vectorSchema]).readonly(),
 });

@@ -1,7 +1,8 @@
 import { readVector, type Vector3 } from '../geometry/vector';
+import { createBondKey, getBondKey } from '../structure/bonding/bond-key';
 import { SELECTION_COLOR } from './colors';
 import { appendOutline, appendSegment, createSegmentBuffer, InstanceBuffer } from './instance-buffer';
-import { createBondKey, getBondKey, getBondSegments } from './references';
+import { getBondSegments } from './references';
 import {
   ATOM_LAYOUT,
   ATOM_REFERENCE_LAYOUT,
@@ -16,7 +17,7 @@ import {
 /** A wireframe joint is too small for a ring of its own size. */
 const MIN_RING_RADIUS_ANGSTROM = 0.16;
 const BOND_MARGIN_ANGSTROM = 0.035;
-const LINE_SLEEVE_RADIUS_ANGSTROM = 0.06;
+const LINE_HIGHLIGHT_RADIUS_ANGSTROM = 0.06;
 const PLANE_OUTLINE_WIDTH = 3;
 
 function buildRings({ atoms, atomReferences }: Scene, siteIds: readonly number[]): Float32Array {
@@ -34,9 +35,9 @@ function buildRings({ atoms, atomReferences }: Scene, siteIds: readonly number[]
   return rings.getValues();
 }
 
-function buildBondSleeves(scene: Scene, bonds: SceneSelection['bonds']): Float32Array {
-  const sleeves = createSegmentBuffer(bonds.length);
-  if (bonds.length === 0) return sleeves.getValues();
+function buildBondHighlights(scene: Scene, bonds: SceneSelection['bonds']): Float32Array {
+  const cylinders = createSegmentBuffer(bonds.length);
+  if (bonds.length === 0) return cylinders.getValues();
   const keys = new Set(bonds.map(getBondKey));
   const siteIds = new Set(bonds.flatMap((bond) => [bond.siteA, bond.siteB]));
   const segments = getBondSegments(scene);
@@ -48,13 +49,13 @@ function buildBondSleeves(scene: Scene, bonds: SceneSelection['bonds']): Float32
     if (!keys.has(createBondKey(references[index + siteA], references[index + siteB], offset))) continue;
     const segment = segments.subarray(start, start + SEGMENT_LAYOUT.stride);
     const radius =
-      segments === scene.bonds ? segment[SEGMENT_LAYOUT.size] + BOND_MARGIN_ANGSTROM : LINE_SLEEVE_RADIUS_ANGSTROM;
+      segments === scene.bonds ? segment[SEGMENT_LAYOUT.size] + BOND_MARGIN_ANGSTROM : LINE_HIGHLIGHT_RADIUS_ANGSTROM;
     const [first, second] = [SEGMENT_LAYOUT.start, SEGMENT_LAYOUT.end].map((field) =>
       readVector(segment.subarray(field), 0),
     );
-    appendSegment(sleeves, first, second, SELECTION_COLOR, radius, segment[SEGMENT_LAYOUT.order]);
+    appendSegment(cylinders, first, second, SELECTION_COLOR, radius, segment[SEGMENT_LAYOUT.order]);
   }
-  return sleeves.getValues();
+  return cylinders.getValues();
 }
 
 /** Marks every drawn copy of the selected atoms and bonds, and the outlines of the selected planes. */
@@ -63,7 +64,7 @@ export function buildHighlight(scene: Scene, { siteIds, bonds, planeIds }: Scene
   for (const { planeId, vertices } of scene.planes) {
     if (planeIds.includes(planeId)) appendOutline(lines, vertices, SELECTION_COLOR, PLANE_OUTLINE_WIDTH);
   }
-  return { rings: buildRings(scene, siteIds), bonds: buildBondSleeves(scene, bonds), lines: lines.getValues() };
+  return { rings: buildRings(scene, siteIds), bonds: buildBondHighlights(scene, bonds), lines: lines.getValues() };
 }
 
 /** Returns `highlight` with its rings moved by a Cartesian displacement. */

@@ -5,9 +5,10 @@
 import { projectPoint, unprojectPoint, type Camera, type ScreenPoint } from '../camera/camera';
 import { multiplyMatrixVector } from '../geometry/matrix';
 import { computeDotProduct } from '../geometry/vector';
-import type { AtomReference } from '../structure/types';
+import { clampValue } from '../numbers';
+import type { AtomReference, BondReference } from '../structure/types';
 import { getBondSegments, readAtomReference, readBondReference } from './references';
-import { ATOM_LAYOUT, SEGMENT_LAYOUT, type BondReference, type Scene } from './types';
+import { ATOM_LAYOUT, SEGMENT_LAYOUT, type Scene } from './types';
 
 /** Half of a 44-point touch target. */
 const PICK_TOLERANCE_POINTS = 22;
@@ -29,7 +30,7 @@ function scoreCandidate(distance: number, radius: number, depth: number, scale: 
 export function pickAtom(scene: Scene, camera: Camera, point: ScreenPoint): AtomReference | null {
   const [[rightX, rightY, rightZ], [upX, upY, upZ], [towardX, towardY, towardZ]] = camera.rotation;
   const [touchRight, touchUp] = multiplyMatrixVector(camera.rotation, unprojectPoint(camera, point));
-  const reach = scene.bounds.padding + PICK_TOLERANCE_POINTS / camera.scale;
+  const searchRadius = scene.bounds.padding + PICK_TOLERANCE_POINTS / camera.scale;
   const { atoms } = scene;
   const { stride } = ATOM_LAYOUT;
   let bestScore = -Infinity;
@@ -39,9 +40,9 @@ export function pickAtom(scene: Scene, camera: Camera, point: ScreenPoint): Atom
     const y = atoms[start + 1];
     const z = atoms[start + 2];
     const right = x * rightX + y * rightY + z * rightZ - touchRight;
-    if (right > reach || right < -reach) continue;
+    if (right > searchRadius || right < -searchRadius) continue;
     const up = x * upX + y * upY + z * upZ - touchUp;
-    if (up > reach || up < -reach) continue;
+    if (up > searchRadius || up < -searchRadius) continue;
     const depth = x * towardX + y * towardY + z * towardZ;
     const score = scoreCandidate(Math.hypot(right, up), atoms[start + ATOM_LAYOUT.radius], depth, camera.scale);
     if (score > bestScore) {
@@ -55,7 +56,7 @@ export function pickAtom(scene: Scene, camera: Camera, point: ScreenPoint): Atom
 export function pickBond(scene: Scene, camera: Camera, point: ScreenPoint): BondReference | null {
   const [[rightX, rightY, rightZ], [upX, upY, upZ], [towardX, towardY, towardZ]] = camera.rotation;
   const [touchRight, touchUp] = multiplyMatrixVector(camera.rotation, unprojectPoint(camera, point));
-  const reach = scene.bounds.padding + PICK_TOLERANCE_POINTS / camera.scale;
+  const searchRadius = scene.bounds.padding + PICK_TOLERANCE_POINTS / camera.scale;
   const segments = getBondSegments(scene);
   const { stride } = SEGMENT_LAYOUT;
   let bestScore = -Infinity;
@@ -69,10 +70,10 @@ export function pickBond(scene: Scene, camera: Camera, point: ScreenPoint): Bond
     const bz = segments[start + 6];
     const rightA = ax * rightX + ay * rightY + az * rightZ - touchRight;
     const rightB = bx * rightX + by * rightY + bz * rightZ - touchRight;
-    if (rightA > reach ? rightB > reach : rightA < -reach && rightB < -reach) continue;
+    if (rightA > searchRadius ? rightB > searchRadius : rightA < -searchRadius && rightB < -searchRadius) continue;
     const upA = ax * upX + ay * upY + az * upZ - touchUp;
     const upB = bx * upX + by * upY + bz * upZ - touchUp;
-    if (upA > reach ? upB > reach : upA < -reach && upB < -reach) continue;
+    if (upA > searchRadius ? upB > searchRadius : upA < -searchRadius && upB < -searchRadius) continue;
 
     const t = findNearestFraction(rightA, upA, rightB, upB);
     const distance = Math.hypot(rightA + t * (rightB - rightA), upA + t * (upB - upA));
@@ -92,7 +93,7 @@ function findNearestFraction(startX: number, startY: number, endX: number, endY:
   const deltaX = endX - startX;
   const deltaY = endY - startY;
   const fraction = -(startX * deltaX + startY * deltaY) / (deltaX * deltaX + deltaY * deltaY || 1);
-  return fraction < 0 ? 0 : fraction > 1 ? 1 : fraction;
+  return clampValue(fraction, 0, 1);
 }
 
 /** Returns the ID of the plane under `point`. One that is seen edge-on is picked by its outline. */

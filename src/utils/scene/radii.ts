@@ -30,12 +30,12 @@ function getBallRadius(covalentRadius: number): number {
 }
 
 /**
- * Van der Waals spheres suit molecules, but those of metals would enclose every anion. A cation gets the room that its
+ * Van der Waals spheres suit molecules, but those of metals would enclose every anion. A cation gets the clearance that its
  * anions leave, which is near its ionic radius, and an atom of a metal touches its nearest neighbors.
  */
 function getSpaceFillingRadius({ node, anionCount, bondCount }: SiteLayout, isCrystal: boolean): number {
   const { element } = node;
-  const isMineralCation = isCrystal && anionCount >= MIN_COVALENT_CATION_ANION_COUNT && element.number !== 6;
+  const isMineralCation = isCrystal && anionCount >= MIN_COVALENT_CATION_ANION_COUNT && element.symbol !== 'C';
   if (!element.isMetal && !isMineralCation) return element.vanDerWaalsRadius;
   // An adsorbate does not make a cation of an atom in a metal surface.
   const isCation = 2 * anionCount >= bondCount;
@@ -44,11 +44,11 @@ function getSpaceFillingRadius({ node, anionCount, bondCount }: SiteLayout, isCr
     const { neighbor, contact } = link;
     if (contact.order === 0) continue;
     if (isCation && neighbor.isLigand && isAnionOf(node, neighbor)) {
-      const room = contact.distance - neighbor.element.vanDerWaalsRadius;
-      if (room < radius) radius = room;
+      const clearance = contact.distance - neighbor.element.vanDerWaalsRadius;
+      if (clearance < radius) radius = clearance;
     } else if (neighbor.isMetal) {
-      const share = element.covalentRadius / (element.covalentRadius + neighbor.element.covalentRadius);
-      radius = Math.min(radius, 2 * METALLIC_CONTACT_FRACTION * share * contact.distance);
+      const radiusFraction = element.covalentRadius / (element.covalentRadius + neighbor.element.covalentRadius);
+      radius = Math.min(radius, 2 * METALLIC_CONTACT_FRACTION * radiusFraction * contact.distance);
     }
   }
   if (radius === Infinity) return METAL_RADIUS_FACTOR * element.covalentRadius;

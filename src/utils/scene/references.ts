@@ -1,7 +1,7 @@
 /** Reads which atom or bond an instance of a scene shows. */
-import { packVector, unpackOffset } from '../structure/bonding/packed-offset';
-import type { AtomReference } from '../structure/types';
-import { ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT, type BondReference, type Scene } from './types';
+import { unpackOffset } from '../structure/bonding/packed-offset';
+import type { AtomReference, BondReference } from '../structure/types';
+import { ATOM_REFERENCE_LAYOUT, BOND_REFERENCE_LAYOUT, type Scene } from './types';
 
 export function getBondSegments({ bonds, bondLines }: Scene): Float32Array {
   return bondLines.length > 0 ? bondLines : bonds;
@@ -21,14 +21,4 @@ export function readBondReference({ bondReferences }: Scene, bondIndex: number):
     siteB: bondReferences[start + siteB],
     imageOffset: unpackOffset(bondReferences[start + offsetB] - bondReferences[start + offsetA]),
   };
-}
-
-/** Returns the same key for a bond in either direction. `offset` is packed. */
-export function createBondKey(siteA: number, siteB: number, offset: number): string {
-  const isForward = siteA === siteB ? offset > 0 : siteA < siteB;
-  return isForward ? `${siteA} ${siteB} ${offset}` : `${siteB} ${siteA} ${-offset}`;
-}
-
-export function getBondKey({ siteA, siteB, imageOffset }: BondReference): string {
-  return createBondKey(siteA, siteB, packVector(imageOffset));
 }

@@ -4,13 +4,14 @@ import { DRY_ICE, FLUORITE, TRIPHYLITE } from '../../../tests/support/bonding-st
 import { ALUMINUM, PEROVSKITE, QUARTZ, ROCK_SALT, SILICON, WATER } from '../../../tests/support/crystals';
 import { createPatch, editSequences } from '../../../tests/support/edit-sequences';
 import { readAtoms, readBonds, readEdges, readFaces } from '../../../tests/support/scene-instances';
+import { getBondKey } from '../structure/bonding/bond-key';
 import { deleteSites, moveAtoms } from '../structure/edits/change-sites';
 import { buildSupercell } from '../structure/edits/supercell';
 import { applyPatch } from '../structure/patch';
 import { getMainElement } from '../structure/structure';
 import { buildScene, SceneBuilder } from './build-scene';
 import { DEFAULT_DISPLAY_SETTINGS, DISPLAY_MODES } from './display-settings';
-import { getBondKey, readBondReference } from './references';
+import { readBondReference } from './references';
 
 const structures = fc.constantFrom(
   ...[ALUMINUM, PEROVSKITE, DRY_ICE].map((crystal) => buildSupercell(crystal, [3, 2, 2])),

@@ -6,6 +6,7 @@
  */
 import type { Matrix3 } from '../geometry/matrix';
 import type { Vector3 } from '../geometry/vector';
+import type { BondReference } from '../structure/types';
 import type { BondingSummary } from './bonding-summary';
 
 export type ColorScheme = 'light' | 'dark';
@@ -104,13 +105,6 @@ export interface Scene {
   readonly bondReferences: Float64Array;
   readonly planes: readonly PlanePolygon[];
   readonly bonding: BondingSummary;
-}
-
-/** A bond and all its periodic copies: `siteB`, translated by `imageOffset`, is bonded to `siteA`. */
-export interface BondReference {
-  readonly siteA: number;
-  readonly siteB: number;
-  readonly imageOffset: Vector3;
 }
 
 export interface SceneSelection {

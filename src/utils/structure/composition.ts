@@ -1,5 +1,5 @@
 import { computeCellVolume } from '../geometry/cell';
-import { computeGreatestCommonDivisor } from '../numbers';
+import { computeGreatestCommonDivisor, isNearInteger, roundToDecimals } from '../numbers';
 import { getElement } from '../tables/elements';
 import type { Crystal, Site, Species, Structure } from './types';
 
@@ -7,6 +7,7 @@ import type { Crystal, Site, Species, Structure } from './types';
 export type Composition = Readonly<Record<string, number>>;
 
 const GRAMS_PER_CM3_PER_DALTON_PER_ANGSTROM3 = 1.66053907;
+const COUNT_DECIMALS = 3;
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 
 /** The status bar, the panels and the database each ask after every edit. */
@@ -67,7 +68,7 @@ export function sortByConvention(symbols: readonly string[]): string[] {
 function joinTerms(composition: Composition, symbols: readonly string[]): string {
   return symbols
     .map((symbol) => {
-      const count = Number(composition[symbol].toFixed(3));
+      const count = roundToDecimals(composition[symbol], COUNT_DECIMALS);
       return count === 1 ? symbol : `${symbol}${count}`;
     })
     .join('');
@@ -84,7 +85,7 @@ export function formatHillFormula(composition: Composition): string {
 
 /** Divides by the common divisor of the whole-number counts: Na4Cl4 becomes NaCl. */
 export function reduceComposition(composition: Composition): Composition {
-  const wholeCounts = Object.values(composition).filter((count) => Math.abs(count - Math.round(count)) < 1e-3);
+  const wholeCounts = Object.values(composition).filter((count) => isNearInteger(count, 10 ** -COUNT_DECIMALS));
   const divisor = wholeCounts.map(Math.round).reduce(computeGreatestCommonDivisor, 0) || 1;
   return Object.fromEntries(Object.entries(composition).map(([symbol, count]) => [symbol, count / divisor]));
 }

@@ -5,7 +5,7 @@ import {
   subtractVectors,
   addVectors,
 } from '../geometry/vector';
-import { listNearbyAtoms, type NearbyAtom } from './edits/surroundings';
+import { listNearbyAtoms, type NearbyAtom } from './edits/nearby-atoms';
 import { findIndexById, getAtomPosition, getMainElement, getSite } from './structure';
 import type { AtomReference, Site, Structure } from './types';
 

@@ -19,38 +19,38 @@ import { createSite } from './structure';
 const IMAGE = { siteId: 0, imageOffset: [1, 0, 0] };
 
 describe('selection', () => {
-  it('deselects a site through any of its images', () => {
+  test('deselects a site through any of its images', () => {
     expect(toggleSite(selectSites([0]), IMAGE)).toEqual(EMPTY_SELECTION);
   });
 
-  it('counts two images of a site once', () => {
+  test('counts two images of a site once', () => {
     expect(countSelection(toggleImage(selectSites([0]), IMAGE))).toBe(1);
   });
 
-  it('deselects a bond that is named in the other direction', () => {
+  test('deselects a bond that is named in the other direction', () => {
     const selection = toggleBond(EMPTY_SELECTION, { siteA: 0, siteB: 1, imageOffset: [0, 1, 0] });
     expect(toggleBond(selection, { siteA: 1, siteB: 0, imageOffset: [0, -1, 0] }).bonds).toEqual([]);
   });
 
-  it('selects by element', () => {
+  test('selects by element', () => {
     expect(listSelectedSiteIds(selectElement(PEROVSKITE, 'O'))).toEqual([2, 3, 4]);
   });
 
-  it('inverts sites', () => {
+  test('inverts sites', () => {
     expect(listSelectedSiteIds(invertSiteSelection(PEROVSKITE, selectSites([1, 3])))).toEqual([0, 2, 4]);
   });
 
-  it('inverts bonds', () => {
+  test('inverts bonds', () => {
     const selection = toggleBond(EMPTY_SELECTION, { siteA: 1, siteB: 0, imageOffset: ZERO_VECTOR });
     expect(invertBondSelection(WATER, selection).bonds).toEqual([{ siteA: 0, siteB: 2, imageOffset: ZERO_VECTOR }]);
   });
 
-  it('grows to the connected fragment only', () => {
+  test('grows to the connected fragment only', () => {
     const structure = { ...WATER, sites: [...WATER.sites, createSite(3, 'Ar', [5, 0, 0])] };
     expect(listSelectedSiteIds(selectFragments(structure, selectSites([1])))).toEqual([1, 0, 2]);
   });
 
-  it('drops sites that the structure no longer has', () => {
+  test('drops sites that the structure no longer has', () => {
     expect(listSelectedSiteIds(pruneSelection(WATER, selectSites([2, 7])))).toEqual([2]);
   });
 });

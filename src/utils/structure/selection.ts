@@ -1,11 +1,11 @@
 /** What is selected. Highlights and counts use the site; measuring, bonding and planes use the image that was tapped. */
 import { areVectorsEqual, ZERO_VECTOR } from '../geometry/vector';
-import { getBondKey } from '../scene/references';
-import type { BondReference } from '../scene/types';
+import { createStructureGraph, findComponents } from '../molecule/topology/graph';
+import { getBondKey } from './bonding/bond-key';
 import { listEffectiveBonds } from './bonding/bonds';
 import type { PairSwitches } from './bonding/types';
 import { findIndexById } from './structure';
-import type { AtomReference, Structure } from './types';
+import type { AtomReference, BondReference, Structure } from './types';
 
 export type SelectionMode = 'atom' | 'bond' | 'plane';
 
@@ -98,15 +98,9 @@ export function invertBondSelection(structure: Structure, selection: Selection, 
 /** Adds every site that drawn bonds connect to a selected one. */
 export function selectFragments(structure: Structure, selection: Selection, switches?: PairSwitches): Selection {
   const { sites } = structure;
-  const neighbors = sites.map((): number[] => []);
-  for (const { indexA, indexB } of listEffectiveBonds(structure, switches)) {
-    neighbors[indexA].push(indexB);
-    neighbors[indexB].push(indexA);
-  }
-  // A Set's iteration also visits the entries that are added during it, which makes this a breadth-first search.
-  const indices = new Set(selection.atoms.map(({ siteId }) => findIndexById(sites, siteId)));
-  indices.forEach((index) => neighbors[index].forEach((neighbor) => indices.add(neighbor)));
-  return addAtomsToSelection(selection, selectSites([...indices].map((index) => sites[index].id)).atoms);
+  const roots = selection.atoms.map(({ siteId }) => findIndexById(sites, siteId));
+  const indices = findComponents(createStructureGraph(structure, switches), roots).flatMap(({ atoms }) => atoms);
+  return addAtomsToSelection(selection, selectSites(indices.map((index) => sites[index].id)).atoms);
 }
 
 /** Drops what `structure` no longer has, as after an undo. Returns `selection` itself if that is nothing. */

@@ -79,3 +79,10 @@ export interface Structure {
 export interface Crystal extends Structure {
   readonly lattice: Lattice;
 }
+
+/** A bond and all its periodic copies: `siteB`, translated by `imageOffset`, is bonded to `siteA`. */
+export interface BondReference {
+  readonly siteA: number;
+  readonly siteB: number;
+  readonly imageOffset: Vector3;
+}

@@ -4,7 +4,7 @@ import { wrapPosition } from '../geometry/cell';
 import { addVectors, subtractVectors, ZERO_VECTOR, type Vector3 } from '../geometry/vector';
 import { assertPositionFree, assertSiteCapacity } from '../structure/edits/add-sites';
 import { updateSymmetry } from '../structure/edits/broken-symmetry';
-import { listNearbyAtoms, type NearbyAtom } from '../structure/edits/surroundings';
+import { listNearbyAtoms, type NearbyAtom } from '../structure/edits/nearby-atoms';
 import type { StructurePatch } from '../structure/patch';
 import { convertFromCartesian, createBond, createSite, getNextId } from '../structure/structure';
 import type { BondOrder, Structure } from '../structure/types';

@@ -1,7 +1,7 @@
 /**
  * Elements 1–118. Masses (u): Meija et al., Pure Appl. Chem. 88, 265 (2016). Covalent radii (Å): Cordero et al.,
  * Dalton Trans. 2832 (2008). Van der Waals radii (Å): Alvarez, Dalton Trans. 42, 8617 (2013). Electronegativities:
- * Pauling scale. Colours: Jmol.
+ * Pauling scale. Colors: Jmol.
  */
 import { DomainError } from '../errors';
 import elementRows from './elements.json';

@@ -37,6 +37,7 @@ export interface MsdAnalysis {
 
 /** By dimension count, from 1. */
 const Y_LABELS = ['Axial MSD (Å²)', 'In-plane MSD (Å²)', 'MSD (Å²)'];
+const FIT_COLOR_INDEX = 1;
 const PICOSECONDS_PER_FEMTOSECOND = 0.001;
 
 export function analyzeMsd(
@@ -71,8 +72,13 @@ export function buildMsdPlot({ lags, unit, dimensionCount, window, curves }: Msd
     xLimits: [0, lags[lags.length - 1]],
     band,
     series: [
-      { label: 'Fit', x: band, y: fitValues, style: 'dashed', colorIndex: 1 },
-      ...curves.map(({ label, values }, index) => ({ label, x: lags, y: values, colorIndex: index && index + 1 })),
+      { label: 'Fit', x: band, y: fitValues, style: 'dashed', colorIndex: FIT_COLOR_INDEX },
+      ...curves.map(({ label, values }, index) => ({
+        label,
+        x: lags,
+        y: values,
+        colorIndex: index < FIT_COLOR_INDEX ? index : index + 1,
+      })),
     ],
   };
 }

@@ -20,7 +20,7 @@ export function getBeamPoint({ beamOffset }: SpotZoom, { width, height }: Figure
 }
 
 /** Keeps the view inside what the figure shows at a factor of 1. */
-function placeBeam(factor: number, beam: ScreenPoint, { width, height }: FigureSize): SpotZoom {
+function createClampedZoom(factor: number, beam: ScreenPoint, { width, height }: FigureSize): SpotZoom {
   const unit = Math.min(width, height) / 2;
   function limitOffset(coordinate: number, length: number): number {
     const limit = (Math.max(factor - 1, 0) * length) / 2;
@@ -34,11 +34,11 @@ export function zoomSpots(zoom: SpotZoom, change: number, focus: ScreenPoint, si
   const factor = clampValue(zoom.factor * change, MIN_FACTOR, MAX_FACTOR);
   const ratio = factor / zoom.factor;
   const { x, y } = getBeamPoint(zoom, size);
-  return placeBeam(factor, { x: focus.x + ratio * (x - focus.x), y: focus.y + ratio * (y - focus.y) }, size);
+  return createClampedZoom(factor, { x: focus.x + ratio * (x - focus.x), y: focus.y + ratio * (y - focus.y) }, size);
 }
 
 /** Moves the pattern by `shift`, in points. */
 export function panSpots(zoom: SpotZoom, shift: ScreenPoint, size: FigureSize): SpotZoom {
   const { x, y } = getBeamPoint(zoom, size);
-  return placeBeam(zoom.factor, { x: x + shift.x, y: y + shift.y }, size);
+  return createClampedZoom(zoom.factor, { x: x + shift.x, y: y + shift.y }, size);
 }

@@ -1,4 +1,4 @@
-/** Draws a Brillouin zone as a translucent polyhedron with its labelled path. */
+/** Draws a Brillouin zone as a translucent polyhedron with its labeled path. */
 import { projectPoint, type Camera, type ScreenPoint, type ScreenRectangle } from '../../camera/camera';
 import {
   estimateTextWidth,

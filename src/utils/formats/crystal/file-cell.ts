@@ -1,15 +1,14 @@
 /** Checks and completes the cell that a file gives. */
 import { DomainError } from '../../errors';
 import { computeCellHeights, computeCellVolume, type PeriodicCell, type Periodicity } from '../../geometry/cell';
+import { findExtremes } from '../../geometry/extremes';
 import { mapRows, type Matrix3 } from '../../geometry/matrix';
 import {
   AXES,
   computeCrossProduct,
-  computeDotProduct,
   computeLength,
   findPerpendicular,
   normalizeVector,
-  readVector,
   scaleVector,
   type Vector3,
 } from '../../geometry/vector';
@@ -34,14 +33,8 @@ export function assertCellUsable(vectors: Matrix3, siteCount: number): void {
 }
 
 function computeExtent(positions: Float64Array, direction: Vector3): number {
-  let minimum = Infinity;
-  let maximum = -Infinity;
-  for (let index = 0; index < positions.length / 3; index++) {
-    const projection = computeDotProduct(readVector(positions, index), direction);
-    minimum = Math.min(minimum, projection);
-    maximum = Math.max(maximum, projection);
-  }
-  return maximum - minimum;
+  const [least, greatest] = findExtremes(positions, direction);
+  return greatest.component - least.component;
 }
 
 /**

@@ -16,6 +16,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '../../geometry/vector';
+import { isNearInteger } from '../../numbers';
 import type { Crystal, Lattice } from '../../structure/types';
 import type { SymmetryOperation } from '../../symmetry/operation';
 import { getSetting, listOperations } from '../../symmetry/space-groups';
@@ -54,6 +55,10 @@ const MAX_ORDER = 6;
 /** A new form starts at this fraction of the distance at which it would only touch the region. */
 const CUTTING_FRACTION = 0.88;
 const SURFACE_TOLERANCE_ANGSTROM = 1e-3;
+const PHASE_TOLERANCE = 1e-6;
+const MIN_PARALLEL_COSINE = 1 - 1e-9;
+/** A region with a vertex this many times as far out as its faces and cell counts as open. */
+const OPEN_EXTENT_FACTOR = 100;
 
 function getFormBasis(lattice: Lattice, { formSymmetry }: FormSettings): FormBasis {
   const originalVectors = multiplyMatrices(invertMatrix(lattice.supercellMatrix), lattice.vectors);
@@ -70,9 +75,7 @@ function listEquivalentIndices(indices: Vector3, { operations }: FormBasis): Vec
 function isAbsent(indices: Vector3, { operations }: FormBasis): boolean {
   return operations.some(({ rotation, translation }) => {
     const phase = computeDotProduct(indices, translation);
-    return (
-      Math.abs(phase - Math.round(phase)) > 1e-6 && areVectorsEqual(multiplyVectorMatrix(indices, rotation), indices)
-    );
+    return !isNearInteger(phase, PHASE_TOLERANCE) && areVectorsEqual(multiplyVectorMatrix(indices, rotation), indices);
   });
 }
 
@@ -145,7 +148,7 @@ export function buildFormRegion(lattice: Lattice, settings: FormSettings): FormR
     ...lattice.vectors.map(computeLength),
     ...planes.map((plane) => plane.offset),
   );
-  const closedExtent = 100 * size;
+  const closedExtent = OPEN_EXTENT_FACTOR * size;
   const polygons = intersectHalfSpaces(planes, closedExtent);
   const isClosed =
     polygons.length > 0 &&
@@ -162,7 +165,8 @@ export function createCuttingForm(lattice: Lattice, settings: FormSettings, indi
   const basis = getFormBasis(lattice, settings);
   const { forms, faces } = buildFormRegion(lattice, settings);
   const normal = normalizeVector(multiplyVectorMatrix(indices, basis.reciprocalVectors));
-  if (listFormPlanes(forms, basis).some((plane) => computeDotProduct(plane.normal, normal) > 1 - 1e-9)) return null;
+  if (listFormPlanes(forms, basis).some((plane) => computeDotProduct(plane.normal, normal) > MIN_PARALLEL_COSINE))
+    return null;
   const center = getCellCenter(lattice.vectors);
   const heights = faces
     .flatMap((face) => face.vertices)

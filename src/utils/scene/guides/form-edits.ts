@@ -1,11 +1,11 @@
 /** Changes to the list of crystal forms. */
-import { clampValue } from '../../numbers';
+import { clampValue, roundToDecimals } from '../../numbers';
 import { FORM_DISTANCE_RANGE_ANGSTROM, type CrystalForm } from '../display-settings';
 
 /** Rounds to 0.001 Å, within the permitted range. */
 export function limitFormDistance(distanceAngstrom: number): number {
   const { minimum, maximum } = FORM_DISTANCE_RANGE_ANGSTROM;
-  return clampValue(Math.round(distanceAngstrom * 1000) / 1000, minimum, maximum);
+  return clampValue(roundToDecimals(distanceAngstrom, 3), minimum, maximum);
 }
 
 /** Returns the distance of the nearest form. */

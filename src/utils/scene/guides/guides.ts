@@ -40,6 +40,10 @@ const FORM_OUTLINE_WIDTH = 2.5;
 const PLANE_OPACITY = 0.24;
 /** The arrow along the normal of a plane, as a fraction of the radius of the plane. */
 const ARROW_LENGTH_FRACTION = 0.3;
+const MIN_ARROW_LENGTH_ANGSTROM = 1;
+/** In arrow lengths. Positions are measured from the plane along its normal. */
+const ARROWHEAD = { basePosition: 0.75, halfWidth: 0.12 };
+const SIDE_LABEL_POSITIONS = { positive: 1.3, negative: -0.45 };
 
 function createGuides(): Guides {
   return { lines: createSegmentBuffer(), faces: createTriangleBuffer(), labels: [], corners: [] };
@@ -83,19 +87,20 @@ export function buildLatticeGuides(
 function addSideMarker(guides: Guides, { vertices, normal }: PlanePolygon, color: number): void {
   const center = computeCentroid(vertices);
   const [corner] = vertices;
-  const length = Math.max(1, ARROW_LENGTH_FRACTION * computeDistance(corner, center));
+  const length = Math.max(MIN_ARROW_LENGTH_ANGSTROM, ARROW_LENGTH_FRACTION * computeDistance(corner, center));
   const getPoint = (fraction: number): Vector3 => addVectors(corner, scaleVector(normal, fraction * length));
   appendSegment(guides.lines, corner, getPoint(1), color, OUTLINE_WIDTH);
+  const headBase = getPoint(ARROWHEAD.basePosition);
   for (const neighbor of [vertices[1], vertices[vertices.length - 1]]) {
-    const barb = scaleVector(normalizeVector(subtractVectors(neighbor, corner)), 0.12 * length);
-    appendSegment(guides.lines, getPoint(1), addVectors(getPoint(0.75), barb), color, OUTLINE_WIDTH);
-    appendSegment(guides.lines, getPoint(1), subtractVectors(getPoint(0.75), barb), color, OUTLINE_WIDTH);
+    const headOffset = scaleVector(normalizeVector(subtractVectors(neighbor, corner)), ARROWHEAD.halfWidth * length);
+    appendSegment(guides.lines, getPoint(1), addVectors(headBase, headOffset), color, OUTLINE_WIDTH);
+    appendSegment(guides.lines, getPoint(1), subtractVectors(headBase, headOffset), color, OUTLINE_WIDTH);
   }
   guides.labels.push(
-    { text: '+', position: getPoint(1.3), radius: 0 },
-    { text: '−', position: getPoint(-0.45), radius: 0 },
+    { text: '+', position: getPoint(SIDE_LABEL_POSITIONS.positive), radius: 0 },
+    { text: '−', position: getPoint(SIDE_LABEL_POSITIONS.negative), radius: 0 },
   );
-  guides.corners.push(getPoint(1.3));
+  guides.corners.push(getPoint(SIDE_LABEL_POSITIONS.positive));
 }
 
 /** Returns `base` with the planes added. */

@@ -1,4 +1,5 @@
 import type { BondNode } from '../../structure/bonding/types';
+import { sumOccupancies } from '../../structure/composition';
 import type { Species } from '../../structure/types';
 import { getElementRgb, GUIDE_COLORS } from '../colors';
 import { BOND_STYLES, getBondStyle } from '../layout/bond-styles';
@@ -46,7 +47,7 @@ export function createAtomWriter(context: WriterContext, buffers: SiteBuffers): 
   }
 
   function writeSectors(node: BondNode, offset: number, radius: number, species: readonly Species[]): void {
-    const total = species.reduce((sum, { occupancy }) => sum + occupancy, 0);
+    const total = sumOccupancies(species);
     const fullTurn = total > FULL_OCCUPANCY ? total : 1;
     let sum = 0;
     for (const { element, occupancy } of species) {

@@ -1,6 +1,6 @@
 /** The thumbnail of a structure that is small enough to show its bonds and polyhedra. */
 import type { Camera } from '../../camera/camera';
-import { addVectors, computeDistance, scaleVector, subtractVectors, type Vector3 } from '../../geometry/vector';
+import { computeDistance, interpolateVectors, type Vector3 } from '../../geometry/vector';
 import { BOND_STYLES } from '../layout/bond-styles';
 import { BOND_SIZES } from '../radii';
 import { ATOM_LAYOUT, SEGMENT_LAYOUT, TRIANGLE_LAYOUT, type Scene } from '../types';
@@ -18,6 +18,10 @@ const MAX_EDGE_COUNT = 150;
 const MIN_FACE_OPACITY = 0.2;
 const MIN_DOT_RADIUS = 4;
 const MIN_BOND_WIDTH = 3;
+/** A double or triple bond is drawn as one wider line. */
+const MULTIPLE_BOND_WIDTH_FACTOR = 1.4;
+/** Thin bonds are left out. The factor allows for the float32 rounding of their radius. */
+const MIN_BOND_RADIUS_ANGSTROM = 1.01 * BOND_SIZES.ballStick[BOND_STYLES.thin];
 const EDGE_WIDTH = 1.5;
 /** Atoms are a little larger than in the viewport, to read at the size of an icon. */
 export const ATOM_SCALE = 1.15;
@@ -48,11 +52,13 @@ function projectBond(bond: Float32Array, camera: Camera, getRadius: (center: Vec
   const { start, startColor, end, endColor, size, split, order } = SEGMENT_LAYOUT;
   const [first, second] = [readPoint(bond, start), readPoint(bond, end)];
   const length = computeDistance(first, second);
-  const getPoint = (fraction: number): Vector3 =>
-    addVectors(first, scaleVector(subtractVectors(second, first), fraction));
+  const getPoint = (fraction: number): Vector3 => interpolateVectors(first, second, fraction);
   const [from, to] = [getRadius(first) / length, 1 - getRadius(second) / length];
   if (!(from < to)) return [];
-  const width = Math.max((bond[order] > 1 ? 2.8 : 2) * bond[size] * camera.scale, MIN_BOND_WIDTH);
+  const width = Math.max(
+    (bond[order] > 1 ? MULTIPLE_BOND_WIDTH_FACTOR : 1) * 2 * bond[size] * camera.scale,
+    MIN_BOND_WIDTH,
+  );
   if (bond[startColor] === bond[endColor])
     return [projectLine(camera, getPoint(from), getPoint(to), width, bond[endColor])];
   return [
@@ -86,7 +92,7 @@ export function projectScene(scene: Scene, camera: Camera): DepthShape[] {
   const faceCount = faces.length;
   const hasPolyhedra = faceCount > 0 && faceCount <= MAX_FACE_COUNT;
   const bonds = splitInstances(scene.bonds, SEGMENT_LAYOUT.stride).filter(
-    (bond) => bond[SEGMENT_LAYOUT.size] > 1.01 * BOND_SIZES.ballStick[BOND_STYLES.thin],
+    (bond) => bond[SEGMENT_LAYOUT.size] > MIN_BOND_RADIUS_ANGSTROM,
   );
   const maxBondCount = hasPolyhedra && faceCount > bonds.length ? MAX_BOND_COUNT_WITH_POLYHEDRA : MAX_BOND_COUNT;
 

@@ -3,7 +3,7 @@ import { ZERO_VECTOR, type Vector3 } from '../../geometry/vector';
 import type { BondOrder, Structure } from '../types';
 import { BondGraph } from './bond-graph';
 import { unpackOffset } from './packed-offset';
-import type { Contact, PairSwitches } from './types';
+import type { PairSwitches } from './types';
 
 export interface EffectiveBond {
   /** Indices into the sites, with `indexA` ≤ `indexB`. */
@@ -12,28 +12,19 @@ export interface EffectiveBond {
   /** The lattice translation applied to site B. */
   readonly imageOffset: Vector3;
   readonly order: BondOrder;
-  /** In Å. */
-  readonly distance: number;
 }
 
-function collectBonds({ nodes }: BondGraph, getOrder: (contact: Contact) => BondOrder | 0): EffectiveBond[] {
+function collectBonds({ nodes }: BondGraph): EffectiveBond[] {
   const bonds: EffectiveBond[] = [];
   for (const { index, firstLink } of nodes) {
     for (let link = firstLink; link; link = link.next) {
       const { neighbor, offset, isForward, contact } = link;
-      const order = isForward ? getOrder(contact) : 0;
-      if (order === 0) continue;
+      if (!isForward || contact.order === 0) continue;
       const imageOffset = offset === 0 ? ZERO_VECTOR : unpackOffset(offset);
-      bonds.push({ indexA: index, indexB: neighbor.index, imageOffset, order, distance: contact.distance });
+      bonds.push({ indexA: index, indexB: neighbor.index, imageOffset, order: contact.order });
     }
   }
   return bonds.sort((first, second) => first.indexA - second.indexA || first.indexB - second.indexB);
-}
-
-/** Returns every bond of the distance rule, in a molecule too, whatever is stored or switched off. */
-export function findDistanceBonds(structure: Structure): EffectiveBond[] {
-  const graph = new BondGraph({ ...structure, bonds: [] }, {}, true);
-  return collectBonds(graph, (contact) => (contact.derivation === 'none' ? 0 : 1));
 }
 
 /**
@@ -41,10 +32,10 @@ export function findDistanceBonds(structure: Structure): EffectiveBond[] {
  * the removed ones. Element pairs that are off, by `switches` or by default, are left out.
  */
 export function listEffectiveBonds(structure: Structure, switches: PairSwitches = {}): EffectiveBond[] {
-  return collectBonds(new BondGraph(structure, switches), (contact) => contact.order);
+  return collectBonds(new BondGraph(structure, switches));
 }
 
 /** Returns the bonds that a structure with these atoms has by default: the distance rule without bridged pairs. */
 export function findDefaultBonds(structure: Structure): EffectiveBond[] {
-  return collectBonds(new BondGraph({ ...structure, bonds: [] }, {}, true), (contact) => contact.order);
+  return collectBonds(new BondGraph({ ...structure, bonds: [] }, {}, true));
 }

@@ -24,8 +24,8 @@ import {
 } from '../structure';
 import { MAX_IMPORTED_SITE_COUNT, type AtomReference, type Site, type Structure } from '../types';
 import { updateSymmetry } from './broken-symmetry';
+import { listNearbyAtoms } from './nearby-atoms';
 import { findOpenDirection } from './open-direction';
-import { listNearbyAtoms } from './surroundings';
 
 /** Below the shortest bond, 0.74 Å in H₂. */
 const MINIMUM_SEPARATION_ANGSTROM = 0.4;

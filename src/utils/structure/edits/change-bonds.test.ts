@@ -12,22 +12,22 @@ function countBonds(structure, patch) {
 }
 
 describe('setBondOrder', () => {
-  it('changes a stored bond that is named in the other direction', () => {
+  test('changes a stored bond that is named in the other direction', () => {
     const { structure } = applyPatch(WATER, setBondOrder(WATER, [{ siteA: 1, siteB: 0, imageOffset: ZERO_VECTOR }], 2));
     expect(structure.bonds.map(({ order }) => order)).toEqual([2, 1]);
   });
 
-  it('adds a bond across the cell boundary', () => {
+  test('adds a bond across the cell boundary', () => {
     expect(countBonds(PEROVSKITE, setBondOrder(PEROVSKITE, [DISTANT_OXYGENS], 1))).toBe(countBonds(PEROVSKITE, {}) + 1);
   });
 });
 
 describe('deleteBonds', () => {
-  it('suppresses a derived bond of a crystal', () => {
+  test('suppresses a derived bond of a crystal', () => {
     expect(countBonds(PEROVSKITE, deleteBonds(PEROVSKITE, [TITANIUM_OXYGEN]))).toBe(countBonds(PEROVSKITE, {}) - 1);
   });
 
-  it('leaves no record of a manual bond that is too long to be derived', () => {
+  test('leaves no record of a manual bond that is too long to be derived', () => {
     const { structure } = applyPatch(PEROVSKITE, setBondOrder(PEROVSKITE, [DISTANT_OXYGENS], 1));
     expect(applyPatch(structure, deleteBonds(structure, [DISTANT_OXYGENS])).structure.bonds).toEqual([]);
   });

@@ -1,11 +1,10 @@
 import { computeDistance, subtractVectors, ZERO_VECTOR } from '../../geometry/vector';
-import { getBondKey } from '../../scene/references';
-import type { BondReference } from '../../scene/types';
 import { getElement } from '../../tables/elements';
+import { getBondKey } from '../bonding/bond-key';
 import { CONTACT_FACTOR } from '../bonding/rules';
 import type { StructurePatch } from '../patch';
 import { getAtomPosition, getMainElement, getNextId, getSite } from '../structure';
-import type { AtomReference, Bond, BondOrder, Structure } from '../types';
+import type { AtomReference, Bond, BondOrder, BondReference, Structure } from '../types';
 
 export function createBondReference(first: AtomReference, second: AtomReference): BondReference {
   return {

@@ -11,13 +11,13 @@ function countSites(crystal, setting) {
 }
 
 describe('changeCell', () => {
-  it('keeps the group and the sites when the cell is scaled', () => {
+  test('keeps the group and the sites when the cell is scaled', () => {
     const patch = changeCell(ALUMINUM, createCell(5));
     expect(patch.lattice.hallNumber).toBe(ALUMINUM.lattice.hallNumber);
     expect(patch.sites).toBeUndefined();
   });
 
-  it('keeps the directions of left-handed axes', () => {
+  test('keeps the directions of left-handed axes', () => {
     const vectors = [
       [0, 2, 0],
       [3, 0, 0],
@@ -27,22 +27,22 @@ describe('changeCell', () => {
     expect(lattice.vectors.flat()).toEqual(vectors.flat().map((value) => expect.closeTo(2 * value)));
   });
 
-  it('keeps a non-periodic axis', () => {
+  test('keeps a non-periodic axis', () => {
     const slab = { ...ALUMINUM, lattice: { ...ALUMINUM.lattice, periodicity: [true, true, false] } };
     expect(changeCell(slab, createCell(5)).lattice.periodicity).toEqual([true, true, false]);
   });
 
-  it('refuses a cell far too small for its sites, as the first digit of "40" is', () => {
+  test('refuses a cell far too small for its sites, as the first digit of "40" is', () => {
     expect(() => changeCell(buildSupercell(ALUMINUM, [5, 5, 5]), createCell(4))).toThrow('too small');
   });
 
-  it('refuses a degenerate cell', () => {
+  test('refuses a degenerate cell', () => {
     expect(() => changeCell(ALUMINUM, createCell(4, 4, 4, 120, 120, 120))).toThrow('degenerate');
   });
 });
 
 describe('changeSystem', () => {
-  it('fits the cell to the system and gives up a group of another system', () => {
+  test('fits the cell to the system and gives up a group of another system', () => {
     const { lattice } = changeSystem(ALUMINUM, 'hexagonal');
     expect(computeCellParameters(lattice.vectors).gamma).toBeCloseTo(120);
     expect(lattice).toMatchObject({ system: 'hexagonal', hallNumber: 1 });
@@ -52,15 +52,15 @@ describe('changeSystem', () => {
 describe('changeSpaceGroup', () => {
   const simpleCubic = expandCrystal(getStandardSetting(221), createCell(5.43), [['Si', [0, 0, 0]]]);
 
-  it('gives the origin of Fd-3m 8 or 16 sites, by origin choice', () => {
+  test('gives the origin of Fd-3m 8 or 16 sites, by origin choice', () => {
     expect(listSettings(227).map((setting) => countSites(simpleCubic, setting))).toEqual([8, 16]);
   });
 
-  it('keeps every site in a subgroup', () => {
+  test('keeps every site in a subgroup', () => {
     expect(countSites(ROCK_SALT, getStandardSetting(2))).toBe(8);
   });
 
-  it('refuses a group that puts two elements on one site', () => {
+  test('refuses a group that puts two elements on one site', () => {
     expect(() => countSites(ROCK_SALT, getStandardSetting(229))).toThrow(
       expect.objectContaining({ code: 'space-group-conflict' }),
     );

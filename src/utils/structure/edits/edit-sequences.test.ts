@@ -21,7 +21,7 @@ function checkEditSequences(check) {
 }
 
 describe('any sequence of edits', () => {
-  it('is undone by its inverse patches', () => {
+  test('is undone by its inverse patches', () => {
     checkEditSequences((initialStructure, steps) => {
       const restored = steps.reduceRight(
         (structure, { inverse }) => applyPatch(structure, inverse).structure,
@@ -31,7 +31,7 @@ describe('any sequence of edits', () => {
     });
   });
 
-  it('leaves no bond or plane on a missing site', () => {
+  test('leaves no bond or plane on a missing site', () => {
     checkEditSequences((_, steps) => {
       for (const { structure } of steps) {
         const siteIds = new Set(structure.sites.map(({ id }) => id));
@@ -44,7 +44,7 @@ describe('any sequence of edits', () => {
     });
   });
 
-  it('never leaves a space group whose operations do not hold', () => {
+  test('never leaves a space group whose operations do not hold', () => {
     checkEditSequences((_, steps) => {
       for (const { lattice, sites } of steps.map(({ structure }) => structure)) {
         if (!lattice) continue;
