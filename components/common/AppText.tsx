@@ -30,12 +30,18 @@ interface AppTextProps extends TextProps {
   readonly color?: ColorName;
 }
 
-export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps): ReactElement {
+export function AppText({
+  variant = 'body',
+  color,
+  style,
+  maxFontSizeMultiplier,
+  ...textProps
+}: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const defaultColor = variant === 'secondary' || variant === 'caption' ? 'secondaryText' : 'text';
   return (
     <Text
-      maxFontSizeMultiplier={use(FontScaleLimit)}
+      maxFontSizeMultiplier={Math.min(maxFontSizeMultiplier ?? Infinity, use(FontScaleLimit))}
       // Avoids a last line of one short word.
       lineBreakStrategyIOS="standard"
       style={[TEXT_STYLES[variant], { color: colors[color ?? defaultColor] }, style]}

@@ -13,7 +13,6 @@ import { ELEMENTS, getElement, type ChemicalElement } from '../../src/utils/tabl
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { SearchField } from './SearchField';
-import { PickerField } from './SelectField';
 import { Touchable } from './Touchable';
 
 const COMMON_SYMBOLS = ['H', 'C', 'N', 'O', 'Si', 'Fe'];
@@ -49,7 +48,7 @@ function ElementTile({
   );
 }
 
-interface ElementPickerProps {
+export interface ElementPickerProps {
   readonly selectedSymbol?: string;
   /** Shown above the table, most recent first. */
   readonly recentSymbols?: readonly string[];
@@ -125,41 +124,6 @@ export function ElementPicker({
         </ScrollView>
       )}
     </Dialog>
-  );
-}
-
-interface ElementFieldProps extends Pick<ElementPickerProps, 'recentSymbols'> {
-  readonly label?: string;
-  readonly symbol: string;
-  readonly onChange: (symbol: string) => void;
-  /** Shows the symbol without the name. */
-  readonly isCompact?: boolean;
-}
-
-export function ElementField({
-  label = 'Element',
-  symbol,
-  onChange,
-  recentSymbols,
-  isCompact,
-}: ElementFieldProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <PickerField
-        label={label}
-        valueText={isCompact ? symbol : `${symbol} · ${getElement(symbol).name}`}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ElementPicker
-          selectedSymbol={symbol}
-          recentSymbols={recentSymbols}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
   );
 }
 

@@ -36,7 +36,12 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'secondaryText'} numberOfLines={1}>
+              <AppText
+                variant="label"
+                color={isSelected ? 'text' : 'secondaryText'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.15}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { CRYSTAL_SYSTEMS, type CrystalSystem } from '../../src/utils/symmetry/crystal-system';
 import { describeSetting, formatSystemName, searchSpaceGroups } from '../../src/utils/symmetry/space-group-text';
 import { listSettings, SPACE_GROUP_COUNT, type SpaceGroupSetting } from '../../src/utils/symmetry/space-groups';
-import { AppText } from '../common/AppText';
+import { AppText, FontScaleLimit } from '../common/AppText';
 import { Dialog } from '../common/Dialog';
 import { FieldRow } from '../common/FieldRow';
 import { ListRow } from '../common/ListRow';
@@ -108,7 +108,9 @@ export function SpaceGroupFields(props: SpaceGroupFieldsProps): ReactElement {
           valueText={formatSpaceGroupLabel(setting)}
           onPress={() => setIsDialogOpen(true)}
         >
-          <SpaceGroupSymbol setting={setting} variant="fieldValue" />
+          <FontScaleLimit value={1}>
+            <SpaceGroupSymbol setting={setting} variant="fieldValue" />
+          </FontScaleLimit>
         </PickerField>
       </FieldRow>
       {settingOptions.length > 1 && !isSettingHidden && (

@@ -21,7 +21,7 @@ import { formatCount } from '../../src/utils/text/number-text';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/Dialog';
-import { ElementField } from '../common/ElementPicker';
+import { ElementField } from '../common/ElementField';
 import { FieldRow } from '../common/FieldRow';
 import { Notice } from '../common/Notice';
 import { Panel } from '../common/Panel';

@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from '../../context/theme';
 import { filterProjects } from '../../src/data/projects/project';
 import type { ProjectSummary } from '../../src/data/projects/types';
 import { navigateToWorkspace } from '../../src/hooks/useCreateProject';
+import { useIsLowLayout } from '../../src/hooks/useIsLowLayout';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';
 import { useProjectActions } from '../../src/hooks/useProject';
 import { DomainError } from '../../src/utils/errors';
@@ -16,10 +17,11 @@ import { OptionDialog } from '../common/OptionDialog';
 import { SearchField } from '../common/SearchField';
 import { showErrorToast, showToast } from '../common/toast';
 import { PROJECT_ACTIONS, type ProjectAction } from './project-actions';
-import { ProjectRow } from './ProjectRow';
+import { ProjectCard } from './ProjectCard';
 import { RenameDialog } from './RenameDialog';
 
-const GRID_COLUMN_WIDTH = 370;
+/** A column's least share of the window's width. */
+const COLUMN_WIDTHS = { smallCards: 370, largeCards: 255 };
 const GAP = 10;
 
 export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[] }): ReactElement {
@@ -33,7 +35,9 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(() => filterProjects(summaries, deferredQuery), [summaries, deferredQuery]);
   const { width } = useWindowDimensions();
-  const columnCount = useIsWideLayout() ? Math.floor(width / GRID_COLUMN_WIDTH) : 1;
+  const isWide = useIsWideLayout();
+  const hasLargeCards = !useIsLowLayout() && isWide;
+  const columnCount = isWide ? Math.floor(width / COLUMN_WIDTHS[hasLargeCards ? 'largeCards' : 'smallCards']) : 1;
 
   /** Ignores a request while another runs, so that a double tap acts once. */
   const runTask = useCallback(async (projectId: string, task: () => Promise<void>) => {
@@ -108,14 +112,14 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
           data={matches}
           numColumns={columnCount}
           keyExtractor={({ id }) => id}
-          initialNumToRender={8}
+          initialNumToRender={hasLargeCards ? 4 : 8}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.list}
           renderItem={({ item }) => (
             <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-              <ProjectRow summary={item} isBusy={item.id === busyId} onAction={handleAction} />
+              <ProjectCard summary={item} isLarge={hasLargeCards} isBusy={item.id === busyId} onAction={handleAction} />
             </View>
           )}
         />

@@ -11,7 +11,7 @@ import {
   type Adsorbate,
 } from '../../src/utils/surface/adsorbates';
 import { Chip, ChipGrid, ChipRow } from '../common/Chip';
-import { ElementField } from '../common/ElementPicker';
+import { ElementField } from '../common/ElementField';
 import { FieldRow } from '../common/FieldRow';
 import { NumberField } from '../common/NumberField';
 import { SelectField } from '../common/SelectField';

@@ -13,7 +13,7 @@ interface StructureThumbnailProps {
   readonly hasTile?: boolean;
 }
 
-const TILE_COLOR = '#141B28';
+export const TILE_COLOR = '#141B28';
 const TILE_RADIUS_POINTS = 12;
 const FACE_OPACITY = 0.66;
 

@@ -65,7 +65,7 @@ test('a swiped row', async ({ page }) => {
   await createPresetProject(page, 'HCP');
   await tapControl(page, 'Projects');
   const { x, y, width, height } = await getControl(page, /^Magnesium,/).boundingBox();
-  await performGesture(page, 'Scroll', { x: x + width - 20, y: y + height / 2, xDistance: -230 });
+  await performGesture(page, 'Scroll', { x: x + width - 20, y: y + height / 2, xDistance: 40 - width });
   await getControl(page, 'Duplicate').waitFor();
   await captureScreen(page, 'projects-swiped');
 });

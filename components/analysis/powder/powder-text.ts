@@ -14,11 +14,11 @@ import type { ResultReport } from '../result-report';
 import type { TableColumn } from '../ResultTable';
 
 export const PEAK_COLUMNS: readonly TableColumn[] = [
-  { title: '2θ (°)' },
-  { title: 'hkl', weight: 1.8 },
-  { title: 'Mult.', weight: 0.8 },
-  { title: 'd (Å)', weight: 1.3 },
-  { title: 'I', weight: 1.1 },
+  { title: '2θ (°)', weight: 1.05 },
+  { title: 'hkl', weight: 2.3 },
+  { title: 'Mult.', weight: 0.75 },
+  { title: 'd (Å)', weight: 1.25 },
+  { title: 'I' },
 ];
 
 export function describeSource({ radiation, wavelengthAngstrom, hasAlpha2 }: PowderParameters): string {

@@ -119,7 +119,9 @@ export function SymmetryPanel({ document: { structure }, onClose, onCoverChange 
       <FieldRow weights={[3, 2]}>
         <View role="status" style={styles.group}>
           {setting && <SpaceGroupSymbol setting={setting} variant="sheetTitle" />}
-          {setting && <AppText variant="secondary">{formatSystemName(setting.crystalSystem)}</AppText>}
+          <AppText variant="secondary">
+            {setting ? formatSystemName(setting.crystalSystem) : 'A larger tolerance accepts a less exact match.'}
+          </AppText>
         </View>
         <NumberField
           label="Tolerance (Å)"

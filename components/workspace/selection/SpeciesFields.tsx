@@ -11,7 +11,7 @@ import {
 } from '../../../src/utils/structure/edits/species';
 import type { Species } from '../../../src/utils/structure/types';
 import { IconButton } from '../../common/Button';
-import { ElementField } from '../../common/ElementPicker';
+import { ElementField } from '../../common/ElementField';
 import { FieldRow } from '../../common/FieldRow';
 import { ICONS } from '../../common/icons';
 import { NumberField } from '../../common/NumberField';

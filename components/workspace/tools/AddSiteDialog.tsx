@@ -12,7 +12,7 @@ import { formatCount } from '../../../src/utils/text/number-text';
 import { AppText } from '../../common/AppText';
 import { Button } from '../../common/Button';
 import { Dialog } from '../../common/Dialog';
-import { ElementField } from '../../common/ElementPicker';
+import { ElementField } from '../../common/ElementField';
 import { Notice } from '../../common/Notice';
 import { SwitchRow } from '../../common/SwitchRow';
 import { CoordinateFields } from './CoordinateFields';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useWorkspaceActions, useWorkspaceState } from '../../../src/hooks/useWorkspace';
 import type { Structure } from '../../../src/utils/structure/types';
+import { FontScaleLimit } from '../../common/AppText';
 import { Button, IconButton } from '../../common/Button';
 import { ElementPicker } from '../../common/ElementPicker';
 import { SegmentedControl } from '../../common/SegmentedControl';
@@ -31,7 +32,15 @@ export function ElementOptions({ structure }: { structure: Structure }): ReactEl
         variant="neutral"
         onPress={() => setDialog('element')}
       />
-      <Button label="Add site" variant="neutral" isCompact onPress={() => setDialog('site')} style={styles.addButton} />
+      <FontScaleLimit value={1.1}>
+        <Button
+          label="Add site"
+          variant="neutral"
+          isCompact
+          onPress={() => setDialog('site')}
+          style={styles.addButton}
+        />
+      </FontScaleLimit>
       {dialog === 'element' && (
         <ElementPicker
           selectedSymbol={element}

@@ -1,46 +1,38 @@
-import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { createStyles, RADII } from '../../context/theme';
 import type { ProjectSummary } from '../../src/data/projects/types';
-import type { Thumbnail } from '../../src/utils/scene/thumbnail';
 import { convertToSubscripts } from '../../src/utils/structure/composition';
 import { formatRelativeDate } from '../../src/utils/text/date-text';
 import { formatCount } from '../../src/utils/text/number-text';
 import { AppText } from '../common/AppText';
 import { getCardStyle } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { ICONS } from '../common/icons';
 import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
-import { StructureThumbnail } from '../thumbnail/StructureThumbnail';
 import { PROJECT_ACTIONS, type ProjectAction } from './project-actions';
+import { ProjectPicture } from './ProjectPicture';
 
-const THUMBNAIL_SIZE = 72;
-
-interface ProjectRowProps {
+interface ProjectCardProps {
   readonly summary: ProjectSummary;
+  /** Puts a large picture above the name, instead of a small one beside it. */
+  readonly isLarge: boolean;
   readonly isBusy: boolean;
   readonly onAction: (action: ProjectAction, summary: ProjectSummary) => void;
 }
 
-/** A damaged thumbnail must not take the list down with it. */
-function parseThumbnail(thumbnailJson: string | null): Thumbnail | null {
-  try {
-    const thumbnail: Thumbnail | null = JSON.parse(thumbnailJson ?? 'null');
-    return thumbnail?.shapes.every(({ color }) => typeof color === 'string') ? thumbnail : null;
-  } catch {
-    return null;
-  }
-}
-
-export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }: ProjectRowProps): ReactElement {
+export const ProjectCard = memo(function ProjectCard({
+  summary,
+  isLarge,
+  isBusy,
+  onAction,
+}: ProjectCardProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
-  const { name, kind, formula, siteCount, updatedAt, thumbnailJson } = summary;
-  const thumbnail = useMemo(() => parseThumbnail(thumbnailJson), [thumbnailJson]);
+  const { name, kind, formula, siteCount, updatedAt } = summary;
   const contents = [convertToSubscripts(formula), formatCount(siteCount, 'atom')].filter(Boolean).join(' · ');
   const kindAndDate = `${kind === 'crystal' ? 'Crystal' : 'Molecule'} · ${formatRelativeDate(updatedAt)}`;
 
@@ -50,7 +42,7 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
   }
 
   const renderActions = (): ReactElement => (
-    <View aria-hidden={!isSwiped} style={styles.actions}>
+    <View aria-hidden={!isSwiped} style={[styles.actions, !isLarge && styles.actionRow]}>
       {PROJECT_ACTIONS.map(({ value, label, icon, isDestructive }) => (
         <Touchable
           key={value}
@@ -87,27 +79,23 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
           onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName as ProjectAction, summary)}
           onPress={() => !isSwiped && onAction('open', summary)}
           onLongPress={() => !isSwiped && onAction('menu', summary)}
-          style={styles.content}
+          style={isLarge ? styles.largeContent : styles.content}
         >
-          {thumbnail ? (
-            <StructureThumbnail thumbnail={thumbnail} size={THUMBNAIL_SIZE} />
-          ) : (
-            <View style={styles.missingThumbnail}>
-              <Icon path={ICONS[kind]} size={30} color="secondaryText" />
+          <ProjectPicture summary={summary} isLarge={isLarge} />
+          <View style={[styles.caption, isLarge && styles.largeCaption]}>
+            <View style={styles.texts}>
+              <AppText variant="heading" numberOfLines={1}>
+                {name}
+              </AppText>
+              <AppText variant="table" numberOfLines={1} ellipsizeMode="middle" style={styles.contents}>
+                {contents}
+              </AppText>
+              <AppText variant="secondary" numberOfLines={1}>
+                {kindAndDate}
+              </AppText>
             </View>
-          )}
-          <View style={styles.texts}>
-            <AppText variant="heading" numberOfLines={1}>
-              {name}
-            </AppText>
-            <AppText variant="table" numberOfLines={1} ellipsizeMode="middle" style={styles.contents}>
-              {contents}
-            </AppText>
-            <AppText variant="secondary" numberOfLines={1}>
-              {kindAndDate}
-            </AppText>
+            {isBusy && <Spinner />}
           </View>
-          {isBusy && <Spinner />}
         </Touchable>
       </View>
     </Swipeable>
@@ -117,18 +105,15 @@ export const ProjectRow = memo(function ProjectRow({ summary, isBusy, onAction }
 const useStyles = createStyles((theme) => ({
   card: getCardStyle(theme),
   content: { padding: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  missingThumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    borderRadius: RADII.field,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: theme.colors.surfaceVariant,
-  },
+  largeContent: { padding: 8, paddingBottom: 12, gap: 10 },
+  caption: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  largeCaption: { paddingHorizontal: 6 },
   texts: { flex: 1 },
   contents: { fontVariant: [] },
-  actions: { flexDirection: 'row', gap: 6, paddingLeft: 6 },
+  actions: { gap: 6, paddingLeft: 6 },
+  actionRow: { flexDirection: 'row' },
   action: {
+    flexGrow: 1,
     width: 68,
     borderRadius: RADII.card,
     alignItems: 'center',
