@@ -87,6 +87,6 @@ export function handleTap(stores: Stores, touch: Touch): boolean {
     return touched !== null;
   }
   const nextSelection = toggleTouchedItem(selection, selectionMode, touch);
-  if (nextSelection) actions.setSelection(nextSelection);
+  if (nextSelection) actions.runBulkTask(countSelection(selection), () => actions.setSelection(nextSelection));
   return nextSelection !== null;
 }

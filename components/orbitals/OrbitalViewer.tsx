@@ -68,7 +68,13 @@ export function OrbitalViewer({ document, header, onRecalculate }: OrbitalViewer
             />
           )}
           <View style={styles.fill}>
-            <OrbitalViewport ref={viewportRef} molecule={molecule} lobes={lobes} visibility={visibility} />
+            <OrbitalViewport
+              ref={viewportRef}
+              molecule={molecule}
+              lobes={lobes}
+              isBusy={lobeState.isBusy}
+              visibility={visibility}
+            />
             <SurfaceStatus state={lobeState} fieldIndex={row.fieldIndex} />
           </View>
         </View>

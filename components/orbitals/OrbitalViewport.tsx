@@ -18,12 +18,13 @@ const OPENING_PITCH_DEGREES = -68;
 interface OrbitalViewportProps {
   readonly molecule: Structure;
   readonly lobes: Lobes | null;
+  readonly isBusy: boolean;
   readonly visibility: LobeVisibility;
   readonly ref: Ref<ViewportHandle>;
 }
 
 /** The lobes over a ball-and-stick model. */
-export function OrbitalViewport({ molecule, lobes, visibility, ref }: OrbitalViewportProps): ReactElement {
+export function OrbitalViewport({ molecule, lobes, isBusy, visibility, ref }: OrbitalViewportProps): ReactElement {
   const { colors } = useTheme();
   const display = useMemo(() => createDisplaySettings(molecule), [molecule]);
   const { scene: atomScene, isPending } = useScene(molecule, display);
@@ -47,5 +48,7 @@ export function OrbitalViewport({ molecule, lobes, visibility, ref }: OrbitalVie
       LOBES.flatMap(({ sign, color }) => (lobes && visibility[sign] ? { ...lobes[sign], color: colors[color] } : [])),
     [lobes, visibility, colors],
   );
-  return <Viewport ref={ref} scene={scene} isBusy={isPending} meshes={meshes} openingRotation={openingRotation} />;
+  return (
+    <Viewport ref={ref} scene={scene} isBusy={isBusy || isPending} meshes={meshes} openingRotation={openingRotation} />
+  );
 }

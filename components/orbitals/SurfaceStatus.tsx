@@ -3,11 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../context/theme';
 import { getErrorText } from '../../src/data/error-text';
-import { useIsDelayElapsed } from '../../src/hooks/useIsDelayElapsed';
 import type { Lobes, LobeState } from '../../src/hooks/useLobes';
 import { formatIsovalue } from '../../src/utils/orbitals/isovalue';
 import { Notice } from '../common/Notice';
-import { ORBITAL_ICON } from './icons';
 
 function findHint({ isovalue, statistics: { min, max, boundaryMagnitude } }: Lobes): string | null {
   const peak = Math.max(max, -min);
@@ -18,11 +16,6 @@ function findHint({ isovalue, statistics: { min, max, boundaryMagnitude } }: Lob
   return boundaryMagnitude > isovalue ? 'The surface reaches the edge of the grid and is closed off there.' : null;
 }
 
-function DrawingNotice(): ReactElement | null {
-  const isVisible = useIsDelayElapsed();
-  return isVisible ? <Notice icon={ORBITAL_ICON} message="Drawing the surface…" style={styles.notice} /> : null;
-}
-
 /** Floats over the view, so that its appearance never moves the slider under the finger. */
 export function SurfaceStatus({ state, fieldIndex }: { state: LobeState; fieldIndex: number }): ReactElement | null {
   const { lobes, error, retryLobes } = state;
@@ -30,8 +23,7 @@ export function SurfaceStatus({ state, fieldIndex }: { state: LobeState; fieldIn
     const action = { label: 'Retry', onPress: retryLobes };
     return <Notice tone="error" message={getErrorText(error)} action={action} style={styles.notice} />;
   }
-  if (lobes?.fieldIndex !== fieldIndex) return <DrawingNotice />;
-  const hint = findHint(lobes);
+  const hint = lobes?.fieldIndex === fieldIndex ? findHint(lobes) : null;
   return hint ? <Notice message={hint} style={styles.notice} /> : null;
 }
 

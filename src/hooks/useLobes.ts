@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { PROGRESS_PAINT_DELAY_MS } from '../../context/bulk-tasks';
 import { useServices } from '../../context/services';
 import type { DatasetHeader } from '../data/projects/types';
 import { locateField, type OrbitalMetadata } from '../utils/orbitals/dataset';
@@ -18,6 +19,8 @@ export interface Lobes {
 export interface LobeState {
   /** The newest surfaces. They lag behind the request while the worker is busy. */
   readonly lobes: Lobes | null;
+  /** True until the requested field has surfaces, and while large ones are decoded. */
+  readonly isBusy: boolean;
   readonly error: unknown;
   readonly retryLobes: () => void;
 }
@@ -28,6 +31,8 @@ interface Outcome {
   readonly error: unknown;
 }
 
+/** The base64 positions of 30,000 vertices. Decoding and uploading more takes over 100 ms on Hermes. */
+const MAX_QUICK_POSITIONS_LENGTH = 240_000;
 const NO_OUTCOME: Outcome = { requestKey: null, lobes: null, error: null };
 
 /**
@@ -38,7 +43,8 @@ export function useLobes(header: DatasetHeader<OrbitalMetadata>, fieldIndex: num
   const { compute } = useServices();
   const { loadDatasetChunk } = useProjectActions();
   const [outcome, setOutcome] = useState(NO_OUTCOME);
-  const isBusyRef = useRef(false);
+  const [isDecoding, setIsDecoding] = useState(false);
+  const isRequestingRef = useRef(false);
   const requestKey = `${fieldIndex} ${isovalue}`;
 
   const requestLobes = useEffectEvent(async (): Promise<Lobes> => {
@@ -52,14 +58,19 @@ export function useLobes(header: DatasetHeader<OrbitalMetadata>, fieldIndex: num
     }
     if (!lobes) throw new Error(`worker did not load field ${request.fieldKey} from its chunks`);
     const { positive, negative, statistics } = lobes;
+    if (positive.positions.length + negative.positions.length > MAX_QUICK_POSITIONS_LENGTH) {
+      setIsDecoding(true);
+      await new Promise((resolve) => setTimeout(resolve, PROGRESS_PAINT_DELAY_MS));
+    }
     return { fieldIndex, isovalue, positive: decodeMesh(positive), negative: decodeMesh(negative), statistics };
   });
 
   useEffect(() => {
-    if (isBusyRef.current || outcome.requestKey === requestKey) return;
-    isBusyRef.current = true;
+    if (isRequestingRef.current || outcome.requestKey === requestKey) return;
+    isRequestingRef.current = true;
     const finishRequest = (lobes: Lobes | null, error: unknown): void => {
-      isBusyRef.current = false;
+      isRequestingRef.current = false;
+      setIsDecoding(false);
       setOutcome({ requestKey, lobes, error });
     };
     requestLobes().then(
@@ -68,9 +79,11 @@ export function useLobes(header: DatasetHeader<OrbitalMetadata>, fieldIndex: num
     );
   }, [requestKey, outcome]);
 
+  const error = outcome.requestKey === requestKey ? outcome.error : null;
   return {
     lobes: outcome.lobes,
-    error: outcome.requestKey === requestKey ? outcome.error : null,
+    isBusy: isDecoding || (!error && outcome.lobes?.fieldIndex !== fieldIndex),
+    error,
     retryLobes: () => setOutcome(NO_OUTCOME),
   };
 }

@@ -1,14 +1,13 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { PROGRESS_PAINT_DELAY_MS } from '../../context/bulk-tasks';
 import { useTheme } from '../../context/theme';
-import { SceneBuilder, type SceneInput } from '../utils/scene/build-scene';
+import { SceneBuilder } from '../utils/scene/build-scene';
 import type { DisplaySettings } from '../utils/scene/display-settings';
 import { isSlowToDraw } from '../utils/scene/slow-drawing';
 import type { Scene } from '../utils/scene/types';
 import { createMolecule } from '../utils/structure/structure';
 import type { Structure } from '../utils/structure/types';
+import { useValueAfterProgress } from './useValueAfterProgress';
 
 interface DrawnScene {
   readonly scene: Scene;
@@ -20,28 +19,17 @@ const EMPTY_STRUCTURE = createMolecule([], []);
 
 /**
  * Returns the scene of `structure` in the colors of the theme. A small edit updates the previous scene. A change that
- * is slow to draw waits until progress is showing, and until its screen is focused. A preview never waits, since it
- * has progress of its own.
+ * is slow to draw waits until progress is showing, unless the caller `showsProgress` already.
  */
-export function useScene(structure: Structure, display: DisplaySettings, isPreview = false): DrawnScene {
+export function useScene(structure: Structure, display: DisplaySettings, showsProgress = false): DrawnScene {
   const { colorScheme } = useTheme();
-  const isFocused = useIsFocused();
-  const input = useMemo(() => ({ structure, display, colorScheme }), [structure, display, colorScheme]);
-  const [drawnInput, setDrawnInput] = useState<SceneInput>({ ...input, structure: EMPTY_STRUCTURE });
-  const isPending = drawnInput !== input && !isPreview && isSlowToDraw(drawnInput, input);
-  if (drawnInput !== input && !isPending) setDrawnInput(input);
-
-  useEffect(() => {
-    if (!isPending || !isFocused) return undefined;
-    const timer = setTimeout(() => setDrawnInput(input), PROGRESS_PAINT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isPending, isFocused, input]);
-
-  const [builder] = useState(() => new SceneBuilder());
-  const shownInput = isPending ? drawnInput : input;
-  const scene = useMemo(
-    () => builder.update(shownInput.structure, shownInput.display, shownInput.colorScheme),
-    [builder, shownInput],
+  const nextInput = useMemo(() => ({ structure, display, colorScheme }), [structure, display, colorScheme]);
+  const { value: input, isPending } = useValueAfterProgress(
+    nextInput,
+    { ...nextInput, structure: EMPTY_STRUCTURE },
+    (previous, next) => !showsProgress && isSlowToDraw(previous, next),
   );
+  const [builder] = useState(() => new SceneBuilder());
+  const scene = useMemo(() => builder.update(input.structure, input.display, input.colorScheme), [builder, input]);
   return { scene, isPending };
 }

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { Viewport } from '../../components/viewport/Viewport';
 import type { ScreenPoint } from '../../src/utils/camera/camera';
 import { findAtomPoint, findEmptyPoint, type ViewportState } from './atom-points';
 
@@ -16,6 +17,11 @@ export async function readViewport(): Promise<ViewportState> {
   await act(() => jest.advanceTimersByTimeAsync(SETTLE_MS));
   const { controller, content } = viewport.findAll(({ props }) => props.controller && props.content)[0].props;
   return { scene: content.scene, camera: controller.getCamera(), frame: controller.getFrame() };
+}
+
+/** The indicator itself stays until a frame is drawn, which needs a GL context. */
+export function isViewportBusy(): boolean {
+  return screen.UNSAFE_getAllByType(Viewport).at(-1).props.isBusy;
 }
 
 function fireGesture(testId: string, events: object[]) {

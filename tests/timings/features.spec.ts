@@ -137,3 +137,24 @@ for (const projectCount of [5, 500]) {
     await measureStep(page, `Filter, ${suffix}`, filterList, getControl(page, /^Caffeine 4/));
   });
 }
+
+test('first showing of each screen and panel', async ({ page }) => {
+  const measureTap = (label, result) => measureStep(page, `Open ${label}`, () => tapControl(page, label), result);
+  await measureTap('New molecule', getControl(page, 'Filter by name or formula'));
+  await measureTap('Generator', getControl(page, 'Formula or SMILES'));
+  await measureTap('Draw', getControl(page, 'To 3D'));
+  await tapControl(page, 'Back');
+  await measureTap('Search online', page.getByRole('radio', { name: 'Material' }));
+  await tapControl(page, 'Back');
+  await measureTap('New crystal', getControl(page, 'Create crystal'));
+  await measureStep(page, 'Open the elements', () => tapControl(page, /^Element:/), getControl(page, 'Platinum'));
+  await tapControl(page, 'Platinum');
+  await measureStep(page, 'Open the Workspace', () => tapControl(page, 'Create crystal'), getStatus(page, 4));
+  await measureTap('Lattice', getControl(page, 'Find symmetry'));
+  await closePanel(page, 'Lattice');
+  await measureTap('Display', getControl(page, 'Wireframe'));
+  await closePanel(page, 'Display');
+  await measureTap('Analysis', getEnabledControl(page, 'Save to project'));
+  await measureTap('Assistant', page.getByRole('textbox').filter({ visible: true }));
+  await measureTap('Projects', getControl(page, /^Platinum,/));
+});

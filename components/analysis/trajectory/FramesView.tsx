@@ -2,9 +2,11 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { useScene } from '../../../src/hooks/useScene';
 import { useFrameChunk } from '../../../src/hooks/useTrajectoryChunks';
+import { useValueAfterProgress } from '../../../src/hooks/useValueAfterProgress';
 import { buildFrameStructure, readFrame } from '../../../src/utils/analysis/trajectory-frames';
 import { computeCellParameters, computeCellVolume } from '../../../src/utils/geometry/cell';
 import type { DisplaySettings } from '../../../src/utils/scene/display-settings';
+import { isSlowToUpdate } from '../../../src/utils/scene/slow-drawing';
 import {
   computeComposition,
   computeDensity,
@@ -25,13 +27,15 @@ interface FrameViewportProps {
   readonly structure: Structure;
   readonly display: DisplaySettings;
   readonly fitKey: string;
+  readonly isBusy: boolean;
 }
 
 const FACT_COLUMNS = [{ title: 'This frame' }, { title: 'Value', weight: 1.4 }];
 
-function FrameViewport({ structure, display, fitKey }: FrameViewportProps): ReactElement {
-  const { scene, isPending } = useScene(structure, display);
-  return <Viewport scene={scene} isBusy={isPending} fitKey={fitKey} />;
+function FrameViewport({ structure, display, fitKey, isBusy }: FrameViewportProps): ReactElement {
+  // The frame has waited for progress already.
+  const { scene } = useScene(structure, display, true);
+  return <Viewport scene={scene} isBusy={isBusy} fitKey={fitKey} />;
 }
 
 function listFacts(structure: Structure): string[][] {
@@ -55,7 +59,11 @@ export function FramesView({ session, header, source, leadingFields }: Trajector
   const [isPlaying, setIsPlaying] = useState(false);
   const query = useFrameChunk(header, frameIndex);
   // The slider follows the finger at once, and the view skips the frames that it has no time to build.
-  const shownFrame = useDeferredValue(query.frame);
+  const latestFrame = useDeferredValue(query.frame);
+  // In playback, the moving atoms and the frame counter show the progress.
+  const atomCount = header.metadata.elements.length;
+  const isSlowToShow = (): boolean => !isPlaying && isSlowToUpdate(atomCount, atomCount);
+  const { value: shownFrame, isPending } = useValueAfterProgress(latestFrame, null, isSlowToShow);
   const structure = useMemo(
     () =>
       shownFrame && buildFrameStructure(source.metadata, readFrame(source, shownFrame.chunk, shownFrame.frameIndex)),
@@ -72,7 +80,12 @@ export function FramesView({ session, header, source, leadingFields }: Trajector
     if (query.error)
       return <FailureMessage title="Could not load this frame" error={query.error} onRetry={query.retry} />;
     return structure ? (
-      <FrameViewport structure={structure} display={display} fitKey={JSON.stringify(source.assignedCell)} />
+      <FrameViewport
+        structure={structure}
+        display={display}
+        fitKey={JSON.stringify(source.assignedCell)}
+        isBusy={isPending}
+      />
     ) : (
       <LoadingState label="Loading the frame…" />
     );
