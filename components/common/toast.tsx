@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { createStyles, RADII } from '../../context/theme';
 import { getErrorText } from '../../src/data/error-text';
+import { useIsLowLayout } from '../../src/hooks/useIsLowLayout';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { ICONS } from './icons';
@@ -13,8 +14,8 @@ type ToastTone = 'info' | 'error';
 
 const MINIMUM_DURATION_MS = 2500;
 const READING_MS_PER_CHARACTER = 55;
-/** In points: below a header and the chips or the notice beside it. */
-const TOP_OFFSET = 104;
+/** In points: below a header and the chips or the notice beside it. A low window has no row of chips. */
+const TOP_OFFSETS = { normal: 104, low: 56 };
 
 export function showToast(message: string, tone: ToastTone = 'info'): void {
   Toast.show({
@@ -49,7 +50,8 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  return <Toast config={TOAST_CONFIG} type="info" topOffset={useSafeAreaInsets().top + TOP_OFFSET} />;
+  const offset = TOP_OFFSETS[useIsLowLayout() ? 'low' : 'normal'];
+  return <Toast config={TOAST_CONFIG} type="info" topOffset={useSafeAreaInsets().top + offset} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -20,7 +20,7 @@ interface LibraryViewProps {
   readonly onSearchOnline: (query: string) => void;
 }
 
-const MIN_TILE_WIDTH = 100;
+const MIN_TILE_WIDTH = 96;
 const MAX_QUERY_LENGTH = 200;
 /** In a lower window the filter scrolls away, to leave room for the pictures. */
 const STICKY_FILTER_WINDOW_HEIGHT = 600;

@@ -36,6 +36,13 @@ test('a mode applies at once', async () => {
   expect((await readScene()).bondLines.length).toBeGreaterThan(0);
 });
 
+test('switching the hexagonal prism off leaves the two atoms of the HCP cell', async () => {
+  await openDisplay(createPresetDraft('HCP'));
+  expect(readAtoms(await readScene())).toHaveLength(17);
+  await pressControl('Hexagonal prism');
+  expect(readAtoms(await readScene())).toHaveLength(2);
+});
+
 test('the choices are saved with the project', async () => {
   const { connection } = await openDisplay();
   await pressControl('Space-filling');

@@ -19,6 +19,14 @@ test('acceptance check 2: the FCC preset with a = 4.05 has 4 sites', async () =>
   expect(listAtomPoints(await readViewport())).toHaveLength(14);
 });
 
+test('rock salt opens as the 27 atoms of its cube, without the ligands of polyhedra', async () => {
+  await openNewCrystal();
+  await pressControl('Ionic');
+  await pressControl('Create crystal');
+  await screen.findByLabelText('Na₄Cl₄ · 8 sites');
+  expect(listAtomPoints(await readViewport())).toHaveLength(27);
+});
+
 test('a locked length follows a, typed with a decimal comma', async () => {
   await openNewCrystal();
   await typeIntoField('a (Å)', '3,9');

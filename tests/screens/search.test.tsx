@@ -46,6 +46,14 @@ test('a search times out after 15 s and can be retried', async () => {
   expect(await screen.findByLabelText(ASPIRIN_ROW)).toBeOnTheScreen();
 });
 
+test('a cancelled search keeps its text', async () => {
+  await searchMolecule('aspirin', { search: 'timeout' });
+  await advanceTime(1000);
+  await pressControl('Cancel');
+  expect(screen.getByText('Find a molecule')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name or PubChem CID')).toHaveDisplayValue('aspirin');
+});
+
 test('a double tap on a row creates one project', async () => {
   const { connection } = await searchMolecule('2244');
   const row = await screen.findByLabelText(ASPIRIN_ROW);

@@ -1,11 +1,20 @@
+import { READY_TIMEOUT_MS } from '../../src/data/webview/types';
 import { analyzeTrajectory, openTool } from '../support/analysis-page';
-import { createPresetProject, expect, getControl, restartApp, tapControl, test } from '../support/app-page';
+import {
+  chooseStartOption,
+  createPresetProject,
+  expect,
+  getControl,
+  restartApp,
+  tapControl,
+  test,
+} from '../support/app-page';
 import { importFile } from '../support/file-page';
 import { openLibraryOrbitals } from '../support/orbital-page';
 import { createPlatinum, fillCutSurface } from '../support/surface-page';
 import { closePanel, openLattice } from '../support/workspace-page';
 import { captureWhenShown } from './capture';
-import { alterWorkerReplies, executeSql, failJobs } from './faults';
+import { alterWorkerReplies, executeSql, failJobs, silencePages } from './faults';
 
 test('a screen that fails to render', async ({ page }) => {
   await createPresetProject(page);
@@ -73,4 +82,14 @@ test('orbitals that cannot be calculated', async ({ page }) => {
   await importFile(page, 'Oganesson.xyz', '1\n\nOg 0 0 0\n');
   await tapControl(page, 'Orbitals');
   await captureWhenShown(page, 'orbitals-refused', 'Orbitals cannot be calculated');
+});
+
+test('a canvas that does not open', async ({ page }) => {
+  await page.clock.install();
+  await silencePages(page);
+  await chooseStartOption(page, 'New molecule');
+  await tapControl(page, 'Draw');
+  await captureWhenShown(page, 'loading-canvas', 'Opening the canvas…');
+  await page.clock.fastForward(READY_TIMEOUT_MS);
+  await captureWhenShown(page, 'error-canvas', 'The canvas did not open');
 });

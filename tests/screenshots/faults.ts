@@ -37,3 +37,8 @@ export async function executeSql(page: Page, source: string) {
 export async function suspendDatabase(page: Page) {
   await page.evaluate(() => void (globalThis.databaseConnection.getAllAsync = () => new Promise(() => {})));
 }
+
+/** Keeps the messages of every embedded page from the app, as if the page had not loaded. */
+export async function silencePages(page: Page) {
+  await page.evaluate(() => addEventListener('message', (event) => event.stopImmediatePropagation(), true));
+}
