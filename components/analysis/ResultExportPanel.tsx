@@ -6,7 +6,7 @@ import type { SharedFile } from '../../src/data/services/files';
 import { useFileSharing } from '../../src/hooks/useFileSharing';
 import { writeCsv } from '../../src/utils/analysis/export/csv';
 import { writeSvg } from '../../src/utils/figure/svg-writer';
-import { createFileName } from '../../src/utils/formats/write-structure-file';
+import { createFileName } from '../../src/utils/formats/file-name';
 import { Card } from '../common/Card';
 import { ICONS } from '../common/icons';
 import { ListRow } from '../common/ListRow';

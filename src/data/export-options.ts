@@ -1,6 +1,6 @@
 /** What the Export panel says about each format. */
+import { createFileName } from '../utils/formats/file-name';
 import {
-  createFileName,
   findExportRestriction,
   getExportFileName,
   listExportLosses,

@@ -8,18 +8,14 @@ import {
   listBondedSites,
   relaxStructure,
 } from '../../tests/support/force-field-fixtures';
+import { joinStereoLabels } from '../../tests/support/stereo-labels';
 import { readMolecule } from '../utils/formats/mol/read-mol';
 import { LIBRARY_CATEGORIES } from '../utils/molecule/library';
-import { findStereoLabels } from '../utils/molecule/stereo-labels';
 import { computeComposition, formatHillFormula } from '../utils/structure/composition';
 import { loadMoleculeLibrary } from './molecule-library';
 
 const LIBRARY = loadMoleculeLibrary();
 const openMolecule = (name) => readMolecule(LIBRARY.find((molecule) => molecule.name === name).molfile);
-const joinLabels = (name) =>
-  findStereoLabels(openMolecule(name))
-    .map(({ label }) => label)
-    .join('');
 
 /** Each shape's angles in degrees, as [angle, count], and the molecules that have it. */
 const VSEPR_SHAPES = [
@@ -136,7 +132,7 @@ test('the L-amino acids are S, apart from cysteine and the second centre of thre
     ({ name }) => name,
   );
   const exceptions = names
-    .map((name) => [name, joinLabels(name)])
+    .map((name) => [name, joinStereoLabels(openMolecule(name))])
     .filter(([, labels]) => labels.includes('R') || labels === '');
   expect(exceptions).toEqual([
     ['L-Threonine', 'RS'],
@@ -155,5 +151,5 @@ test.each([
   ['Nicotine', 'S'],
   ['Penicillin G', 'SRR'],
 ])('%s is %s', (name, expectedLabels) => {
-  expect(joinLabels(name)).toBe(expectedLabels);
+  expect(joinStereoLabels(openMolecule(name))).toBe(expectedLabels);
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { chooseStartOption, expect, getControl, tapControl } from './app-page';
+import { expect, getControl, tapControl } from './app-page';
 import { importFile } from './file-page';
+import { openLibraryMolecule } from './optimize-page';
 import { readOrbitalFixture } from './orbital-fixtures';
 
 export function waitForSurfaces(page: Page) {
@@ -15,9 +16,7 @@ export async function openOrbitalFile(page: Page, fileName: string) {
 }
 
 export async function openLibraryOrbitals(page: Page, moleculeName: string) {
-  await chooseStartOption(page, 'New molecule');
-  await getControl(page, 'Filter by name or formula').fill(moleculeName);
-  await tapControl(page, new RegExp(`^${moleculeName},`));
+  await openLibraryMolecule(page, moleculeName);
   await tapControl(page, 'Orbitals');
 }
 

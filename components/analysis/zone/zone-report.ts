@@ -6,7 +6,8 @@ import type { BrillouinZone } from '../../../src/utils/analysis/zone/brillouin-z
 import { getLatticeName } from '../../../src/utils/analysis/zone/zone-labels';
 import type { Camera } from '../../../src/utils/camera/camera';
 import { fitCamera } from '../../../src/utils/camera/fit';
-import { createFileName, listExportLosses } from '../../../src/utils/formats/write-structure-file';
+import { createFileName } from '../../../src/utils/formats/file-name';
+import { listExportLosses } from '../../../src/utils/formats/write-structure-file';
 import { getSetting } from '../../../src/utils/symmetry/space-groups';
 import { formatCount } from '../../../src/utils/text/number-text';
 import type { ResultReport } from '../result-report';

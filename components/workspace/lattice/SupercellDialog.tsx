@@ -8,7 +8,7 @@ import { AXES, mapVector, type Vector3 } from '../../../src/utils/geometry/vecto
 import {
   countSupercellSites,
   expandToSupercell,
-  findSizeError,
+  findSupercellSizeError,
   MAX_REPEAT_COUNT,
   regenerateBasis,
 } from '../../../src/utils/structure/edits/supercell';
@@ -44,7 +44,7 @@ export function SupercellDialog({ crystal, basis, onClose }: SupercellDialogProp
   const { periodicity } = source.lattice;
   const repeats = mapVector(typedRepeats, (count, axis) => (periodicity[axis] ? count : 1));
   const siteCount = countSupercellSites(source.sites.length, repeats);
-  const sizeError = findSizeError(siteCount);
+  const sizeError = findSupercellSizeError(siteCount);
   const isValid = !hasInvalidField;
 
   function changeRepeat(axis: number, count: number): void {

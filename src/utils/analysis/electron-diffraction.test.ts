@@ -1,3 +1,4 @@
+import { matchError } from '../../../tests/support/error-matcher';
 import { ignoreProgress } from '../../../dev/job/progress';
 import { ALUMINUM, createCell, expandCrystal, QUARTZ } from '../../../tests/support/crystals';
 import { computeAngleDegrees } from '../geometry/vector';
@@ -70,7 +71,7 @@ test('[110] of a 2×1×1 supercell is the conventional [210]', () => {
 });
 
 test('[000] is refused', () => {
-  expect(() => computeSpots(ALUMINUM, [0, 0, 0])).toThrow(expect.objectContaining({ code: 'invalid-zone-axis' }));
+  expect(() => computeSpots(ALUMINUM, [0, 0, 0])).toThrow(matchError('invalid-zone-axis'));
 });
 
 test('too many spots are refused at the camera length', () => {

@@ -1,3 +1,4 @@
+import { matchError } from '../../../tests/support/error-matcher';
 import { ignoreProgress } from '../../../dev/job/progress';
 import { ALUMINUM, createCell, expandCrystal, PEROVSKITE, QUARTZ, SILICON } from '../../../tests/support/crystals';
 import { computeReciprocalVectors } from '../geometry/cell';
@@ -160,9 +161,7 @@ test.each([
   ['powder-beyond-form-factors', ALUMINUM, { wavelengthAngstrom: 0.2 }],
   ['powder-too-many-reflections', createRandomCrystal(createCell(100), 3), {}],
 ])('%s is refused at the end of the range', (code, crystal, changes) => {
-  expect(() => computePattern(crystal, changes)).toThrow(
-    expect.objectContaining({ code, details: expect.objectContaining({ field: 'twoThetaMaxDegrees' }) }),
-  );
+  expect(() => computePattern(crystal, changes)).toThrow(matchError(code, { field: 'twoThetaMaxDegrees' }));
 });
 
 test('an element without a form factor is named', () => {

@@ -4,10 +4,10 @@ import { getFixedAxes } from '../structure/fixed-axes';
 import { isCrystal } from '../structure/structure';
 import type { Structure } from '../structure/types';
 import { writeCif } from './cif/write-cif';
+import { createFileName } from './file-name';
 import { MAX_V2000_COUNT } from './mol/molfile';
 import { writeMol } from './mol/write-mol';
 import { writePoscar } from './poscar/write-poscar';
-import { convertToSingleLine } from './text/fields';
 import { findCartesianFixedAxes, writeExtendedXyz, writeXyz } from './xyz/write-xyz';
 
 export const EXPORT_FORMATS = ['cif', 'poscar', 'extxyz', 'xyz', 'mol'] as const;
@@ -25,8 +25,6 @@ const EXTENSIONS: Record<ExportFormat, string> = {
   xyz: 'xyz',
   mol: 'mol',
 };
-/** File systems allow 255 bytes, and a character takes up to four. */
-const MAX_FILE_STEM_LENGTH = 60;
 
 /** Returns why `format` cannot hold `structure`, or null if it can. */
 export function findExportRestriction(structure: Structure, format: ExportFormat): ExportRestriction | null {
@@ -52,17 +50,6 @@ export function listExportLosses(structure: Structure, format: ExportFormat): Ex
     losses.push('oblique-constraints');
   }
   return losses;
-}
-
-/** Returns a name that is safe on every file system and in a URI, whatever `projectName` holds. */
-export function createFileName(projectName: string, extension: string): string {
-  const safeName = convertToSingleLine(projectName.replace(/[/\\:*?"'<>|%#^`[\]{}\u202a-\u202e\u2066-\u2069]/g, ' '));
-  const stem = [...safeName]
-    .slice(0, MAX_FILE_STEM_LENGTH)
-    .filter((character) => !/^[\ud800-\udfff]$/.test(character))
-    .join('')
-    .replace(/^[. ]+|[. ]+$/g, '');
-  return `${stem || 'structure'}.${extension}`;
 }
 
 export function getExportFileName(projectName: string, format: ExportFormat): string {

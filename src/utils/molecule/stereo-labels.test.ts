@@ -1,10 +1,5 @@
+import { joinStereoLabels } from '../../../tests/support/stereo-labels';
 import { embedSmiles } from './embedding/embed';
-import { findStereoLabels } from './stereo-labels';
-
-const joinLabels = (structure) =>
-  findStereoLabels(structure)
-    .map(({ label }) => label)
-    .join('');
 
 // The expected labels are RDKit's (rdCIPLabeler), in the order of the SMILES.
 test.each([
@@ -17,7 +12,7 @@ test.each([
   ['a lone pair', 'C[P@](CC)c1ccccc1', 'R'],
   ['paths through a cage', 'CC1(C)[C@@H]2CC[C@@]1(C)C(=O)C2', 'RR'],
 ])('ranks substituents by %s', (_, smiles, expectedLabels) => {
-  expect(joinLabels(embedSmiles(smiles))).toBe(expectedLabels);
+  expect(joinStereoLabels(embedSmiles(smiles))).toBe(expectedLabels);
 });
 
 test.each([
@@ -27,7 +22,7 @@ test.each([
   ['an amine', 'CN(CC)CCC'],
   ['a phosphate diester', 'COP(=O)(O)OCC'],
 ])('an atom with %s has no label', (_, smiles) => {
-  expect(joinLabels(embedSmiles(smiles))).toBe('');
+  expect(joinStereoLabels(embedSmiles(smiles))).toBe('');
 });
 
 test.each([
@@ -39,16 +34,16 @@ test.each([
   ['myo-inositol', 'O[C@H]1[C@H](O)[C@@H](O)[C@H](O)[C@H](O)[C@@H]1O', 'SrRSsR'],
   ['tropine', 'CN1[C@@H]2CC[C@H]1C[C@@H](O)C2', 'RSr'],
 ])('ranks the branches of %s by their own centers', (_, smiles, expectedLabels) => {
-  expect(joinLabels(embedSmiles(smiles))).toBe(expectedLabels);
+  expect(joinStereoLabels(embedSmiles(smiles))).toBe(expectedLabels);
 });
 
 test('the mirror image has the opposite labels', () => {
   const threonine = embedSmiles('C[C@@H](O)[C@H](N)C(=O)O');
   const sites = threonine.sites.map(({ position: [x, y, z], ...site }) => ({ ...site, position: [-x, y, z] }));
-  expect([joinLabels(threonine), joinLabels({ ...threonine, sites })]).toEqual(['RS', 'SR']);
+  expect([joinStereoLabels(threonine), joinStereoLabels({ ...threonine, sites })]).toEqual(['RS', 'SR']);
 });
 
 test('a structure without its hydrogens keeps its labels', () => {
   const { sites, bonds, ...alanine } = embedSmiles('N[C@@H](C)C(=O)O');
-  expect(joinLabels({ ...alanine, sites: sites.slice(0, 6), bonds: bonds.slice(0, 5) })).toBe('S');
+  expect(joinStereoLabels({ ...alanine, sites: sites.slice(0, 6), bonds: bonds.slice(0, 5) })).toBe('S');
 });

@@ -1,3 +1,4 @@
+import { matchError } from '../../../tests/support/error-matcher';
 import fc from 'fast-check';
 
 import { computeSignedVolume } from '../../../tests/support/orbital-fixtures';
@@ -86,7 +87,7 @@ test('gives an empty mesh above the largest value', () => {
 
 test('refuses a surface of noise that is too large to draw', () => {
   const grid = sampleGrid(createAxes(1), 60, ([x, y, z]) => Math.abs(x + y + z + 0.5) % 2);
-  expect(() => extractSurface(grid, 0.5)).toThrow(expect.objectContaining({ code: 'isosurface-too-large' }));
+  expect(() => extractSurface(grid, 0.5)).toThrow(matchError('isosurface-too-large'));
 });
 
 test.each([0.2, 0.016])('keeps a mesh of voxel size %p through its encoding', (step) => {

@@ -1,3 +1,4 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import fc from 'fast-check';
 
 import { readText } from '../../../../tests/support/file-samples';
@@ -36,9 +37,13 @@ function createRadialCube(getValue) {
 }
 
 describe('geometry', () => {
-  test('converts bohr to ångströms and keeps skewed axes', () => {
-    const { structure, dataset } = readCube(CUBE_TEXT);
+  test('converts bohr to ångströms', () => {
+    const { structure } = readCube(CUBE_TEXT);
     expect(structure.sites[1].position).toEqual(matchVector([0, 1.4 * BOHR, -0.9 * BOHR]));
+  });
+
+  test('keeps skewed axes', () => {
+    const { dataset } = readCube(CUBE_TEXT);
     expect(dataset.metadata.geometry.axes[1]).toEqual(matchVector([0.5 * BOHR, 2 * BOHR, 0]));
   });
 
@@ -125,7 +130,7 @@ describe('invalid files', () => {
     ['an unknown atomic number', '8    8.0', '200 8.0', 'file-unknown-element'],
     ['coplanar axes', '0.5    2.0', '0.5    0.0', 'cube-degenerate-axes'],
   ])('refuses a file with %s', (_, original, replacement, code) => {
-    expect(() => readCube(CUBE_TEXT.replace(original, replacement))).toThrow(expect.objectContaining({ code }));
+    expect(() => readCube(CUBE_TEXT.replace(original, replacement))).toThrow(matchError(code));
   });
 
   test('gives a result or a typed error for any mutation', () => {

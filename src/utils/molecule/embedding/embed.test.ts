@@ -1,3 +1,4 @@
+import { joinStereoLabels } from '../../../../tests/support/stereo-labels';
 import { Molecule } from 'openchemlib';
 
 import {
@@ -17,17 +18,12 @@ import {
   RADIANS_PER_DEGREE,
   subtractVectors,
 } from '../../geometry/vector';
-import { findStereoLabels } from '../stereo-labels';
 import { embedMolfile, embedSmiles } from './embed';
 
 const FULLERENE =
   'C12=C3C4=C5C6=C1C7=C8C9=C1C%10=C%11C(=C29)C3=C2C3=C4C4=C5C5=C9C6=C7C6=C7C8=C1C1=C8C%10=C%10C%11=C2C2=C3C3=C4C4=C5C5=C%11C%12=C(C6=C95)C7=C1C1=C%12C5=C%11C4=C3C3=C5C(=C81)C%10=C23';
 const CHOLESTEROL = 'C[C@H](CCCC(C)C)[C@H]1CC[C@@H]2[C@@]1(CC[C@H]3[C@H]2CC=C4[C@@]3(CC[C@@H](C4)O)C)C';
 
-const joinLabels = (structure) =>
-  findStereoLabels(structure)
-    .map(({ label }) => label)
-    .join('');
 const listRingDihedrals = (structure, ring) =>
   ring.map((_, start) =>
     measureDihedral(
@@ -86,7 +82,7 @@ describe('stereochemistry', () => {
     ['cholesterol', CHOLESTEROL, 'RRSRSSRS'],
     ['morphine', 'CN1CC[C@]23[C@@H]4[C@H]1CC5=C2C(=C(C=C5)O)O[C@H]3[C@H](C=C4)O', 'SRRRS'],
   ])('keeps the centers of %s', (_, smiles, expectedLabels) => {
-    expect(joinLabels(embedSmiles(smiles))).toBe(expectedLabels);
+    expect(joinStereoLabels(embedSmiles(smiles))).toBe(expectedLabels);
   });
 
   test.each([
@@ -125,7 +121,7 @@ describe('stereochemistry', () => {
       [3, 4, 1, 0],
       [1, 5, 1, 0],
     ];
-    expect(joinLabels(embedMolfile(writeDrawing(atoms, bonds)))).toBe(expectedLabel);
+    expect(joinStereoLabels(embedMolfile(writeDrawing(atoms, bonds)))).toBe(expectedLabel);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import { formatHillFormula } from '../../structure/composition';
 import { computeFormula } from '../drawing/chemistry';
 import { parseSmiles } from '../smiles/parse-smiles';
@@ -94,5 +95,5 @@ test.each([
   ['paclitaxel', 'name-unknown'],
   ['C'.repeat(200), 'molecule-too-large'],
 ])('rejects %j with %s', (text, expectedCode) => {
-  expect(() => generateCandidates(text)).toThrow(expect.objectContaining({ code: expectedCode }));
+  expect(() => generateCandidates(text)).toThrow(matchError(expectedCode));
 });

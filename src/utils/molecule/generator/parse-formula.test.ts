@@ -1,3 +1,4 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import { formatMolecularFormula } from './formula-text';
 import { parseFormula } from './parse-formula';
 
@@ -35,7 +36,5 @@ test.each([
   ['CH3(CH2', 'unmatched-bracket', 3, '('],
   ['CH3)2', 'unmatched-bracket', 3, ')'],
 ])('rejects %j with %s at index %i', (text, fault, index, token) => {
-  expect(() => parseFormula(text)).toThrow(
-    expect.objectContaining({ code: `formula-${fault}`, details: { index, token } }),
-  );
+  expect(() => parseFormula(text)).toThrow(matchError(`formula-${fault}`, { index, token }));
 });

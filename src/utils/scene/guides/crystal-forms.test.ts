@@ -50,6 +50,9 @@ test('a supercell in P1 keeps the forms of the stored symmetry', () => {
 
 test('a prism alone leaves the region open', () => {
   expect(buildFormRegion(QUARTZ.lattice, createSettings([[1, 0, 0], 2])).isClosed).toBe(false);
+});
+
+test('a prism with a pinacoid closes the region', () => {
   expect(buildFormRegion(QUARTZ.lattice, createSettings([[1, 0, 0], 2], [[0, 0, 1], 2])).isClosed).toBe(true);
 });
 

@@ -1,3 +1,4 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import { ALUMINUM, createCell, expandCrystal, WATER } from '../../../../tests/support/crystals';
 import { ZERO_VECTOR } from '../../geometry/vector';
 import { getStandardSetting } from '../../symmetry/space-groups';
@@ -21,9 +22,7 @@ describe('addAtom', () => {
   });
 
   test('refuses a position on a periodic image of another atom', () => {
-    expect(() => addAtom(ALUMINUM, 'H', [4.05, -4.05, 8.2])).toThrow(
-      expect.objectContaining({ code: 'position-occupied' }),
-    );
+    expect(() => addAtom(ALUMINUM, 'H', [4.05, -4.05, 8.2])).toThrow(matchError('position-occupied'));
   });
 });
 

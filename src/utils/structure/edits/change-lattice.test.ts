@@ -1,3 +1,4 @@
+import { matchError } from '../../../../tests/support/error-matcher';
 import { ALUMINUM, createCell, expandCrystal, ROCK_SALT } from '../../../../tests/support/crystals';
 import { computeCellParameters } from '../../geometry/cell';
 import { getStandardSetting, listSettings } from '../../symmetry/space-groups';
@@ -61,8 +62,6 @@ describe('changeSpaceGroup', () => {
   });
 
   test('refuses a group that puts two elements on one site', () => {
-    expect(() => countSites(ROCK_SALT, getStandardSetting(229))).toThrow(
-      expect.objectContaining({ code: 'space-group-conflict' }),
-    );
+    expect(() => countSites(ROCK_SALT, getStandardSetting(229))).toThrow(matchError('space-group-conflict'));
   });
 });

@@ -26,7 +26,7 @@ export function countSupercellSites(siteCount: number, [nx, ny, nz]: Vector3): n
 }
 
 /** Returns the error that `buildSupercell` throws for `siteCount` sites, if any. */
-export function findSizeError(siteCount: number): DomainError | null {
+export function findSupercellSizeError(siteCount: number): DomainError | null {
   if (siteCount <= MAX_BUILT_SITE_COUNT) return null;
   return new DomainError('supercell-too-large', `supercell has ${siteCount} sites, above ${MAX_BUILT_SITE_COUNT}`, {
     siteCount,
@@ -66,7 +66,7 @@ function repeatLattice(lattice: Lattice, repeats: Vector3): Lattice {
 /** Repeats the sites and stored bonds, cell by cell. Planes stay on the atoms that define them. */
 export function buildSupercell(crystal: Crystal, repeats: Vector3): Crystal {
   const [nx, ny, nz] = repeats;
-  const sizeError = findSizeError(countSupercellSites(crystal.sites.length, repeats));
+  const sizeError = findSupercellSizeError(countSupercellSites(crystal.sites.length, repeats));
   if (sizeError) throw sizeError;
 
   /** Returns the copy, in the supercell, of an atom of the original cell. */
