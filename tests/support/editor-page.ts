@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { chooseStartOption, expect, tapControl } from './app-page';
 
-/** [x, y] from the centre of the canvas. */
+/** [x, y] from the center of the canvas. */
 type CanvasPoint = readonly [number, number];
 
 const MOVE_STEP_COUNT = 6;

@@ -12,8 +12,8 @@ export interface FamilySum {
   intensity: number;
 }
 
-/** A family with a smaller share of its peak is an extinction that rounded coordinates left incomplete. */
-const MIN_INTENSITY_SHARE = 1e-4;
+/** A family with a smaller fraction of its peak is an extinction that rounded coordinates left incomplete. */
+const MIN_INTENSITY_FRACTION = 1e-4;
 
 function rankFriedelPair(hkl: Vector3): number {
   return Math.min(rankIndices(hkl[0], hkl[1], hkl[2]), rankIndices(-hkl[0], -hkl[1], -hkl[2]));
@@ -47,5 +47,5 @@ export function listFamilies(
   }
   return families
     .sort((first, second) => second.intensity - first.intensity)
-    .filter(({ intensity }, index) => index === 0 || intensity >= MIN_INTENSITY_SHARE * peak.intensity);
+    .filter(({ intensity }, index) => index === 0 || intensity >= MIN_INTENSITY_FRACTION * peak.intensity);
 }

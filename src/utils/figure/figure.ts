@@ -1,4 +1,4 @@
-/** A picture as plain data, so that the screen and the exported file draw the same thing. Lengths are in points. */
+/** A picture as plain data, so that the screen and the exported file are drawn alike. Lengths are in points. */
 import type { ScreenPoint } from '../camera/camera';
 
 export interface FigureSize {

@@ -1,6 +1,6 @@
 /**
  * Finds the metallic or ionic framework of a solid, slab or large cluster. UFF has no electrostatics and no metallic
- * bonding, so it pulls such a framework apart; Optimise fixes it and relaxes only the adsorbates.
+ * bonding, so it pulls such a framework apart; the optimizer fixes it and relaxes only the adsorbates.
  */
 import type { PeriodicCell } from '../geometry/cell';
 import { multiplyVectorMatrix } from '../geometry/matrix';

@@ -104,7 +104,7 @@ export function minimizeObjective(
     const point = searchLine(evaluateAt, origin, stepLength, options.maxDisplacement / maxComponent);
     needsRestart = point.stepLength === 0;
     if (needsRestart && beta === 0) return { ...state, stopReason: 'stalled' };
-    // Accepted step lengths alternate between long and short, so their running mean is the better first guess.
+    // Accepted step lengths alternate between long and short, so their running mean is the better initial estimate.
     stepLength = needsRestart ? 1 : Math.sqrt(stepLength * point.stepLength);
     energy = point.energy;
   }

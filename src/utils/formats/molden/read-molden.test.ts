@@ -188,7 +188,7 @@ describe('invalid files', () => {
     ['an unknown element', /H( +2 +1)/, 'Xx$1', 'file-unknown-element', { line: 5 }],
     ['no unit', ' (AU)', '', 'molden-unknown-unit', { line: 3 }],
     ['an unknown shell type', ' p    3', ' q    3', 'file-invalid-value', { value: 'q' }],
-    ['a huge primitive count', ' p    3', ' p 999999999', 'file-invalid-value', { value: '999999999' }],
+    ['an excessive primitive count', ' p    3', ' p 999999999', 'file-invalid-value', { value: '999999999' }],
     ['shells of an unlisted atom', '\n3 0\n', '\n4 0\n', 'file-invalid-value', { value: 'atom 4' }],
     ['a NaN coefficient', /^7 \S+$/m, '7 NaN', 'file-invalid-value', { value: 'NaN' }],
     ['more coefficients than functions', /^7 /m, '8 ', 'molden-basis-mismatch', { functionCount: 7 }],

@@ -13,7 +13,7 @@ const LOOSE_WEIGHT = 0.002;
 const MEDIUM_WEIGHT = 0.2;
 const TIGHT_WEIGHT = 1;
 const STAGE_OPTIONS: MinimizerOptions = { gradientTolerance: 0.02, maxStepCount: 150, maxDisplacement: 2 };
-/** The closest approach of two atoms as a share of their van der Waals distance, by the number of bonds between them. */
+/** The closest approach of two atoms as a fraction of their van der Waals distance, by the number of bonds between them. */
 const CONTACT_RATIOS = [0, 0, 0, 0.62, 0.68, 0.8];
 
 function computeMinDistances({ types }: TypedSystem, pathLengths: Int32Array): Float64Array {

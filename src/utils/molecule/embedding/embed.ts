@@ -8,7 +8,7 @@ import { UFF_MINIMIZER_OPTIONS } from '../../force-field/optimize';
 import { computeCentroid, readVector, subtractVectors, type Vector3 } from '../../geometry/vector';
 import { createBond, createMolecule, createSite } from '../../structure/structure';
 import type { BondOrder, Structure } from '../../structure/types';
-import { readSmilesAtoms } from '../smiles/parse-smiles';
+import { parseSmilesWithAtoms } from '../smiles/parse-smiles';
 import { createSpecificationSystem, findConformer } from './conformer';
 import { listCoordinationConstraints } from './coordination';
 import { dockFragment, splitFragments, type PositionedAtom } from './fragments';
@@ -54,7 +54,7 @@ function embedSpecification(specification: MoleculeSpecification): Structure {
 
 /** The atoms are in the order of the text, followed by the implicit hydrogens. */
 export function embedSmiles(smiles: string): Structure {
-  const { molecule, atoms } = readSmilesAtoms(smiles);
+  const { molecule, atoms } = parseSmilesWithAtoms(smiles);
   return embedSpecification(readSpecification(molecule, listCoordinationConstraints(atoms)));
 }
 

@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE, type Vector3 } from '../../geometry/vector';
 
 /**
  * By class, from 1: the vertex of each ligand, in the order of the text. U and D are the ends of the axis. The digits
- * count the equatorial vertices anticlockwise, as seen from U.
+ * count the equatorial vertices counterclockwise, as seen from U.
  */
 const VERTICES_BY_SHAPE: Readonly<Record<string, string>> = {
   SP: '0123 0213 0132',

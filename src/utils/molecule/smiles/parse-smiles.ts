@@ -56,7 +56,7 @@ function validateAtom(molecule: Molecule, atomIndex: number, atom: SmilesAtom): 
  * orders and no coordinates. Its atoms are in the order of the text, followed by the hydrogens of metal hydrides; a
  * written [H] is an atom of mass 1, and other hydrogens are implicit.
  */
-export function readSmilesAtoms(text: string): { molecule: Molecule; atoms: SmilesAtom[] } {
+export function parseSmilesWithAtoms(text: string): { molecule: Molecule; atoms: SmilesAtom[] } {
   const [, indentation, smiles] = /^(\s*)(\S*)/.exec(normalizePunctuation(text)) ?? [];
   if (!smiles) throw new DomainError('smiles-empty', 'SMILES text is empty');
   if (smiles.length > MAX_SMILES_LENGTH) {
@@ -82,5 +82,5 @@ export function readSmilesAtoms(text: string): { molecule: Molecule; atoms: Smil
 
 /** The molecule lacks the coordination classes, such as "@SP1", which OpenChemLib cannot hold. */
 export function parseSmiles(text: string): Molecule {
-  return readSmilesAtoms(text).molecule;
+  return parseSmilesWithAtoms(text).molecule;
 }

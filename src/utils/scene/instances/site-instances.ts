@@ -20,7 +20,7 @@ export interface SiteInstances {
   readonly starts: InstanceStarts;
 }
 
-/** Room for the instances that one edit adds. */
+/** Capacity for the instances that one edit adds. */
 const SPARE_CAPACITY = 256;
 
 interface InstanceCounts {

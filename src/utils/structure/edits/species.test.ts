@@ -4,7 +4,7 @@ const createSpecies = (occupancies) =>
   Object.entries(occupancies).map(([element, occupancy]) => ({ element, occupancy }));
 
 describe('species', () => {
-  test('gives a new element the vacant share', () => {
+  test('gives a new element the vacant occupancy', () => {
     expect(addSpecies(createSpecies({ Fe: 0.75 }), 'Ni')).toEqual(createSpecies({ Fe: 0.75, Ni: 0.25 }));
   });
 
