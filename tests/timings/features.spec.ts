@@ -5,7 +5,7 @@ import { openLibraryMolecule } from '../support/optimize-page';
 import { fillCutSurface } from '../support/surface-page';
 import { tapEmptySpace } from '../support/viewport-page';
 import { closePanel, openLattice } from '../support/workspace-page';
-import { copyProjectRow, measureStep, skipDrawCalls } from './measure';
+import { copyProjectRow, imitatePhone, measureStep } from './measure';
 import { formatNumber, getEnabledControl, getStatus, getText, measureImport } from './steps';
 
 const MEGABYTE = 1_000_000;
@@ -24,7 +24,7 @@ async function measureAnalysis(page, suffix) {
   await tapControl(page, 'Workspace');
 }
 
-test.beforeEach(({ page }) => skipDrawCalls(page));
+test.beforeEach(({ page }) => imitatePhone(page));
 
 for (const repeatCount of [2, 10]) {
   const siteCount = 5 * repeatCount ** 3;
@@ -143,7 +143,7 @@ test('first showing of each screen and panel', async ({ page }) => {
   await measureTap('New molecule', getControl(page, 'Filter by name or formula'));
   await measureTap('Generator', getControl(page, 'Formula or SMILES'));
   await measureTap('Draw', getControl(page, 'To 3D'));
-  await tapControl(page, 'Back');
+  await tapControl(page, 'Close editor');
   await measureTap('Search online', page.getByRole('radio', { name: 'Material' }));
   await tapControl(page, 'Back');
   await measureTap('New crystal', getControl(page, 'Create crystal'));

@@ -3,7 +3,7 @@ import { createRockSaltText, openDisplay } from '../support/display-page';
 import { openPlanePanel } from '../support/surface-page';
 import { dragFinger, readViewport, tapViewport } from '../support/viewport-page';
 import { closePanel, openLattice } from '../support/workspace-page';
-import { measureStep, skipDrawCalls } from './measure';
+import { imitatePhone, measureStep } from './measure';
 import { formatNumber, getEnabledControl, getStatus, getText, measureImport } from './steps';
 
 const BOHR_ANGSTROM = 0.529177;
@@ -98,7 +98,7 @@ async function measureEditing(page, suffix, siteCount, elementOption) {
   await measureTap('Return to the Workspace', 'Workspace', view);
 }
 
-test.beforeEach(({ page }) => skipDrawCalls(page));
+test.beforeEach(({ page }) => imitatePhone(page));
 
 for (const cellCount of [8, 18]) {
   const siteCount = 8 * cellCount ** 3;

@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
-import { test, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 const NAME_WIDTH = 58;
 const TIME_WIDTH = 6;
@@ -65,7 +65,7 @@ async function startProfile(page: Page, name: string) {
   return async () => {
     const { profile } = await session.send('Profiler.stop');
     await writeFile(
-      `${directory}/${name.replace('/', '-')} (${test.info().project.name}).cpuprofile`,
+      `${directory}/${name.replace('/', '-')}.cpuprofile`,
       JSON.stringify(profile),
     );
     await session.detach();
@@ -98,9 +98,15 @@ export async function measureStep(page: Page, name: string, performStep: () => P
   console.log(columns.filter(Boolean).join('   '));
 }
 
-/** Leaves the GPU's work out of the timings. Without a GPU, Chromium would take seconds for each large frame. */
-export function skipDrawCalls(page: Page) {
-  return page.evaluate(() => {
+/**
+ * Has V8 interpret the screens, as Hermes does, while the workers keep their compilers: counting calls switches off the
+ * optimizer of one thread. It also leaves out the GPU's work, which software would take seconds for in a large frame.
+ */
+export async function imitatePhone(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Profiler.enable');
+  await session.send('Profiler.startPreciseCoverage', { callCount: true });
+  await page.evaluate(() => {
     for (const name of ['drawArrays', 'drawElements', 'drawArraysInstanced', 'drawElementsInstanced']) {
       WebGL2RenderingContext.prototype[name] = () => undefined;
     }
