@@ -6,6 +6,7 @@ import { EMPTY_SELECTION, selectSites } from '../../src/utils/structure/selectio
 import { getNextId } from '../../src/utils/structure/structure';
 import type { Plane } from '../../src/utils/structure/types';
 import { definePlane, listSitesOnSide, type PlaneSide } from '../../src/utils/surface/planes';
+import { blockSecondTap } from '../common/DoubleTapGuard';
 import { showErrorToast, showToast } from '../common/toast';
 
 interface PlaneActions {
@@ -36,6 +37,8 @@ export function usePlaneActions(): PlaneActions {
       const structure = getStructure();
       try {
         commitEdit('Define plane', definePlane(structure, workspaceStore.getState().selection.atoms));
+        // The controls of the new plane replace the button.
+        blockSecondTap();
         setSelectionMode('plane');
         setSelection({ ...EMPTY_SELECTION, planeIds: [getNextId(structure.planes)] });
       } catch (error) {

@@ -1,5 +1,7 @@
 import { chooseStartOption, createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
-import { fillCutSurface } from '../support/surface-page';
+import { openLibraryMolecule } from '../support/optimize-page';
+import { fillCutSurface, openPlanePanel } from '../support/surface-page';
+import { tapAtom } from '../support/viewport-page';
 import { expectStatus } from '../support/workspace-page';
 
 const PORTRAIT = { width: 390, height: 844 };
@@ -38,6 +40,15 @@ test('the second tap on a button does not close the panel that it opened', async
   await tapControl(page, 'Projects');
   await doubleTapControl(page, 'New project');
   await expect(getControl(page, 'Import file')).toBeVisible();
+});
+
+test('the second tap on "Define plane" does not press the controls of the new plane', async ({ page }) => {
+  await openLibraryMolecule(page, 'Water');
+  await openPlanePanel(page);
+  for (const siteId of [0, 1, 2]) await tapAtom(page, siteId);
+  await doubleTapControl(page, 'Define plane');
+  await expect(getControl(page, 'Plane view')).toBeVisible();
+  await expect(page.getByText(/Select exactly 3 atoms/)).toHaveCount(0);
 });
 
 for (const [name, from, to] of [

@@ -1,13 +1,8 @@
 import { createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
 import { findAtomPoint } from '../support/atom-points';
+import { listNativeGlMethods } from '../support/expo-gl-source';
 import { exportFile } from '../support/file-page';
-import {
-  countDrawCalls,
-  listNativeGlMethods,
-  splitIntoFrames,
-  startGlRecording,
-  takeGlCalls,
-} from '../support/gl-recorder';
+import { countDrawCalls, splitIntoFrames, startGlRecording, takeGlCalls } from '../support/gl-recorder';
 import { dragFinger, readViewport, tapAtom } from '../support/viewport-page';
 import { closePanel, expectStatus, openLattice } from '../support/workspace-page';
 
