@@ -3,7 +3,8 @@ import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../../context/theme';
-import { useAssistant, useAttachment } from '../../src/hooks/useAssistant';
+import { useAssistant } from '../../src/hooks/useAssistant';
+import { useAttachment } from '../../src/hooks/useAttachment';
 import { useChatHistory } from '../../src/hooks/useChatHistory';
 import { useIsOnline } from '../../src/hooks/useIsOnline';
 import { useIsWideLayout } from '../../src/hooks/useIsWideLayout';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { describeProjectContext } from '../../src/data/chat/project-context';
 import { normalizeName } from '../../src/data/projects/project';
-import type { Attachment } from '../../src/hooks/useAssistant';
+import type { Attachment } from '../../src/hooks/useAttachment';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { SwitchRow } from '../common/SwitchRow';

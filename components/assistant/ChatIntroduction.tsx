@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Attachment } from '../../src/hooks/useAssistant';
+import type { Attachment } from '../../src/hooks/useAttachment';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { ICONS } from '../common/icons';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getErrorText } from '../../src/data/error-text';
 import { isWorkerFailure } from '../../src/data/worker/compute-client';
-import { usePickFile } from '../../src/hooks/useImport';
+import { usePickFile } from '../../src/hooks/usePickFile';
 import { DomainError, hasErrorCode } from '../../src/utils/errors';
 import type { ImportSelection } from '../../src/utils/formats/types';
 import { Button } from '../common/Button';

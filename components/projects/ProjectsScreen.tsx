@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { usePickFile } from '../../src/hooks/useImport';
+import { usePickFile } from '../../src/hooks/usePickFile';
 import { useProjectActions, useProjectList, useProjectState } from '../../src/hooks/useProject';
 import { IconButton } from '../common/Button';
 import { ErrorState } from '../common/EmptyState';

@@ -6,7 +6,7 @@ import { getNoticeText } from '../../src/data/import-notices';
 import { SOURCE_NAMES } from '../../src/data/search-rows';
 import type { SearchReply } from '../../src/data/services/backend-contract';
 import { useCreateProject } from '../../src/hooks/useCreateProject';
-import { useRowLoader } from '../../src/hooks/useStructureSearch';
+import { useRowLoader } from '../../src/hooks/useRowLoader';
 import { formatCount } from '../../src/utils/text/number-text';
 import { AppText } from '../common/AppText';
 import { Notice } from '../common/Notice';

@@ -1,31 +1,10 @@
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 
 import { useServices } from '../../context/services';
 import type { ChatMessage } from '../data/chat/chat-repository';
-import { buildProjectContext } from '../data/chat/project-context';
-import type { ProjectContext } from '../data/services/backend-contract';
 import { runOnlineRequest } from '../data/services/online';
+import type { Attachment } from './useAttachment';
 import type { ChatHistory } from './useChatHistory';
-import { useCurrentProject } from './useProject';
-import { useStoredFlag } from './useStoredFlag';
-
-export interface Attachment {
-  readonly projectId: string;
-  readonly projectName: string;
-  readonly context: ProjectContext;
-  readonly isOn: boolean;
-  readonly setIsOn: (isOn: boolean) => void;
-}
-
-/** Null if there is nothing to attach, and until the remembered switch has loaded. */
-export function useAttachment(): Attachment | null {
-  const document = useCurrentProject();
-  const [isOn, setIsOn] = useStoredFlag('assistant-attaches-project', true);
-  const structure = document?.structure;
-  const context = useMemo(() => structure && buildProjectContext(structure), [structure]);
-  if (!document || !context || isOn === undefined) return null;
-  return { projectId: document.project.id, projectName: document.project.name, context, isOn, setIsOn };
-}
 
 export interface Assistant {
   /** False while the history loads, and while a question awaits its answer. */

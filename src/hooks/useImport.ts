@@ -1,13 +1,13 @@
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useServices } from '../../context/services';
-import { clearImportRequest, importRequestStore, requestImport, type ImportRequest } from '../data/import-request';
-import type { ProjectDraft, ProjectSource } from '../data/projects/types';
+import { clearImportRequest, importRequestStore, type ImportRequest } from '../data/import-request';
+import { createImportDraft } from '../data/projects/import-draft';
+import type { ProjectDraft } from '../data/projects/types';
 import type { SourceFile } from '../data/services/files';
 import { decodeBase64 } from '../utils/encoding/base64';
 import { assertPlainText, BINARY_PROBE_LENGTH } from '../utils/formats/file-limits';
-import type { ImportedProject } from '../utils/formats/import-project';
 import type { FileParts, ImportNotice, ImportSelection } from '../utils/formats/types';
 
 type ImportStep =
@@ -27,11 +27,6 @@ export interface FileImport {
 
 const STARTING_STEP: ImportStep = { name: 'reading', fraction: null };
 
-export function createImportDraft(project: ImportedProject, source: ProjectSource): ProjectDraft {
-  const { name, structure, thumbnail, dataset, chunks } = project;
-  return { name, source, structure, thumbnail, dataset: dataset && { ...dataset, chunks } };
-}
-
 /** Refuses a photo or an archive at once, without sending it to the worker. */
 async function readTextChunks(file: SourceFile): Promise<string[]> {
   const chunks = await file.readChunks();
@@ -43,22 +38,6 @@ async function readTextChunks(file: SourceFile): Promise<string[]> {
 export function useImportRequest(): ImportRequest | null {
   useEffect(() => clearImportRequest, []);
   return useStore(importRequestStore, (state) => state.request);
-}
-
-/** Returns a function that opens the document picker and requests the import of the chosen file. */
-export function usePickFile(): () => Promise<void> {
-  const { files } = useServices();
-  const isPickingRef = useRef(false);
-  return useCallback(async () => {
-    // The picker rejects a second call while it is open.
-    if (isPickingRef.current) return;
-    isPickingRef.current = true;
-    const file = await files
-      .pickFile()
-      .catch((error: unknown) => ({ name: '', readChunks: () => Promise.reject(error) }));
-    isPickingRef.current = false;
-    if (file) requestImport(file);
-  }, [files]);
 }
 
 /** Imports one requested file, from mounting on. Unmounting cancels it, and nothing is created. */

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { TrajectoryHeader } from '../data/analysis/saved-result';
 import { getChunkIndex } from '../utils/formats/trajectory';
+import { useLatestValue } from './useLatestValue';
 import { useProjectActions } from './useProject';
 
 export interface LoadedFrame {
@@ -26,7 +27,6 @@ export function useFrameChunk(header: TrajectoryHeader, frameIndex: number): Fra
   const { loadDatasetChunk } = useProjectActions();
   const frameChunkIndex = getChunkIndex(header.metadata, frameIndex);
   const [request, setRequest] = useState({ frameIndex, chunkIndex: frameChunkIndex });
-  const [frame, setFrame] = useState<LoadedFrame | null>(null);
   const {
     data: chunk,
     error,
@@ -37,8 +37,9 @@ export function useFrameChunk(header: TrajectoryHeader, frameIndex: number): Fra
     queryKey: ['trajectory-chunk', header.id, request.chunkIndex],
     queryFn: () => loadDatasetChunk(header, request.chunkIndex),
   });
-  if (chunk !== undefined && frame?.frameIndex !== request.frameIndex)
-    setFrame({ frameIndex: request.frameIndex, chunk });
+  const frame = useLatestValue(
+    useMemo(() => (chunk === undefined ? null : { frameIndex: request.frameIndex, chunk }), [request, chunk]),
+  );
   if (!isPending && request.frameIndex !== frameIndex) setRequest({ frameIndex, chunkIndex: frameChunkIndex });
   return { frame, error, retry: () => void refetch() };
 }

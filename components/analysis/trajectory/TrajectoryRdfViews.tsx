@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import type { ToolSession } from '../../../src/hooks/useAnalysisSessions';
+import { useLatestValue } from '../../../src/hooks/useLatestValue';
 import { useToolJob } from '../../../src/hooks/useToolJob';
 import { useAllChunks, useFrameChunk, type LoadedFrame } from '../../../src/hooks/useTrajectoryChunks';
 import type { PairHistogram } from '../../../src/utils/analysis/radial-distribution';
@@ -51,13 +52,6 @@ export function MeanRdfView({ session, header, source, leadingFields }: Trajecto
   );
 }
 
-interface FrameHistogram {
-  readonly frameIndex: number;
-  readonly histogram: PairHistogram;
-  /** Identifies the other inputs of the job. */
-  readonly settings: object;
-}
-
 /** While the next frame is being calculated the last one stays, under its own frame number. */
 export function FrameRdfView({ session, header, source, leadingFields }: TrajectoryViewProps): ReactElement {
   const { frameIndex, rMaxAngstrom, binWidthAngstrom } = session.parameters;
@@ -75,14 +69,13 @@ export function FrameRdfView({ session, header, source, leadingFields }: Traject
   const savedHistogram = getSavedHistogram(session);
   const job = useToolJob('computeFrameRdf', input, savedHistogram);
 
-  const [latest, setLatest] = useState<FrameHistogram | null>(null);
-  if (job.result && job.result !== latest?.histogram) {
-    setLatest({
-      frameIndex: savedHistogram || !jobFrame ? frameIndex : jobFrame.frameIndex,
-      histogram: job.result,
-      settings,
-    });
-  }
+  const resultFrameIndex = savedHistogram || !jobFrame ? frameIndex : jobFrame.frameIndex;
+  const latest = useLatestValue(
+    useMemo(
+      () => job.result && { frameIndex: resultFrameIndex, histogram: job.result, settings },
+      [job.result, resultFrameIndex, settings],
+    ),
+  );
   // A running job is left to finish, since restarting it on every move of the slider would show nothing.
   if (job.state.status !== 'running' && jobFrame !== query.frame) setJobFrame(query.frame);
   const isStopped =

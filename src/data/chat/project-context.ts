@@ -1,12 +1,13 @@
 import { computeCellParameters, type CellParameters } from '../../utils/geometry/cell';
+import { roundToDecimals } from '../../utils/numbers';
 import { convertToSubscripts, formatStructureFormula } from '../../utils/structure/composition';
 import { isCrystal } from '../../utils/structure/structure';
 import type { Structure } from '../../utils/structure/types';
 import type { ProjectContext } from '../services/backend-contract';
 
 function roundCell({ a, b, c, alpha, beta, gamma }: CellParameters): CellParameters {
-  const roundLength = (length: number): number => Number(length.toFixed(4));
-  const roundAngle = (angle: number): number => Number(angle.toFixed(2));
+  const roundLength = (length: number): number => roundToDecimals(length, 4);
+  const roundAngle = (angle: number): number => roundToDecimals(angle, 2);
   return {
     a: roundLength(a),
     b: roundLength(b),
