@@ -113,6 +113,7 @@ export function ProjectList({ summaries }: { summaries: readonly ProjectSummary[
           numColumns={columnCount}
           keyExtractor={({ id }) => id}
           initialNumToRender={hasLargeCards ? 4 : 8}
+          maxToRenderPerBatch={4}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"

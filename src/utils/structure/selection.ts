@@ -55,7 +55,10 @@ export function toggleImage(selection: Selection, atom: AtomReference): Selectio
 
 export function toggleBond(selection: Selection, bond: BondReference): Selection {
   const key = getBondKey(bond);
-  return { ...selection, bonds: toggleItem(selection.bonds, bond, (other) => getBondKey(other) === key) };
+  // Comparing the sites first avoids building a key for each selected bond.
+  const isSame = (other: BondReference): boolean =>
+    (other.siteA === bond.siteA || other.siteB === bond.siteA) && getBondKey(other) === key;
+  return { ...selection, bonds: toggleItem(selection.bonds, bond, isSame) };
 }
 
 /** One plane is selected at a time. */
