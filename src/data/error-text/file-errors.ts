@@ -35,6 +35,8 @@ export const FILE_ERROR_TEXTS: ErrorTexts = {
     `The space group “${symbol}” is not recognised, and the file lists no symmetry operations.`,
   'file-missing-elements': () =>
     'This VASP 4 file does not name its elements. Add a line of element symbols above the line of atom counts.',
+  'mol-abbreviation': ({ line, label }) =>
+    `Line ${line}: “${label}” is a label without its atoms. Expand the labels in your drawing program and save again.`,
   'export-restricted': () => 'This format cannot hold the structure. Choose another format.',
   'file-share-failed': () => 'The file could not be shared. Check that the device has free space and try again.',
 };

@@ -1,5 +1,6 @@
 /** The connection table of an MDL molfile, as the V2000 and V3000 parsers return it and the writer takes it. */
 import type { Vector3 } from '../../geometry/vector';
+import type { FileLocation } from '../text/file-error';
 
 export interface MolfileAtom {
   readonly element: string;
@@ -7,6 +8,10 @@ export interface MolfileAtom {
   charge: number;
   /** 0 none, 1 singlet, 2 doublet, 3 triplet. */
   radical: number;
+  /** The stated number of bonds, hydrogens included. Without it, a reader adds hydrogens up to the usual valence. */
+  readonly valence?: number;
+  /** A label that V2000 shows in place of the element, such as "Ph". */
+  alias?: FileLocation & { readonly text: string };
 }
 
 export interface MolfileBond {
@@ -31,6 +36,9 @@ export interface Molfile extends ConnectionTable {
 }
 
 export const AROMATIC_BOND_TYPE = 4;
+/** In the valence field of V2000, where 0 means that none is stated. */
+export const ZERO_VALENCE_CODE = 15;
+export const COORDINATE_BOND_TYPE = 9;
 export const HYDROGEN_BOND_TYPE = 10;
 /** The counts of a V2000 file have three digits. */
 export const MAX_V2000_COUNT = 999;

@@ -1,11 +1,13 @@
 import { splitAdjacentFields } from '../text/fields';
 import { createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
-import type { ConnectionTable, MolfileAtom, MolfileBond } from './molfile';
+import { ZERO_VALENCE_CODE, type ConnectionTable, type MolfileAtom, type MolfileBond } from './molfile';
 
 const FIELD_WIDTH = 3;
 const DOUBLET_CHARGE_CODE = 4;
 const DOUBLET_RADICAL = 2;
+/** Parity, hydrogen count and stereo care lie between the charge and the valence. */
+const SKIPPED_FIELD_COUNT = 3;
 
 /**
  * Reads the first `count` three-column integers of the line. They run together from 100 on ("101102  1"), and an
@@ -30,7 +32,10 @@ function readAtom(reader: LineReader): MolfileAtom {
   reader.skipToken();
   const code = Number(reader.readToken());
   const charge = code >= 1 && code <= 7 ? 4 - Math.round(code) : 0;
-  return { element, position, charge, radical: code === DOUBLET_CHARGE_CODE ? DOUBLET_RADICAL : 0 };
+  for (let count = 0; count < SKIPPED_FIELD_COUNT; count++) reader.skipToken();
+  const valenceCode = Number(reader.readToken());
+  const valence = valenceCode > 0 ? valenceCode % ZERO_VALENCE_CODE : undefined;
+  return { element, position, charge, radical: code === DOUBLET_CHARGE_CODE ? DOUBLET_RADICAL : 0, valence };
 }
 
 function readBond(reader: LineReader, atomCount: number): MolfileBond {
@@ -41,6 +46,12 @@ function readBond(reader: LineReader, atomCount: number): MolfileBond {
   return { first: first - 1, second: second - 1, type, stereo };
 }
 
+function readAlias(reader: LineReader, atom: MolfileAtom | undefined): void {
+  reader.requireLine('the label of an atom');
+  if (atom)
+    atom.alias = { formatName: reader.formatName, lineNumber: reader.lineNumber, text: reader.getLine().trim() };
+}
+
 /** The first "M  CHG" or "M  RAD" line replaces all charges and radicals of the atom block. */
 function readProperties(reader: LineReader, atoms: readonly MolfileAtom[]): void {
   let hasReplacedAtomBlock = false;
@@ -48,6 +59,7 @@ function readProperties(reader: LineReader, atoms: readonly MolfileAtom[]): void
     reader.requireLine('"M  END"');
     if (/^\s*(M\s+END|\$\$\$\$|>)/i.test(reader.getLine())) return;
     const name = `${reader.readToken()} ${reader.readToken()}`.toUpperCase();
+    if (/^A \d+$/.test(name)) readAlias(reader, atoms[Number(name.slice(2)) - 1]);
     if (name !== 'M CHG' && name !== 'M RAD') continue;
     if (!hasReplacedAtomBlock) for (const atom of atoms) atom.charge = atom.radical = 0;
     hasReplacedAtomBlock = true;

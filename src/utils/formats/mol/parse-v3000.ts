@@ -27,11 +27,14 @@ function getOption(fields: readonly string[], name: string): number {
 
 function parseAtom(reader: LineReader, fields: readonly string[]): MolfileAtom {
   const parseCoordinate = (index: number): number => reader.parseNumber(fields[index] ?? '', 'a coordinate');
+  // 0 means that no valence is stated, and −1 a valence of zero.
+  const valenceCode = getOption(fields, 'VAL');
   return {
     element: reader.parseElement(fields[1] ?? ''),
     position: [parseCoordinate(2), parseCoordinate(3), parseCoordinate(4)],
     charge: getOption(fields, 'CHG'),
     radical: getOption(fields, 'RAD'),
+    valence: valenceCode === 0 ? undefined : Math.max(valenceCode, 0),
   };
 }
 

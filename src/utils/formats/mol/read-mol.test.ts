@@ -1,6 +1,11 @@
+import { Molecule } from 'openchemlib';
+
 import { matchError } from '../../../../tests/support/error-matcher';
 import { FORMATE_MOL, readText, WEDGE_DRAWING_MOL } from '../../../../tests/support/file-samples';
-import { formatMolfile } from './write-mol';
+import { embedSmiles } from '../../molecule/embedding/embed';
+import { computeComposition, formatHillFormula } from '../../structure/composition';
+import { importText } from '../import-project';
+import { formatMolfile, writeMol } from './write-mol';
 
 const FORMATE_V3000 = `formate
   Sample            3D
@@ -92,4 +97,36 @@ test('a bond to a missing atom is refused with its line', () => {
   expect(() => readText(FORMATE_MOL.replace('  1  4  1', '  1  9  1'))).toThrow(
     matchError('file-invalid-value', { line: 11 }),
   );
+});
+
+describe('the hydrogens of a drawing', () => {
+  const createDrawing = (element, valenceCode, properties = '') => `\n  Sample            2D\n
+  2  1  0  0  0  0  0  0  0  0999 V2000
+    0.0000    0.0000    0.0000 Cl  0  0  0  0  0  0
+    1.5000    0.0000    0.0000 ${element.padEnd(3)} 0  0  0  0  0  ${valenceCode}
+  1  2  1  0\n${properties}M  END\n`;
+  const importFormula = (text) =>
+    formatHillFormula(computeComposition(importText({ fileName: '', text }).structure.sites));
+
+  test.each([
+    ['C', 0, 'CH3Cl'],
+    ['C', 2, 'CHCl'],
+    ['Sn', 4, 'ClH3Sn'],
+    ['P', 5, 'ClH4P'],
+  ])('follow the valence field: %s with %i gives %s', (element, valenceCode, expectedFormula) => {
+    expect(importFormula(createDrawing(element, valenceCode))).toBe(expectedFormula);
+  });
+
+  test.each(['CH3', 'H3C', 'C1', 'a'])('ignore the label %s', (label) => {
+    expect(importFormula(createDrawing('C', 0, `A    2\n${label}\n`))).toBe('CH3Cl');
+  });
+
+  test.each(['Ph', 'CF3', 'tBu'])('are not added to the abbreviation %s', (label) => {
+    expect(() => readText(createDrawing('C', 0, `A    2\n${label}\n`))).toThrow(matchError('mol-abbreviation'));
+  });
+});
+
+test('an exported radical gains no hydrogen in OpenChemLib', () => {
+  const molecule = Molecule.fromMolfile(writeMol(embedSmiles('C[CH2]'), 'ethyl'));
+  expect(molecule.getMolecularFormula().formula).toBe('C2H5');
 });

@@ -2,12 +2,13 @@
 import { kekulizeBonds } from '../../molecule/bond-orders/kekulize';
 import { createBond, createMolecule, createSite } from '../../structure/structure';
 import type { BondOrder, Structure } from '../../structure/types';
-import { createNoAtomsError, createTruncationError } from '../text/file-error';
+import { createFileError, createNoAtomsError, createTruncationError, shortenValue } from '../text/file-error';
 import { LineReader } from '../text/line-reader';
 import type { FileContent, ReadOptions } from '../types';
 import { AROMATIC_BOND_TYPE, HYDROGEN_BOND_TYPE, MAX_V2000_COUNT, type Molfile, type MolfileBond } from './molfile';
 import { parseV2000 } from './parse-v2000';
 import { parseV3000 } from './parse-v3000';
+import { addStatedHydrogens } from './stated-hydrogens';
 import { formatMolfile } from './write-mol';
 
 interface SdRecord {
@@ -53,6 +54,17 @@ function countHeaderLines(reader: LineReader): number {
   return HEADER_LINE_COUNT;
 }
 
+/** In a drawing, a label such as "Ph" or "OMe" stands for atoms that the file lacks. "OH", "C1" and "a" do not. */
+function assertNoAbbreviations(atoms: Molfile['atoms']): void {
+  for (const { element, alias } of atoms) {
+    if (!alias || !/^([int]-?)?[A-Z]/.test(alias.text)) continue;
+    const letters = alias.text.replace(/[^A-Za-z]/g, '');
+    if ([element, `${element}H`, `H${element}`].includes(letters)) continue;
+    const label = shortenValue(alias.text);
+    throw createFileError(alias, 'mol-abbreviation', `label "${label}" abbreviates a group of atoms`, { label });
+  }
+}
+
 function parseMolfile(text: string, precedingLineCount = 0): Molfile {
   const reader = createRecordReader(text, precedingLineCount);
   const header = Array.from({ length: countHeaderLines(createRecordReader(text, precedingLineCount)) }, () =>
@@ -66,6 +78,7 @@ function parseMolfile(text: string, precedingLineCount = 0): Molfile {
   const isDeclared3d = /3D/i.test(header[header.length - 2] ?? '');
   const hasZeroAxis = (axis: number): boolean => atoms.every(({ position }) => position[axis] === 0);
   const isFlat = hasZeroAxis(2) && (!isDeclared3d || (atoms.length > 1 && hasZeroAxis(0) && hasZeroAxis(1)));
+  if (isFlat) assertNoAbbreviations(atoms);
   return { title: header.length >= HEADER_LINE_COUNT ? header[0].trim() : '', isFlat, atoms, bonds };
 }
 
@@ -111,7 +124,7 @@ export function readMol(text: string, { partIndex = 0 }: ReadOptions = {}): File
     title: molfile.title,
     parts: { kind: 'record', titles: records.map(({ title }) => title) },
     hasBonds: molfile.bonds.length > 0 || molfile.isFlat,
-    flatMolfile: molfile.isFlat && fitsV2000 ? formatMolfile(molfile) : undefined,
+    flatMolfile: molfile.isFlat && fitsV2000 ? formatMolfile(addStatedHydrogens(molfile)) : undefined,
     notices: molfile.isFlat && !fitsV2000 ? [{ code: 'drawing-kept-flat' }] : [],
   };
 }

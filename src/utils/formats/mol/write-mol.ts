@@ -1,8 +1,11 @@
+import { computeValence, createStructureGraph } from '../../molecule/topology/graph';
+import { countOpenValences } from '../../molecule/topology/valence';
+import { sumValues } from '../../numbers';
 import { findIndexById, getMainElement } from '../../structure/structure';
 import type { Structure } from '../../structure/types';
 import { formatFixed } from '../../text/number-text';
 import { convertToSingleLine, joinLines } from '../text/fields';
-import { MAX_V2000_COUNT, type ConnectionTable, type Molfile } from './molfile';
+import { MAX_V2000_COUNT, ZERO_VALENCE_CODE, type ConnectionTable, type Molfile } from './molfile';
 
 const MAX_LINE_LENGTH = 80;
 const PAIRS_PER_PROPERTY_LINE = 8;
@@ -10,6 +13,8 @@ const COORDINATE_WIDTH = 10;
 const ABSOLUTE_STEREO_FLAG = 1;
 /** Up to this, a negative coordinate leaves a space before it in its ten columns. */
 const MAX_V2000_COORDINATE = 999.999;
+/** A radical or a carbene. With more open valences, the structure is one whose hydrogens were left out. */
+const MAX_UNPAIRED_ELECTRON_COUNT = 2;
 
 function formatFields(values: readonly number[], width = 3): string {
   return values.map((value) => String(value).padStart(width)).join('');
@@ -30,9 +35,10 @@ function formatV2000({ atoms, bonds }: ConnectionTable): string[] {
   const radicals = atoms.map(({ radical }) => radical);
   return [
     `${formatFields([atoms.length, bonds.length, 0, 0, ABSOLUTE_STEREO_FLAG, 0, 0, 0, 0, 0, 999])} V2000`,
-    ...atoms.map(({ element, position }) => {
+    ...atoms.map(({ element, position, valence }) => {
       const coordinates = position.map((value) => formatFixed(value, 4, COORDINATE_WIDTH)).join('');
-      return `${coordinates} ${element.padEnd(3)} 0${'  0'.repeat(11)}`;
+      const valenceCode = valence === 0 ? ZERO_VALENCE_CODE : (valence ?? 0);
+      return `${coordinates} ${element.padEnd(3)} 0${'  0'.repeat(4)}${formatFields([valenceCode])}${'  0'.repeat(6)}`;
     }),
     ...bonds.map(({ first, second, type, stereo }) => formatFields([first + 1, second + 1, type, stereo])),
     ...formatPropertyLines('CHG', charges),
@@ -45,9 +51,10 @@ function formatV3000({ atoms, bonds }: ConnectionTable): string[] {
     'BEGIN CTAB',
     `COUNTS ${atoms.length} ${bonds.length} 0 0 ${ABSOLUTE_STEREO_FLAG}`,
     'BEGIN ATOM',
-    ...atoms.map(({ element, position, charge }, index) => {
+    ...atoms.map(({ element, position, charge, valence }, index) => {
       const coordinates = position.map((value) => formatFixed(value, 4)).join(' ');
-      return `${index + 1} ${element} ${coordinates} 0${charge === 0 ? '' : ` CHG=${charge}`}`;
+      const options = (charge === 0 ? '' : ` CHG=${charge}`) + (valence === undefined ? '' : ` VAL=${valence || -1}`);
+      return `${index + 1} ${element} ${coordinates} 0${options}`;
     }),
     'END ATOM',
     ...(bonds.length === 0
@@ -79,16 +86,21 @@ export function formatMolfile(molfile: Molfile): string {
   ]);
 }
 
-/** The 3D coordinates carry the stereochemistry. */
-export function writeMol({ sites, bonds }: Structure, title: string): string {
+/** The 3D coordinates carry the stereochemistry. A radical states its valence, or readers would add a hydrogen. */
+export function writeMol(structure: Structure, title: string): string {
+  const { sites, bonds } = structure;
+  const graph = createStructureGraph(structure);
+  const openValenceCounts = sites.map((_, atom) => countOpenValences(graph, atom));
+  const isComplete = sumValues(openValenceCounts) <= MAX_UNPAIRED_ELECTRON_COUNT;
   return formatMolfile({
     title,
     isFlat: false,
-    atoms: sites.map((site) => ({
+    atoms: sites.map((site, atom) => ({
       element: getMainElement(site),
       position: site.position,
       charge: site.charge,
       radical: 0,
+      valence: isComplete && openValenceCounts[atom] > 0 ? computeValence(graph, atom) : undefined,
     })),
     bonds: bonds.map(({ siteA, siteB, order }) => ({
       first: findIndexById(sites, siteA),
