@@ -27,7 +27,7 @@ const NOTICE_TEXTS: ErrorTexts = {
   'no-bonds': () => 'No atoms are close enough to bond. The coordinates were read as ångströms, but may be in bohr.',
   'trailing-text': ({ line }) => `The text from line ${line} on is not an XYZ frame and was not read.`,
   'lammps-atom-types': () =>
-    'LAMMPS atom types were read as atomic numbers. To get the elements, write the file with “dump_modify element”.',
+    'Numbered atom types were read as atomic numbers. To get the elements, name the types before export: in LAMMPS, with “dump_modify element”.',
   'drawing-embedded': ({ count }) =>
     `The file is a 2D drawing, so a 3D structure was built from it${Number(count) > 0 ? `, adding ${formatCount(Number(count), 'hydrogen')}` : ''}.`,
   'drawing-kept-flat': () => 'The file is a 2D drawing. No 3D structure could be built from it, so it is still flat.',

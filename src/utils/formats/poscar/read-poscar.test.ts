@@ -31,6 +31,11 @@ test.each([
   ['symbols in a VASP 4 title', { title: 'Cs Cl relaxed', species: '1 1' }],
   ['a formula as a VASP 4 title', { title: 'CsCl', species: '1 1' }],
   ['symbols after the positions', { species: '1 1', positions: 'Direct\n0 0 0 Cs\n0.5 0.5 0.5 Cl' }],
+  [
+    'symbols after the positions before a title',
+    { title: 'In B2 phase', species: '1 1', positions: 'Direct\n0 0 0 Cs\n0.5 0.5 0.5 Cl' },
+  ],
+  ['unused flags in VASP 4', { title: 'Cs Cl', species: '1 1', positions: 'Direct\n0 0 0 F F F\n0.5 0.5 0.5 T T T' }],
   ['the velocities of a CONTCAR', { positions: 'Direct\n0 0 0\n0.5 0.5 0.5\n\n0 0 0\n0 0 0' }],
 ])('reads %s', (_, parts) => {
   expect(readComposition(createPoscar(parts))).toEqual({ Cs: 1, Cl: 1 });

@@ -21,6 +21,8 @@ interface Header {
   readonly atomCount: number;
   /** By atom. Null where a VASP 4 file does not name the elements in its title. */
   readonly elements: readonly string[] | null;
+  /** False in VASP 4. */
+  readonly hasSymbolLine: boolean;
 }
 
 /** "0 0 0" and a line break. */
@@ -97,13 +99,17 @@ function readHeader(reader: LineReader, hasTitle: boolean): Header {
   assertCellUsable(cell.vectors, atomCount);
   const species = symbols.length > 0 ? symbols : findTitleElements(title, counts.length);
   const elements = species?.flatMap((element, index) => Array<string>(counts[index]).fill(element)) ?? null;
-  return { ...cell, title, atomCount, elements };
+  return { ...cell, title, atomCount, elements, hasSymbolLine: symbols.length > 0 };
 }
 
-/** Some programs name the element after the coordinates. */
-function readTrailingElement(reader: LineReader): string {
-  const word = reader.readTokens().find((token) => /^[!#]?[A-Z]/i.test(token)) ?? '';
-  const element = parseElementSymbol(word.replace(/^[!#]/, ''));
+/** Some programs name the element after the coordinates. That is surer than a title, which may be free text. */
+function readTrailingElement(reader: LineReader, titleElement: string | undefined): string {
+  // Flags that remain without "Selective dynamics" are not tritium and fluorine.
+  const text = reader
+    .readTokens()
+    .join(' ')
+    .replace(/^[TF] [TF] [TF]\b/i, '');
+  const element = parseElementSymbol(/(?:^|[\s!#])([A-Z]\S*)/i.exec(text)?.[1] ?? '') ?? titleElement;
   if (element) return element;
   throw createFileError(reader, 'file-missing-elements', 'VASP 4 file names no elements in its title or atom lines');
 }
@@ -128,10 +134,11 @@ function readPositions(reader: LineReader, header: Header, isSelective: boolean)
       const [a, b, c] = [reader.readToken(), reader.readToken(), reader.readToken()];
       fixedAxes.push(c === '' ? null : [!isTrueFlag(a), !isTrueFlag(b), !isTrueFlag(c)]);
     }
-    if (!header.elements) trailingElements.push(readTrailingElement(reader));
+    if (!header.hasSymbolLine) trailingElements.push(readTrailingElement(reader, header.elements?.[index]));
   }
   const cell = { vectors: header.vectors, periodicity: FULL_PERIODICITY };
-  return { elements: header.elements ?? trailingElements, positions, cell, fixedAxes };
+  const elements = header.hasSymbolLine && header.elements ? header.elements : trailingElements;
+  return { elements, positions, cell, fixedAxes };
 }
 
 /** An XDATCAR of a changing cell repeats the header before each frame. */

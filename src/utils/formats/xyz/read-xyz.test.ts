@@ -88,3 +88,23 @@ test('the Jmol command of a Chargemol file gives the cell', () => {
   const comment = 'jmolscript: load "" {1 1 1} spacegroup "x,y,z" unitcell [{ 4 0 0 }, { 0 5 0 }, { 0 0 6 }]';
   expect(readText(`1\n${comment}\nNa 2 0 3 0.84\n`).structure.sites[0].position).toEqual([0.5, 0, 0.5]);
 });
+
+test('the numbered types of an OVITO export get a notice', () => {
+  expect(listNoticeCodes('1\nProperties=id:I:1:species:S:1:pos:R:3\n7 2 0.0 1e-05 0.0\n')).toEqual([
+    'lammps-atom-types',
+  ]);
+});
+
+test('VEC lines after the atoms of each frame give the periodic vectors', () => {
+  const frame = '1\n\nPt 1 1 0\nVEC1 4 0 0\nVEC2 0 5 0\n';
+  const { structure, dataset } = readText(frame + frame);
+  expect(structure.lattice).toMatchObject({
+    vectors: [
+      [4, 0, 0],
+      [0, 5, 0],
+      [0, 0, 15],
+    ],
+    periodicity: [true, true, false],
+  });
+  expect(dataset.metadata.frameCount).toBe(2);
+});

@@ -1,5 +1,6 @@
 /** XYZ and extended XYZ, with any number of frames. */
-import { IDENTITY_MATRIX } from '../../geometry/matrix';
+import { IDENTITY_MATRIX, mapRows, type Matrix3 } from '../../geometry/matrix';
+import { ZERO_VECTOR, type Vector3 } from '../../geometry/vector';
 import { convertFixedAxes } from '../../structure/fixed-axes';
 import type { AxisFlags } from '../../structure/types';
 import { buildStructure, type AtomList } from '../atom-list';
@@ -19,6 +20,7 @@ interface Frame extends AtomList {
 
 /** "H 0 0 0" and a line break. */
 const MIN_ATOM_LINE_LENGTH = 8;
+const HEAD_LENGTH = 2000;
 const COUNT_LINE_PATTERN = /^\s*\d+(\s+[^\s\d+.-].*)?\s*$/;
 
 export function isAtomLine(line: string): boolean {
@@ -33,6 +35,19 @@ export function isAtomLine(line: string): boolean {
 function createCountError(reader: LineReader, atomCount: number): Error {
   const message = `the atom lines do not match the declared atom count ${atomCount}; the file may be truncated`;
   return createFileError(reader, 'file-atom-count-mismatch', message, { atomCount });
+}
+
+/** ASE's `vec_cell` option lists the periodic vectors after the atoms, as VEC1 to VEC3. */
+function readTrailingVectors(reader: LineReader): Matrix3 | null {
+  const vectors: Vector3[] = [];
+  while (reader.advanceLine()) {
+    if (reader.readToken() !== `VEC${vectors.length + 1}`) {
+      reader.repeatLine();
+      break;
+    }
+    vectors.push(reader.readVector('a cell vector'));
+  }
+  return vectors.length === 0 ? null : mapRows(IDENTITY_MATRIX, (_, axis) => vectors[axis] ?? ZERO_VECTOR);
 }
 
 function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): AtomList {
@@ -57,7 +72,8 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
       }
     }
   }
-  const cell = header.vectors && completeCell(header.vectors, header.periodicity, positions);
+  const vectors = header.vectors ?? readTrailingVectors(reader);
+  const cell = vectors && completeCell(vectors, header.periodicity, positions);
   if (cell) assertCellUsable(cell.vectors, atomCount);
   // One flag stands for all three coordinates.
   const fixedAxes = fixedFlags.map(([x, y = x, z = x]): AxisFlags | null =>
@@ -117,6 +133,12 @@ function getTitle({ comment }: Frame): string {
   return /\S=|^jmolscript:/.test(comment) ? '' : comment;
 }
 
+/** LAMMPS, and OVITO after it, write atom types, which look like atomic numbers, unless they are told the elements. */
+function hasAtomTypes(text: string): boolean {
+  const [, comment = '', atomLine = ''] = text.slice(0, HEAD_LENGTH).trimStart().split(/\r*\n/);
+  return /Atoms\. Timestep:|species:S:1/.test(comment) && /^[\s\d.e+-]+$/.test(atomLine);
+}
+
 export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOptions = {}): FileContent {
   const reader = new LineReader(text, 'XYZ');
   if (!reader.advanceToContentLine()) throw createNoAtomsError('XYZ');
@@ -140,8 +162,7 @@ export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOpt
     if (!findNextFrame(reader, frame.elements.length, notices)) break;
   }
 
-  // LAMMPS writes atom types, which look like atomic numbers, unless its dump is told the elements.
-  if (/^\s*\d+\s+Atoms\. Timestep:.*\s+\d+\s/.test(text.slice(0, 200))) notices.push({ code: 'lammps-atom-types' });
+  if (hasAtomTypes(text)) notices.push({ code: 'lammps-atom-types' });
   const obliqueCount = selectedFrame.fixedAxes.filter((flags) => flags === null).length;
   if (obliqueCount > 0) notices.push({ code: 'oblique-constraints', details: { count: obliqueCount } });
   return {
