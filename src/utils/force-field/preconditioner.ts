@@ -1,7 +1,7 @@
 /**
  * P = μ I + Σ k (∇q)(∇q)ᵀ over the bond lengths, angles and dihedrals q with their force constants k. Bonds are hundreds
  * of times stiffer than torsions; P removes that ratio, which cuts the number of steps several-fold.
- * Mones, Ortner and Csányi, Sci. Rep. 8, 13991 (2018).
+ * Mones, Ortner and Csányi, Sci. Rep. 8 (2018), doi:10.1038/s41598-018-32105-x.
  */
 import {
   computeCrossProduct,
