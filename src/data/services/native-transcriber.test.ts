@@ -23,6 +23,7 @@ function createTranscriber(device = IPHONE, overrides = {}) {
     start: jest.fn(),
     stop: jest.fn(),
     abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
     isRecognitionAvailable: () => true,
     supportsOnDeviceRecognition: () => true,
     getSupportedLocales: async () => ({ installedLocales: ['en-GB', 'en-US'] }),
@@ -153,4 +154,10 @@ test('system mode on iOS does not start without the speech permission', async ()
   });
   await expect(startRecording('system')).rejects.toMatchObject({ code: 'speech-not-allowed' });
   expect(recognizer.start).not.toHaveBeenCalled();
+});
+
+test('iOS hands the audio back to other apps after a recording', async () => {
+  const { recognizer, recordEvents } = createTranscriber(IPHONE);
+  await recordEvents([START], [createFinal('why'), END]);
+  expect(recognizer.setAudioSessionActiveIOS).toHaveBeenCalledWith(false, { notifyOthersOnDeactivation: true });
 });

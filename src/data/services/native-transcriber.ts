@@ -59,6 +59,7 @@ export class NativeTranscriber implements Transcriber {
     if (!this.current) throw new Error('stop was called before start');
     const { session, mode } = this.current;
     const { text, errorCode } = await session.stop();
+    if (this.device.os === 'ios') this.releaseAudioSession();
     if (errorCode === 'aborted') return '';
     if (text !== '' || errorCode === null || SILENCE_ERROR_CODES.includes(errorCode)) return text;
 
@@ -68,6 +69,15 @@ export class NativeTranscriber implements Transcriber {
     if (mode === 'system') throw new DomainError('speech-unavailable', message);
     this.hasOnDeviceFailed = true;
     throw new DomainError('speech-on-device-failed', message);
+  }
+
+  /** The recognizer leaves its audio session active, which keeps the audio of other apps interrupted. */
+  private releaseAudioSession(): void {
+    try {
+      this.recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+    } catch {
+      // iOS throws if the microphone is still closing, which is no reason to lose the transcript.
+    }
   }
 
   /** On iOS every supported locale counts as installed. Android rejects if it has no on-device service. */
