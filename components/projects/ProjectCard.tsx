@@ -9,6 +9,7 @@ import { formatRelativeDate } from '../../src/utils/text/date-text';
 import { formatCount } from '../../src/utils/text/number-text';
 import { AppText } from '../common/AppText';
 import { getCardStyle } from '../common/Card';
+import { blockSecondTap } from '../common/DoubleTapGuard';
 import { Icon } from '../common/Icon';
 import { Spinner } from '../common/Spinner';
 import { Touchable } from '../common/Touchable';
@@ -37,6 +38,8 @@ export const ProjectCard = memo(function ProjectCard({
   const kindAndDate = `${kind === 'crystal' ? 'Crystal' : 'Molecule'} · ${formatRelativeDate(updatedAt)}`;
 
   function runSwipeAction(action: ProjectAction): void {
+    // Duplicate can finish between the two taps of a double tap.
+    blockSecondTap();
     swipeableRef.current?.close();
     onAction(action, summary);
   }

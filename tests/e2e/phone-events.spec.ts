@@ -1,4 +1,13 @@
-import { chooseStartOption, createPresetProject, expect, getControl, tapControl, test } from '../support/app-page';
+import {
+  chooseStartOption,
+  createPresetProject,
+  expect,
+  getControl,
+  restartApp,
+  swipeRow,
+  tapControl,
+  test,
+} from '../support/app-page';
 import { openLibraryMolecule } from '../support/optimize-page';
 import { fillCutSurface, openPlanePanel } from '../support/surface-page';
 import { tapAtom } from '../support/viewport-page';
@@ -49,6 +58,16 @@ test('the second tap on "Define plane" does not press the controls of the new pl
   await doubleTapControl(page, 'Define plane');
   await expect(getControl(page, 'Plane view')).toBeVisible();
   await expect(page.getByText(/Select exactly 3 atoms/)).toHaveCount(0);
+});
+
+test('a double tap on the Duplicate of a swiped row makes one copy', async ({ page }) => {
+  await createPresetProject(page);
+  await tapControl(page, 'Projects');
+  await swipeRow(page, /^Aluminium,/);
+  await doubleTapControl(page, 'Duplicate');
+  await expect(getControl(page, /^Aluminium copy,/)).toBeVisible();
+  await restartApp(page);
+  await expect(page.getByLabel(/^Aluminium/)).toHaveCount(2);
 });
 
 for (const [name, from, to] of [

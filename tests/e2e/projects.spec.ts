@@ -4,6 +4,7 @@ import {
   expect,
   getControl,
   setStandInBehavior,
+  swipeRow,
   tapControl,
   test,
 } from '../support/app-page';
@@ -39,14 +40,7 @@ test('a change that could not be saved survives a restart after Retry', async ({
 test('swiping a row reveals its actions', async ({ page }) => {
   await createPresetProject(page);
   await tapControl(page, 'Projects');
-  const { x, y, width, height } = await getControl(page, /^Aluminium,/).boundingBox();
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.synthesizeScrollGesture', {
-    x: x + width - 30,
-    y: y + height / 2,
-    xDistance: -240,
-    gestureSourceType: 'touch',
-  });
+  await swipeRow(page, /^Aluminium,/);
   await tapControl(page, 'Duplicate');
   await expect(getControl(page, /^Aluminium copy,/)).toBeVisible();
 });

@@ -21,6 +21,8 @@ export const test = base.extend({
   page: async ({ page }, runTest) => {
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.stack));
+    // A browser only logs a malformed SVG attribute, such as NaN in a path. Android's path parser throws.
+    page.on('console', (message) => /^Error: <\w+> attribute/.test(message.text()) && errors.push(message.text()));
     await page.addInitScript(countPendingWorkerRequests);
     await page.goto('/');
     await expect(page.getByText('Build your first structure')).toBeVisible();
@@ -57,6 +59,18 @@ export async function createPresetProject(page: Page, preset = 'FCC', category =
   await page.getByRole('radio', { name: preset, exact: true }).tap();
   await tapControl(page, 'Create crystal');
   await expect(page).toHaveURL(/workspace/);
+}
+
+/** Reveals the actions of a project row. */
+export async function swipeRow(page: Page, label: RegExp) {
+  const { x, y, width, height } = await getControl(page, label).boundingBox();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizeScrollGesture', {
+    x: x + width - 30,
+    y: y + height / 2,
+    xDistance: -240,
+    gestureSourceType: 'touch',
+  });
 }
 
 export async function setStandInBehavior(page: Page, behavior: object) {
