@@ -40,12 +40,18 @@ interface DrawnSpot extends ScreenPoint {
 
 const MAX_DRAWN_SPOT_COUNT = 2500;
 const MAX_LABEL_COUNT = 36;
-const MIN_LABELLED_INTENSITY = 1;
+const MIN_LABELED_INTENSITY = 1;
 /** Of the figure's shorter side. */
 const MAX_SPOT_RADIUS_FRACTION = 0.017;
 /** A larger spot's halo would reach its label. */
 const MAX_SPOT_RADIUS = 8;
 const MIN_SPOT_RADIUS = 0.7;
+const MAX_RADIUS_PER_SPACING = 0.3;
+const BEAM_RADIUS_FACTOR = 1.2;
+const HALO_RADIUS_FACTOR = 1.7;
+const SELECTION_RING_GAP = 3.5;
+/** Equivalent spots differ by rounding errors, which must not change their order. */
+const INTENSITY_RESOLUTION = 1e-6;
 const TAP_RADIUS = 28;
 const LABEL_FONT_SIZE = 11;
 /** From the edge of a spot to the center of its label, which clears the selection ring. */
@@ -73,11 +79,11 @@ function projectSpots(view: SpotView, size: FigureSize): DrawnSpot[] {
   const meanSpacing = Math.sqrt((size.width * size.height) / visibleSpots.length);
   const maxRadius = Math.min(
     MAX_SPOT_RADIUS_FRACTION * Math.min(size.width, size.height),
-    0.3 * meanSpacing,
+    MAX_RADIUS_PER_SPACING * meanSpacing,
     MAX_SPOT_RADIUS,
   );
   return visibleSpots
-    .sort((first, second) => Math.round(1e6 * (second.intensity - first.intensity)))
+    .sort((first, second) => Math.round((second.intensity - first.intensity) / INTENSITY_RESOLUTION))
     .slice(0, MAX_DRAWN_SPOT_COUNT)
     .map(({ intensity, ...spot }) => ({
       ...spot,
@@ -108,7 +114,7 @@ function drawScaleBar(view: SpotView, size: FigureSize, palette: FigurePalette):
       x: right + 8,
       y,
       color: palette.text,
-      fontSize: 11,
+      fontSize: LABEL_FONT_SIZE,
       anchor: 'start',
     },
   };
@@ -120,7 +126,7 @@ function drawLabels(
   size: FigureSize,
   palette: FigurePalette,
 ): TextShape[] {
-  const strongSpots = spots.filter(({ spotIndex }) => view.spots[spotIndex].intensity >= MIN_LABELLED_INTENSITY);
+  const strongSpots = spots.filter(({ spotIndex }) => view.spots[spotIndex].intensity >= MIN_LABELED_INTENSITY);
   const obstacles = strongSpots.map((spot) => getMarkerBox(spot, spot.radius));
   const requests = strongSpots.slice(0, MAX_LABEL_COUNT).map(({ x, y, radius, spotIndex }) => ({
     text: formatIndexLabel(view.spots[spotIndex].indices[view.indexBasis]),
@@ -136,7 +142,7 @@ function drawLabels(
 
 export function buildSpotFigure(view: SpotView, size: FigureSize, palette: FigurePalette): Figure {
   const spots = projectSpots(view, size);
-  const beam = { ...getBeamPoint(view.zoom, size), radius: 1.2 * (spots[0]?.radius ?? MIN_SPOT_RADIUS) };
+  const beam = { ...getBeamPoint(view.zoom, size), radius: BEAM_RADIUS_FACTOR * (spots[0]?.radius ?? MIN_SPOT_RADIUS) };
   const traceSpots = (radiusFactor: number): string =>
     [beam, ...spots].map((spot) => traceCircle(spot, radiusFactor * spot.radius)).join('');
   const selectedSpots = spots.filter(({ spotIndex }) => view.selectedIndices.includes(spotIndex));
@@ -147,10 +153,10 @@ export function buildSpotFigure(view: SpotView, size: FigureSize, palette: Figur
     background: palette.background,
     paths: [
       { d: selectedSpots.map((spot) => tracePolyline([beam, spot])).join(''), stroke: palette.selection, opacity: 0.7 },
-      { d: traceSpots(1.7), fill: palette.series[0], opacity: 0.18 },
+      { d: traceSpots(HALO_RADIUS_FACTOR), fill: palette.series[0], opacity: 0.18 },
       { d: traceSpots(1), fill: palette.text },
       {
-        d: selectedSpots.map((spot) => traceCircle(spot, spot.radius + 3.5)).join(''),
+        d: selectedSpots.map((spot) => traceCircle(spot, spot.radius + SELECTION_RING_GAP)).join(''),
         stroke: palette.selection,
         strokeWidth: 2,
       },
@@ -159,7 +165,14 @@ export function buildSpotFigure(view: SpotView, size: FigureSize, palette: Figur
     ],
     texts: [
       ...labels.texts,
-      { text: view.caption, x: MARGIN, y: CAPTION_HEIGHT / 2 + 1, color: palette.text, fontSize: 11, anchor: 'start' },
+      {
+        text: view.caption,
+        x: MARGIN,
+        y: CAPTION_HEIGHT / 2 + 1,
+        color: palette.text,
+        fontSize: LABEL_FONT_SIZE,
+        anchor: 'start',
+      },
       scaleBar.text,
     ],
   };

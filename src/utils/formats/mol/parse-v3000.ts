@@ -2,6 +2,8 @@ import { assertSiteCount, createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
 import type { ConnectionTable, MolfileAtom, MolfileBond } from './molfile';
 
+/** As in V2000. It bounds the hydrogens that one atom can add to a drawing. */
+const MAX_VALENCE = 14;
 const PREFIX_PATTERN = /^\s*M\s+V30\s/i;
 /** The V2000 stereo code of each CFG value of a single bond. */
 const STEREO_CODES = [0, 1, 4, 6];
@@ -29,6 +31,8 @@ function parseAtom(reader: LineReader, fields: readonly string[]): MolfileAtom {
   const parseCoordinate = (index: number): number => reader.parseNumber(fields[index] ?? '', 'a coordinate');
   // 0 means that no valence is stated, and −1 a valence of zero.
   const valenceCode = getOption(fields, 'VAL');
+  if (valenceCode > MAX_VALENCE)
+    throw createValueError(reader, `a valence of at most ${MAX_VALENCE}`, String(valenceCode));
   return {
     element: reader.parseElement(fields[1] ?? ''),
     position: [parseCoordinate(2), parseCoordinate(3), parseCoordinate(4)],

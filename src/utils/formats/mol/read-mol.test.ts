@@ -130,3 +130,8 @@ test('an exported radical gains no hydrogen in OpenChemLib', () => {
   const molecule = Molecule.fromMolfile(writeMol(embedSmiles('C[CH2]'), 'ethyl'));
   expect(molecule.getMolecularFormula().formula).toBe('C2H5');
 });
+
+test('a V3000 valence above 14 is refused', () => {
+  const text = FORMATE_V3000.replace('10 C 0 0 0 0', '10 C 0 0 0 0 VAL=5000');
+  expect(() => readText(text)).toThrow(matchError('file-invalid-value', { value: '5000' }));
+});
