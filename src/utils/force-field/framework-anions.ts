@@ -36,6 +36,19 @@ export function findAnions(
   });
 }
 
+/** Where most anions of an element are bonded pairs, as in a peroxide or pyrite, returns all such pairs of the element. */
+export function findPairedAnions(graph: MolecularGraph, anions: readonly number[]): number[] {
+  return groupByElement(graph, anions).flatMap((atoms) => {
+    const element = graph.elements[atoms[0]];
+    const isPaired = (atom: number): boolean => {
+      const partners = listNeighbors(graph, atom).filter((neighbor) => !graph.elements[neighbor].isMetal);
+      return graph.elements[atom] === element && partners.length === 1 && graph.elements[partners[0]] === element;
+    };
+    const isMostlyPaired = atoms.filter(isPaired).length > atoms.length / 2;
+    return isMostlyPaired ? graph.edges.flatMap((_, atom) => (isPaired(atom) ? [atom] : [])) : [];
+  });
+}
+
 /** Adds carbonate, sulfate and silicate groups to `memberFlags`, which holds the metals and the anions. Not hydrogen. */
 export function addPolyanions(graph: MolecularGraph, memberFlags: boolean[]): void {
   const isCovalent = (atom: number): boolean => !graph.elements[atom].isMetal && graph.elements[atom].symbol !== 'H';

@@ -19,6 +19,7 @@ import {
   relaxStructure,
 } from '../../../tests/support/force-field-fixtures';
 import { computeAngleDegrees, subtractVectors } from '../geometry/vector';
+import { buildSupercell } from '../structure/edits/supercell';
 import { getStandardSetting } from '../symmetry/space-groups';
 
 const { slab: PLATINUM, fccHollow } = createFcc111Slab('Pt', 3.924);
@@ -56,6 +57,12 @@ const CHAIN_SILICATE = expandCrystal(getStandardSetting(1), createCell(3.7, 12, 
   ['O', [0, 0.41, 0.5]],
 ]);
 
+/** Its Cu–O distance of 2.66 Å is at the limit of a bond, so any displacement leaves some oxygen unbound. */
+const COPPER_SUPEROXIDE = expandCrystal(getStandardSetting(47), createCell(2.266, 5.96, 6.564), [
+  ['Cu', [0.5, 0, 0.5]],
+  ['O', [0.5, 0, 0.0949]],
+]);
+
 /** Adds CO, slightly tilted, with its carbon at `height` Å above the point (x, y) of the surface. */
 const addCarbonMonoxide = ([x, y], height) =>
   appendAtoms(PLATINUM, [
@@ -73,6 +80,7 @@ test.each([
   ['cuprite', CUPRITE, 'ionic'],
   ['Li2O(100)', createSlab(LITHIUM_OXIDE, [1, 1, 3]), 'ionic'],
   ['a chain silicate', CHAIN_SILICATE, 'ionic'],
+  ['a superoxide', buildSupercell(COPPER_SUPEROXIDE, [3, 2, 2]), 'ionic'],
   ['a polar lead perovskite', POLAR_PEROVSKITE, 'ionic'],
 ])('%s, displaced by 0.02 Å, keeps its structure', (_, crystal, frameworkKind) => {
   const displaced = displaceRandomly(crystal, 0.02);

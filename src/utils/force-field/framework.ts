@@ -20,7 +20,7 @@ import {
 import { findComponents, listNeighbors, type MolecularGraph } from '../molecule/topology/graph';
 import { isLigandElement } from '../structure/bonding/rules';
 import type { BondVectors } from './bond-vectors';
-import { addPolyanions, findAnions } from './framework-anions';
+import { addPolyanions, findAnions, findPairedAnions } from './framework-anions';
 
 export type FrameworkKind = 'metallic' | 'ionic';
 
@@ -119,7 +119,7 @@ export function findFramework(graph: MolecularGraph, geometry: Geometry): Framew
   const metals = memberFlags.flatMap((isMember, atom) => (isMember ? [atom] : []));
   // In Cu₂O and Li₂O the metal atoms mostly touch each other, as in a metal, but they enclose the oxygen.
   const anions = [...findAnions(graph, metals.filter(isCation)), ...findAnions(graph, metals, isInterior)];
-  for (const anion of anions) memberFlags[anion] = true;
+  for (const anion of [...anions, ...findPairedAnions(graph, anions)]) memberFlags[anion] = true;
   addPolyanions(graph, memberFlags);
   const isIonic = anions.some(
     (anion) => graph.elements[anion].symbol === 'H' || isLigandElement(graph.elements[anion]),
