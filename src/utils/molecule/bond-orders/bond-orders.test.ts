@@ -51,6 +51,7 @@ test.each([
   ['carbon dioxide', 'O=C=O'],
   ['methanesulfonamide', 'CS(=O)(=O)N'],
   ['tetrafluoroborate', 'F[B-](F)(F)F'],
+  ['hexafluorophosphate', 'F[P-](F)(F)(F)(F)F'],
 ])('the geometry of %s gives its Lewis structure', (_, smiles) => expectPerceivedBonding(smiles, true));
 
 test.each([

@@ -122,6 +122,8 @@ function computeCharge(atom: Atom, hasHydrogens: boolean): number {
     return isInBorane ? 0 : -1;
   }
   if (hasHydrogens && ((element === 'P' && valence === 4) || (element === 'S' && valence === 3))) return 1;
+  // Hexafluorophosphate and its relatives.
+  if (group === 15 && neighbors.length === 6 && neighbors.every((other) => other.atom.group === 17)) return -1;
   const isAzideEnd = neighbors.some((other) => isCation(other.atom) && other.atom.neighbors.length === 2);
   if (element === 'N' && valence === 2 && isAzideEnd) return -1;
   if (neighbors.length !== 1 || group < 14 || group > 16) return 0;
