@@ -66,7 +66,7 @@ export function LatticeForm({ crystal, basis }: { crystal: Crystal; basis: Struc
       />
       {nonstandardGroup && (
         <Notice
-          message="Not the group’s standard cell or origin, so Add site adds one atom."
+          message="Not the group’s standard cell or origin."
           action={{ label: 'Convert', onPress: () => setPanel('symmetry') }}
         />
       )}

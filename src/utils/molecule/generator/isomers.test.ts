@@ -3,7 +3,7 @@ import { parseFormula } from './parse-formula';
 
 const searchFormula = (text) => searchIsomers(parseFormula(text)[0]);
 
-// The standard counts of constitutional isomers.
+// Counts of constitutional isomers, from an exhaustive enumeration with RDKit's canonical SMILES.
 test.each([
   ['CH4', 1],
   ['C4H10', 2],
