@@ -49,3 +49,20 @@ test.each([
   await connection.execAsync(statement);
   expect((await readStoredProject()).structure).toEqual(store.getState().document.structure);
 });
+
+test.each(['BEGIN', 'COMMIT'])('an edit whose %s fails is made good by the next edit', async (statement) => {
+  const connection = createSqliteConnection();
+  const execAsync = jest.fn(connection.execAsync);
+  const { store, actions, readStoredProject } = createTestStore({ ...connection, execAsync });
+  actions.createProject(createPresetDraft('FCC'));
+  await actions.refreshProjects();
+  execAsync.mockImplementation((source) =>
+    source === statement ? Promise.reject(new Error('disk I/O error')) : connection.execAsync(source),
+  );
+  actions.commitEdit('Add atom', { sites: { upserts: [createSite(4, 'O', [0.1, 0, 0])] } });
+  expect((await readStoredProject()).structure.sites).toHaveLength(4);
+
+  execAsync.mockImplementation(connection.execAsync);
+  actions.commitEdit('Add atom', { sites: { upserts: [createSite(5, 'O', [0.3, 0, 0])] } });
+  expect(await readStoredProject()).toEqual(store.getState().document);
+});
