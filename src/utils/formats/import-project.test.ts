@@ -1,8 +1,9 @@
 import { ALUMINUM } from '../../../tests/support/crystals';
-import { WATER_XYZ, WEDGE_DRAWING_MOL } from '../../../tests/support/file-samples';
+import { createCif, WATER_XYZ, WEDGE_DRAWING_MOL } from '../../../tests/support/file-samples';
 import { encodeBase64 } from '../encoding/base64';
 import { computeDeterminant } from '../geometry/matrix';
 import { subtractVectors } from '../geometry/vector';
+import { computeComposition } from '../structure/composition';
 import { getSetting } from '../symmetry/space-groups';
 import { importFile, importText } from './import-project';
 import { writeStructureFile } from './write-structure-file';
@@ -40,4 +41,24 @@ test('a character that is split between two chunks is decoded whole', () => {
   const splitIndex = bytes.indexOf(0x85);
   const chunks = [bytes.subarray(0, splitIndex), bytes.subarray(splitIndex)].map(encodeBase64);
   expect(importFile({ fileName: '', chunks }, () => undefined).name).toBe('water, r = 0.958 Å');
+});
+
+describe('a disordered atom', () => {
+  function importComposition(cell, symbol, row) {
+    const header = `_symmetry_space_group_name_H-M '${symbol}'`;
+    const text = createCif({ cell, header, columns: 'label fract_x fract_y fract_z occupancy', rows: [row] });
+    return computeComposition(importText({ fileName: '', text }).structure.sites);
+  }
+
+  test.each([
+    ['six copies that merge', 'Pb1 0.01 0 0 0.1667'],
+    ['eight copies that merge in steps', 'Pb1 0.011 0.011 0.011 0.125'],
+    ['24 copies that stay apart', 'Pb1 0.04 0.04 0.02 0.04167'],
+  ])('on %s adds up to one atom', (_, row) => {
+    expect(importComposition('4 4 4 90 90 90', 'P m -3 m', row).Pb).toBeCloseTo(1, 3);
+  });
+
+  test('at rounded thirds keeps its occupancy', () => {
+    expect(importComposition('5 5 5 90 90 120', 'P 3', 'Na1 0.33 0.67 0 0.3').Na).toBeCloseTo(0.3);
+  });
 });

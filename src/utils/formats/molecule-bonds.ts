@@ -17,12 +17,16 @@ interface Connection {
 }
 
 const OVERLAP_DISTANCE_ANGSTROM = 0.5;
+/** The alternative positions of a disordered atom overlap, but count for less. This floor still bounds their number. */
+const MIN_OVERLAP_WEIGHT = 0.04;
 
 /** Coordinates that are all zero, fractional or in nanometers would bond every atom to hundreds of others. */
 export function assertAtomsSeparated(structure: Structure): void {
-  let pairCount = 0;
-  findNeighbors(computeCartesianPositions(structure), structure.lattice, OVERLAP_DISTANCE_ANGSTROM, () => {
-    if (++pairCount > 2 * structure.sites.length) throw createOverlapError();
+  const { sites } = structure;
+  let overlapSum = 0;
+  findNeighbors(computeCartesianPositions(structure), structure.lattice, OVERLAP_DISTANCE_ANGSTROM, (first, second) => {
+    overlapSum += Math.max(sites[first].species[0].occupancy * sites[second].species[0].occupancy, MIN_OVERLAP_WEIGHT);
+    if (overlapSum > 2 * sites.length) throw createOverlapError();
   });
 }
 

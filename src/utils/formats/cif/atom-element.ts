@@ -26,8 +26,9 @@ export function parseSumFormula(text: string): Composition {
   return groups[0];
 }
 
+/** The form-factor tables also have "Cval" and "Sival", for bonded carbon and silicon. */
 export function parseTypeSymbol(text: string): string | null {
-  return OXYGEN_GROUP_PATTERN.test(text) ? 'O' : parseElementSymbol(text);
+  return OXYGEN_GROUP_PATTERN.test(text) ? 'O' : parseElementSymbol(text.replace(/val$/, ''));
 }
 
 /**

@@ -1,5 +1,5 @@
 /** Applies a file's symmetry operations to its atoms, and merges the copies into sites. */
-import { wrapCoordinate } from '../../geometry/cell';
+import { FULL_PERIODICITY, wrapCoordinate } from '../../geometry/cell';
 import type { Matrix3 } from '../../geometry/matrix';
 import { computeDotProduct, type Vector3 } from '../../geometry/vector';
 import { sumOccupancies } from '../../structure/composition';
@@ -8,6 +8,7 @@ import { MAX_IMPORTED_SITE_COUNT, type Site, type Species } from '../../structur
 import type { SymmetryOperation } from '../../symmetry/operation';
 import { assertSiteCount, createOverlapError } from '../text/file-error';
 import { PositionSet } from './position-set';
+import { findSplitPosition } from './split-positions';
 
 export interface FileAtom {
   readonly element: string;
@@ -44,6 +45,14 @@ function combineSpecies(atoms: readonly FileAtom[]): Species[] {
   return Array.from(occupancies, ([element, occupancy]) => ({ element, occupancy })).sort(
     (first, second) => second.occupancy - first.occupancy,
   );
+}
+
+/** Where the copies of a partly occupied position merge, their occupancies add up. */
+function mergeSplitCopies(atom: FileAtom, operations: readonly SymmetryOperation[], vectors: Matrix3): FileAtom {
+  if (2 * atom.occupancy > MAX_OCCUPANCY_SUM) return atom;
+  const split = findSplitPosition(atom.position, operations, { vectors, periodicity: FULL_PERIODICITY });
+  if (!split || split.copyCount * atom.occupancy > MAX_OCCUPANCY_SUM) return atom;
+  return { ...atom, position: split.center, occupancy: split.copyCount * atom.occupancy };
 }
 
 /** Equals `wrapPosition(applyOperation(...))`, with one allocation instead of three. */
@@ -84,7 +93,7 @@ export function expandAtoms(
     return true;
   };
   for (let index = 0; index < atoms.length; index++) {
-    const atom = atoms[index];
+    const atom = mergeSplitCopies(atoms[index], operations, vectors);
     for (let operationIndex = 0; operationIndex < operations.length; operationIndex++) {
       if (addImage(atom, computeImage(operations[operationIndex], atom.position))) multiplicities[index]++;
     }
