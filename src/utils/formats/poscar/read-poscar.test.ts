@@ -68,6 +68,12 @@ describe('XDATCAR', () => {
     expect(readSecondFrame(createPoscar({ positions }))).toEqual([2, 4, 1]);
   });
 
+  test('blank lines can separate the frames', () => {
+    expect(readSecondFrame(createPoscar({ positions: '\n0 0 0\n0.5 0.5 0.5\n\n0 0 0\n0.25 0.5 0.5' }))).toEqual([
+      2, 4, 1,
+    ]);
+  });
+
   test.each(['sample', ''])('a repeated header with the title "%s" changes the cell', (title) => {
     const text =
       createPoscar({ title, positions: createFrame(1, 0.5) }) +

@@ -146,13 +146,17 @@ function readLaterFrames(
   reader: LineReader,
   firstHeader: Header,
   firstFrame: AtomList,
+  hasFrameLines: boolean,
   options: ReadOptions,
 ): TrajectoryEncoder {
   const encoder = new TrajectoryEncoder(firstFrame.elements, FULL_PERIODICITY);
   encoder.addFrame(firstFrame.positions, firstHeader.vectors);
   let header = firstHeader;
   while (reader.advanceToContentLine()) {
-    if (!FRAME_LINE_PATTERN.test(reader.getLine())) {
+    if (!hasFrameLines) {
+      if (readLeadingNumbers(reader).length < 3) break;
+      reader.repeatLine();
+    } else if (!FRAME_LINE_PATTERN.test(reader.getLine())) {
       header = readHeader(reader, firstHeader.title !== '');
       if (header.atomCount !== firstHeader.atomCount) {
         throw createValueError(reader, `${firstHeader.atomCount} atoms in every frame`, String(header.atomCount));
@@ -176,9 +180,11 @@ export function readPoscar(text: string, options: ReadOptions = {}): FileContent
   if (readLeadingNumbers(reader).length > 0) {
     throw createValueError(reader, '"Direct" or "Cartesian"', reader.getLine().trim());
   }
-  const hasFrames = FRAME_LINE_PATTERN.test(reader.getLine());
+  const hasFrameLines = FRAME_LINE_PATTERN.test(reader.getLine());
+  // Early versions of VASP 5 start each frame with a blank line.
+  const hasFrames = hasFrameLines || (!isSelective && reader.getLine().trim() === '');
   const firstFrame = readPositions(reader, header, isSelective);
-  const encoder = hasFrames ? readLaterFrames(reader, header, firstFrame, options) : null;
+  const encoder = hasFrames ? readLaterFrames(reader, header, firstFrame, hasFrameLines, options) : null;
   return {
     structure: buildStructure(firstFrame),
     title: header.title === 'unknown system' ? '' : header.title,
