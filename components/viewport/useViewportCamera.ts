@@ -28,7 +28,7 @@ export interface ViewportCameraOptions {
 
 interface ViewportCamera {
   readonly controller: CameraController;
-  /** False when the controls are switched off or have no room. */
+  /** False when the controls are switched off, have no room, or have no scene to describe yet. */
   readonly hasControls: boolean;
   readonly getObliqueRotation: () => Matrix3;
   readonly onLayout: (event: LayoutChangeEvent) => void;
@@ -72,5 +72,5 @@ export function useViewportCamera(
     if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
   };
 
-  return { controller, hasControls, getObliqueRotation, onLayout };
+  return { controller, hasControls: hasControls && !isAwaitingFirstScene, getObliqueRotation, onLayout };
 }
