@@ -26,7 +26,8 @@ export function findSplitPosition(
   operations: readonly SymmetryOperation[],
   cell: PeriodicCell,
 ): SplitPosition | null {
-  if (position.some(isRoundedSixth)) return null;
+  // Most shared sites are at exact eighths, whose copies coincide or are far apart.
+  if (position.every((value) => Number.isInteger(8 * value)) || position.some(isRoundedSixth)) return null;
   const countImagesWithin = (point: Vector3, distance: number): number =>
     operations.filter((operation) => computeWrappedDistance(applyOperation(operation, point), point, cell) < distance)
       .length;
