@@ -18,6 +18,7 @@ import {
   measureDistance,
   relaxStructure,
 } from '../../../tests/support/force-field-fixtures';
+import { cutTestSlab } from '../../../tests/support/slabs';
 import { computeAngleDegrees, subtractVectors } from '../geometry/vector';
 import { buildSupercell } from '../structure/edits/supercell';
 import { getStandardSetting } from '../symmetry/space-groups';
@@ -41,6 +42,10 @@ const GALLIUM_ARSENIDE = expandCrystal(getStandardSetting(216), createCell(5.653
   ['As', [0.25, 0.25, 0.25]],
 ]);
 
+const GALENA = expandCrystal(getStandardSetting(225), createCell(5.936), [
+  ['Pb', [0, 0, 0]],
+  ['S', [0.5, 0.5, 0.5]],
+]);
 const CUPRITE = expandCrystal(getStandardSetting(224), createCell(4.27), [
   ['Cu', [0, 0, 0]],
   ['O', [0.25, 0.25, 0.25]],
@@ -93,6 +98,14 @@ test.each([
   ['gallium arsenide', GALLIUM_ARSENIDE],
 ])('%s is a covalent network and is not held', (_, crystal) => {
   expect(relaxStructure(crystal).scope).toMatchObject({ frameworkKind: null, freeAtomCount: 8 });
+});
+
+test.each([
+  ['PbS', GALENA],
+  ['rutile', RUTILE],
+  ['cuprite', CUPRITE],
+])('every atom of a freshly cut (111) slab of %s is held', (_, crystal) => {
+  expect(relaxStructure(cutTestSlab(crystal, [1, 1, 1]).crystal).scope.freeAtomCount).toBe(0);
 });
 
 test('a released framework moves', () => {

@@ -21,6 +21,7 @@ import { findComponents, listNeighbors, type MolecularGraph } from '../molecule/
 import { isLigandElement } from '../structure/bonding/rules';
 import type { BondVectors } from './bond-vectors';
 import { addPolyanions, findAnions, findPairedAnions } from './framework-anions';
+import { addUnrelaxedSurfaceAtoms } from './framework-surface';
 
 export type FrameworkKind = 'metallic' | 'ionic';
 
@@ -121,6 +122,7 @@ export function findFramework(graph: MolecularGraph, geometry: Geometry): Framew
   const anions = [...findAnions(graph, metals.filter(isCation)), ...findAnions(graph, metals, isInterior)];
   for (const anion of [...anions, ...findPairedAnions(graph, anions)]) memberFlags[anion] = true;
   addPolyanions(graph, memberFlags);
+  addUnrelaxedSurfaceAtoms(graph, geometry.vectors, memberFlags);
   const isIonic = anions.some(
     (anion) => graph.elements[anion].symbol === 'H' || isLigandElement(graph.elements[anion]),
   );
