@@ -4,7 +4,7 @@ import { invertMatrix, multiplyVectorMatrix } from '../geometry/matrix';
 import { readVector, type Vector3 } from '../geometry/vector';
 import { applyFixedAxes } from '../structure/fixed-axes';
 import { createCrystal, createLattice, createMolecule, createSite } from '../structure/structure';
-import type { AxisFlags, Site, Structure } from '../structure/types';
+import type { AxisFlags, Site, Species, Structure } from '../structure/types';
 
 export interface AtomList {
   readonly elements: readonly string[];
@@ -13,13 +13,16 @@ export interface AtomList {
   readonly cell: PeriodicCell | null;
   /** By atom: its fixed coordinates. Null, or past the end, where the file gives none. */
   readonly fixedAxes: readonly (AxisFlags | null)[];
+  /** By atom: its partial occupancies. Null, or past the end, for a full site. */
+  readonly species?: readonly (readonly Species[] | null)[];
 }
 
 /** Returns a crystal with its sites wrapped into the cell, or a molecule without bonds. */
-export function buildStructure({ elements, positions, cell, fixedAxes }: AtomList): Structure {
+export function buildStructure({ elements, positions, cell, fixedAxes, species = [] }: AtomList): Structure {
   const buildSites = (convertPosition: (position: Vector3) => Vector3): Site[] =>
     elements.map((element, index) => {
-      const site = createSite(index, element, convertPosition(readVector(positions, index)));
+      const fullSite = createSite(index, element, convertPosition(readVector(positions, index)));
+      const site = species[index] ? { ...fullSite, species: species[index] } : fullSite;
       const flags = fixedAxes[index];
       return flags ? applyFixedAxes(site, flags) : site;
     });

@@ -4,8 +4,9 @@ import { readMatrix, type Matrix3 } from '../../geometry/matrix';
 import { isTrueFlag } from '../text/fields';
 import { createValueError } from '../text/file-error';
 import type { LineReader } from '../text/line-reader';
+import { parseSpeciesTable, type SpeciesTable } from './occupancies';
 
-type ColumnRole = 'element' | 'position' | 'mobility' | 'ignored';
+type ColumnRole = 'element' | 'position' | 'mobility' | 'occupancy' | 'ignored';
 
 export interface FrameHeader {
   readonly vectors: Matrix3 | null;
@@ -14,6 +15,8 @@ export interface FrameHeader {
   readonly columns: readonly ColumnRole[];
   /** `move_mask` refers to x, y and z, and `selective_dynamics` to the lattice vectors. */
   readonly isMobilityCartesian: boolean;
+  /** With a table, the occupancy column holds its keys. */
+  readonly speciesTable: SpeciesTable | null;
 }
 
 export const PLAIN_HEADER: FrameHeader = {
@@ -21,7 +24,10 @@ export const PLAIN_HEADER: FrameHeader = {
   periodicity: FULL_PERIODICITY,
   columns: ['element', 'position'],
   isMobilityCartesian: true,
+  speciesTable: null,
 };
+/** GAMESS and Firefly write the nuclear charge before the coordinates. */
+export const NUCLEAR_CHARGE_HEADER: FrameHeader = { ...PLAIN_HEADER, columns: ['element', 'ignored', 'position'] };
 const MAX_PROPERTY_WIDTH = 10_000;
 /** The lengths are bounded, so that unclosed brackets cannot make the search quadratic. */
 const VALUE_PATTERNS = [
@@ -53,7 +59,7 @@ function parsePeriodicity(value: string): Periodicity {
   return first === undefined ? FULL_PERIODICITY : [first, second, third];
 }
 
-function parseColumns(reader: LineReader, value: string): ColumnRole[] {
+function parseColumns(reader: LineReader, value: string, hasSpeciesTable: boolean): ColumnRole[] {
   const fields = splitArray(value).join('').toLowerCase().split(':');
   const names = fields.filter((_, index) => index % 3 === 0);
   const elementName = ['species', 'element', 'symbols', 'z', 'numbers'].find((name) => names.includes(name));
@@ -67,6 +73,8 @@ function parseColumns(reader: LineReader, value: string): ColumnRole[] {
     }
     if (name === elementName) return ['element'];
     if (name === positionName) return ['position'];
+    const isOccupancy = hasSpeciesTable ? name === 'spacegroup_kinds' : name === 'occupancy';
+    if (isOccupancy && width === 1) return ['occupancy'];
     return Array<ColumnRole>(width).fill(
       name === 'move_mask' || name === 'selective_dynamics' ? 'mobility' : 'ignored',
     );
@@ -75,19 +83,20 @@ function parseColumns(reader: LineReader, value: string): ColumnRole[] {
   return columns;
 }
 
-/** Parses the reader's current line. A plain comment gives no cell and the plain columns. */
-export function parseCommentLine(reader: LineReader): FrameHeader {
+/** Parses the reader's current line. A plain comment gives `plainHeader`. */
+export function parseCommentLine(reader: LineReader, plainHeader: FrameHeader): FrameHeader {
   const line = reader.getLine();
   const jmolCell = JMOL_CELL_PATTERN.exec(line)?.[1];
-  if (jmolCell) return { ...PLAIN_HEADER, vectors: parseVectors(reader, jmolCell) };
-  if (!line.includes('=')) return PLAIN_HEADER;
-  let { vectors, periodicity, columns } = PLAIN_HEADER;
+  if (jmolCell) return { ...plainHeader, vectors: parseVectors(reader, jmolCell) };
+  if (!line.includes('=')) return plainHeader;
+  const speciesTable = parseSpeciesTable(reader);
+  let { vectors, periodicity, columns } = plainHeader;
   for (const [, key, value] of line.matchAll(PAIR_PATTERN)) {
     const name = key.toLowerCase();
     // A free comment can say "lattice = fcc" or "properties = none".
     if (name === 'lattice' && /^(["'[{].*\d|\S+\s)/.test(value)) vectors = parseVectors(reader, value);
-    else if (name === 'properties' && value.includes(':')) columns = parseColumns(reader, value);
+    else if (name === 'properties' && value.includes(':')) columns = parseColumns(reader, value, speciesTable !== null);
     else if (name === 'pbc') periodicity = parsePeriodicity(value);
   }
-  return { vectors, periodicity, columns, isMobilityCartesian: !/selective_dynamics:/i.test(line) };
+  return { vectors, periodicity, columns, speciesTable, isMobilityCartesian: !/selective_dynamics:/i.test(line) };
 }

@@ -14,6 +14,45 @@ test('coordinates without a header read the same', () => {
   expect(readText(WATER_XYZ.split('\n').slice(2).join('\n')).structure).toEqual(readText(WATER_XYZ).structure);
 });
 
+test.each([
+  ['with', '3\nwater\n'],
+  ['without', ''],
+])('a nuclear-charge column is skipped %s a header', (_, header) => {
+  const { sites } = readText(`${header}O 8.0 0 0 0\nH 1.0 0.757 0.586 0\nH 1.0 -0.757 0.586 0`).structure;
+  expect(sites[1].position).toEqual([0.757, 0.586, 0]);
+});
+
+test('an x coordinate that equals the atomic number is no nuclear charge', () => {
+  const { sites } = readText('2\n\nH 1.0 0 0 0.1\nH 1.74 0 0 -0.1').structure;
+  expect(sites[0].position).toEqual([1, 0, 0]);
+});
+
+describe('occupancies', () => {
+  const TABLE = String.raw`occupancy="_JSON {\"0\": {\"Sr\": 0.4, \"Ba\": 0.6}, \"2\": {\"O\": 0.9}}"`;
+  const readSpecies = (column, pairs, ...lines) =>
+    readText(
+      [lines.length, `Lattice="4 0 0 0 4 0 0 0 4" Properties=species:S:1:pos:R:3:${column} ${pairs}`, ...lines].join(
+        '\n',
+      ),
+    ).structure.sites.map(({ species }) => species.map(({ element, occupancy }) => `${element} ${occupancy}`).join());
+
+  test('come from the table that ASE keeps from a CIF', () => {
+    expect(readSpecies('spacegroup_kinds:I:1', TABLE, 'Ba 0 0 0 0', 'O 2 2 0 2')).toEqual(['Ba 0.6,Sr 0.4', 'O 0.9']);
+  });
+
+  test('in that table do not apply to an atom that was replaced', () => {
+    expect(readSpecies('spacegroup_kinds:I:1', TABLE, 'La 0 0 0 0')).toEqual(['La 1']);
+  });
+
+  test('come from a column, where 0 stands for a full site', () => {
+    expect(readSpecies('occupancy:R:1', '', 'Li 0 0 0 0.5', 'O 2 2 0 0.0')).toEqual(['Li 0.5', 'O 1']);
+  });
+
+  test('in a damaged table are refused with the line', () => {
+    expect(() => readSpecies('spacegroup_kinds:I:1', 'occupancy="_JSON {"', 'O 0 0 0 0')).toThrow(/line 2/);
+  });
+});
+
 test('a comment that mentions a lattice gives no cell', () => {
   expect(readText(WATER_XYZ.replace('water', 'lattice = 4.05 properties=none')).structure.lattice).toBeNull();
 });

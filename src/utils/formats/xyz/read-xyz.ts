@@ -3,6 +3,7 @@ import { IDENTITY_MATRIX, mapRows, type Matrix3 } from '../../geometry/matrix';
 import { ZERO_VECTOR, type Vector3 } from '../../geometry/vector';
 import { convertFixedAxes } from '../../structure/fixed-axes';
 import type { AxisFlags } from '../../structure/types';
+import { findElement } from '../../tables/elements';
 import { buildStructure, type AtomList } from '../atom-list';
 import { assertCellUsable, completeCell } from '../crystal/file-cell';
 import { parseElementSymbol } from '../text/element-symbol';
@@ -12,7 +13,8 @@ import { LineReader } from '../text/line-reader';
 import { parseNumber } from '../text/number';
 import { TrajectoryEncoder } from '../trajectory';
 import type { FileContent, ImportNotice, ReadOptions } from '../types';
-import { parseCommentLine, PLAIN_HEADER, type FrameHeader } from './comment-line';
+import { NUCLEAR_CHARGE_HEADER, parseCommentLine, PLAIN_HEADER, type FrameHeader } from './comment-line';
+import { findSpecies } from './occupancies';
 
 interface Frame extends AtomList {
   readonly comment: string;
@@ -55,6 +57,7 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
   const elements = new Array<string>(atomCount);
   const positions = new Float64Array(3 * atomCount);
   const fixedFlags = columns.includes('mobility') ? Array.from({ length: atomCount }, (): boolean[] => []) : [];
+  const occupancyTokens: string[] = [];
   for (let index = 0; index < atomCount; index++) {
     if (!reader.advanceToContentLine()) throw createCountError(reader, atomCount);
     for (let column = 0; column < columns.length; column++) {
@@ -67,6 +70,8 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
         positions[3 * index + 2] = reader.readNumber('a z coordinate');
       } else if (role === 'ignored') {
         reader.skipToken();
+      } else if (role === 'occupancy') {
+        occupancyTokens.push(reader.readToken());
       } else {
         fixedFlags[index].push(!isTrueFlag(reader.readToken()));
       }
@@ -81,11 +86,14 @@ function readAtoms(reader: LineReader, atomCount: number, header: FrameHeader): 
       ? convertFixedAxes([x, y, z], IDENTITY_MATRIX, cell.vectors)
       : [x, y, z],
   );
-  return { elements, positions, cell, fixedAxes };
+  const species = cell
+    ? occupancyTokens.map((token, index) => findSpecies(elements[index], token, header.speciesTable))
+    : [];
+  return { elements, positions, cell, fixedAxes, species };
 }
 
 /** The reader is on the frame's count line. */
-function readFrame(reader: LineReader): Frame {
+function readFrame(reader: LineReader, plainHeader: FrameHeader): Frame {
   const atomCount = reader.readInteger('an atom count');
   if (atomCount === 0) throw createNoAtomsError('XYZ');
   if (atomCount < 0) throw createValueError(reader, 'an atom count', String(atomCount));
@@ -93,17 +101,18 @@ function readFrame(reader: LineReader): Frame {
   assertSiteCount(atomCount);
   reader.requireLine('a comment line');
   const comment = reader.getLine().trim();
-  const { elements, positions, cell, fixedAxes } = readAtoms(reader, atomCount, parseCommentLine(reader));
-  return { elements, positions, cell, fixedAxes, comment };
+  const header = parseCommentLine(reader, plainHeader);
+  const { elements, positions, cell, fixedAxes, species } = readAtoms(reader, atomCount, header);
+  return { elements, positions, cell, fixedAxes, species, comment };
 }
 
 /** Coordinates copied from a paper have no count and no comment. */
-function readHeaderlessAtoms(text: string): AtomList {
+function readHeaderlessAtoms(text: string, plainHeader: FrameHeader): AtomList {
   const lineCounter = new LineReader(text, 'XYZ');
   let atomCount = 0;
   while (lineCounter.advanceToContentLine()) atomCount++;
   assertSiteCount(atomCount);
-  return readAtoms(new LineReader(text, 'XYZ'), atomCount, PLAIN_HEADER);
+  return readAtoms(new LineReader(text, 'XYZ'), atomCount, plainHeader);
 }
 
 /** Moves to the next count line. Returns false at the end of the frames, with a notice if other text follows. */
@@ -139,12 +148,25 @@ function hasAtomTypes(text: string): boolean {
   return /Atoms\. Timestep:|species:S:1/.test(comment) && /^[\s\d.e+-]+$/.test(atomLine);
 }
 
+function hasNuclearCharge(atomLine: string): boolean {
+  const [symbol, ...values] = atomLine.trim().split(/\s+/, 5);
+  return values.length === 4 && parseNumber(values[0]) === findElement(parseElementSymbol(symbol) ?? '')?.number;
+}
+
+/** Returns the columns of frames that do not declare theirs, judged by the first atoms. */
+function choosePlainHeader(text: string): FrameHeader {
+  const lines = text.slice(0, HEAD_LENGTH).split(/[\r\n]+/);
+  const atomLines = (text.length > HEAD_LENGTH ? lines.slice(0, -1) : lines).filter(isAtomLine);
+  return atomLines.length > 0 && atomLines.every(hasNuclearCharge) ? NUCLEAR_CHARGE_HEADER : PLAIN_HEADER;
+}
+
 export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOptions = {}): FileContent {
   const reader = new LineReader(text, 'XYZ');
   if (!reader.advanceToContentLine()) throw createNoAtomsError('XYZ');
-  if (isAtomLine(reader.getLine())) return { structure: buildStructure(readHeaderlessAtoms(text)) };
+  const plainHeader = choosePlainHeader(text);
+  if (isAtomLine(reader.getLine())) return { structure: buildStructure(readHeaderlessAtoms(text, plainHeader)) };
 
-  const firstFrame = readFrame(reader);
+  const firstFrame = readFrame(reader, plainHeader);
   const notices: ImportNotice[] = [];
   const titles: string[] = [];
   let selectedFrame = firstFrame;
@@ -152,7 +174,7 @@ export function readXyz(text: string, { partIndex = 0, reportProgress }: ReadOpt
     firstFrame.elements,
     firstFrame.cell?.periodicity ?? null,
   );
-  for (let frame = firstFrame; ; frame = readFrame(reader)) {
+  for (let frame = firstFrame; ; frame = readFrame(reader, plainHeader)) {
     // Frames with other atoms are a collection of structures, such as a training set, and not a trajectory.
     if (encoder && !haveSameAtoms(firstFrame, frame)) encoder = null;
     encoder?.addFrame(frame.positions, frame.cell?.vectors ?? null);
