@@ -115,7 +115,8 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
-    boxShadow: '0 -4px 24px rgba(0, 0, 0, 0.14)',
+    // The line parts the sheet from a card of the same color in the dark theme, where the shadow is invisible.
+    boxShadow: `0 -1px 0 ${colors.outline}, 0 -4px 24px rgba(0, 0, 0, 0.14)`,
   },
   handle: { justifyContent: 'flex-end' },
   grip: {

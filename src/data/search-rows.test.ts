@@ -6,7 +6,7 @@ test('a formula that is the title gets subscripts, and is not repeated in the pr
   expect(formatRowTexts(MATERIAL_ROW)).toEqual({
     title: 'TiO₂',
     preview: 'P4₂/mnm',
-    credit: 'Materials Project · mp-2657\u00A0· CC\u00A0BY\u00A04.0',
+    credit: 'Materials Project · mp-2657 · CC\u00A0BY\u00A04.0',
   });
 });
 

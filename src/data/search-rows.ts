@@ -22,7 +22,7 @@ export interface RowTexts {
 function formatCredit({ id, source }: SearchRow): string {
   if (source === 'pubchem') return `${SOURCE_NAMES[source]} · CID ${id}`;
   if (source === 'cod') return `${SOURCE_NAMES[source]} · ${id.replace('cod-', '')}`;
-  return `${SOURCE_NAMES[source]} · ${id}\u00A0· CC\u00A0BY\u00A04.0`;
+  return `${SOURCE_NAMES[source]} · ${id} · CC\u00A0BY\u00A04.0`;
 }
 
 /** Databases write "P 1 21/c 1" or "P42/mnm". Any other detail stays as it is. */

@@ -54,7 +54,8 @@ test('the camera outlasts a visit to another tab, which releases the canvas', as
   await readViewport(page);
   await dragFinger(page, START, END);
   const { camera } = await readViewport(page);
-  await page.getByRole('tab', { name: 'Projects' }).tap();
+  // Chromium can spend a tap on stopping the fling that the drag started.
+  await page.getByRole('tab', { name: 'Projects' }).click();
   await expect(page.locator('canvas')).toHaveCount(0);
   await page.getByRole('tab', { name: 'Workspace' }).tap();
   expect((await readViewport(page)).camera).toEqual(camera);

@@ -1,6 +1,7 @@
 /** Brings about the waiting and failed states that a working app passes too quickly, or never reaches. */
 import type { Page } from '@playwright/test';
 
+/** The worker's page must be the first frame, so call this before the 2D editor opens. */
 function waitForWorkerPage(page: Page) {
   return page.waitForFunction(() => window[0]?.ReactNativeWebView && window[0].document.readyState === 'complete');
 }

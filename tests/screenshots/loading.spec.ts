@@ -36,9 +36,9 @@ test('jobs on a molecule', async ({ page }) => {
 });
 
 test('a drawing on its way to 3D', async ({ page }) => {
+  await suspendWorker(page);
   await openEditor(page);
   await dragOnCanvas(page, -30, 0, 30, 0);
-  await suspendWorker(page);
   await tapControl(page, 'To 3D');
   await captureWhenShown(page, 'loading-drawing', 'Building in 3D…');
 });

@@ -53,8 +53,8 @@ function findUnobstructedScale(camera: Camera, { pointSets, padding }: FitConten
   const gapY = Math.abs(offsetY) - obstacle.height / 2;
   const towardX = scaleVector(camera.rotation[0], Math.sign(offsetX));
   const towardY = scaleVector(camera.rotation[1], -Math.sign(offsetY));
-  const originX = computeDotProduct(towardX, camera.target) - padding * Math.SQRT1_2;
-  const originY = computeDotProduct(towardY, camera.target) - padding * Math.SQRT1_2;
+  const originX = computeDotProduct(towardX, camera.target) - padding;
+  const originY = computeDotProduct(towardY, camera.target) - padding;
   let scale = Infinity;
   for (const points of pointSets) {
     for (let index = 0, length = points.length; index < length; index += 3) {
