@@ -11,6 +11,7 @@ import {
 } from '../../src/utils/tables/periodic-table';
 import { ELEMENTS, getElement, type ChemicalElement } from '../../src/utils/tables/elements';
 import { AppText } from './AppText';
+import { DeferredMount } from './DeferredMount';
 import { Dialog } from './Dialog';
 import { SearchField } from './SearchField';
 import { Touchable } from './Touchable';
@@ -109,17 +110,19 @@ export function ElementPicker({
           style={styles.tableScroller}
         >
           <View style={styles.table}>
-            {ELEMENTS.map((element) => {
-              const { row, column } = getTablePosition(element);
-              return (
-                <View
-                  key={element.symbol}
-                  style={{ position: 'absolute', top: row * TILE_PITCH, left: column * TILE_PITCH }}
-                >
-                  {renderTile(element)}
-                </View>
-              );
-            })}
+            <DeferredMount>
+              {ELEMENTS.map((element) => {
+                const { row, column } = getTablePosition(element);
+                return (
+                  <View
+                    key={element.symbol}
+                    style={{ position: 'absolute', top: row * TILE_PITCH, left: column * TILE_PITCH }}
+                  >
+                    {renderTile(element)}
+                  </View>
+                );
+              })}
+            </DeferredMount>
           </View>
         </ScrollView>
       )}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useIsDelayElapsed } from '../../src/hooks/useIsDelayElapsed';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 import { FileCaption } from '../common/FileCaption';
@@ -14,9 +13,7 @@ interface ImportProgressDialogProps extends ImportDialogProps {
   readonly fraction: number | null;
 }
 
-export function ImportProgressDialog({ fileName, fraction, onClose }: ImportProgressDialogProps): ReactElement | null {
-  const isVisible = useIsDelayElapsed();
-  if (!isVisible) return null;
+export function ImportProgressDialog({ fileName, fraction, onClose }: ImportProgressDialogProps): ReactElement {
   return (
     <Dialog title="Importing" onClose={onClose} footer={<Button label="Cancel" variant="neutral" onPress={onClose} />}>
       <FileCaption

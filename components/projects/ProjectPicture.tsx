@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../context/theme';
 import type { ProjectSummary } from '../../src/data/projects/types';
 import type { Thumbnail } from '../../src/utils/scene/thumbnail';
+import { DeferredMount } from '../common/DeferredMount';
 import { Icon } from '../common/Icon';
 import { ICONS } from '../common/icons';
 import { StructureThumbnail, TILE_COLOR } from '../thumbnail/StructureThumbnail';
@@ -28,7 +29,9 @@ export function ProjectPicture({ summary, isLarge }: { summary: ProjectSummary; 
   return (
     <View style={[styles.tile, isLarge ? styles.large : styles.small]}>
       {thumbnail ? (
-        <StructureThumbnail thumbnail={thumbnail} size={isLarge ? LARGE_SIZE : SMALL_SIZE} hasTile={false} />
+        <DeferredMount>
+          <StructureThumbnail thumbnail={thumbnail} size={isLarge ? LARGE_SIZE : SMALL_SIZE} hasTile={false} />
+        </DeferredMount>
       ) : (
         <Icon path={ICONS[kind]} size={30} color="inactiveTrack" />
       )}

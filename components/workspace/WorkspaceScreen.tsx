@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCurrentProject, useProjectState } from '../../src/hooks/useProject';
+import { DeferredMount } from '../common/DeferredMount';
 import { EmptyState } from '../common/EmptyState';
 import { ICONS } from '../common/icons';
 import { LoadingState } from '../common/LoadingState';
@@ -14,7 +15,9 @@ export function WorkspaceScreen(): ReactElement {
   if (document) {
     return (
       <Screen isTab>
-        <ProjectWorkspace key={document.project.id} document={document} />
+        <DeferredMount key={document.project.id} fallback={<LoadingState label="Opening the project…" />}>
+          <ProjectWorkspace document={document} />
+        </DeferredMount>
       </Screen>
     );
   }
