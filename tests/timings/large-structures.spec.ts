@@ -60,24 +60,27 @@ async function measureEditing(page, suffix, siteCount, elementOption) {
     await measureTap('Open the selection menu', 'More ways to select', getControl(page, 'Select all'));
     await measureTap(name, option, selectedStatus);
   };
-  const clearSelection = () => measureTap('Clear the selection', 'Clear selection', getStatus(page, siteCount));
+  // A click, since Chromium spends the tap after a drag on stopping its fling.
+  const chooseTool = (name) => getControl(page, `${name} tool`).click();
+  const clearSelection = () =>
+    measure('Clear the selection', () => getControl(page, 'Clear selection').click(), getStatus(page, siteCount));
 
   await measure('Rotate', () => dragFinger(page, center, { x: center.x + 30, y: center.y + 20 }), view);
   await measure('Select an atom', () => tapViewport(page, center), selectedStatus);
   await chooseSelection('Select its fragment', 'Connected fragment');
   await clearSelection();
-  await tapControl(page, 'Drag tool');
+  await chooseTool('Drag');
   await measure('Drag an atom', () => dragFinger(page, center, { x: center.x + 8, y: center.y }), view);
-  await tapControl(page, 'Box tool');
+  await chooseTool('Box');
   const corners = [
     { x: 4, y: frame.y + 60 },
     { x: frame.width - 4, y: frame.y + frame.height - 4 },
   ];
   await measure('Box-select everything', () => dragFinger(page, ...corners), selectedStatus);
-  await tapControl(page, 'Drag tool');
+  await chooseTool('Drag');
   await measure('Drag everything', () => dragFinger(page, center, { x: center.x + 8, y: center.y }), view);
   await clearSelection();
-  await tapControl(page, 'Select tool');
+  await chooseTool('Select');
   await chooseSelection('Select an element', elementOption);
   await measureTap('Open Edit', 'Edit', getControl(page, 'Fixed'));
   await measureTap('Fix the selection', 'Fixed', view);
@@ -139,10 +142,14 @@ for (const width of [11, 25]) {
   });
 
   test(`trajectory of a ${suffix}`, async ({ page }) => {
-    const { measureTap } = createMeasurer(page, `trajectory of ${formatNumber(atomCount)} atoms`);
+    const { measure, measureTap } = createMeasurer(page, `trajectory of ${formatNumber(atomCount)} atoms`);
     await measureImport(page, `Import, trajectory of a ${suffix}`, `${createWaterText(width)}\n`.repeat(3), atomCount);
     await measureTap('First frame', 'Analysis', getControl(page, '3D view'));
-    await measureTap('Next frame', 'Next frame', getText(page, '2 / 3'));
+    const showNextFrame = async () => {
+      await tapControl(page, 'Next frame');
+      await page.getByTestId('busy-indicator').waitFor({ state: 'attached' });
+    };
+    await measure('Next frame', showNextFrame, getText(page, '2 / 3'));
   });
 
   test(`cube file of a ${suffix}`, async ({ page }) => {

@@ -64,10 +64,7 @@ async function startProfile(page: Page, name: string) {
   await session.send('Profiler.start');
   return async () => {
     const { profile } = await session.send('Profiler.stop');
-    await writeFile(
-      `${directory}/${name.replace('/', '-')}.cpuprofile`,
-      JSON.stringify(profile),
-    );
+    await writeFile(`${directory}/${name.replace('/', '-')}.cpuprofile`, JSON.stringify(profile));
     await session.detach();
   };
 }
@@ -78,11 +75,12 @@ async function startProfile(page: Page, name: string) {
  * only in a frame of 50 ms or more.
  */
 export async function measureStep(page: Page, name: string, performStep: () => Promise<unknown>, result: Locator) {
+  const indicator = page.getByTestId('busy-indicator').and(page.locator(':not([aria-hidden="true"] *)'));
+  await indicator.waitFor({ state: 'detached' });
   const writeProfile = await startProfile(page, name);
   await page.evaluate(startRecording);
   await performStep();
   // Unlike an assertion, whose polling slows to once a second, this checks on every animation frame.
-  const indicator = page.getByTestId('busy-indicator').and(page.locator(':not([aria-hidden="true"] *)'));
   while ((await result.count()) === 0 || (await indicator.count()) > 0) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
