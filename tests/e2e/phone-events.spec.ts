@@ -16,11 +16,14 @@ import { expectStatus } from '../support/workspace-page';
 const PORTRAIT = { width: 390, height: 844 };
 const LANDSCAPE = { width: 844, height: 390 };
 const DOUBLE_TAP_INTERVAL_MS = 150;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 /** Taps twice on the right half of a control. The page's clock stands still, so a slow machine keeps the interval. */
 async function doubleTapControl(page, label) {
   await getControl(page, label).tap({ trial: true });
   const { x, y, width, height } = await getControl(page, label).boundingBox();
+  // The fake clock could not clear the guard's real timer of an earlier tap.
+  await page.waitForTimeout(DOUBLE_TAP_TIMEOUT_MS);
   await page.clock.install({ time: 0 });
   await page.clock.pauseAt(Date.now());
   await page.touchscreen.tap(x + 0.75 * width, y + height / 2);
