@@ -1,17 +1,10 @@
 /** Binary data crosses the worker bridge, and is stored, as base64 text. */
 import { toByteArray } from 'base64-js';
 
-/** Well below the engines' limits on the number of arguments. */
-const SLICE_LENGTH = 8192;
-
-/** `btoa` is native, and three times as fast as an encoder in JavaScript. */
+/** For the worker only: `btoa` takes one character for each byte, and the decoder on Hermes has no UTF-16. */
 export function encodeBase64(values: ArrayBufferView): string {
   const bytes = new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
-  let binaryText = '';
-  for (let start = 0; start < bytes.length; start += SLICE_LENGTH) {
-    binaryText += Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + SLICE_LENGTH));
-  }
-  return btoa(binaryText);
+  return btoa(new TextDecoder('utf-16le').decode(new Uint16Array(bytes)));
 }
 
 /** Wrap the result in the typed array that was encoded: `new Float32Array(decodeBase64(text))`. */

@@ -34,9 +34,12 @@ const READERS: Record<FileFormat, (text: string, options: ReadOptions) => FileCo
 };
 
 function assertCoordinatesUsable(structure: Structure): void {
-  const value = computeCartesianPositions(structure).find((item) => !(Math.abs(item) <= MAX_LENGTH_ANGSTROM));
-  if (value === undefined) return;
-  throw new DomainError('file-coordinate-out-of-range', `coordinate ${value} exceeds ${MAX_LENGTH_ANGSTROM} Å`);
+  const positions = computeCartesianPositions(structure);
+  for (let index = 0; index < positions.length; index++) {
+    if (Math.abs(positions[index]) <= MAX_LENGTH_ANGSTROM) continue;
+    const message = `coordinate ${positions[index]} exceeds ${MAX_LENGTH_ANGSTROM} Å`;
+    throw new DomainError('file-coordinate-out-of-range', message);
+  }
 }
 
 /** XYZ has no unit, and some programs write it in bohr, which stretches every bond of an organic molecule. */
