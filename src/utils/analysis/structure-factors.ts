@@ -4,7 +4,7 @@
  * The exponential is a product of three factors, tabulated per axis, so the sum calls no trigonometric function. The
  * reflections +l and −l share their four real sums, which leaves two multiplications for each atom and reflection.
  */
-import { AXES, type Vector3 } from '../geometry/vector';
+import type { Vector3 } from '../geometry/vector';
 import type { ProgressReporter } from '../jobs/types';
 import type { Site } from '../structure/types';
 import type { ReflectionList, ReflectionRow } from './reflections';
@@ -71,10 +71,15 @@ function buildPhaseTable(atoms: readonly Atom[], axis: number, maximumOrder: num
 }
 
 /** Writes exp(2πi (h xⱼ + k yⱼ)) of each atom to `phases`. */
-function computeRowPhases({ h, k }: ReflectionRow, tables: readonly ComplexArray[], phases: ComplexArray): void {
+function computeRowPhases(
+  { h, k }: ReflectionRow,
+  tableX: ComplexArray,
+  tableY: ComplexArray,
+  phases: ComplexArray,
+): void {
   const { real, imaginary } = phases;
-  const { real: cosX, imaginary: sinX } = tables[0];
-  const { real: cosY, imaginary: sinY } = tables[1];
+  const { real: cosX, imaginary: sinX } = tableX;
+  const { real: cosY, imaginary: sinY } = tableY;
   const atomCount = real.length;
   const startX = h * atomCount;
   const startY = Math.abs(k) * atomCount;
@@ -136,13 +141,15 @@ function addRowSums(
 
 function addBlockSums(atoms: readonly Atom[], rows: readonly ReflectionRow[], sums: ComplexArray): void {
   const maximumOrders = findMaximumOrders(rows);
+  const tableX = buildPhaseTable(atoms, 0, maximumOrders[0]);
+  const tableY = buildPhaseTable(atoms, 1, maximumOrders[1]);
   // The last pass of a row can read one order past its end.
-  const tables = AXES.map((axis) => buildPhaseTable(atoms, axis, maximumOrders[axis] + 1));
+  const tableZ = buildPhaseTable(atoms, 2, maximumOrders[2] + 1);
   const phases = createComplexArray(atoms.length);
   let rowStart = 0;
   for (const row of rows) {
-    computeRowPhases(row, tables, phases);
-    addRowSums(row, phases, tables[2], sums, rowStart - row.lMin);
+    computeRowPhases(row, tableX, tableY, phases);
+    addRowSums(row, phases, tableZ, sums, rowStart - row.lMin);
     rowStart += row.lMax - row.lMin + 1;
   }
 }
