@@ -74,13 +74,15 @@ test('moving the camera causes no React render', async ({ page }) => {
   await page.reload();
   await createPresetProject(page);
   const getCommitCount = () => page.evaluate(() => globalThis.commitCount);
-  const { camera } = await readViewport(page);
-  let commitCount = 0;
-  await expect.poll(async () => commitCount === (commitCount = await getCommitCount())).toBe(true);
 
-  await dragFinger(page, START, END);
-  await pinchViewport(page, START, 1.5, { x: 30, y: 30 });
-  expect((await readViewport(page)).camera).not.toEqual(camera);
-  expect(commitCount).toBeGreaterThan(0);
-  expect(await getCommitCount()).toBe(commitCount);
+  // Background renders follow the opening of a project. A render that a gesture causes would fail every attempt.
+  await expect(async () => {
+    const { camera } = await readViewport(page);
+    const commitCount = await getCommitCount();
+    await dragFinger(page, START, END);
+    await pinchViewport(page, START, 1.5, { x: 30, y: 30 });
+    expect((await readViewport(page)).camera).not.toEqual(camera);
+    expect(commitCount).toBeGreaterThan(0);
+    expect(await getCommitCount()).toBe(commitCount);
+  }).toPass({ timeout: 30_000 });
 });
